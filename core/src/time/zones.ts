@@ -1,0 +1,77 @@
+import { Temporal } from "temporal-polyfill";
+import { addDays } from "./calendar";
+import type { Interval } from "./intervals";
+
+// Every conversion between instants and wall-clock time is in this module. It uses Temporal because
+// date-fns-tz is off by an hour around daylight-saving transitions, including the device's own.
+
+export interface WallTime {
+  /** YYYY-MM-DD */
+  date: string;
+  /** HH:MM */
+  time: string;
+}
+
+/** A shift as people write it: the start date and two HH:MM times. */
+export interface WallInterval {
+  date: string;
+  start: string;
+  end: string;
+}
+
+export function isValidTimeZone(timeZone: string): boolean {
+  // Temporal also accepts offsets and ISO strings, which are not IANA names.
+  if (!/^[A-Za-z][\w+/-]*$/.test(timeZone)) return false;
+  try {
+    toWallTime(new Date(0), timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function toWallTime(instant: string | Date, timeZone: string): WallTime {
+  const dateTime = Temporal.Instant.fromEpochMilliseconds(new Date(instant).getTime())
+    .toZonedDateTimeISO(timeZone)
+    .toPlainDateTime()
+    .toString();
+  return { date: dateTime.slice(0, 10), time: dateTime.slice(11, 16) };
+}
+
+/** A repeated time resolves to its first occurrence; a skipped time moves forward by the gap. */
+export function toInstant({ date, time }: WallTime, timeZone: string): string {
+  const zoned = Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(timeZone);
+  return new Date(zoned.epochMilliseconds).toISOString();
+}
+
+export function toWallInterval(interval: Interval, timeZone: string): WallInterval {
+  const { date, time } = toWallTime(interval.start, timeZone);
+  return { date, start: time, end: toWallTime(interval.end, timeZone).time };
+}
+
+/**
+ * Converts a written shift to instants. An end at or before the start is on the next day.
+ * `skippedTime` names the field whose time does not exist on that date and was moved forward.
+ */
+export function resolveWallInterval(
+  wallInterval: WallInterval,
+  timeZone: string,
+): Interval & { skippedTime: "start" | "end" | null } {
+  const { date, start, end } = wallInterval;
+  const interval = {
+    start: toInstant({ date, time: start }, timeZone),
+    end: toInstant({ date: end <= start ? addDays(date, 1) : date, time: end }, timeZone),
+  };
+  const skippedTime = (["start", "end"] as const).find(
+    (field) => toWallTime(interval[field], timeZone).time !== wallInterval[field],
+  );
+  return { ...interval, skippedTime: skippedTime ?? null };
+}
+
+/** The instants that bound `dayCount` calendar days from `startDate`. */
+export function getDaysInterval(startDate: string, dayCount: number, timeZone: string): Interval {
+  return {
+    start: toInstant({ date: startDate, time: "00:00" }, timeZone),
+    end: toInstant({ date: addDays(startDate, dayCount), time: "00:00" }, timeZone),
+  };
+}
