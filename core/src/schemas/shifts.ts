@@ -67,8 +67,7 @@ export const shiftChangeSchema = z.object({
   shiftId: idSchema,
   /** The shift version that this change produced. */
   version: z.int(),
-  /** Null once the actor has deleted their account. */
-  actorId: idSchema.nullable(),
+  actorId: idSchema,
   actorName: z.string(),
   kind: z.enum(["created", "edited", "deleted", "reassigned"]),
   /** The feature that made the change. */

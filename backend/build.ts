@@ -1,0 +1,39 @@
+import { cp, readdir, readFile, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { build } from "esbuild";
+import packageJson from "./package.json" with { type: "json" };
+
+const OUTPUT_DIRECTORY = "dist";
+const WEB_DIRECTORY = path.join(OUTPUT_DIRECTORY, "web");
+
+async function bundleServer() {
+  await build({
+    entryPoints: ["src/index.ts", "src/reader-worker.ts"],
+    outdir: OUTPUT_DIRECTORY,
+    bundle: true,
+    splitting: true,
+    sourcemap: true,
+    platform: "node",
+    format: "esm",
+    target: "node20",
+    // Workspace packages are TypeScript source, so only they are bundled.
+    external: Object.keys(packageJson.dependencies).filter((name) => !name.startsWith("@rotapin/")),
+  });
+}
+
+async function copyWebApp() {
+  await cp("../mobile/dist", WEB_DIRECTORY, { recursive: true });
+  const fileNames = await readdir(WEB_DIRECTORY, { recursive: true });
+  for (const fileName of fileNames.filter((name) => /\.(js|css|html)$/.test(name))) {
+    const filePath = path.join(WEB_DIRECTORY, fileName);
+    const content = await readFile(filePath);
+    const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+    await writeFile(`${filePath}.br`, brotliCompressSync(content, { params }));
+    await writeFile(`${filePath}.gz`, gzipSync(content, { level: 9 }));
+  }
+}
+
+await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+await bundleServer();
+await copyWebApp();

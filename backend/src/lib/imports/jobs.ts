@@ -1,0 +1,3 @@
+import type { JobDefinition } from "../jobs/queue";
+
+export const importJobs: JobDefinition[] = [];

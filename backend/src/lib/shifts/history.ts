@@ -1,0 +1,47 @@
+import {
+  shiftChangeSchema,
+  shiftStateSchema,
+  type ShiftChange,
+  type ShiftState,
+} from "@rotapin/core/schemas/shifts";
+import type { UserContext } from "../../context";
+import { getShift } from "./queries";
+
+const storedStateSchema = shiftStateSchema.nullable();
+
+/** Newest first. Names are resolved on read, so a renamed or deleted account is shown as such. */
+export async function listShiftChanges(
+  context: UserContext,
+  shiftId: string,
+): Promise<ShiftChange[]> {
+  const { db } = context;
+  await getShift(context, shiftId);
+  const records = await db.shiftChange.findMany({
+    where: { shiftId },
+    orderBy: { version: "desc" },
+  });
+  const changes = records.map((record) => ({
+    ...record,
+    before: storedStateSchema.parse(record.before),
+    after: storedStateSchema.parse(record.after),
+  }));
+
+  // Each `before` is the `after` of an earlier change, so this covers every assignee.
+  const userIds = changes.flatMap(({ actorId, after }) => [actorId, after?.assigneeId ?? actorId]);
+  const users = await db.user.findMany({
+    where: { id: { in: [...new Set(userIds)] } },
+    select: { id: true, name: true },
+  });
+  const names = new Map<string | null, string>(users.map(({ id, name }) => [id, name]));
+  const addAssigneeName = (state: ShiftState | null) =>
+    state && { ...state, assigneeName: names.get(state.assigneeId) ?? null };
+
+  return changes.map((change) => ({
+    ...change,
+    actorName: names.get(change.actorId) ?? "",
+    cause: shiftChangeSchema.shape.cause.parse(change.cause),
+    before: addAssigneeName(change.before),
+    after: addAssigneeName(change.after),
+    at: change.at.toISOString(),
+  }));
+}

@@ -1,0 +1,74 @@
+import type { Team, TimeZonePreview, UpdateTeamInput } from "@rotapin/core/schemas/teams";
+import { resolveShiftInterval } from "@rotapin/core/shifts/wall-time";
+import { toWallInterval } from "@rotapin/core/time/zones";
+import type { UserContext } from "../../context";
+import type { DatabaseClient } from "../database/client";
+import { emitEvent } from "../events/emit";
+import { findFutureShifts } from "../shifts/queries";
+import { writeShifts } from "../shifts/write";
+import { assertAdmin } from "./access";
+import { replaceJoinCode } from "./join-codes";
+import { getTeam } from "./queries";
+import { runAdminTransaction } from "./transaction";
+
+/** Lists the future shifts whose instants must change to keep their wall-clock times. */
+async function planTimeZoneChange(
+  db: DatabaseClient,
+  team: Pick<Team, "id" | "timezone">,
+  newTimeZone: string,
+  now: Date,
+) {
+  const shifts = await findFutureShifts(db, { teamId: team.id }, now);
+  return shifts.flatMap((shift) => {
+    const wallInterval = toWallInterval(shift, team.timezone);
+    const { isAdjusted, ...interval } = resolveShiftInterval(wallInterval, newTimeZone);
+    const isUnchanged = interval.start === shift.start && interval.end === shift.end;
+    return isUnchanged ? [] : [{ id: shift.id, version: shift.version, interval, isAdjusted }];
+  });
+}
+
+export async function previewTimeZoneChange(
+  context: UserContext,
+  teamId: string,
+  newTimeZone: string,
+): Promise<TimeZonePreview> {
+  const { db, clock } = context;
+  const team = await getTeam(context, teamId);
+  assertAdmin(team);
+  const moves = await planTimeZoneChange(db, team, newTimeZone, clock.now());
+  const movedIds = new Set<string | null>(moves.map(({ id }) => id));
+  const openRequests = await db.swapRequest.findMany({ where: { teamId, closedAt: null } });
+  return {
+    shiftCount: moves.length,
+    adjustedShiftCount: moves.filter(({ isAdjusted }) => isAdjusted).length,
+    cancelledRequestCount: openRequests.filter(
+      ({ shiftId, targetShiftId }) => movedIds.has(shiftId) || movedIds.has(targetShiftId),
+    ).length,
+  };
+}
+
+export async function updateTeam(
+  context: UserContext,
+  teamId: string,
+  input: UpdateTeamInput,
+): Promise<Team> {
+  await runAdminTransaction(context, teamId, async (transaction) => {
+    const { db, team: previousTeam, now } = transaction;
+    transaction.team = await db.team.update({ where: { id: teamId }, data: input });
+    emitEvent(transaction, { type: "team.changed" });
+    if (transaction.team.timezone === previousTeam.timezone) return;
+
+    const moves = await planTimeZoneChange(db, previousTeam, transaction.team.timezone, now);
+    await writeShifts(
+      transaction,
+      moves.map(({ id, version, interval }) => ({ type: "update", id, version, state: interval })),
+      "timeZoneChange",
+    );
+  });
+  return getTeam(context, teamId);
+}
+
+export async function regenerateJoinCode(context: UserContext, teamId: string): Promise<Team> {
+  await runAdminTransaction(context, teamId, replaceJoinCode);
+  return getTeam(context, teamId);
+}

@@ -1,0 +1,3 @@
+import { createRouter } from "../../lib/http/router";
+
+export const swapsRouter = createRouter();

@@ -1,0 +1,20 @@
+import { createLogger, type Logger } from "./lib/logger";
+import type { Mailer } from "./lib/mail/mailer";
+import type { SmsSender } from "./lib/sms/sms-sender";
+
+export interface Clock {
+  now(): Date;
+}
+
+/** The dependencies that an entry point passes to the server. */
+export interface Services {
+  mailer: Mailer;
+  /** Null when no gateway is configured, which disables sign-in by phone. */
+  smsSender: SmsSender | null;
+  clock: Clock;
+  logger: Logger;
+}
+
+export function createServices(senders: Pick<Services, "mailer" | "smsSender">): Services {
+  return { ...senders, clock: { now: () => new Date() }, logger: createLogger() };
+}

@@ -1,0 +1,18 @@
+import * as z from "zod";
+import { alertEventSchemas } from "./alerts";
+import { idSchema } from "./common";
+import { shiftSchema } from "./shifts";
+
+/** A durable, numbered change in a team. An event without data means that clients refetch. */
+export const teamEventSchema = z.discriminatedUnion("type", [
+  z.object({ type: z.literal("shifts.changed"), shifts: z.array(shiftSchema) }),
+  z.object({ type: z.literal("shifts.invalidated") }),
+  z.object({ type: z.literal("team.changed") }),
+  z.object({ type: z.literal("members.changed") }),
+  z.object({ type: z.literal("member.renamed"), userId: idSchema, displayName: z.string() }),
+  z.object({ type: z.literal("swaps.changed") }),
+  z.object({ type: z.literal("imports.changed") }),
+  z.object({ type: z.literal("timeOff.changed") }),
+  ...alertEventSchemas,
+]);
+export type TeamEvent = z.infer<typeof teamEventSchema>;
