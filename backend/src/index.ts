@@ -17,7 +17,7 @@ async function startProductionServer() {
   });
   await migrateDatabase(env.DATABASE_URL, services.logger);
   const server = await startServer(env, services, {
-    webDirectory: path.join(import.meta.dirname, "web"),
+    webDirectory: path.join(import.meta.dirname, "../dist/web"),
   });
   for (const signal of ["SIGTERM", "SIGINT"]) {
     process.on(signal, () => void server.stop().then(() => process.exit(0)));

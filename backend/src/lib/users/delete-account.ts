@@ -15,6 +15,13 @@ async function anonymizeUser(db: DatabaseClient, userId: string, now: Date) {
   const { email, phoneNumber } = await db.user.findUniqueOrThrow({ where: { id: userId } });
   await db.verification.deleteMany({ where: { identifier: `sign-in-otp-${email}` } });
   if (phoneNumber) await db.smsCode.deleteMany({ where: { phoneNumber } });
+  await db.$executeRaw`
+    UPDATE "IdempotencyKey"
+    SET response = response || jsonb_build_object('assigneeName', ${FORMER_MEMBER_NAME}::text)
+    WHERE response ->> 'assigneeId' = ${userId} AND "userId" IN (
+      SELECT teammate."userId" FROM "Membership" own JOIN "Membership" teammate USING ("teamId")
+      WHERE own."userId" = ${userId}::uuid
+    )`;
   await db.user.update({
     where: { id: userId },
     data: {

@@ -1,0 +1,39 @@
+import { beforeEach, expect, test } from "vitest";
+import { createShift, createTeam } from "../../support/factories";
+import { setUpTestServer } from "../../support/test-server";
+
+const server = setUpTestServer();
+let team, admin, pastShift, futureShift;
+
+beforeEach(async () => {
+  server.clock.set("2027-03-01T12:00:00Z");
+  ({ team, admin } = await createTeam(server, { timezone: "Europe/London" }));
+  pastShift = await createShift(admin, team, { date: "2027-02-20" });
+  futureShift = await createShift(admin, team, { date: "2027-03-08" });
+});
+
+const changeTimeZone = (timezone) => admin.request("PATCH", `/teams/${team.id}`, { timezone });
+
+test("future shifts keep their wall-clock times", async () => {
+  await changeTimeZone("America/New_York");
+  expect(await admin.get(`/shifts/${futureShift.id}`)).toMatchObject({
+    start: "2027-03-08T14:00:00.000Z",
+    end: "2027-03-08T22:00:00.000Z",
+  });
+});
+
+test("past shifts keep their instants", async () => {
+  await changeTimeZone("America/New_York");
+  expect(await admin.get(`/shifts/${pastShift.id}`)).toEqual(pastShift);
+});
+
+test("the preview counts moved shifts and those in a skipped hour, and writes nothing", async () => {
+  await createShift(admin, team, { date: "2027-03-14", start: "02:30", end: "08:00" });
+  const preview = await admin.get(`/teams/${team.id}/timezone-preview?timezone=America/New_York`);
+  expect(preview).toEqual({ shiftCount: 2, adjustedShiftCount: 1, cancelledRequestCount: 0 });
+  expect(await admin.get(`/shifts/${futureShift.id}`)).toEqual(futureShift);
+});
+
+test("an unknown zone is rejected", async () => {
+  expect((await changeTimeZone("Mars/Olympus")).status).toBe(400);
+});
