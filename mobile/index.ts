@@ -1,0 +1,16 @@
+import "./global.css";
+import "@/theme/document.css";
+import { create as createHttpClient } from "axios";
+import { registerRootComponent } from "expo";
+import { App } from "@/App";
+import { getApiUrl } from "@/lib/device/api-url";
+import { deviceTokenStore } from "@/lib/device/token-store";
+import { configureServices } from "@/lib/services";
+
+configureServices({
+  apiUrl: getApiUrl(),
+  httpClient: createHttpClient(),
+  tokenStore: deviceTokenStore,
+});
+
+registerRootComponent(App);

@@ -1,0 +1,3 @@
+export function DayTimeOff(_props: { date: string }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Shift } from "@rotapin/core/schemas/shifts";
+
+export function RepeatShiftButton(_props: { shift: Shift }) {
+  return null;
+}

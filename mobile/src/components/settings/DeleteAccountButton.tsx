@@ -1,0 +1,3 @@
+export function DeleteAccountButton() {
+  return null;
+}

@@ -1,0 +1,80 @@
+import type { LucideIcon } from "lucide-react-native";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import type { ReactNode } from "react";
+import { ActivityIndicator, View } from "react-native";
+import { getErrorMessage, isConnectionError } from "@/lib/api/errors";
+import { useColors } from "@/theme/colors";
+import { Button } from "./Button";
+import { IconCircle } from "./Icon";
+import { Text } from "./Text";
+import type { Tone } from "./tones";
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  /** Buttons for the next step. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps) {
+  return (
+    <View className="w-full max-w-[300px] grow items-center justify-center gap-1.5 self-center py-8">
+      <IconCircle icon={icon} tone={tone} size={72} />
+      <Text role="heading" aria-level={2} variant="title" className="mt-2.5 text-center">
+        {title}
+      </Text>
+      {!!message && (
+        <Text color="muted" className="text-center">
+          {message}
+        </Text>
+      )}
+      {!!children && <View className="mt-3.5 gap-2 self-stretch">{children}</View>}
+    </View>
+  );
+}
+
+export function LoadingState({ message }: { message?: string }) {
+  const colors = useColors();
+  return (
+    <View className="grow items-center justify-center gap-3 py-10">
+      <ActivityIndicator aria-label={message ?? "Loading"} size="large" color={colors.accent} />
+      {!!message && <Text color="muted">{message}</Text>}
+    </View>
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const content: EmptyStateProps = isConnectionError(error)
+    ? {
+        icon: CloudOff,
+        tone: "warning",
+        title: "Can't connect",
+        message: "This will load as soon as you're back online.",
+      }
+    : {
+        icon: CircleAlert,
+        tone: "danger",
+        title: "Couldn't load this",
+        message: getErrorMessage(error),
+      };
+  return (
+    <EmptyState {...content}>
+      <Button variant="soft" label="Try again" onPress={() => onRetry()} />
+    </EmptyState>
+  );
+}
+
+interface QueryStateProps<Data> {
+  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the query's data, even after a failed refetch, and otherwise its error or a spinner. */
+export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
+  if (query.data !== undefined) return children(query.data);
+  if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
+  return <LoadingState />;
+}

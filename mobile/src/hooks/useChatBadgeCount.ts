@@ -1,0 +1,3 @@
+export function useChatBadgeCount(): number {
+  return 0;
+}

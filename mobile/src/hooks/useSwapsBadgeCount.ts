@@ -1,0 +1,3 @@
+export function useSwapsBadgeCount(): number {
+  return 0;
+}

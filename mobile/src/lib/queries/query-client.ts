@@ -1,0 +1,45 @@
+import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
+import { getErrorMessage, hasErrorStatus } from "@/lib/api/errors";
+import { showToast } from "@/lib/state/toast-store";
+import { getKeyTeamId, SHIFTS_KEY, TEAMS_KEY } from "./keys";
+
+declare module "@tanstack/react-query" {
+  interface Register {
+    /** `isPersisted` keeps the query's data, which must be plain JSON, for offline use. */
+    queryMeta: { isPersisted?: boolean };
+    /** `isErrorShownInline` suppresses the error toast. */
+    mutationMeta: { isErrorShownInline?: boolean };
+  }
+}
+
+const STALE_TIME_MS = 10_000;
+const MAX_RETRY_COUNT = 1;
+
+export const queryClient: QueryClient = new QueryClient({
+  defaultOptions: {
+    // With networkMode "always", an offline request fails with a message instead of pausing.
+    queries: {
+      networkMode: "always",
+      refetchOnReconnect: "always",
+      staleTime: STALE_TIME_MS,
+      // A garbage-collected query would also disappear from the offline cache.
+      gcTime: Infinity,
+      retry: (retryCount, error) => retryCount < MAX_RETRY_COUNT && hasErrorStatus(error, 500, 503),
+    },
+    mutations: { networkMode: "always" },
+  },
+  queryCache: new QueryCache({
+    onError: (error, { queryKey }) => {
+      const isTeamData = getKeyTeamId(queryKey) !== null || queryKey[0] === SHIFTS_KEY[0];
+      // A refusal may mean that the user was removed from the team.
+      if (isTeamData && hasErrorStatus(error, 403, 404)) {
+        void queryClient.invalidateQueries({ queryKey: TEAMS_KEY });
+      }
+    },
+  }),
+  mutationCache: new MutationCache({
+    onError: (error, _variables, _result, { meta, options }) => {
+      if (!options.onError && !meta?.isErrorShownInline) showToast(getErrorMessage(error), "error");
+    },
+  }),
+});

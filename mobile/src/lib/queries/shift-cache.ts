@@ -1,0 +1,127 @@
+import type { Shift } from "@rotapin/core/schemas/shifts";
+import { isOverlapping } from "@rotapin/core/time/intervals";
+import type { QueryClient, QueryKey } from "@tanstack/react-query";
+import {
+  getKeyTeamId,
+  SHIFT_DETAILS_KEY,
+  SHIFT_LISTS_KEY,
+  SHIFTS_KEY,
+  type ShiftFilter,
+} from "./keys";
+
+function isMatchingFilter(shift: Shift, { teamId, assigneeId, interval }: ShiftFilter): boolean {
+  return (
+    shift.deletedAt === null &&
+    (!teamId || shift.teamId === teamId) &&
+    (!assigneeId || shift.assigneeId === assigneeId) &&
+    (!interval || isOverlapping(shift, interval))
+  );
+}
+
+/**
+ * Adds, replaces or removes each of `replacements` in `list` according to `filter`. The result is
+ * sorted by start, and is `list` itself when no replacement concerns it.
+ */
+export function replaceShifts(list: Shift[], replacements: Shift[], filter: ShiftFilter): Shift[] {
+  const replacedIds = new Set(replacements.map((shift) => shift.id));
+  const kept = list.filter((shift) => !replacedIds.has(shift.id));
+  const added = replacements.filter((shift) => isMatchingFilter(shift, filter));
+  if (kept.length === list.length && added.length === 0) return list;
+  return [...kept, ...added].sort(
+    (first, second) => Date.parse(first.start) - Date.parse(second.start),
+  );
+}
+
+function getCachedLists(queryClient: QueryClient) {
+  return queryClient
+    .getQueriesData<Shift[]>({ queryKey: SHIFT_LISTS_KEY })
+    .flatMap(([queryKey, shifts]) =>
+      shifts ? [{ queryKey, shifts, filter: queryKey.at(-1) as ShiftFilter }] : [],
+    );
+}
+
+function getCachedDetails(queryClient: QueryClient) {
+  return queryClient
+    .getQueriesData<Shift>({ queryKey: SHIFT_DETAILS_KEY })
+    .flatMap(([queryKey, shift]) => (shift ? [{ queryKey, shift }] : []));
+}
+
+function getUpdatedAt(queryClient: QueryClient, queryKey: QueryKey): number {
+  return queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+}
+
+/** Keeps the query's timestamp: a partial update does not make the rest of its data fresh. */
+function patchQueryData(queryClient: QueryClient, queryKey: QueryKey, data: Shift | Shift[]) {
+  queryClient.setQueryData(queryKey, data, { updatedAt: getUpdatedAt(queryClient, queryKey) });
+}
+
+/** The newest of `shifts` for each id, without those that the cache holds in a newer version. */
+function selectNewestShifts(queryClient: QueryClient, shifts: Shift[]): Map<string, Shift> {
+  const oldestFirst = [...shifts].sort((first, second) => first.version - second.version);
+  const shiftsById = new Map(oldestFirst.map((shift) => [shift.id, shift]));
+  const cachedShifts = [
+    ...getCachedLists(queryClient).flatMap((list) => list.shifts),
+    ...getCachedDetails(queryClient).map((detail) => detail.shift),
+  ];
+  for (const cached of cachedShifts) {
+    const incoming = shiftsById.get(cached.id);
+    if (incoming && incoming.version < cached.version) shiftsById.delete(cached.id);
+  }
+  return shiftsById;
+}
+
+/** A response in flight may predate a change and would overwrite it, so its request is repeated. */
+async function restartShiftFetches(queryClient: QueryClient): Promise<void> {
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: SHIFTS_KEY, fetchStatus: "fetching" });
+  await queryClient.cancelQueries({ predicate: (query) => queries.includes(query) });
+  await queryClient.refetchQueries({ predicate: (query) => queries.includes(query) });
+}
+
+/** Merges created, changed or deleted shifts into every cached query. The newer version wins. */
+export function applyShiftsToCache(queryClient: QueryClient, shifts: Shift[]): void {
+  const shiftsById = selectNewestShifts(queryClient, shifts);
+  if (shiftsById.size === 0) return;
+  void restartShiftFetches(queryClient);
+
+  for (const list of getCachedLists(queryClient)) {
+    const merged = replaceShifts(list.shifts, [...shiftsById.values()], list.filter);
+    if (merged !== list.shifts) patchQueryData(queryClient, list.queryKey, merged);
+  }
+  for (const detail of getCachedDetails(queryClient)) {
+    const shift = shiftsById.get(detail.shift.id);
+    if (shift) patchQueryData(queryClient, detail.queryKey, shift);
+  }
+  // Team queries keyed by one of these shifts, such as its history, are now out of date.
+  void queryClient.invalidateQueries({
+    predicate: ({ queryKey }) =>
+      getKeyTeamId(queryKey) !== null &&
+      queryKey.some((part) => typeof part === "string" && shiftsById.has(part)),
+  });
+}
+
+/** The shift as the most recently fetched list holds it, and that list's timestamp. */
+export function findListedShift(queryClient: QueryClient, shiftId: string) {
+  return getCachedLists(queryClient)
+    .flatMap(({ queryKey, shifts }) => {
+      const shift = shifts.find(({ id }) => id === shiftId);
+      return shift ? [{ shift, updatedAt: getUpdatedAt(queryClient, queryKey) }] : [];
+    })
+    .sort((first, second) => second.updatedAt - first.updatedAt)[0];
+}
+
+/** Removes everything cached about teams other than `teamIds`. */
+export function retainTeamData(queryClient: QueryClient, teamIds: string[]): void {
+  const isFormerTeam = (teamId?: string | null) => !!teamId && !teamIds.includes(teamId);
+
+  queryClient.removeQueries({ predicate: ({ queryKey }) => isFormerTeam(getKeyTeamId(queryKey)) });
+  for (const { queryKey, shift } of getCachedDetails(queryClient)) {
+    if (isFormerTeam(shift.teamId)) queryClient.removeQueries({ queryKey });
+  }
+  for (const { queryKey, shifts, filter } of getCachedLists(queryClient)) {
+    const retained = shifts.filter((shift) => !isFormerTeam(shift.teamId));
+    if (isFormerTeam(filter.teamId)) queryClient.removeQueries({ queryKey });
+    else if (retained.length < shifts.length) patchQueryData(queryClient, queryKey, retained);
+  }
+}

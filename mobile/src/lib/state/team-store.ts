@@ -1,0 +1,31 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+import { registerSignOutCleanup } from "./session-store";
+
+interface TeamState {
+  currentTeamId: string | null;
+  /** The schedule's "My shifts only" filter. */
+  isMineOnly: boolean;
+}
+
+const INITIAL_STATE: TeamState = { currentTeamId: null, isMineOnly: false };
+
+export const useTeamStore = create<TeamState>()(
+  persist(() => INITIAL_STATE, {
+    name: "rotapin.team",
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+export function selectTeam(teamId: string | null): void {
+  useTeamStore.setState({ currentTeamId: teamId });
+}
+
+export function setMineOnly(isMineOnly: boolean): void {
+  useTeamStore.setState({ isMineOnly });
+}
+
+registerSignOutCleanup(() => useTeamStore.setState(INITIAL_STATE));

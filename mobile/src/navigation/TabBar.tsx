@@ -1,0 +1,72 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { Pressable, View } from "react-native";
+import { CountBadge, Text } from "@/components/ui";
+import { TAB_BAR_HEIGHT, useTabBarOffset } from "@/hooks/useBottomInset";
+import { useColors } from "@/theme/colors";
+import { shadows } from "@/theme/tokens";
+
+const ICON_SIZE = 22;
+
+export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
+  const colors = useColors();
+  const bottom = useTabBarOffset();
+
+  return (
+    <View
+      role="navigation"
+      pointerEvents="box-none"
+      className="absolute inset-x-3 items-center"
+      style={{ bottom }}
+    >
+      <View
+        role="tablist"
+        className="w-full max-w-[480px] flex-row rounded-[22px] border border-line bg-surface"
+        style={[shadows.floating, { height: TAB_BAR_HEIGHT }]}
+      >
+        {state.routes.map((route, index) => {
+          const { tabBarIcon, tabBarBadge = 0 } = descriptors[route.key]?.options ?? {};
+          const isFocused = index === state.index;
+          const color = isFocused ? "accent" : "muted";
+
+          function selectTab() {
+            const event = navigation.emit({
+              type: "tabPress",
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!isFocused && !event.defaultPrevented)
+              navigation.navigate(route.name, route.params);
+          }
+
+          return (
+            <Pressable
+              key={route.key}
+              role="tab"
+              aria-label={tabBarBadge ? `${route.name}, ${tabBarBadge} new` : route.name}
+              aria-selected={isFocused}
+              onPress={selectTab}
+              className="flex-1 items-center justify-center gap-0.5 rounded-[22px] active:opacity-60"
+            >
+              <View aria-hidden>
+                {tabBarIcon?.({ focused: isFocused, color: colors[color], size: ICON_SIZE })}
+              </View>
+              <Text
+                variant="small"
+                color={color}
+                weight={isFocused ? "bold" : "medium"}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+              >
+                {route.name}
+              </Text>
+              <CountBadge
+                count={Number(tabBarBadge)}
+                className="absolute left-1/2 top-1 ml-1.5 border border-surface"
+              />
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/components/ui";
+
+export function ChatScreen() {
+  return <Screen title="Team chat">{null}</Screen>;
+}

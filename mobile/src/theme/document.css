@@ -1,0 +1,27 @@
+/* Browser document styles. Metro leaves this file out of the phone bundles. */
+
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  overflow: hidden;
+  background-color: var(--color-canvas);
+  letter-spacing: -0.01em;
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+}
+
+:where(:focus-visible) {
+  outline: 2px solid var(--color-accent);
+  outline-offset: 1px;
+}
+
+header :focus-visible {
+  outline-color: var(--color-on-primary);
+}

@@ -1,0 +1,4 @@
+import { Platform } from "react-native";
+
+/** Phones use the system font. */
+export const fontStyle = { fontFamily: Platform.OS === "ios" ? "System" : "sans-serif" };
