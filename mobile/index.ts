@@ -1,3 +1,4 @@
+import "@/lib/configure-zod";
 import "./global.css";
 import "@/theme/document.css";
 import { create as createHttpClient } from "axios";

@@ -1,8 +1,8 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { persistQueryCache } from "@/lib/offline/cache-persistence";
 import { editQueue, usePendingEdits } from "@/lib/offline/shift-edits";
-import { retainTeamData } from "@/lib/queries/shift-cache";
+import { removeTeamData } from "@/lib/queries/shift-cache";
 import { useTeams } from "@/lib/queries/teams";
 import { useCurrentUser } from "./useCurrentUser";
 import { useIsOnline } from "./useIsOnline";
@@ -14,14 +14,19 @@ export function useOfflineSync(): void {
   const queryClient = useQueryClient();
   const userId = useCurrentUser().id;
   const teams = useTeams().data;
+  const previousTeamIds = useRef<string[]>([]);
   const isOnline = useIsOnline();
   const hasPendingEdits = usePendingEdits().length > 0;
 
   useEffect(() => persistQueryCache(userId), [userId]);
 
   useEffect(() => {
-    const teamIds = teams?.map((team) => team.id);
-    if (teamIds) retainTeamData(queryClient, teamIds);
+    if (!teams) return;
+    const teamIds = teams.map((team) => team.id);
+    for (const teamId of previousTeamIds.current) {
+      if (!teamIds.includes(teamId)) removeTeamData(queryClient, teamId);
+    }
+    previousTeamIds.current = teamIds;
   }, [queryClient, teams]);
 
   useEffect(() => {

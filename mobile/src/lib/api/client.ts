@@ -7,7 +7,7 @@ import { endSession, getSession } from "@/lib/state/session-store";
 import { ApiError, UNEXPECTED_ERROR_MESSAGE } from "./errors";
 
 const REQUEST_TIMEOUT_MS = 15_000;
-const FORBIDDEN_MESSAGE = "Not allowed";
+const PAYLOAD_TOO_LARGE = { code: "PAYLOAD_TOO_LARGE", message: "This is too large to send" };
 const UNEXPECTED_RESPONSE = { code: "UNEXPECTED_RESPONSE", message: UNEXPECTED_ERROR_MESSAGE };
 
 const successResponseSchema = z.object({ data: z.unknown() });
@@ -25,15 +25,9 @@ function reportConnectionFailure(): ApiError {
 
 function toApiError({ status, data }: AxiosResponse<unknown>): ApiError {
   const error = errorResponseSchema.safeParse(data).data?.error;
-  if (!error) {
-    // A body without the API's envelope comes from a reverse proxy or a captive portal.
-    const isClientError = status >= 400 && status < 500;
-    return isClientError ? new ApiError(status, UNEXPECTED_RESPONSE) : reportConnectionFailure();
-  }
-  if (status === 403 && !error.message.startsWith(FORBIDDEN_MESSAGE)) {
-    return new ApiError(status, { ...error, message: `${FORBIDDEN_MESSAGE}. ${error.message}` });
-  }
-  return new ApiError(status, error);
+  if (error) return new ApiError(status, error);
+  // A body without the API's envelope comes from a reverse proxy or a captive portal.
+  return status === 413 ? new ApiError(status, PAYLOAD_TOO_LARGE) : reportConnectionFailure();
 }
 
 async function sendRequest<Data>(schema: z.ZodType<Data>, config: AxiosRequestConfig) {
@@ -54,9 +48,8 @@ async function sendRequest<Data>(schema: z.ZodType<Data>, config: AxiosRequestCo
   const envelope = successResponseSchema.safeParse(response.data);
   if (response.status >= 300 || !envelope.success) {
     const error = toApiError(response);
-    const isTokenRejected = error.status === 401 && error.code !== UNEXPECTED_RESPONSE.code;
     // A late 401 for an earlier token must not end the session that replaced it.
-    if (isTokenRejected && token && token === getSession()?.token) void endSession();
+    if (error.status === 401 && token && token === getSession()?.token) void endSession();
     throw error;
   }
 

@@ -1,16 +1,14 @@
 import type { Interval } from "@rotapin/core/time/intervals";
-import type { QueryKey } from "@tanstack/react-query";
 
 export const TEAMS_KEY = ["teams"] as const;
 
-/** The prefix of every query that holds one team's data, which is dropped with the membership. */
-export function getTeamKey<Parts extends unknown[]>(teamId: string, ...parts: Parts) {
-  return ["team", teamId, ...parts] as const;
-}
-
-/** The team id in a key built by `getTeamKey`, or null for any other key. */
-export function getKeyTeamId([scope, teamId]: QueryKey): string | null {
-  return scope === "team" && typeof teamId === "string" ? teamId : null;
+/** The key of a query that holds one team's data, which is dropped with the membership. */
+export function getTeamKey<Parts extends unknown[]>(
+  teamId: string,
+  resource: string,
+  ...parts: Parts
+) {
+  return [resource, teamId, ...parts] as const;
 }
 
 export const getMembersKey = (teamId: string) => getTeamKey(teamId, "members");

@@ -1,7 +1,7 @@
 import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
-import { getErrorMessage, hasErrorStatus } from "@/lib/api/errors";
+import { ApiError, getErrorMessage, hasErrorStatus } from "@/lib/api/errors";
 import { showToast } from "@/lib/state/toast-store";
-import { getKeyTeamId, SHIFTS_KEY, TEAMS_KEY } from "./keys";
+import { TEAMS_KEY } from "./keys";
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -14,6 +14,12 @@ declare module "@tanstack/react-query" {
 
 const STALE_TIME_MS = 10_000;
 const MAX_RETRY_COUNT = 1;
+
+function detectLostMembership(error: Error): void {
+  if (error instanceof ApiError && error.code === "NOT_A_MEMBER") {
+    void queryClient.invalidateQueries({ queryKey: TEAMS_KEY });
+  }
+}
 
 export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
@@ -28,17 +34,10 @@ export const queryClient: QueryClient = new QueryClient({
     },
     mutations: { networkMode: "always" },
   },
-  queryCache: new QueryCache({
-    onError: (error, { queryKey }) => {
-      const isTeamData = getKeyTeamId(queryKey) !== null || queryKey[0] === SHIFTS_KEY[0];
-      // A refusal may mean that the user was removed from the team.
-      if (isTeamData && hasErrorStatus(error, 403, 404)) {
-        void queryClient.invalidateQueries({ queryKey: TEAMS_KEY });
-      }
-    },
-  }),
+  queryCache: new QueryCache({ onError: detectLostMembership }),
   mutationCache: new MutationCache({
     onError: (error, _variables, _result, { meta, options }) => {
+      detectLostMembership(error);
       if (!options.onError && !meta?.isErrorShownInline) showToast(getErrorMessage(error), "error");
     },
   }),

@@ -1,13 +1,7 @@
 import type { Shift } from "@rotapin/core/schemas/shifts";
 import { isOverlapping } from "@rotapin/core/time/intervals";
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
-import {
-  getKeyTeamId,
-  SHIFT_DETAILS_KEY,
-  SHIFT_LISTS_KEY,
-  SHIFTS_KEY,
-  type ShiftFilter,
-} from "./keys";
+import { SHIFT_DETAILS_KEY, SHIFT_LISTS_KEY, SHIFTS_KEY, type ShiftFilter } from "./keys";
 
 function isMatchingFilter(shift: Shift, { teamId, assigneeId, interval }: ShiftFilter): boolean {
   return (
@@ -93,10 +87,10 @@ export function applyShiftsToCache(queryClient: QueryClient, shifts: Shift[]): v
     const shift = shiftsById.get(detail.shift.id);
     if (shift) patchQueryData(queryClient, detail.queryKey, shift);
   }
-  // Team queries keyed by one of these shifts, such as its history, are now out of date.
+  // Other queries keyed by one of these shifts, such as its history, are now out of date.
   void queryClient.invalidateQueries({
     predicate: ({ queryKey }) =>
-      getKeyTeamId(queryKey) !== null &&
+      queryKey[0] !== SHIFTS_KEY[0] &&
       queryKey.some((part) => typeof part === "string" && shiftsById.has(part)),
   });
 }
@@ -111,17 +105,15 @@ export function findListedShift(queryClient: QueryClient, shiftId: string) {
     .sort((first, second) => second.updatedAt - first.updatedAt)[0];
 }
 
-/** Removes everything cached about teams other than `teamIds`. */
-export function retainTeamData(queryClient: QueryClient, teamIds: string[]): void {
-  const isFormerTeam = (teamId?: string | null) => !!teamId && !teamIds.includes(teamId);
-
-  queryClient.removeQueries({ predicate: ({ queryKey }) => isFormerTeam(getKeyTeamId(queryKey)) });
+/** Removes everything cached about a team that the user no longer belongs to. */
+export function removeTeamData(queryClient: QueryClient, teamId: string): void {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(teamId) });
   for (const { queryKey, shift } of getCachedDetails(queryClient)) {
-    if (isFormerTeam(shift.teamId)) queryClient.removeQueries({ queryKey });
+    if (shift.teamId === teamId) queryClient.removeQueries({ queryKey });
   }
   for (const { queryKey, shifts, filter } of getCachedLists(queryClient)) {
-    const retained = shifts.filter((shift) => !isFormerTeam(shift.teamId));
-    if (isFormerTeam(filter.teamId)) queryClient.removeQueries({ queryKey });
+    const retained = shifts.filter((shift) => shift.teamId !== teamId);
+    if (filter.teamId === teamId) queryClient.removeQueries({ queryKey });
     else if (retained.length < shifts.length) patchQueryData(queryClient, queryKey, retained);
   }
 }
