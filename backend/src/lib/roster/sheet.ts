@@ -50,3 +50,9 @@ export interface ExtractedDocument {
   sheets: Sheet[];
   pageImages: PageImage[];
 }
+
+/** Text that the sheet is likely to contain. OCR prefers it among readings of similar probability. */
+export interface ExtractionHints {
+  names: string[];
+  codes: string[];
+}

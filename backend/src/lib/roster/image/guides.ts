@@ -1,0 +1,184 @@
+import {
+  containsPoint,
+  getBounds,
+  getFrame,
+  getHeight,
+  getWidth,
+  padRectangle,
+  transposePoint,
+  type Point,
+  type PointTransform,
+  type Rectangle,
+} from "../table/geometry";
+import { getFraction, maxBy, sumBy } from "../table/statistics";
+import { STRIP_HEIGHT, traceVerticalEdges } from "./edges";
+import { PARALLEL_PENCIL, type Guide, type Pencil } from "./perspective";
+import { createImage, fillRectangle, getLevel, transposeImage, type GrayImage } from "./raster";
+import { renderView } from "./view";
+
+// Evidence of the sheet's row and column directions. Lengths are in text heights.
+
+const TRACING_PIXELS_PER_UNIT = 10;
+const MAX_TRACING_PIXELS = 2_500_000;
+const MIN_EDGE_LENGTH = 4;
+const EDGE_GUIDE_LENGTH = 2.4;
+const EDGE_DEVIATION = 0.04;
+/** Edges of at least this length are trusted fully; shorter ones may be parts of glyphs. */
+const RELIABLE_EDGE_LENGTH = 16;
+const TEXT_PROXIMITY = 3;
+const MIN_GRID_CROSSING_COUNT = 12;
+export const TEXT_DEVIATION = 0.2;
+
+/** Guides along the rules and fill boundaries near `lines`. Vertical guides are transposed. */
+export async function traceEdgeGuides(
+  source: GrayImage,
+  toSource: PointTransform,
+  area: Rectangle,
+  lines: Guide[],
+): Promise<{ horizontal: Guide[]; vertical: Guide[] }> {
+  const scale = Math.min(
+    TRACING_PIXELS_PER_UNIT,
+    Math.sqrt(MAX_TRACING_PIXELS / (getWidth(area) * getHeight(area))),
+  );
+  const view = await renderView(source, toSource, area, scale);
+  const toPixels = ({ x, y }: Point) => ({ x: (x - area.left) * scale, y: (y - area.top) * scale });
+  const toUnits = ({ x, y }: Point) => ({ x: area.left + x / scale, y: area.top + y / scale });
+
+  const traceEdges = (image: GrayImage) => traceVerticalEdges(image, MIN_EDGE_LENGTH * scale, 1.3);
+  const horizontalEdges = traceEdges(transposeImage(view.image)).map((edge) =>
+    edge.map(transposePoint),
+  );
+  const verticalEdges = traceEdges(view.image);
+
+  const sheetMask = createImage(view.image);
+  for (const { from, to } of lines) {
+    fillRectangle(
+      sheetMask,
+      padRectangle(getBounds([from, to].map(toPixels)), TEXT_PROXIMITY * scale),
+      1,
+    );
+  }
+  extendAlongGrid(sheetMask, horizontalEdges, verticalEdges, scale);
+  const interior = padRectangle(getFrame(source), -0.005 * source.width);
+  const step = Math.ceil((EDGE_GUIDE_LENGTH * scale) / STRIP_HEIGHT);
+
+  const createGuides = (edge: Point[], orient: PointTransform): Guide[] => {
+    if (getFraction(edge, (point) => getLevel(sheetMask, point) > 0) < 0.3) return [];
+    // The boundary of the photo is an edge in the view, but not on the sheet.
+    if (!containsPoint(interior, view.toSource(edge[edge.length >> 1]!))) return [];
+    const length = (edge.length * STRIP_HEIGHT) / scale;
+    const deviation = EDGE_DEVIATION * Math.max(1, RELIABLE_EDGE_LENGTH / length);
+    const points = edge
+      .filter((_, index) => index % step === 1)
+      .map((point) => orient(toUnits(point)));
+    return points.slice(1).map((to, index) => ({ from: points[index]!, to, deviation }));
+  };
+  return {
+    horizontal: horizontalEdges.flatMap((edge) => createGuides(edge, (point) => point)),
+    vertical: verticalEdges.flatMap((edge) => createGuides(edge, transposePoint)),
+  };
+}
+
+/** Adds the grid rows that lead out of `mask`, since the survey misses cells of single letters. */
+function extendAlongGrid(
+  mask: GrayImage,
+  horizontalEdges: Point[][],
+  verticalEdges: Point[][],
+  radius: number,
+): void {
+  const verticalMask = createImage(mask);
+  const drawEdge = (image: GrayImage, edge: Point[], padding: number) => {
+    for (const point of edge) fillRectangle(image, padRectangle(getBounds([point]), padding), 1);
+  };
+  for (const edge of verticalEdges) drawEdge(verticalMask, edge, STRIP_HEIGHT / 2);
+  const gridRows = horizontalEdges.filter(
+    (edge) =>
+      edge.some((point) => getLevel(mask, point) > 0) &&
+      sumBy(edge, (point) => getLevel(verticalMask, point)) >= MIN_GRID_CROSSING_COUNT,
+  );
+  for (const edge of gridRows)
+    drawEdge(
+      mask,
+      edge.filter((point) => getLevel(mask, point) === 0),
+      radius,
+    );
+}
+
+export const isReliableEdge = (guide: Guide) => guide.deviation <= 1.6 * EDGE_DEVIATION;
+
+function getMiddle({ from, to }: Guide): Point {
+  return { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
+}
+
+/** Guides from each text line to the next one on its right that is level with it under `getY`. */
+export function linkRowNeighbors(lines: Guide[], getY: (point: Point) => number): Guide[] {
+  const nodes = lines.map(getMiddle).map((point) => ({ point, y: getY(point) }));
+  return nodes.flatMap(({ point, y }) => {
+    const candidates = nodes.filter(
+      (other) => other.point.x > point.x + 1 && Math.abs(other.y - y) < 0.5,
+    );
+    const nearest = maxBy(candidates, (other) => -other.point.x);
+    return nearest ? [{ from: point, to: nearest.point, deviation: TEXT_DEVIATION }] : [];
+  });
+}
+
+const ALIGNMENT_BIN_WIDTH = 0.4;
+const ALIGNMENT_BIN_COUNT = 2048;
+
+/** The number of pairs of `points` that lie on a common line of the column pencil. */
+function countAlignedPairs(
+  points: Point[],
+  { slope, convergence }: Pencil,
+  histogram: Float32Array,
+): number {
+  histogram.fill(0);
+  let pairCount = 0;
+  for (const { x, y } of points) {
+    const intercept = (x - slope * y) / (1 - convergence * y);
+    const position = intercept / ALIGNMENT_BIN_WIDTH + ALIGNMENT_BIN_COUNT / 2;
+    const bin = Math.floor(position);
+    if (!(bin >= 1 && bin < ALIGNMENT_BIN_COUNT - 2)) continue;
+    const weight = position - bin;
+    pairCount += histogram[bin]! * (1 - weight) + histogram[bin + 1]! * weight;
+    histogram[bin - 1]! += (1 - weight) / 2;
+    histogram[bin]! += 1 - weight / 2;
+    histogram[bin + 1]! += (1 + weight) / 2;
+    histogram[bin + 2]! += weight / 2;
+  }
+  return pairCount;
+}
+
+/** For sheets without vertical rules: the pencil that best aligns the starts, middles or ends of `lines`. */
+export function findAlignmentPencil(lines: Guide[]): Pencil {
+  const anchorSets = [
+    lines.map((line) => line.from),
+    lines.map(getMiddle),
+    lines.map((line) => line.to),
+  ];
+  const bounds = getBounds(anchorSets.flat());
+  const extent = Math.max(getWidth(bounds), getHeight(bounds), 1);
+  const histogram = new Float32Array(ALIGNMENT_BIN_COUNT);
+  const scorePencil = (pencil: Pencil) => {
+    const prior = 1 - 0.3 * Math.abs(pencil.slope) - 0.15 * Math.abs(pencil.convergence * extent);
+    return (
+      prior *
+      anchorSets.reduce((sum, points) => sum + countAlignedPairs(points, pencil, histogram), 1)
+    );
+  };
+  let best = PARALLEL_PENCIL;
+  for (const { step, radius } of [
+    { step: 0.02, radius: 15 },
+    { step: 0.004, radius: 5 },
+  ]) {
+    const offsets = Array.from({ length: 2 * radius + 1 }, (_, index) => (index - radius) * step);
+    const { slope, convergence } = best;
+    const candidates = offsets.flatMap((slopeOffset) =>
+      offsets.map((offset) => ({
+        slope: slope + slopeOffset,
+        convergence: convergence + (1.5 * offset) / extent,
+      })),
+    );
+    best = maxBy(candidates, scorePencil) ?? best;
+  }
+  return best;
+}

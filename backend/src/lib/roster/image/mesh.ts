@@ -1,0 +1,130 @@
+import { getHeight, getWidth, type Point, type Rectangle } from "../table/geometry";
+import { clamp, sumBy } from "../table/statistics";
+import type { Guide } from "./perspective";
+
+/** A linear combination of node values. */
+type Terms = { node: number; factor: number }[];
+
+// Lengths are in text heights. Curl and folds bend a row quickly along its length, while adjacent
+// rows bend alike, so nodes are denser along x.
+const NODE_SPACING = { x: 4, y: 8 };
+const MAX_NODE_COUNT = { x: 32, y: 12 };
+/** Prior standard deviations of the finite differences between nodes. */
+const BEND_DEVIATION = 0.06;
+const TWIST_DEVIATION = 0.06;
+const STRETCH_DEVIATION = 1;
+const OFFSET_DEVIATION = 10;
+/** The slope error at which a guide loses most of its weight, for each reweighting pass. */
+const OUTLIER_SLOPES = [0.12, 0.06, 0.03];
+
+/** Normal equations with a symmetric band matrix, of which the upper half is stored. */
+class BandedSystem {
+  private readonly matrix: Float64Array;
+  private readonly vector: Float64Array;
+
+  constructor(
+    private readonly size: number,
+    private readonly bandwidth: number,
+  ) {
+    this.matrix = new Float64Array(size * bandwidth);
+    this.vector = new Float64Array(size);
+  }
+
+  addEquation(terms: Terms, target: number, deviation: number): void {
+    const weight = 1 / deviation ** 2;
+    for (const row of terms) {
+      this.vector[row.node]! += weight * row.factor * target;
+      for (const column of terms) {
+        if (column.node < row.node) continue;
+        this.matrix[row.node * this.bandwidth + column.node - row.node]! +=
+          weight * row.factor * column.factor;
+      }
+    }
+  }
+
+  /** Gaussian elimination in place; the matrix is positive definite, so it needs no pivoting. */
+  solve(): Float64Array {
+    const { matrix, vector, size, bandwidth } = this;
+    for (let pivot = 0; pivot < size; pivot++) {
+      const width = Math.min(bandwidth, size - pivot);
+      for (let offset = 1; offset < width; offset++) {
+        const factor = matrix[pivot * bandwidth + offset]! / matrix[pivot * bandwidth]!;
+        if (factor === 0) continue;
+        vector[pivot + offset]! -= factor * vector[pivot]!;
+        for (let column = offset; column < width; column++) {
+          matrix[(pivot + offset) * bandwidth + column - offset]! -=
+            factor * matrix[pivot * bandwidth + column]!;
+        }
+      }
+    }
+    for (let row = size - 1; row >= 0; row--) {
+      for (let offset = 1; offset < Math.min(bandwidth, size - row); offset++) {
+        vector[row]! -= matrix[row * bandwidth + offset]! * vector[row + offset]!;
+      }
+      vector[row]! /= matrix[row * bandwidth]!;
+    }
+    return vector;
+  }
+}
+
+function addSmoothnessPrior(system: BandedSystem, columnCount: number, rowCount: number): void {
+  for (let node = 0; node < columnCount * rowCount; node++) {
+    const addStencil = (offsets: number[], factors: number[], deviation: number) => {
+      const terms = offsets.map((offset, index) => ({
+        node: node + offset,
+        factor: factors[index]!,
+      }));
+      system.addEquation(terms, 0, deviation);
+    };
+    const columnsAfter = columnCount - 1 - Math.floor(node / rowCount);
+    const hasRowBelow = node % rowCount < rowCount - 1;
+    addStencil([0], [1], OFFSET_DEVIATION);
+    if (hasRowBelow) addStencil([0, 1], [1, -1], STRETCH_DEVIATION);
+    if (columnsAfter >= 2) addStencil([0, rowCount, 2 * rowCount], [1, -2, 1], BEND_DEVIATION);
+    if (columnsAfter >= 1 && hasRowBelow)
+      addStencil([0, 1, rowCount, rowCount + 1], [1, -1, -1, 1], TWIST_DEVIATION);
+  }
+}
+
+/** Fits a smooth field d over `area` such that y + d is equal at both ends of each guide. */
+export function fitDisplacement(guides: Guide[], area: Rectangle): (point: Point) => number {
+  const columnCount = clamp(Math.ceil(getWidth(area) / NODE_SPACING.x), 2, MAX_NODE_COUNT.x);
+  const rowCount = clamp(Math.ceil(getHeight(area) / NODE_SPACING.y), 2, MAX_NODE_COUNT.y);
+  const interpolate = ({ x, y }: Point, sign: number): Terms => {
+    const column = clamp((x - area.left) / getWidth(area), 0, 0.9999) * (columnCount - 1);
+    const row = clamp((y - area.top) / getHeight(area), 0, 0.9999) * (rowCount - 1);
+    const node = Math.floor(column) * rowCount + Math.floor(row);
+    const weightX = column - Math.floor(column);
+    const weightY = row - Math.floor(row);
+    return [
+      { node, factor: sign * (1 - weightX) * (1 - weightY) },
+      { node: node + 1, factor: sign * (1 - weightX) * weightY },
+      { node: node + rowCount, factor: sign * weightX * (1 - weightY) },
+      { node: node + rowCount + 1, factor: sign * weightX * weightY },
+    ];
+  };
+  const equations = guides.map((guide) => ({
+    guide,
+    terms: [...interpolate(guide.to, 1), ...interpolate(guide.from, -1)],
+  }));
+  const bandwidth = equations.reduce(
+    (widest, { terms }) =>
+      Math.max(widest, Math.abs(terms[0]!.node - terms[4]!.node) + rowCount + 2),
+    2 * rowCount + 1,
+  );
+
+  let values: Float64Array = new Float64Array(columnCount * rowCount);
+  const evaluate = (terms: Terms) => sumBy(terms, ({ node, factor }) => values[node]! * factor);
+  for (const outlierSlope of OUTLIER_SLOPES) {
+    const system = new BandedSystem(values.length, bandwidth);
+    addSmoothnessPrior(system, columnCount, rowCount);
+    for (const { guide, terms } of equations) {
+      const target = guide.from.y - guide.to.y;
+      const tolerance = outlierSlope * Math.abs(guide.to.x - guide.from.x) + guide.deviation;
+      const residual = (evaluate(terms) - target) / tolerance;
+      system.addEquation(terms, target, guide.deviation * (1 + residual ** 2));
+    }
+    values = system.solve();
+  }
+  return (point) => evaluate(interpolate(point, 1));
+}

@@ -1,0 +1,168 @@
+import sharp from "sharp";
+import {
+  getFrame,
+  getIntersection,
+  type Point,
+  type PointTransform,
+  type Rectangle,
+  type Size,
+} from "../table/geometry";
+
+/** One byte a pixel, row by row. Pixel (x, y) covers the unit square whose top left is (x, y). */
+export interface GrayImage extends Size {
+  pixels: Uint8Array;
+}
+
+/** Red, green and blue bytes first in each pixel. */
+export interface ColorImage extends Size {
+  pixels: Uint8Array;
+  channels: 3 | 4;
+}
+
+/** `warpImage` evaluates its transform at this pixel interval and interpolates in between. */
+const WARP_BLOCK_SIZE = 16;
+const OUTSIDE_LEVEL = 160;
+
+export function createImage({ width, height }: Size): GrayImage {
+  return { width, height, pixels: new Uint8Array(width * height) };
+}
+
+export function getLevel({ width, pixels }: GrayImage, { x, y }: Point): number {
+  return pixels[Math.floor(y) * width + Math.floor(x)] ?? 0;
+}
+
+export function convertToGray(image: ColorImage): GrayImage {
+  const { pixels, channels } = image;
+  const gray = createImage(image);
+  const output = gray.pixels;
+  for (let index = 0, offset = 0; index < output.length; index++, offset += channels) {
+    output[index] =
+      (77 * pixels[offset]! + 150 * pixels[offset + 1]! + 29 * pixels[offset + 2]!) >> 8;
+  }
+  return gray;
+}
+
+export function scaleImage(image: GrayImage, scale: number): Promise<GrayImage> {
+  const width = Math.max(1, Math.round(image.width * scale));
+  const height = Math.max(1, Math.round(image.height * scale));
+  return resizeImage(image, { width, height });
+}
+
+export async function resizeImage(image: GrayImage, { width, height }: Size): Promise<GrayImage> {
+  if (width === image.width && height === image.height) return image;
+  const buffer = await sharp(image.pixels, {
+    raw: { width: image.width, height: image.height, channels: 1 },
+  })
+    .resize(width, height, { fit: "fill", kernel: "cubic" })
+    .toColourspace("b-w")
+    .raw()
+    .toBuffer();
+  return { width, height, pixels: new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.length) };
+}
+
+export function transposeImage({ width, height, pixels }: GrayImage): GrayImage {
+  const transposed = createImage({ width: height, height: width });
+  const output = transposed.pixels;
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) output[x * height + y] = pixels[y * width + x]!;
+  }
+  return transposed;
+}
+
+function sampleBilinear({ width, height, pixels }: GrayImage, x: number, y: number): number {
+  if (!(x >= 0 && y >= 0 && x <= width && y <= height)) return OUTSIDE_LEVEL;
+  const sampleX = x < 0.5 ? 0 : x - 0.5;
+  const sampleY = y < 0.5 ? 0 : y - 0.5;
+  const column = sampleX | 0;
+  const row = sampleY | 0;
+  const upperIndex = row * width + column;
+  const lowerIndex = row + 1 < height ? upperIndex + width : upperIndex;
+  const step = column + 1 < width ? 1 : 0;
+  const weightX = sampleX - column;
+  const upper = pixels[upperIndex]! + (pixels[upperIndex + step]! - pixels[upperIndex]!) * weightX;
+  const lower = pixels[lowerIndex]! + (pixels[lowerIndex + step]! - pixels[lowerIndex]!) * weightX;
+  return (upper + (lower - upper) * (sampleY - row) + 0.5) | 0;
+}
+
+/** Renders an image of `size` whose point p shows `source` at `toSource(p)`. */
+export function warpImage(source: GrayImage, size: Size, toSource: PointTransform): GrayImage {
+  const output = createImage(size);
+  const { width, height, pixels } = output;
+  const nodeCount = Math.ceil(width / WARP_BLOCK_SIZE) + 1;
+  const mapNodes = (y: number) =>
+    Array.from({ length: nodeCount }, (_, index) => toSource({ x: index * WARP_BLOCK_SIZE, y }));
+  const nodeXs = new Float64Array(nodeCount);
+  const nodeYs = new Float64Array(nodeCount);
+  let lowerNodes = mapNodes(0);
+  let upperNodes = lowerNodes;
+  for (let y = 0; y < height; y++) {
+    if (y % WARP_BLOCK_SIZE === 0)
+      [upperNodes, lowerNodes] = [lowerNodes, mapNodes(y + WARP_BLOCK_SIZE)];
+    const weightY = ((y % WARP_BLOCK_SIZE) + 0.5) / WARP_BLOCK_SIZE;
+    for (let node = 0; node < nodeCount; node++) {
+      const upper = upperNodes[node]!;
+      const lower = lowerNodes[node]!;
+      nodeXs[node] = upper.x + (lower.x - upper.x) * weightY;
+      nodeYs[node] = upper.y + (lower.y - upper.y) * weightY;
+    }
+    sampleRow(source, nodeXs, nodeYs, pixels.subarray(y * width, (y + 1) * width));
+  }
+  return output;
+}
+
+function sampleRow(
+  source: GrayImage,
+  nodeXs: Float64Array,
+  nodeYs: Float64Array,
+  row: Uint8Array,
+): void {
+  for (let node = 0, x = 0; x < row.length; node++) {
+    const stepX = (nodeXs[node + 1]! - nodeXs[node]!) / WARP_BLOCK_SIZE;
+    const stepY = (nodeYs[node + 1]! - nodeYs[node]!) / WARP_BLOCK_SIZE;
+    let sourceX = nodeXs[node]! + stepX / 2;
+    let sourceY = nodeYs[node]! + stepY / 2;
+    const end = Math.min(row.length, x + WARP_BLOCK_SIZE);
+    for (; x < end; x++, sourceX += stepX, sourceY += stepY)
+      row[x] = sampleBilinear(source, sourceX, sourceY);
+  }
+}
+
+/** Rounds `rectangle` to whole pixels inside an image of `size`. */
+export function snapToPixels({ left, top, right, bottom }: Rectangle, size: Size): Rectangle {
+  return getIntersection(getFrame(size), {
+    left: Math.round(left),
+    top: Math.round(top),
+    right: Math.round(right),
+    bottom: Math.round(bottom),
+  });
+}
+
+export function cropImage(image: GrayImage, rectangle: Rectangle): GrayImage {
+  const { left, top, right, bottom } = snapToPixels(rectangle, image);
+  const crop = createImage({ width: Math.max(0, right - left), height: Math.max(0, bottom - top) });
+  for (let y = 0; y < crop.height; y++) {
+    const offset = (top + y) * image.width + left;
+    crop.pixels.set(image.pixels.subarray(offset, offset + crop.width), y * crop.width);
+  }
+  return crop;
+}
+
+export function fillRectangle(image: GrayImage, rectangle: Rectangle, level: number): void {
+  const { left, top, right, bottom } = snapToPixels(rectangle, image);
+  for (let y = top; y < bottom; y++) {
+    for (let x = left; x < right; x++) image.pixels[y * image.width + x] = level;
+  }
+}
+
+/** The level below which `fraction` of the pixels lie. Large images are subsampled. */
+export function getLevelQuantile({ pixels }: GrayImage, fraction: number): number {
+  const stride = pixels.length > 100_000 ? 7 : 1;
+  const histogram = new Uint32Array(256);
+  for (let index = 0; index < pixels.length; index += stride) histogram[pixels[index]!]!++;
+  let remainingCount = (fraction * pixels.length) / stride;
+  for (let level = 0; level < 255; level++) {
+    remainingCount -= histogram[level]!;
+    if (remainingCount <= 0) return level;
+  }
+  return 255;
+}

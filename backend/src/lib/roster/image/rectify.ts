@@ -1,0 +1,168 @@
+import {
+  getBounds,
+  getCorners,
+  getFrame,
+  getIntersection,
+  padRectangle,
+  rotatePoint,
+  transposePoint,
+  type Point,
+  type PointTransform,
+} from "../table/geometry";
+import { getFraction, getMedian, getQuantile } from "../table/statistics";
+import {
+  findAlignmentPencil,
+  isReliableEdge,
+  linkRowNeighbors,
+  TEXT_DEVIATION,
+  traceEdgeGuides,
+} from "./guides";
+import { fitDisplacement } from "./mesh";
+import {
+  createHomography,
+  fitPencil,
+  getSlope,
+  transformGuide,
+  type Guide,
+  type InvertibleTransform,
+} from "./perspective";
+import type { GrayImage } from "./raster";
+import { isElongated, type TextSurvey } from "./survey";
+import { getSheetScale, renderView, type View } from "./view";
+
+// Lengths are in text heights.
+const TRACING_MARGIN = { x: 100, y: 10 };
+/** A survey with fewer lines may have found only the names of a grid of single letters. */
+const MIN_COMPLETE_LINE_COUNT = 40;
+const SHEET_MARGIN = 3;
+const MIN_DIRECTED_LINE_LENGTH = 3;
+/** In radians. Screenshots and scans within this of a right angle are not resampled at a slant. */
+const SNAP_ANGLE = 0.01;
+
+const getEndpoints = (guides: Guide[]) => guides.flatMap(({ from, to }) => [from, to]);
+
+/** Rotates the text upright, centers it and scales it to a text height of 1. */
+function createDeskewTransform({ lines, angle, textHeight }: TextSurvey): InvertibleTransform {
+  const rightAngle = (Math.round(angle / (Math.PI / 2)) * Math.PI) / 2;
+  const rotation = Math.abs(angle - rightAngle) < SNAP_ANGLE ? rightAngle : angle;
+  const centerX = getMedian(lines.map((line) => line.center.x));
+  const centerY = getMedian(lines.map((line) => line.center.y));
+  return {
+    toSheet: ({ x, y }) =>
+      rotatePoint({ x: (x - centerX) / textHeight, y: (y - centerY) / textHeight }, -rotation),
+    toImage(point) {
+      const { x, y } = rotatePoint(point, rotation);
+      return { x: centerX + x * textHeight, y: centerY + y * textHeight };
+    },
+  };
+}
+
+/** The center line of each text line that runs in the reading direction, left to right. */
+function createTextGuides(survey: TextSurvey, toSheet: PointTransform): Guide[] {
+  return survey.lines
+    .map((line) => {
+      const offset = rotatePoint(
+        { x: line.length / 2, y: 0 },
+        isElongated(line) ? line.angle : survey.angle,
+      );
+      const first = toSheet({ x: line.center.x - offset.x, y: line.center.y - offset.y });
+      const second = toSheet({ x: line.center.x + offset.x, y: line.center.y + offset.y });
+      const [from, to] = first.x < second.x ? [first, second] : [second, first];
+      return { from, to, deviation: TEXT_DEVIATION };
+    })
+    .filter((guide) => Math.abs(getSlope(guide)) < 0.7);
+}
+
+const isDirected = ({ from, to }: Guide) => to.x - from.x >= MIN_DIRECTED_LINE_LENGTH;
+
+/** True if long edges lie far enough apart to locate their vanishing point. */
+function determinesPencil(guides: Guide[]): boolean {
+  const intercepts = guides
+    .filter(isReliableEdge)
+    .map((guide) => guide.from.y - getSlope(guide) * guide.from.x);
+  return (
+    intercepts.length >= 20 && getQuantile(intercepts, 0.85) - getQuantile(intercepts, 0.15) > 12
+  );
+}
+
+/** Removes the curl and folds that remain after the homography. `verticalEdges` are transposed. */
+function fitFlattening(
+  horizontalEdges: Guide[],
+  verticalEdges: Guide[],
+  lines: Guide[],
+): InvertibleTransform {
+  const points = getEndpoints([...horizontalEdges, ...lines]);
+  const area = padRectangle(getBounds(points), SHEET_MARGIN);
+  const rowGuides = [...horizontalEdges, ...lines.filter(isDirected)];
+  let getOffsetY = fitDisplacement(rowGuides, area);
+  // Each fit brings more cells of a row level, and their links then constrain the next fit.
+  for (let iteration = 0; iteration < (determinesPencil(horizontalEdges) ? 0 : 2); iteration++) {
+    const links = linkRowNeighbors(lines, (point) => point.y + getOffsetY(point));
+    getOffsetY = fitDisplacement([...rowGuides, ...links], area);
+  }
+  const transposedArea = padRectangle(getBounds(points.map(transposePoint)), SHEET_MARGIN);
+  const getTransposedOffset = fitDisplacement(verticalEdges.filter(isReliableEdge), transposedArea);
+  const getOffsetX = (point: Point) => getTransposedOffset(transposePoint(point));
+  return {
+    toSheet: (point) => ({ x: point.x + getOffsetX(point), y: point.y + getOffsetY(point) }),
+    toImage(point) {
+      // The offsets vary slowly, so two fixed-point iterations invert them.
+      const estimate = { x: point.x - getOffsetX(point), y: point.y - getOffsetY(point) };
+      return { x: point.x - getOffsetX(estimate), y: point.y - getOffsetY(estimate) };
+    },
+  };
+}
+
+function fitSheetTransform(
+  edges: { horizontal: Guide[]; vertical: Guide[] },
+  lines: Guide[],
+): InvertibleTransform {
+  const isAxisAligned = (guides: Guide[]) =>
+    getFraction(guides.filter(isReliableEdge), (guide) => Math.abs(getSlope(guide)) < 0.001) > 0.6;
+  if (
+    isAxisAligned(edges.horizontal) &&
+    (isAxisAligned(edges.vertical) || !determinesPencil(edges.vertical))
+  ) {
+    return { toSheet: (point) => point, toImage: (point) => point };
+  }
+  const homography = createHomography(
+    fitPencil([...edges.horizontal, ...lines.filter(isDirected)]),
+    determinesPencil(edges.vertical) ? fitPencil(edges.vertical) : findAlignmentPencil(lines),
+  );
+  const toTransposedSheet: PointTransform = (point) =>
+    transposePoint(homography.toSheet(transposePoint(point)));
+  const flattening = fitFlattening(
+    edges.horizontal.map((guide) => transformGuide(guide, homography.toSheet)),
+    edges.vertical.map((guide) => transformGuide(guide, toTransposedSheet)),
+    lines.map((guide) => transformGuide(guide, homography.toSheet)),
+  );
+  return {
+    toSheet: (point) => flattening.toSheet(homography.toSheet(point)),
+    toImage: (point) => homography.toImage(flattening.toImage(point)),
+  };
+}
+
+/** Renders the part of `source` that holds text with horizontal rows and vertical columns. */
+export async function rectifySheet(source: GrayImage, survey: TextSurvey): Promise<View> {
+  const deskew = createDeskewTransform(survey);
+  const lines = createTextGuides(survey, deskew.toSheet);
+  const corners = getCorners(getFrame(source)).map(deskew.toSheet);
+  const tracingArea = getIntersection(
+    padRectangle(getBounds(getEndpoints(lines)), TRACING_MARGIN.x, TRACING_MARGIN.y),
+    getBounds(corners),
+  );
+  const edges = await traceEdgeGuides(source, deskew.toImage, tracingArea, lines);
+  const { toSheet, toImage } = fitSheetTransform(edges, lines);
+
+  // Rules extend the area to cells whose text the survey missed.
+  const content = [
+    ...getEndpoints([...lines, ...edges.horizontal.filter(isReliableEdge)]),
+    ...getEndpoints(edges.vertical.filter(isReliableEdge)).map(transposePoint),
+  ];
+  const marginX = lines.length < MIN_COMPLETE_LINE_COUNT ? TRACING_MARGIN.x : SHEET_MARGIN;
+  const area = getIntersection(
+    padRectangle(getBounds(content.map(toSheet)), marginX, SHEET_MARGIN),
+    getBounds([...corners, ...content].map(toSheet)),
+  );
+  return renderView(source, (point) => deskew.toImage(toImage(point)), area, getSheetScale(area));
+}

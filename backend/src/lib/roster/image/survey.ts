@@ -1,0 +1,143 @@
+import { cropLine } from "../ocr/crop";
+import { decodeBestPath } from "../ocr/ctc";
+import { detectText, findTextCores } from "../ocr/detect";
+import { recognizeCrops } from "../ocr/recognize";
+import { getLength, padRectangle, rotatePoint, type PointTransform } from "../table/geometry";
+import { getMedian, maxBy, sumBy } from "../table/statistics";
+import type { OrientedBox } from "./components";
+import { findTextBand } from "./profiles";
+import { scaleImage, warpImage, type GrayImage } from "./raster";
+
+/** A coarse description of the text in an image, in its pixels. */
+export interface TextSurvey {
+  lines: OrientedBox[];
+  /** The reading direction, in radians clockwise from the x axis. */
+  angle: number;
+  /** The typical height of a digit or capital letter. */
+  textHeight: number;
+}
+
+/** The second size is used only when the text is too small for the first. */
+const DETECTION_PIXEL_COUNTS = [400_000, 1_400_000];
+const MIN_CORE_THICKNESS = 3;
+const MIN_LINE_COUNT = 8;
+const DIRECTION_SAMPLE_SIZE = 8;
+const HEIGHT_SAMPLE_SIZE = 40;
+const MAX_SAMPLE_ASPECT_RATIO = 6;
+/** A direction whose samples yield this many confident characters needs no comparison. */
+const DECISIVE_CHARACTER_COUNT = 20;
+/** Characters that do not look like a character when upside down. */
+const ASYMMETRIC_CHARACTER = /[2-57ABCDFGJKPQRTUVYacefghjkrtvy]/;
+const QUARTER_TURN = Math.PI / 2;
+
+export const isElongated = (line: OrientedBox) => line.length >= 2.5 * line.thickness;
+
+function sampleEvenly<Item>(items: Item[], count: number): Item[] {
+  if (items.length <= count) return items;
+  return Array.from(
+    { length: count },
+    (_, index) => items[Math.floor(((index + 0.5) * items.length) / count)]!,
+  );
+}
+
+/** Maps coordinates along and across a line, relative to its center, to the image. */
+function createLineTransform({ center, angle }: OrientedBox): PointTransform {
+  return (point) => {
+    const { x, y } = rotatePoint(point, angle);
+    return { x: center.x + x, y: center.y + y };
+  };
+}
+
+async function detectLines(image: GrayImage): Promise<OrientedBox[]> {
+  let lines: OrientedBox[] = [];
+  for (const pixelCount of DETECTION_PIXEL_COUNTS) {
+    const scale = Math.min(2, Math.sqrt(pixelCount / image.pixels.length));
+    const cores = findTextCores(await detectText(await scaleImage(image, scale)));
+    lines = cores.map(({ center, angle, length, thickness }) => ({
+      center: { x: center.x / scale, y: center.y / scale },
+      angle,
+      length: length / scale,
+      thickness: thickness / scale,
+    }));
+    const thickness = getMedian(cores.map((core) => core.thickness));
+    if (cores.length >= MIN_LINE_COUNT && thickness >= MIN_CORE_THICKNESS) break;
+  }
+  return lines;
+}
+
+function measureInkHeight(image: GrayImage, line: OrientedBox): number {
+  const size = { width: 128, height: 64 };
+  const step = (4 * line.thickness) / size.height;
+  const length = Math.min(line.length, 12 * line.thickness);
+  const toImage = createLineTransform(line);
+  const patch = warpImage(image, size, ({ x, y }) =>
+    toImage({ x: (x / size.width - 0.5) * length, y: (y - size.height / 2) * step }),
+  );
+  return getLength(findTextBand(patch)) * step;
+}
+
+/** The lines within 30 degrees of the axis of `angle`, each turned to point along `angle`. */
+function alignLines(lines: OrientedBox[], angle: number): OrientedBox[] {
+  return lines
+    .map((line) => ({
+      ...line,
+      angle: line.angle + Math.PI * Math.round((angle - line.angle) / Math.PI),
+    }))
+    .filter((line) => Math.abs(line.angle - angle) < Math.PI / 6);
+}
+
+async function countConfidentCharacters(image: GrayImage, lines: OrientedBox[]): Promise<number> {
+  const crops = lines.map((line) => {
+    const height = measureInkHeight(image, line);
+    const start = -(line.length + line.thickness) / 2;
+    const end = Math.min(-start, start + MAX_SAMPLE_ASPECT_RATIO * height);
+    const bounds = { left: start, right: end, top: -height / 2, bottom: height / 2 };
+    const area = { bounds, clip: padRectangle(bounds, 0.4 * height) };
+    return cropLine(image, createLineTransform(line), area, { inkHeight: 26, stretch: 0.8 }).image;
+  });
+  return (await recognizeCrops(crops))
+    .flatMap(decodeBestPath)
+    .filter(
+      ({ character, probability }) => probability > 0.95 && ASYMMETRIC_CHARACTER.test(character),
+    ).length;
+}
+
+/** Of the four directions along and across the dominant axis, the lines of the most legible. */
+async function findReadableLines(image: GrayImage, lines: OrientedBox[]): Promise<OrientedBox[]> {
+  const axis =
+    Math.atan2(
+      sumBy(lines, (line) => line.length * Math.sin(4 * line.angle)),
+      sumBy(lines, (line) => line.length * Math.cos(4 * line.angle)),
+    ) / 4;
+  const candidates: { lines: OrientedBox[]; score: number }[] = [];
+  for (const turnCount of [0, 1, 3, 2]) {
+    const aligned = alignLines(lines, axis + turnCount * QUARTER_TURN);
+    if (aligned.length <= 0.15 * lines.length) continue;
+    const samples = sampleEvenly(aligned, DIRECTION_SAMPLE_SIZE);
+    const characterCount = await countConfidentCharacters(image, samples);
+    if (characterCount >= DECISIVE_CHARACTER_COUNT && aligned.length > 0.7 * lines.length)
+      return aligned;
+    // Most pictures are upright, and a sheet with rotated headings has legible text on both axes.
+    const prior = turnCount === 0 ? 1.5 : 1;
+    candidates.push({
+      lines: aligned,
+      score: (prior * (characterCount + 0.5) * Math.sqrt(aligned.length)) / samples.length,
+    });
+  }
+  return maxBy(candidates, ({ score }) => score)?.lines ?? [];
+}
+
+/** Returns null for an image without text. */
+export async function surveyText(image: GrayImage): Promise<TextSurvey | null> {
+  const lines = await detectLines(image);
+  const readableLines = await findReadableLines(image, lines.filter(isElongated));
+  if (readableLines.length === 0) return null;
+  const heights = sampleEvenly(readableLines, HEIGHT_SAMPLE_SIZE).map((line) =>
+    measureInkHeight(image, line),
+  );
+  return {
+    lines,
+    angle: getMedian(readableLines.map((line) => line.angle)),
+    textHeight: getMedian(heights),
+  };
+}

@@ -1,0 +1,173 @@
+import { cropLine, type CropStyle, type LineCrop } from "../ocr/crop";
+import { decodeBestPath, type Frame } from "../ocr/ctc";
+import { decodeReading, type Lexicon, type Reading } from "../ocr/reading";
+import { recognizeCrops } from "../ocr/recognize";
+import {
+  containsPoint,
+  getCenterY,
+  getFrame,
+  getGaps,
+  getHeight,
+  getLength,
+  getMidpoint,
+  getOverlap,
+  getWidth,
+  mergeIntervals,
+  type Interval,
+} from "../table/geometry";
+import { TEXT_HEIGHT, type TextBox } from "../table/layout";
+import { maxBy } from "../table/statistics";
+import type { GrayImage } from "./raster";
+import type { RuleMasks } from "./rules";
+import { isDash, type Segment } from "./segments";
+import { hasStrikeLine } from "./strikeout";
+import { padUpToRules } from "./strokes";
+import type { View } from "./view";
+
+/** The frames of one recognition pass, each with its x coordinate on the sheet. */
+type Pass = { x: number; frame: Frame }[];
+
+/** The first style is narrow, for speed. The others apply to segments that remain doubtful. */
+const CROP_STYLES: CropStyle[] = [
+  { inkHeight: 32, stretch: 0.85 },
+  { inkHeight: 30, stretch: 1.35 },
+];
+const RETRY_CONFIDENCE = 0.93;
+const CLIP_PADDING = { x: 4, y: 3 };
+/** In line heights. */
+const MIN_WORD_GAP = 0.25;
+const TRUNCATED_CONFIDENCE = 0.5;
+
+const DASH_FRAME: Frame = new Map([["-", 1]]);
+const SPACE_FRAME: Frame = new Map([[" ", 1]]);
+
+function getWordGaps(segment: Segment): Interval[] {
+  return getGaps(segment.inkRuns).filter(
+    (gap) => getLength(gap) >= MIN_WORD_GAP * Math.min(TEXT_HEIGHT, getHeight(segment)),
+  );
+}
+
+/** The recognizer often omits spaces, so a space is inserted where the ink has a clear gap. */
+function insertSpaces(pass: Pass, segment: Segment): Pass {
+  const emissions = decodeBestPath(pass.map(({ frame }) => frame));
+  const spaces = getWordGaps(segment).flatMap((gap) => {
+    const nextIndex = emissions.findIndex(
+      ({ frameIndex }) => pass[frameIndex]!.x > getMidpoint(gap),
+    );
+    const [previous, next] = [emissions[nextIndex - 1], emissions[nextIndex]];
+    if (!previous || !next || previous.character === " " || next.character === " ") return [];
+    const between = pass.slice(previous.frameIndex + 1, next.frameIndex);
+    // A narrow "1" leaves a gap on each side.
+    const isNearOne = /1[\d:.]|[\d:.]1/.test(previous.character + next.character);
+    const isWide = getLength(gap) >= (isNearOne ? 0.7 : 0.45) * getHeight(segment);
+    const isPlausible = !isNearOne && between.some(({ frame }) => (frame.get(" ") ?? 0) > 0.02);
+    return isWide || isPlausible ? [maxBy(between, ({ frame }) => frame.get("") ?? 0)] : [];
+  });
+  return pass.map((step) => (spaces.includes(step) ? { x: step.x, frame: SPACE_FRAME } : step));
+}
+
+function decodePasses(passes: Pass[], lexicon: Lexicon): Reading {
+  return decodeReading(
+    passes.map((pass) => pass.map(({ frame }) => frame)),
+    lexicon,
+  );
+}
+
+interface RecognizedSegment {
+  segment: Segment;
+  passes: Pass[];
+  isStruckOut: boolean;
+  maxConfidence: number;
+}
+
+function createTextBox(recognized: RecognizedSegment, lexicon: Lexicon): TextBox {
+  const { segment, passes, isStruckOut, maxConfidence } = recognized;
+  const { left, top, right, bottom } = segment;
+  const reading = decodePasses(passes, lexicon);
+  return {
+    left,
+    top,
+    right,
+    bottom,
+    ...reading,
+    confidence: Math.min(reading.confidence, maxConfidence),
+    isStruckOut,
+    wordGaps: getWordGaps(segment),
+    slice(range) {
+      const inkRuns = segment.inkRuns.filter((run) => getOverlap(run, range) > 0);
+      const [extent] = mergeIntervals(inkRuns, Infinity);
+      if (!extent) return null;
+      const part = createTextBox(
+        {
+          ...recognized,
+          segment: {
+            ...segment,
+            inkRuns,
+            left: Math.max(extent.start, range.start),
+            right: Math.min(extent.end, range.end),
+          },
+          passes: passes.map((pass) => pass.filter(({ x }) => x >= range.start && x < range.end)),
+        },
+        lexicon,
+      );
+      return part.text === "" ? null : part;
+    },
+  };
+}
+
+/** True if the boundary of the picture may have cut characters off either end of `segment`. */
+function touchesFrame(segment: Segment, source: GrayImage, sheet: View): boolean {
+  const y = getCenterY(segment);
+  return [segment.left - 1.5, segment.right + 3].some(
+    (x) => !containsPoint(getFrame(source), sheet.toSource({ x, y })),
+  );
+}
+
+/** Specks, icons and pins: small or undetected marks that do not read clearly. */
+function isNoise(box: TextBox, segment: Segment): boolean {
+  const hasContent = /[\p{L}\d?/-]/u.test(box.text);
+  if (getWidth(box) > 2 * TEXT_HEIGHT) return false;
+  return !hasContent || (!segment.isDetected && box.confidence < 0.35);
+}
+
+/** Recognizes `segments` of the rectified `sheet` from the pixels of `source`. */
+export async function readSegments(
+  source: GrayImage,
+  sheet: View,
+  masks: RuleMasks,
+  segments: Segment[],
+  lexicon: Lexicon,
+): Promise<TextBox[]> {
+  const entries = segments.map((segment): RecognizedSegment => ({
+    segment,
+    passes: isDash(segment) ? [[{ x: segment.left, frame: DASH_FRAME }]] : [],
+    isStruckOut: !isDash(segment) && hasStrikeLine(sheet.image, segment),
+    maxConfidence: touchesFrame(segment, source, sheet) ? TRUNCATED_CONFIDENCE : 1,
+  }));
+
+  let pending = entries;
+  for (const style of CROP_STYLES) {
+    pending = pending.filter(
+      ({ passes }) => decodePasses(passes, lexicon).confidence < RETRY_CONFIDENCE,
+    );
+    const crops = pending.map(({ segment }): LineCrop =>
+      cropLine(
+        source,
+        sheet.toSource,
+        { bounds: segment, clip: padUpToRules(segment, CLIP_PADDING, masks, 2) },
+        style,
+      ),
+    );
+    const results = await recognizeCrops(crops.map((crop) => crop.image));
+    pending.forEach(({ segment, passes }, index) => {
+      const pass = results[index]!.map((frame, frameIndex) => ({
+        x: crops[index]!.getFrameX(frameIndex),
+        frame,
+      }));
+      passes.push(insertSpaces(pass, segment));
+    });
+  }
+  return entries
+    .map((entry) => createTextBox(entry, lexicon))
+    .filter((box, index) => !isNoise(box, segments[index]!));
+}

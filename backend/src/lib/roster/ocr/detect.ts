@@ -1,0 +1,80 @@
+import { findComponents, type Component } from "../image/components";
+import { createImage, getLevelQuantile, type GrayImage } from "../image/raster";
+import { clamp } from "../table/statistics";
+import { loadModels } from "./models";
+
+/** The detector needs both input dimensions to be multiples of this. */
+const INPUT_STRIDE = 32;
+/** Larger images are detected in bands, which bounds the memory that inference needs. */
+const MAX_BAND_PIXELS = 640_000;
+const BAND_OVERLAP = 32;
+const CHANNEL_MEANS = [0.485, 0.456, 0.406];
+const CHANNEL_DEVIATIONS = [0.229, 0.224, 0.225];
+/** Contrast is stretched, but no further than this range, so that noise does not become text. */
+const MIN_LEVEL_RANGE = 80;
+const CORE_THRESHOLD = 0.3 * 255;
+const MIN_CORE_MEAN = 0.55 * 255;
+
+const alignToStride = (length: number) => Math.ceil(length / INPUT_STRIDE) * INPUT_STRIDE;
+
+/** For each channel, the input value of each gray level. */
+function createLookupTables(image: GrayImage): Float32Array[] {
+  const white = Math.max(MIN_LEVEL_RANGE, getLevelQuantile(image, 0.998));
+  const black = Math.min(white - MIN_LEVEL_RANGE, getLevelQuantile(image, 0.002));
+  return CHANNEL_MEANS.map((mean, channel) =>
+    Float32Array.from(
+      { length: 256 },
+      (_, level) =>
+        (clamp((level - black) / (white - black), 0, 1) - mean) / CHANNEL_DEVIATIONS[channel]!,
+    ),
+  );
+}
+
+function createInput(
+  image: GrayImage,
+  tables: Float32Array[],
+  top: number,
+  width: number,
+  height: number,
+): Float32Array {
+  const input = new Float32Array(tables.length * width * height);
+  let index = 0;
+  for (const table of tables) {
+    for (let y = top; y < top + height; y++) {
+      const offset = Math.min(y, image.height - 1) * image.width;
+      for (let x = 0; x < width; x++)
+        input[index++] = table[image.pixels[offset + Math.min(x, image.width - 1)]!]!;
+    }
+  }
+  return input;
+}
+
+/** For each pixel, the probability (0 to 255) that it lies in the core of a text line. */
+export async function detectText(image: GrayImage): Promise<GrayImage> {
+  const { runDetector } = await loadModels();
+  const tables = createLookupTables(image);
+  const width = alignToStride(image.width);
+  const bandCount = Math.ceil((width * image.height) / MAX_BAND_PIXELS);
+  const bandHeight = Math.ceil(image.height / bandCount);
+  const textMap = createImage(image);
+  for (let top = 0; top < image.height; top += bandHeight) {
+    const bottom = Math.min(image.height, top + bandHeight);
+    const inputTop = Math.max(0, top - BAND_OVERLAP);
+    const height = alignToStride(Math.min(image.height, bottom + BAND_OVERLAP) - inputTop);
+    const input = createInput(image, tables, inputTop, width, height);
+    const { values } = await runDetector(input, [1, 3, height, width]);
+    for (let y = top; y < bottom; y++) {
+      const offset = (y - inputTop) * width;
+      for (let x = 0; x < image.width; x++)
+        textMap.pixels[y * image.width + x] = values[offset + x]! * 255;
+    }
+  }
+  return textMap;
+}
+
+/** A core is the central band of a text line: shorter and thinner than its ink. */
+export function findTextCores(textMap: GrayImage): Component[] {
+  return findComponents(textMap, CORE_THRESHOLD).filter(
+    (core) => core.meanLevel >= MIN_CORE_MEAN && core.length >= 3,
+  );
+}

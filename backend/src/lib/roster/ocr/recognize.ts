@@ -1,0 +1,68 @@
+import type { GrayImage } from "../image/raster";
+import type { Alphabet } from "./alphabet";
+import type { Frame } from "./ctc";
+import { loadModels } from "./models";
+
+export const CROP_HEIGHT = 48;
+/** The recognizer outputs one frame for this many pixels of crop width. */
+export const FRAME_WIDTH = 8;
+/** The sum of the crop widths in one inference call. */
+const MAX_BATCH_WIDTH = 2400;
+const MIN_CHARACTER_PROBABILITY = 0.001;
+
+function readFrame(probabilities: Float32Array, alphabet: Alphabet): Frame {
+  const frame: Frame = new Map();
+  for (const { classIndex, character } of alphabet) {
+    const probability = probabilities[classIndex]!;
+    if (probability >= MIN_CHARACTER_PROBABILITY)
+      frame.set(character, (frame.get(character) ?? 0) + probability);
+  }
+  // A glyph outside the alphabet decodes as an improbable blank.
+  if (frame.size === 0) frame.set("", MIN_CHARACTER_PROBABILITY);
+  return frame;
+}
+
+/** Narrower crops are padded by repeating their last column. */
+function createInput(crops: GrayImage[], width: number): Float32Array {
+  const planeSize = CROP_HEIGHT * width;
+  const input = new Float32Array(crops.length * 3 * planeSize);
+  crops.forEach((crop, cropIndex) => {
+    const offset = cropIndex * 3 * planeSize;
+    for (let y = 0; y < CROP_HEIGHT; y++) {
+      for (let x = 0; x < width; x++) {
+        const level = crop.pixels[y * crop.width + Math.min(x, crop.width - 1)]!;
+        input[offset + y * width + x] = level / 127.5 - 1;
+      }
+    }
+    input.copyWithin(offset + planeSize, offset, offset + planeSize);
+    input.copyWithin(offset + 2 * planeSize, offset, offset + planeSize);
+  });
+  return input;
+}
+
+/** Returns the CTC frames of each crop. Every crop is `CROP_HEIGHT` pixels high. */
+export async function recognizeCrops(crops: GrayImage[]): Promise<Frame[][]> {
+  const { runRecognizer, alphabet } = await loadModels();
+  const framesByCrop = new Map<GrayImage, Frame[]>();
+  // Batching by width minimises padding.
+  const queue = crops.toSorted((a, b) => b.width - a.width);
+  while (queue.length > 0) {
+    const width = Math.ceil(queue[0]!.width / FRAME_WIDTH) * FRAME_WIDTH;
+    const similarCount = queue.filter((crop) => crop.width >= 0.7 * width - FRAME_WIDTH).length;
+    const batch = queue.splice(0, Math.min(similarCount, Math.ceil(MAX_BATCH_WIDTH / width)));
+    const { values, dimensions } = await runRecognizer(createInput(batch, width), [
+      batch.length,
+      3,
+      CROP_HEIGHT,
+      width,
+    ]);
+    const [, frameCount = 0, classCount = 0] = dimensions;
+    batch.forEach((crop, cropIndex) => {
+      const frames = Array.from({ length: frameCount }, (_, frameIndex) =>
+        readFrame(values.subarray((cropIndex * frameCount + frameIndex) * classCount), alphabet),
+      );
+      framesByCrop.set(crop, frames);
+    });
+  }
+  return crops.map((crop) => framesByCrop.get(crop)!);
+}

@@ -1,0 +1,134 @@
+import { getCenterX, getLength, getMidpoint, getUnion, getWidth, type Interval } from "./geometry";
+import { TEXT_HEIGHT, type TextBox } from "./layout";
+import { comparePositions, getBandIndex, type Separator } from "./separators";
+import { maxBy, sumBy } from "./statistics";
+import type { TextRow } from "./text-rows";
+
+// A gutter is a column boundary that only white space marks.
+
+const SEARCH_STEP = TEXT_HEIGHT / 8;
+const CROSSING_VOTE = -1.5;
+/** Titles, section headings and notes run across columns without refuting them. */
+const LONE_CROSSING_VOTE = -0.25;
+const WORD_GAP_VOTE = 0.1;
+
+/** How much `row` supports a new boundary at `x`, given the `separators` found so far. */
+function getVote({ boxes }: TextRow, x: number, separators: Separator[]): number {
+  const nextIndex = boxes.findIndex((box) => box.right > x);
+  const [previous, next] = [boxes[nextIndex - 1], boxes[nextIndex]];
+  if (!next) return 0;
+  if (next.left < x) {
+    if (boxes.length === 1) return LONE_CROSSING_VOTE;
+    return next.wordGaps.some((gap) => gap.start <= x && x <= gap.end)
+      ? WORD_GAP_VOTE
+      : CROSSING_VOTE;
+  }
+  if (!previous) return 0;
+  if (getBandIndex(separators, getCenterX(previous)) !== getBandIndex(separators, getCenterX(next)))
+    return 0;
+  // The detector sometimes splits a line at an ordinary space.
+  return next.left - previous.right < 0.7 * TEXT_HEIGHT ? 0.3 : 1;
+}
+
+/** The contiguous rows with the highest sum of votes. */
+function findBestRange(votes: number[]): Interval & { score: number } {
+  let best = { start: 0, end: 0, score: 0 };
+  let start = 0;
+  let score = 0;
+  votes.forEach((vote, index) => {
+    if (score <= 0) [start, score] = [index, 0];
+    score += vote;
+    if (score > best.score) best = { start, end: index + 1, score };
+  });
+  return best;
+}
+
+function listCandidatePositions(rows: TextRow[]): number[] {
+  const bounds = getUnion(rows.flatMap((row) => row.boxes));
+  return Array.from(
+    { length: Math.max(0, getWidth(bounds) / SEARCH_STEP) },
+    (_, index) => bounds.left + index * SEARCH_STEP,
+  );
+}
+
+/** The range of `rows` along the best supported gutter: the body of the largest table. */
+export function findGutterRange(rows: TextRow[]): Interval {
+  const ranges = listCandidatePositions(rows).map((x) =>
+    findBestRange(rows.map((row) => getVote(row, x, []))),
+  );
+  return maxBy(ranges, (range) => range.score) ?? { start: 0, end: 0 };
+}
+
+/** Adds gutters to `known`, best supported first, while their votes reach `minScore`. */
+export function addGutters(rows: TextRow[], known: Separator[], minScore: number): Separator[] {
+  const separators = [...known];
+  const scorePosition = (x: number) => {
+    const votes = rows.map((row) => getVote(row, x, separators));
+    const clearCount = votes.filter((vote) => vote === 1).length;
+    const weakVotes = votes.filter((vote) => vote > 0 && vote < 1);
+    // Aligned spaces, as in "9:00 AM - 5:00 PM" on every row, are not a column boundary.
+    if (clearCount < Math.max(1, 0.15 * weakVotes.length)) return 0;
+    return sumBy(votes, (vote) => vote);
+  };
+  let candidates = listCandidatePositions(rows).map((x) => ({ x, score: scorePosition(x) }));
+  for (;;) {
+    candidates = candidates.filter(({ score }) => score >= minScore);
+    const best = maxBy(candidates, ({ score }) => score);
+    if (!best) return separators;
+    // Scores only fall as separators are added, so only the best candidate needs rescoring.
+    const previousScore = best.score;
+    best.score = scorePosition(best.x);
+    if (best.score < previousScore) continue;
+    const plateau = { start: best.x, end: best.x };
+    while (scorePosition(plateau.end + SEARCH_STEP) >= best.score) plateau.end += SEARCH_STEP;
+    separators.push({ position: getMidpoint(plateau), rules: [] });
+    separators.sort(comparePositions);
+    best.score = 0;
+  }
+}
+
+/** The separators that pass through `box`, not merely through one of its ends. */
+export function getCrossedSeparators(box: TextBox, separators: Separator[]): Separator[] {
+  const margin = Math.min(0.6 * TEXT_HEIGHT, 0.3 * getWidth(box));
+  return separators.filter(
+    ({ position }) => position > box.left + margin && position < box.right - margin,
+  );
+}
+
+function areAligned(first: TextBox, second: TextBox): boolean {
+  const offsets = [
+    first.left - second.left,
+    first.right - second.right,
+    getCenterX(first) - getCenterX(second),
+  ];
+  return offsets.some((offset) => Math.abs(offset) < 0.35 * TEXT_HEIGHT);
+}
+
+/** Splits the boxes that join the text of adjacent cells; a heading over several columns stays whole. */
+export function splitAcrossColumns(boxes: TextBox[], separators: Separator[]): TextBox[] {
+  const confinedBoxes = boxes.filter((box) => getCrossedSeparators(box, separators).length === 0);
+  return boxes.flatMap((box) => {
+    const crossed = getCrossedSeparators(box, separators);
+    if (crossed.length === 0) return [box];
+    const gaps = crossed.map(({ position }) =>
+      maxBy(
+        box.wordGaps.filter(
+          (gap) => Math.abs(getMidpoint(gap) - position) < getLength(gap) / 2 + 0.5 * TEXT_HEIGHT,
+        ),
+        getLength,
+      ),
+    );
+    const cuts = [
+      -Infinity,
+      ...crossed.map(({ position }, index) => (gaps[index] ? getMidpoint(gaps[index]) : position)),
+      Infinity,
+    ];
+    const parts = cuts
+      .slice(1)
+      .flatMap((end, index) => box.slice({ start: cuts[index]!, end }) ?? []);
+    const fitsColumn = (part: TextBox) => confinedBoxes.some((other) => areAligned(part, other));
+    const isTime = (part: TextBox) => /\d.*\d.*\d|\d.*-.*\d/.test(part.text);
+    const isSeparable = gaps.every(Boolean) || parts.slice(1).every(isTime);
+    return parts.length > 1 && isSeparable && parts.every(fitsColumn) ? parts : [box];
+  });
+}

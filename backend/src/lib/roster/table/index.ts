@@ -1,0 +1,147 @@
+import type { PageRegion } from "@rotapin/core/schemas/roster";
+import type { Sheet, Table, TextLine } from "../sheet";
+import { findRuledBlocks, findUnruledBlocks, type Block } from "./blocks";
+import { createGridCells, getCellBounds, getPositionConfidence, type Axis } from "./cells";
+import {
+  getCenterX,
+  getCenterY,
+  getHeight,
+  getUnion,
+  getXRange,
+  getYRange,
+  padRectangle,
+  type Interval,
+  type Rectangle,
+} from "./geometry";
+import { addGutters, splitAcrossColumns } from "./gutters";
+import { TEXT_HEIGHT, type Layout, type Rules, type TextBox } from "./layout";
+import { findRowSeparators } from "./rows";
+import { groupByBand, type Separator } from "./separators";
+import { groupConsecutive, groupLinked } from "./statistics";
+import { groupTextRows } from "./text-rows";
+
+type RegionLocator = (rectangle: Rectangle) => PageRegion;
+
+/** In line heights. Boxes further apart on one line stay separate lines of their cell. */
+const MAX_JOINED_GAP = 1.3;
+const MIN_UNRULED_ROW_COUNT = 3;
+
+function joinBoxes(boxes: TextBox[], getRegion: RegionLocator): TextLine {
+  const joinTexts = (getText: (box: TextBox) => string) => boxes.map(getText).join(" ").trim();
+  return {
+    text: joinTexts((box) => box.text),
+    confidence: Math.min(...boxes.map((box) => box.confidence)),
+    alternatives: boxes
+      .flatMap((varied) =>
+        varied.alternatives.map(({ text, confidence }) => ({
+          text: joinTexts((box) => (box === varied ? text : box.text)),
+          confidence,
+        })),
+      )
+      .sort((a, b) => b.confidence - a.confidence),
+    isStruckOut: boxes.some((box) => box.isStruckOut),
+    region: getRegion(getUnion(boxes)),
+  };
+}
+
+/** The lines that `boxes` form, in reading order. */
+function createLines(boxes: TextBox[], getRegion: RegionLocator): TextLine[] {
+  const isContinuation = (previous: TextBox, box: TextBox) =>
+    previous.isStruckOut === box.isStruckOut &&
+    box.left - previous.right <= MAX_JOINED_GAP * Math.max(getHeight(previous), getHeight(box));
+  return groupTextRows(boxes)
+    .flatMap((row) => groupConsecutive(row.boxes, isContinuation))
+    .map((phrase) => joinBoxes(phrase, getRegion));
+}
+
+/** Drops the empty bands before the first and after the last of `centers`. */
+function createAxis(separators: Separator[], centers: number[], text: Interval): Axis {
+  const first = Math.min(...centers);
+  const last = Math.max(...centers);
+  return {
+    separators: separators.filter(({ position }) => position > first && position <= last),
+    extent: {
+      start: separators.findLast(({ position }) => position <= first)?.position ?? text.start,
+      end: separators.find(({ position }) => position > last)?.position ?? text.end,
+    },
+  };
+}
+
+function createTable(block: Block, rules: Rules, getRegion: RegionLocator): Table {
+  const rows = findRowSeparators(block.boxes, block.columns, rules.horizontal, block.isRuled);
+  let { columns } = block;
+  if (block.isRuled) {
+    // Gaps inside multi-line cells, as between a name and a time in a calendar, are not columns.
+    const bands = groupByBand(block.boxes, rows, getCenterY)
+      .map(groupTextRows)
+      .filter((lines) => lines.length > 0);
+    columns = addGutters(
+      bands.filter((lines) => lines.length === 1).flat(),
+      columns,
+      Math.max(3, 0.4 * bands.length),
+    );
+  }
+  const boxes = splitAcrossColumns(block.boxes, columns);
+  const text = padRectangle(getUnion(boxes), TEXT_HEIGHT / 4);
+  const axes = {
+    rows: createAxis(rows, boxes.map(getCenterY), getYRange(text)),
+    columns: createAxis(columns, boxes.map(getCenterX), getXRange(text)),
+  };
+  return {
+    rowCount: axes.rows.separators.length + 1,
+    columnCount: axes.columns.separators.length + 1,
+    hasInferredRows: axes.rows.separators.some((separator) => separator.rules.length === 0),
+    cells: createGridCells(boxes, axes).map((cell) => {
+      const bounds = getCellBounds(cell, axes);
+      return {
+        rowIndex: cell.rows.start,
+        columnIndex: cell.columns.start,
+        rowSpan: cell.rows.end - cell.rows.start,
+        columnSpan: cell.columns.end - cell.columns.start,
+        lines: createLines(cell.boxes, getRegion),
+        positionConfidence: getPositionConfidence(cell, bounds),
+        region: getRegion(getUnion([bounds, ...cell.boxes])),
+        cellReference: null,
+      };
+    }),
+  };
+}
+
+/** Groups the boxes that lie on the same side of every table in `areas`. */
+function groupBySide(boxes: TextBox[], areas: Rectangle[]): TextBox[][] {
+  const getSide = (box: TextBox, area: Rectangle) => {
+    if (getCenterY(box) < area.top) return "above";
+    if (getCenterY(box) > area.bottom) return "below";
+    return getCenterX(box) < getCenterX(area) ? "left" : "right";
+  };
+  return groupLinked(boxes, (first, second) =>
+    areas.every((area) => getSide(first, area) === getSide(second, area)),
+  );
+}
+
+/** Recovers the tables of a page from its text boxes and rules. */
+export function recoverSheet(layout: Layout, getRegion: RegionLocator): Sheet {
+  const selectOutside = (blocks: Block[]) => {
+    const members = new Set(blocks.flatMap((block) => block.boxes));
+    return layout.boxes.filter((box) => !members.has(box));
+  };
+  const ruledBlocks = findRuledBlocks(layout);
+  const unruledBlocks = groupBySide(
+    selectOutside(ruledBlocks),
+    ruledBlocks.map((block) => getUnion(block.boxes)),
+  )
+    .flatMap((boxes) => findUnruledBlocks(groupTextRows(boxes)))
+    .filter(
+      ({ boxes, columns }) =>
+        boxes.length > 0.3 * layout.boxes.length ||
+        (columns.length > 0 && groupTextRows(boxes).length >= MIN_UNRULED_ROW_COUNT),
+    );
+  const blocks = [...ruledBlocks, ...unruledBlocks].sort(
+    (a, b) => getUnion(a.boxes).top - getUnion(b.boxes).top,
+  );
+  return {
+    name: null,
+    tables: blocks.map((block) => createTable(block, layout.rules, getRegion)),
+    captions: createLines(selectOutside(blocks), getRegion),
+  };
+}
