@@ -1,3 +1,11 @@
+import { useRequests } from "@/lib/queries/swaps";
+import { needsApproval, needsReply } from "@/lib/swaps/lists";
+import { useRequestActor } from "./useRequestActor";
+
+/** The number of requests that wait for the user's reply or approval. */
 export function useSwapsBadgeCount(): number {
-  return 0;
+  const actor = useRequestActor();
+  const { data: requests = [] } = useRequests();
+  return requests.filter((request) => needsReply(request, actor) || needsApproval(request, actor))
+    .length;
 }

@@ -1,0 +1,98 @@
+import type { Shift } from "@rotapin/core/schemas/shifts";
+import { isShiftUpcoming } from "@rotapin/core/swaps/state-machine";
+import { addDays, getWeekStart } from "@rotapin/core/time/calendar";
+import { toWallTime } from "@rotapin/core/time/zones";
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useState } from "react";
+import { View } from "react-native";
+import { OfflineBanner } from "@/components/offline/OfflineBanner";
+import { EmptyState, IconButton, QueryState, SectionLabel, Text } from "@/components/ui";
+import { useCurrentTeam } from "@/hooks/useCurrentTeam";
+import { useNow, useToday } from "@/hooks/useNow";
+import { formatWeekRange } from "@/lib/format";
+import { useWeekShifts } from "@/lib/queries/shifts";
+import { useRequests } from "@/lib/queries/swaps";
+import { groupShiftsByDay } from "@/lib/schedule/days";
+import { findShiftRequest } from "@/lib/swaps/lists";
+import { ShiftChoiceList } from "./ShiftChoiceList";
+import { ShiftPanel } from "./ShiftPanels";
+import { SwapReviewSheet } from "./SwapReviewSheet";
+
+/** Lists, week by week, the teammates' shifts that `shift` can be swapped for. */
+export function SwapPicker({ shift, onCreated }: { shift: Shift; onCreated: () => void }) {
+  const { timezone, weekStartsOn } = useCurrentTeam();
+  const now = useNow();
+  const today = useToday();
+  const [weekStart, setWeekStart] = useState(() =>
+    getWeekStart(toWallTime(shift.start, timezone).date, weekStartsOn),
+  );
+  const [targetShiftId, setTargetShiftId] = useState<string | null>(null);
+  const weekQuery = useWeekShifts(weekStart);
+  const { data: requests } = useRequests();
+
+  const candidates = groupShiftsByDay(weekQuery.data ?? [], weekStart, timezone)
+    .flatMap((day) => day.shifts)
+    .filter(
+      (candidate) =>
+        candidate.assigneeId !== null &&
+        candidate.assigneeId !== shift.assigneeId &&
+        isShiftUpcoming(candidate, now) &&
+        !findShiftRequest(requests, candidate.id),
+    );
+  const targetShift = candidates.find(({ id }) => id === targetShiftId);
+
+  return (
+    <>
+      <View className="gap-2 px-4 pt-4">
+        <OfflineBanner query={weekQuery} />
+        <SectionLabel title="You give" />
+        <ShiftPanel shift={shift} />
+        <View className="flex-row items-center">
+          <IconButton
+            icon={ChevronLeft}
+            label="Previous week"
+            disabled={weekStart <= today}
+            onPress={() => setWeekStart(addDays(weekStart, -7))}
+          />
+          <View className="flex-1 items-center">
+            <Text variant="caption">Choose the shift you get</Text>
+            <Text weight="bold" aria-live="polite">
+              {formatWeekRange(weekStart, today)}
+            </Text>
+          </View>
+          <IconButton
+            icon={ChevronRight}
+            label="Next week"
+            onPress={() => setWeekStart(addDays(weekStart, 7))}
+          />
+        </View>
+      </View>
+      <QueryState query={weekQuery}>
+        {() => (
+          <ShiftChoiceList
+            key={weekStart}
+            shifts={candidates}
+            onSelect={({ id }) => setTargetShiftId(id)}
+            emptyState={
+              <EmptyState
+                icon={CalendarX}
+                title="Nothing to swap this week"
+                message="Try another week, or go back and request cover."
+              />
+            }
+          />
+        )}
+      </QueryState>
+      {targetShift && (
+        <SwapReviewSheet
+          shift={shift}
+          targetShift={targetShift}
+          onClose={() => setTargetShiftId(null)}
+          onCreated={onCreated}
+        />
+      )}
+    </>
+  );
+}
