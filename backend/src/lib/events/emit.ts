@@ -1,8 +1,7 @@
 import type { TeamEvent } from "@rotapin/core/schemas/events";
+import { Prisma } from "../../generated/prisma/client";
 import type { TeamTransaction } from "../teams/transaction";
-
-/** The NOTIFY channel whose payload is the id of a team that has new events. */
-export const TEAM_EVENTS_CHANNEL = "team_events";
+import { TEAM_EVENTS_CHANNEL } from "./notification";
 
 export interface PendingEvent {
   payload: TeamEvent;
@@ -20,21 +19,34 @@ export function emitEvent(
   transaction.pendingEvents.push({ payload, audience: audience ?? [] });
 }
 
-/** Numbers and stores the queued events. PostgreSQL delivers the notification on commit. */
+/**
+ * Continues a WITH clause that defines `pending("teamId", position, payload, audience)`: events of
+ * one locked team, with positions from 1. Numbers and stores them, and defines `stored`.
+ */
+export function buildStoreEventsClauses(now: Date): Prisma.Sql {
+  return Prisma.sql`
+    counter AS (
+      UPDATE "Team" SET "eventSequence" = "eventSequence" + (SELECT count(*) FROM pending)
+      WHERE id = (SELECT "teamId" FROM pending LIMIT 1)
+      RETURNING "eventSequence" - (SELECT count(*) FROM pending) AS previous
+    ), stored AS (
+      INSERT INTO "TeamEvent" ("teamId", sequence, payload, audience, "createdAt")
+      SELECT "teamId", previous + position, payload, audience, ${now.toISOString()}::timestamptz
+      FROM counter, pending
+      RETURNING *
+    )`;
+}
+
+/** Stores the queued events. PostgreSQL delivers the notification on commit. */
 export async function savePendingEvents(transaction: TeamTransaction): Promise<void> {
   const { db, team, now, pendingEvents } = transaction;
   if (pendingEvents.length === 0) return;
   const rows = pendingEvents.map((event, index) => ({ ...event, position: index + 1 }));
   await db.$executeRaw`
-    WITH counter AS (
-      UPDATE "Team" SET "eventSequence" = "eventSequence" + ${rows.length}::int
-      WHERE id = ${team.id}::uuid
-      RETURNING id, "eventSequence" - ${rows.length}::int AS previous
-    ), inserted AS (
-      INSERT INTO "TeamEvent" ("teamId", sequence, payload, audience, "createdAt")
-      SELECT counter.id, counter.previous + event.position, payload, audience, ${now}::timestamptz
-      FROM counter, jsonb_to_recordset(${JSON.stringify(rows)}::jsonb)
+    WITH pending AS (
+      SELECT ${team.id}::uuid AS "teamId", *
+      FROM jsonb_to_recordset(${JSON.stringify(rows)}::jsonb)
         AS event(position int, payload jsonb, audience uuid[])
-    )
-    SELECT pg_notify(${TEAM_EVENTS_CHANNEL}, id::text) FROM counter`;
+    ), ${buildStoreEventsClauses(now)}
+    SELECT pg_notify(${TEAM_EVENTS_CHANNEL}, ${team.id})`;
 }

@@ -1,0 +1,43 @@
+import { setImmediate, setTimeout } from "node:timers/promises";
+import type { Logger } from "../logger";
+
+const MAX_BATCH_SIZE = 500;
+const RETRY_DELAY_MS = 500;
+
+/** Processes distinct items one batch at a time, and retries a batch that fails. */
+export class BatchQueue<Item> {
+  private readonly items = new Set<Item>();
+  private draining: Promise<void> | null = null;
+  private isStopped = false;
+
+  constructor(
+    private readonly logger: Logger,
+    private readonly processBatch: (batch: Item[]) => Promise<void>,
+  ) {}
+
+  add(item: Item): void {
+    this.items.add(item);
+    this.draining ??= this.drain();
+  }
+
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    await this.draining;
+  }
+
+  private async drain() {
+    await setImmediate();
+    while (this.items.size > 0 && !this.isStopped) {
+      const batch = [...this.items].slice(0, MAX_BATCH_SIZE);
+      for (const item of batch) this.items.delete(item);
+      try {
+        await this.processBatch(batch);
+      } catch (error) {
+        this.logger.warn({ err: error }, "Realtime batch failed and will be retried");
+        for (const item of batch) this.items.add(item);
+        await setTimeout(RETRY_DELAY_MS);
+      }
+    }
+    this.draining = null;
+  }
+}
