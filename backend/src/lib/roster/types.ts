@@ -45,6 +45,8 @@ export interface RosterRow extends PersonMatch, SourceLocation {
   /** The unknown word printed instead of an end time, such as "close". */
   endWord: string | null;
   roleLabel: string | null;
+  /** The text of a list's notes column. */
+  notes: string | null;
   /** From 0 to 1; covers the person, the date and the times. */
   confidence: number;
   /** Set when `confidence` is below `LOW_CONFIDENCE_THRESHOLD`. */
@@ -54,7 +56,7 @@ export interface RosterRow extends PersonMatch, SourceLocation {
 /** A cell that may hold a shift but produced no row. */
 export interface UnreadCell extends PersonMatch, SourceLocation {
   /** For `unknownCode`, `rawText` is the code, usable as a key of `RosterContext.legend`. */
-  kind: "unknownCode" | "illegible";
+  kind: "unknownCode" | "illegible" | "struckOut";
   date: string | null;
 }
 

@@ -1,0 +1,36 @@
+import Papa from "papaparse";
+import { RosterFileError } from "../errors";
+import type { ExtractedDocument } from "../sheet";
+import { assertCellCount, createSheet, type SpreadsheetCell } from "./cells";
+import { decodeText } from "./text";
+
+// The comma is last because it also occurs in names and decimals of files with other delimiters.
+const DELIMITERS = ["\t", ";", "|", ","];
+
+export function extractCsvDocument(bytes: Uint8Array): ExtractedDocument {
+  const content = decodeText(bytes).replace(/\r\n?/g, "\n");
+  // Empty rows would distort the choice of delimiter, but they count in cell references.
+  const { delimiter } = Papa.parse(content, {
+    delimitersToGuess: DELIMITERS,
+    skipEmptyLines: "greedy",
+    preview: 1,
+  }).meta;
+
+  const cells: SpreadsheetCell[] = [];
+  let rowIndex = 0;
+  Papa.parse<string[]>(content, {
+    delimiter,
+    step: ({ data, errors }) => {
+      if (errors.some(({ code }) => code === "MissingQuotes")) {
+        const message = `Row ${rowIndex + 1} has a quotation mark that is never closed.`;
+        throw new RosterFileError("CORRUPT_FILE", message);
+      }
+      data.forEach((text, columnIndex) => {
+        if (text.trim()) cells.push({ rowIndex, columnIndex, rowSpan: 1, columnSpan: 1, text });
+        assertCellCount(cells.length);
+      });
+      rowIndex += 1;
+    },
+  });
+  return { sheets: [createSheet(null, cells)], pageImages: [] };
+}

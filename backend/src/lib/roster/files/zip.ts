@@ -1,0 +1,22 @@
+import { unzipSync, zipSync } from "fflate";
+import { RosterFileError } from "../errors";
+import { MAX_UNPACKED_BYTES } from "../limits";
+
+/**
+ * Returns the archive without compression, or throws if it exceeds `MAX_UNPACKED_BYTES`. Each entry
+ * is inflated into a buffer of its declared size, so an understated size cannot evade the limit.
+ */
+export function repackWithinLimit(archive: Uint8Array): Buffer {
+  let unpackedBytes = 0;
+  const entries = unzipSync(archive, {
+    filter: ({ size, originalSize }) => {
+      unpackedBytes += Math.max(size, originalSize);
+      if (unpackedBytes <= MAX_UNPACKED_BYTES) return true;
+      throw new RosterFileError(
+        "FILE_TOO_LARGE",
+        `This file unpacks to more than ${MAX_UNPACKED_BYTES / 2 ** 20} MB. Keep only the tabs you need.`,
+      );
+    },
+  });
+  return Buffer.from(zipSync(entries, { level: 0 }));
+}

@@ -1,0 +1,113 @@
+import { countDistinct, countWhere, getShare, groupBy, listGroups, maxBy } from "../collections";
+import { type Classifier, isMemberName } from "../fragments";
+import { replaceLines } from "../grid";
+import { type Block, getPageRow } from "../layout/block";
+import type { Entry } from "./draft";
+import { readPersonName } from "./row-people";
+import { isShiftContent } from "./shift-details";
+
+/** Replaces the entries under "Name" headings with one name for each cell or record. */
+function readNameFields(entries: Entry[], block: Block, classifier: Classifier): Entry[] {
+  const isNameField = (entry: Entry) =>
+    entry.heading.field === "name" && entry.kind !== "struckOut" && entry.kind !== "unassigned";
+  const names = new Map<Entry, Entry[]>();
+  const records = listGroups(entries.filter(isNameField), ({ day }) => day).flatMap((group) =>
+    listGroups(group, ({ cell }) => getPageRow(block, cell)),
+  );
+  // One comma in nearly every cell means "Surname, First"; otherwise commas separate people.
+  const isSurnameFirst =
+    getShare(records, ([first]) => /^[^, ]+(?: \S+)?, ?[^,]+$/.test(first?.cell.text ?? "")) > 0.8;
+  for (const record of records) {
+    const [first] = record;
+    const cells = [...new Set(record.map(({ cell }) => cell))];
+    const people = record.filter(({ kind }) => kind === "name");
+    const isList =
+      cells.length === 1 &&
+      people.length > 1 &&
+      (people.every(({ text }) => classifier.findMembers(text).isExact) ||
+        (!isSurnameFirst && /[,;&/+]/.test(first?.cell.text ?? "")));
+    if (!first || isList || record.some((entry) => entry.kind === "range" && !entry.isCode))
+      continue;
+
+    const parts = cells.filter(({ text }) => !/[\d@]/.test(text)).map(({ text }) => text);
+    const joinedText = [...new Set(parts)].slice(0, 2).join(" ");
+    const joined = replaceLines(first.cell, [{ ...first.line, text: joinedText }]);
+    const candidates = cells.length > 1 && joinedText ? [joined, ...cells] : cells;
+    const cell =
+      candidates.find(({ text }) => classifier.findMembers(text).isExact) ??
+      candidates[0] ??
+      first.cell;
+    const isVerbatim = first.kind !== "dayOff" && classifier.findField(cell.text) !== "hours";
+    const text = readPersonName(cell, classifier)?.text ?? (isVerbatim ? cell.text : "");
+    for (const entry of record) names.set(entry, []);
+    if (text)
+      names.set(first, [{ ...first, kind: "name", text, isMember: classifier.isMember(text) }]);
+  }
+  return entries.flatMap((entry) => names.get(entry) ?? entry);
+}
+
+/** Groups names by position: the column of a list, and the line relative to the cell's time. */
+function groupByPosition(names: Entry[], block: Block, classifier: Classifier): Entry[][] {
+  return listGroups(names, ({ cell, line }) => {
+    const ranges =
+      cell.lines.length <= 6
+        ? classifier.readCell(cell).filter(({ kind }) => kind === "range")
+        : [];
+    const [range] = ranges;
+    const lineOffset =
+      range && ranges.length === 1 ? cell.lines.indexOf(line) - cell.lines.indexOf(range.line) : 0;
+    return `${block.isTransposed ? cell.row : ""}:${lineOffset}`;
+  });
+}
+
+/** Selects the names that are people, as opposed to places and roles that resemble names. */
+function selectPeople(names: Entry[], block: Block, classifier: Classifier): Entry[] {
+  const isInBand = ({ heading }: Entry) => heading.bands.length > 0;
+  const fieldNames = names.filter(({ heading }) => heading.field === "name");
+  const hasMembersElsewhere = countWhere(names, isMemberName) > 2 * fieldNames.length;
+  if (
+    fieldNames.length > 0 &&
+    !hasMembersElsewhere &&
+    (fieldNames.some(isMemberName) || !names.some(isMemberName))
+  ) {
+    return [...fieldNames, ...names.filter(isInBand)];
+  }
+  const groups = groupByPosition(names, block, classifier);
+  if (names.some(isMemberName)) {
+    return groups.flatMap((group) => (group.some(isMemberName) ? group : group.filter(isInBand)));
+  }
+  const best = maxBy(
+    groups,
+    (group) =>
+      countDistinct(group, ({ text }) => text) *
+      (1 + getShare(group, ({ text }) => text.includes(" "))),
+  );
+  const bestTexts = new Set(best?.map(({ text }) => text));
+  // One text on every row of a personal schedule is the employer or the place.
+  if (bestTexts.size === 1 && names.length > 2) return names.filter(isInBand);
+  return groups.flatMap((group) =>
+    group.some(({ text }) => bestTexts.has(text)) ? group : group.filter(isInBand),
+  );
+}
+
+/** Returns `entries` with the kind "name" only on people, for a block that has names in its cells. */
+export function markPeople(blockEntries: Entry[], block: Block, classifier: Classifier): Entry[] {
+  const entries = readNameFields(blockEntries, block, classifier);
+  const names = entries.filter((entry) => entry.kind === "name" && isShiftContent(entry));
+  const linesWithNames = groupBy(names, ({ line }) => line);
+  // In "Anna (Patio)", the text in brackets describes the person before it.
+  const isAnnotation = (entry: Entry) =>
+    linesWithNames.get(entry.line)?.[0] !== entry &&
+    !isMemberName(entry) &&
+    entry.line.text.includes(`(${entry.text}`);
+  const people = new Set(
+    selectPeople(
+      names.filter((entry) => !isAnnotation(entry)),
+      block,
+      classifier,
+    ),
+  );
+  return entries.map((entry) =>
+    entry.kind === "name" && !people.has(entry) ? { ...entry, kind: "role" } : entry,
+  );
+}

@@ -1,0 +1,145 @@
+import { countWhere, getShare, listGroups } from "../collections";
+import { isMemberName } from "../fragments";
+import { type Block, getPageColumn, getPageRow } from "../layout/block";
+import type { Entry } from "./draft";
+import type { RangeEntry } from "./ranges";
+
+/** A name, an absence or a range, in the order in which a reader meets it. */
+export interface Item {
+  entry: Entry;
+  rangeEntry?: RangeEntry;
+}
+
+export interface Pair {
+  name: Entry;
+  rangeEntry: RangeEntry;
+  isCertain: boolean;
+}
+
+interface Run {
+  names: Item[];
+  values: Item[];
+}
+
+const isName = ({ entry, rangeEntry }: Item) =>
+  !rangeEntry && (entry.kind === "name" || entry.kind === "unassigned");
+
+/** Splits `items` into runs of names with the values that follow them, or that precede them. */
+function listRuns(items: Item[], isNameFirst: boolean): Run[] {
+  const runs: Run[] = [];
+  items.forEach((item, index) => {
+    const previous = items[index - 1];
+    const startsRun =
+      !previous || (isName(item) === isNameFirst && isName(previous) !== isNameFirst);
+    if (startsRun) runs.push({ names: [], values: [] });
+    runs.at(-1)?.[isName(item) ? "names" : "values"].push(item);
+  });
+  return runs.filter(({ names, values }) => names.length > 0 && values.length > 0);
+}
+
+/** True if most sequences put a name before its time. Members outweigh text that resembles a name. */
+function startsWithName(sequences: Item[][]): boolean {
+  const firstItems = sequences
+    .filter((items) => items.some(isName) && items.some(({ rangeEntry }) => rangeEntry))
+    .flatMap((items) => {
+      const relevant = items.filter((item) => item.rangeEntry ?? isName(item));
+      const [first, last] = [relevant[0], relevant.at(-1)];
+      // A sequence that also ends with a member starts with a heading, not with a person.
+      const hasHeading = first && last && !isMemberName(first.entry) && isMemberName(last.entry);
+      return (hasHeading ? relevant.find(({ rangeEntry }) => rangeEntry) : first) ?? [];
+    });
+  return getShare(firstItems, isName) >= 0.5;
+}
+
+/**
+ * Pairs names with ranges, trying the narrowest scope first: the line, the cell, the row, the day
+ * and, for a list that is grouped by person, the whole block. Returns the items left over as well.
+ */
+export function pairItems(items: Item[], block: Block): { pairs: Pair[]; unpaired: Item[] } {
+  const unpaired = new Set(items);
+  const pairs: Pair[] = [];
+  const listDayScopes = (getKey: (entry: Entry) => unknown) =>
+    listGroups(unpaired, ({ entry }) => entry.day).flatMap((group) =>
+      listGroups(group, ({ entry }) => getKey(entry)),
+    );
+
+  const pairRuns = (runs: Run[], isWideScope: boolean, isNameFirst: boolean) => {
+    // Where a time has one member almost everywhere, further text beside it is a role or a place.
+    const hasOnePersonEach =
+      getShare(runs, ({ names }) => countWhere(names, ({ entry }) => isMemberName(entry)) > 1) <
+      0.1;
+    for (const { names, values } of runs) {
+      const members = names.filter(({ entry }) => isMemberName(entry));
+      const candidates = hasOnePersonEach && members.length > 0 ? members : names;
+      const nearest = (isNameFirst ? candidates.at(-1) : candidates[0])?.entry;
+      const isSingleLine =
+        (isWideScope && isNameFirst && hasOnePersonEach) || candidates === members;
+      const isListed = ({ entry }: Item) =>
+        entry.line === nearest?.line && /[,&+/]| and /.test(entry.line.text);
+      const people = isSingleLine
+        ? names.filter(
+            (item) =>
+              item.entry === nearest ||
+              isListed(item) ||
+              (!(isWideScope && isNameFirst) && isMemberName(item.entry)),
+          )
+        : names;
+      for (const item of [...names, ...values]) unpaired.delete(item);
+      for (const { rangeEntry } of values) {
+        if (rangeEntry)
+          pairs.push(...people.map(({ entry }) => ({ name: entry, rangeEntry, isCertain: true })));
+      }
+    }
+  };
+
+  for (const getKey of [
+    (entry: Entry) => entry.line,
+    (entry: Entry) => entry.cell,
+    (entry: Entry) => getPageRow(block, entry.cell),
+  ]) {
+    const scopes = listDayScopes(getKey).filter(
+      (scope) => scope.some(isName) && !scope.every(isName),
+    );
+    for (const isNameFirst of [true, false]) {
+      const runs = scopes
+        .filter((scope) => startsWithName([scope]) === isNameFirst)
+        .flatMap((scope) =>
+          countWhere(scope, isName) === 1
+            ? { names: scope.filter(isName), values: scope.filter((item) => !isName(item)) }
+            : listRuns(scope, isNameFirst),
+        );
+      pairRuns(runs, false, isNameFirst);
+    }
+    // A name in a time band needs no range from another line.
+    for (const item of unpaired) {
+      if (!isName(item) || item.entry.heading.bands.length === 0) continue;
+      unpaired.delete(item);
+      pairs.push(
+        ...item.entry.heading.bands.map((range) => ({
+          name: item.entry,
+          rangeEntry: { range, entry: item.entry },
+          isCertain: true,
+        })),
+      );
+    }
+  }
+
+  const days = listDayScopes(() => null);
+  const isNameFirst = startsWithName(block.isTransposed ? [[...unpaired]] : days);
+  const pairScopes = (scopes: Item[][]) =>
+    pairRuns(
+      scopes.flatMap((scope) => listRuns(scope, isNameFirst)),
+      true,
+      isNameFirst,
+    );
+  const timedDays = days.filter((day) => day.some(({ rangeEntry }) => rangeEntry));
+  const isGroupedByPerson =
+    block.isTransposed && getShare(timedDays, (day) => listRuns(day, isNameFirst).length > 0) < 0.6;
+  if (isGroupedByPerson) {
+    if (pairs.length < timedDays.length / 4) pairScopes([[...unpaired]]);
+  } else {
+    pairScopes(listDayScopes((entry) => getPageColumn(block, entry.cell)));
+    pairScopes(listDayScopes(() => null));
+  }
+  return { pairs, unpaired: [...unpaired] };
+}

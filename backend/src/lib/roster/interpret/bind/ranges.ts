@@ -1,0 +1,137 @@
+import { isOpenEndWord } from "../../grammar/times";
+import { listGroups } from "../collections";
+import type { Fragment, FragmentOf } from "../fragments";
+import { type Block, getPageColumn, getPageRow } from "../layout/block";
+import type { Entry, LocatedRange } from "./draft";
+
+/** A range in a day's cells, with the entry that holds its start. */
+export interface RangeEntry {
+  range: LocatedRange;
+  entry: Entry;
+}
+
+type TimeEntry = Entry & { kind: "time" };
+
+export function toLocatedRange(fragment: FragmentOf<"range">): LocatedRange {
+  return { ...fragment.range, fragments: [fragment] };
+}
+
+/** Builds a range from a start and an end that is a time, a word such as "close", or absent. */
+export function pairTimes(start: FragmentOf<"time">, end?: Fragment): LocatedRange {
+  return {
+    start: start.clock,
+    end: end?.kind === "time" ? end.clock : null,
+    endWord: end && end.kind !== "time" && /\p{L}/u.test(end.text) ? end.text : null,
+    fragments: end ? [start, end] : [start],
+  };
+}
+
+const isTime = (entry: Entry): entry is TimeEntry => entry.kind === "time";
+const isMidnight = (entry?: Entry) =>
+  entry?.kind === "time" && entry.clock.hour === 0 && entry.clock.minute === 0;
+const isOpenEnd = (entry: Entry) => entry.kind !== "range" && isOpenEndWord(entry.text);
+
+/** Pairs the times under "Start" and "End" headings, in reading order. */
+function pairByField(entries: Entry[]): [TimeEntry, Entry?][] {
+  const pairs: [TimeEntry, Entry?][] = [];
+  let openPairs: [TimeEntry, Entry?][] = [];
+  for (const entry of entries) {
+    if (entry.heading.field === "start" && isTime(entry)) {
+      const pair: [TimeEntry, Entry?] = [entry];
+      pairs.push(pair);
+      openPairs.push(pair);
+    } else if (entry.heading.field === "end" && (isTime(entry) || isOpenEnd(entry))) {
+      const aligned = openPairs.filter(
+        ([{ cell }]) => cell.row === entry.cell.row || cell.column === entry.cell.column,
+      );
+      // A cell can hold several starts, which pair with the ends in the same order.
+      const pair = aligned.find(([{ cell }]) => cell === aligned.at(-1)?.[0].cell);
+      pair?.push(entry);
+      openPairs = openPairs.filter((other) => other !== pair).slice(-64);
+    }
+  }
+  return pairs;
+}
+
+/** Pairs times that have no heading: within a cell, then along a row, then down a column. */
+function pairByPosition(entries: Entry[], block: Block, spansCells: boolean): [TimeEntry, Entry][] {
+  const unpaired = new Set(entries.filter((entry) => isTime(entry) || isOpenEnd(entry)));
+  const scopes = [
+    (entry: Entry) => entry.cell,
+    (entry: Entry) => getPageRow(block, entry.cell),
+    (entry: Entry) => getPageColumn(block, entry.cell),
+  ].slice(0, spansCells ? 3 : 1);
+  const isAmount = (entry: Entry) => isTime(entry) && entry.clock.isBareNumber;
+
+  return scopes.flatMap((getScope) =>
+    listGroups(unpaired, getScope).flatMap((group) => {
+      // Beside "9:00" and "17:00", or "0900" and "1700", a short number is a count of hours.
+      const candidates = [
+        group.filter((entry) => !isAmount(entry)),
+        group.filter(({ text }) => /\d{3}|[.,]\d\d|\p{L}/u.test(text)),
+        group,
+      ];
+      const times = candidates.find((candidate) => candidate.length > 1) ?? [];
+      const pairs: [TimeEntry, Entry][] = [];
+      for (let index = 0; index + 1 < times.length; index += 2) {
+        const [start, end] = [times[index], times[index + 1]];
+        // After the first pair, "0:30" is the length of a break.
+        if (!start || !end || !isTime(start) || (index > 0 && start.clock.hour === 0)) break;
+        pairs.push([start, end]);
+      }
+      if (pairs.length > 0) for (const entry of group) unpaired.delete(entry);
+      return pairs;
+    }),
+  );
+}
+
+/**
+ * Collects the time ranges of some entries, which must be in reading order. `spansCells` permits a
+ * start and an end in different cells without headings. `unusedTimes` are in no range.
+ */
+export function assembleRanges(entries: Entry[], block: Block, spansCells: boolean) {
+  const hasFields = entries.some(
+    ({ heading }) => heading.field === "start" || heading.field === "end",
+  );
+  const isUnlabeled = ({ heading: { field } }: Entry) =>
+    field === null || field === "time" || field === "date";
+  const fieldPairs = hasFields ? pairByField(entries) : [];
+  const pairs = fieldPairs.some(([, end]) => end)
+    ? fieldPairs
+    : [
+        ...pairByPosition(
+          entries.filter((entry) => isUnlabeled(entry) || entry.heading.field === "start"),
+          block,
+          spansCells && !hasFields,
+        ),
+      ];
+  if (pairs.length === 0) pairs.push(...fieldPairs);
+  const usedEntries = new Set(pairs.flat());
+  const rangesByStart = new Map<Entry, LocatedRange>(
+    // Spreadsheets fill the start and end of a day off with zeros.
+    pairs
+      .filter(([start, end]) => !isMidnight(start) || (end && !isMidnight(end)))
+      .map(([start, end]) => [start, pairTimes(start, end)]),
+  );
+  return {
+    ranges: entries.flatMap((entry): RangeEntry[] => {
+      const range = entry.kind === "range" ? toLocatedRange(entry) : rangesByStart.get(entry);
+      return range ? [{ range, entry }] : [];
+    }),
+    unusedTimes: entries
+      .filter(isTime)
+      .filter(
+        (entry) =>
+          !usedEntries.has(entry) &&
+          !isMidnight(entry) &&
+          (isUnlabeled(entry) || entry.heading.field === "end"),
+      ),
+  };
+}
+
+const isCode = ({ entry }: RangeEntry) => entry.kind === "range" && entry.isCode;
+
+/** Printed times take precedence over the times of a code beside them. */
+export function preferPrintedRanges(ranges: RangeEntry[]): RangeEntry[] {
+  return ranges.every(isCode) ? ranges : ranges.filter((range) => !isCode(range));
+}

@@ -1,0 +1,194 @@
+import { splitWords } from "@rotapin/core/names/normalize";
+import { ROLE } from "../../grammar/vocabulary";
+import { countDistinct, countWhere, getShare, groupBy, maxBy } from "../collections";
+import { type Classifier, type Fragment, isMemberName } from "../fragments";
+import { type Cell, getConfidence, replaceLines } from "../grid";
+import type { Block } from "../layout/block";
+import type { PrintedName } from "./draft";
+
+/** One cell of the column of names. `person` is null for a heading, a total or an open shift. */
+export interface NameLabel extends Cell {
+  person: PrintedName | null;
+}
+
+// What name cells hold besides the name: list numbers, e-mail addresses, phone numbers, ids, hours.
+const ANNOTATION_PATTERN =
+  /^\d+[.):]? ?(?=\p{L}{2})|\S+@\S+|[+(#]?\d[\d ().-]{3,}\d\)?(?: ?h\w*)?|\d+(?:[.,:]\d+)? ?(?:h|hrs?|hours|std|%)(?!\p{L})|[$€£]?\d+[.,:]\d+|[([](?!\p{L}\.?\))[^)\]]*[)\]]?|\*/giu;
+
+/** Extracts the name from a cell that labels one person, or null if it holds none. */
+export function readPersonName(cell: Cell, classifier: Classifier): PrintedName | null {
+  const toName = (text: string) => ({ text, confidence: getConfidence(cell.lines.slice(0, 2)) });
+  if (classifier.findMembers(cell.text).isExact) return toName(cell.text);
+  const pieces = cell.lines
+    .slice(0, 4)
+    .flatMap(({ text }) =>
+      text
+        .slice(0, 100)
+        .replace(ANNOTATION_PATTERN, " ")
+        .split(/ - |[|/:]/),
+    )
+    .map((piece) =>
+      piece
+        .replace(/\s+/g, " ")
+        .replace(/^[\s,.-]+| -$/g, "")
+        .trim(),
+    )
+    .flatMap((piece) => {
+      const tokens = piece ? classifier.tokenize(piece) : [];
+      if (tokens.length > 1 && tokens.at(-1)?.kind === "role" && !/^[^ ]+, [^ ]+$/.test(piece)) {
+        return (
+          tokens
+            .filter(({ kind }) => kind === "name")
+            .map(({ text }) => text)
+            .join(", ") || []
+        );
+      }
+      const isSurname =
+        ROLE.covers(splitWords(piece)) &&
+        cell.lines.length === 1 &&
+        piece === cell.text &&
+        classifier.isMember(piece);
+      return isSurname || tokens.some(({ kind }) => kind === "name") ? piece : [];
+    });
+  const [first, second] = pieces;
+  if (!first) return null;
+  const joined = pieces.join(" ").replace("- ", "-");
+  if (classifier.findMembers(joined).isExact) return toName(joined);
+  // An avatar's initials can precede the name.
+  if (second && /^\p{Lu}{2}$/u.test(first) && second.includes(" ")) return toName(second);
+  const isWrapped = second && (!first.includes(" ") || /[,-]$/.test(first));
+  return toName(isWrapped ? `${first} ${second}`.replace("- ", "-") : first.replace(/,$/, ""));
+}
+
+const joinCells = (first: Cell, second: Cell): Cell =>
+  replaceLines(
+    { ...first, rowEnd: Math.max(first.rowEnd, second.rowEnd), columnEnd: second.columnEnd },
+    first.lines
+      .slice(0, 1)
+      .map((line) => ({ ...line, text: `${first.text} ${second.text}`.replace("- ", "-") })),
+  );
+
+/** Joins first names and surnames that are in neighboring columns. */
+function joinNameColumns(
+  cells: Cell[],
+  columns: Map<number, Cell[]>,
+  hasNameHeading: (column: number) => boolean,
+  classifier: Classifier,
+): Cell[] {
+  const column = cells[0]?.column ?? 0;
+  const countExact = (candidates: Cell[]) =>
+    countWhere(candidates, ({ text }) => classifier.findMembers(text).isExact);
+  for (const otherColumn of [column + 1, column - 1]) {
+    const others = new Map(columns.get(otherColumn)?.map((cell) => [cell.row, cell]));
+    const joined = cells.map((cell) => {
+      const other = others.get(cell.row);
+      if (!other) return cell;
+      return otherColumn > column ? joinCells(cell, other) : joinCells(other, cell);
+    });
+    const hasHeadings =
+      hasNameHeading(column) &&
+      hasNameHeading(otherColumn) &&
+      getShare(joined, ({ text }) => /^\p{L}+ \p{L}+$/u.test(text)) > 0.5;
+    if (countExact(joined) > countExact(cells) || hasHeadings) return joined;
+  }
+  return cells;
+}
+
+/** Joins a name that wraps onto the next row. */
+function joinWrappedNames(cells: Cell[], classifier: Classifier): Cell[] {
+  const joined: Cell[] = [];
+  for (const cell of cells) {
+    const previous = joined.at(-1);
+    const candidate =
+      previous && cell.row - previous.rowEnd <= 1 ? joinCells(previous, cell) : null;
+    const isWrapped =
+      candidate &&
+      (/\p{L}[,-]$/u.test(previous?.text ?? "") ||
+        (/\p{L}/u.test(cell.text) &&
+          /\p{L}/u.test(previous?.text ?? "") &&
+          classifier.findMembers(candidate.text).isExact));
+    if (isWrapped) joined[joined.length - 1] = candidate;
+    else joined.push(cell);
+  }
+  return joined;
+}
+
+/** Decides between people in the row labels and people in the cells, with stations as labels. */
+function arePeople(
+  labels: NameLabel[],
+  hasNameHeading: boolean,
+  block: Block,
+  body: Fragment[],
+  classifier: Classifier,
+): boolean {
+  const names = labels.flatMap(({ person }) => person?.text ?? []);
+  const memberCount = countDistinct(names.filter(classifier.isMember), (name) => name);
+  const bodyMemberCount = countDistinct(body.filter(isMemberName), ({ text }) => text);
+  if (names.length < (block.isTransposed ? 2 : 1) || bodyMemberCount > Math.max(memberCount, 1))
+    return false;
+  if (memberCount > (block.isTransposed ? 1 : 0) || hasNameHeading) return true;
+
+  const isListHeader =
+    block.isTransposed &&
+    labels.some(
+      ({ text, person }) => !person && /name|start|time/.test(classifier.findField(text) ?? ""),
+    );
+  const bandShare = getShare(block.labelCells, (cell) =>
+    classifier.readCell(cell).some(({ kind }) => kind === "range"),
+  );
+  const bodyNames = body.filter(({ kind }) => kind === "name");
+  if (isListHeader) return false;
+  if (bodyNames.length < body.length / 4) return true;
+  // Without a known name to decide, the side with more different names has the people.
+  return (
+    bandShare < 0.25 &&
+    names.length >= labels.length / 2 &&
+    countDistinct(bodyNames, ({ text }) => text) <= 1.5 * names.length
+  );
+}
+
+/** Finds the label column that names the person of each row; null if rows are not people. */
+export function findNameLabels(
+  block: Block,
+  body: Fragment[],
+  classifier: Classifier,
+): NameLabel[] | null {
+  const bodyRows = new Set(body.map(({ cell }) => cell.row));
+  const firstBodyRow = body.reduce((first, { cell }) => Math.min(first, cell.row), Infinity);
+  const leadingCells = block.labelCells.filter(
+    ({ rowEnd }) => !block.isTransposed || rowEnd > firstBodyRow,
+  );
+  const trailingNames = block.trailingCells.filter(
+    ({ text, row }) => bodyRows.has(row) && classifier.isMember(text),
+  );
+  const columns = groupBy(
+    leadingCells.length > 0 ? leadingCells : trailingNames,
+    ({ column }) => column,
+  );
+  const nameColumns = new Set(
+    block.cornerCells
+      .filter(({ text }) => classifier.findField(text) === "name")
+      .map(({ column }) => column),
+  );
+  const hasNameHeading = (column: number) => nameColumns.has(column);
+
+  const scoreColumn = ([column, cells]: [number, Cell[]]) => {
+    const names = [
+      ...new Set(cells.flatMap((cell) => readPersonName(cell, classifier)?.text ?? [])),
+    ];
+    const exactCount = countWhere(names, (name) => classifier.findMembers(name).isExact);
+    return (
+      (names.length + 3 * countWhere(names, classifier.isMember) + exactCount) *
+      (hasNameHeading(column) ? 2 : 1)
+    );
+  };
+  const [column, cells] = maxBy(columns, scoreColumn) ?? [0, []];
+  const labels = joinWrappedNames(
+    joinNameColumns(cells, columns, hasNameHeading, classifier),
+    classifier,
+  ).map((cell) => ({
+    ...cell,
+    person: readPersonName(cell, classifier),
+  }));
+  return arePeople(labels, hasNameHeading(column), block, body, classifier) ? labels : null;
+}

@@ -1,0 +1,80 @@
+import { guessDigits, repairDigits } from "../grammar/times";
+import type { TextLine } from "../sheet";
+import { memoize } from "./collections";
+import { type Cell, isRecognized, normalizeText } from "./grid";
+import type { Lexicon } from "./lexicon";
+import { type Token, tokenizeLine } from "./tokens";
+
+/** A token with its location and recognition confidence. */
+export type Fragment = Token & {
+  cell: Cell;
+  line: TextLine;
+  confidence: number;
+  /** This token in the other OCR readings of its line. */
+  alternatives: Token[];
+};
+
+export type FragmentOf<Kind extends Token["kind"]> = Extract<Fragment, { kind: Kind }>;
+
+export interface Classifier extends Lexicon {
+  tokenize: (text: string) => Token[];
+  readCell: (cell: Cell) => Fragment[];
+}
+
+const GUESSED_CONFIDENCE = 0.4;
+
+export const isTimed = ({ kind }: Token) => kind === "range" || kind === "time";
+/** True for a time that cannot be a count or an amount. */
+export const isDefiniteTime = (token: Token) =>
+  token.kind === "range" || (token.kind === "time" && !token.clock.isBareNumber);
+export const isMemberName = (token: Token) => token.kind === "name" && token.isMember;
+
+/** False if digits are left over, or if one side of a range did not parse. */
+function isFullyParsed(text: string, tokens: Token[]): boolean {
+  const hasRange = tokens.some(({ kind }) => kind === "range");
+  return (
+    tokens.every((token) => token.kind !== "text" || !/\d/.test(token.text)) &&
+    (hasRange
+      ? tokens.every((token) => !isTimed(token) || isDefiniteTime(token) || text.includes(" "))
+      : !/\d.*-.|.-.*\d/.test(text))
+  );
+}
+
+/** Tokenizes the most likely OCR reading of `line` that parses completely. */
+function readLine(line: TextLine, cell: Cell, tokenize: (text: string) => Token[]): Fragment[] {
+  const toFragments = (tokens: Token[], confidence: number, others: Token[][] = []) =>
+    tokens.map((token, index) => {
+      const alternatives = others.flatMap((other) =>
+        other.length === tokens.length ? (other[index] ?? []) : [],
+      );
+      return { ...token, cell, line, confidence, alternatives };
+    });
+  if (line.isStruckOut)
+    return toFragments([{ kind: "struckOut", text: line.text }], line.confidence);
+  if (!isRecognized(line)) return toFragments(tokenize(line.text), 1);
+
+  const readings = [line, ...line.alternatives]
+    .map(({ text, confidence }) => ({ text: repairDigits(normalizeText(text)), confidence }))
+    .map((reading) => ({ ...reading, tokens: tokenize(reading.text) }));
+  const [best, ...others] = readings.filter(({ text, tokens }) => isFullyParsed(text, tokens));
+  if (best) {
+    const confidence = Math.min(line.confidence, best.confidence);
+    return toFragments(
+      best.tokens,
+      confidence,
+      others.map(({ tokens }) => tokens),
+    );
+  }
+  const guessedTokens = tokenize(guessDigits(line.text));
+  return guessedTokens.every(({ kind }) => kind === "range")
+    ? toFragments(guessedTokens, Math.min(line.confidence, GUESSED_CONFIDENCE))
+    : toFragments(readings[0]?.tokens ?? [], line.confidence);
+}
+
+export function createClassifier(lexicon: Lexicon): Classifier {
+  const tokenize = memoize((text: string) => tokenizeLine(text, lexicon));
+  const readCell = memoize((cell: Cell) =>
+    cell.lines.flatMap((line) => readLine(line, cell, tokenize)),
+  );
+  return { ...lexicon, tokenize, readCell };
+}

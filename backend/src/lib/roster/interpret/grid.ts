@@ -1,0 +1,107 @@
+import { toWallTime } from "@rotapin/core/time/zones";
+import type { TableCell, TextLine } from "../sheet";
+
+/** A non-empty cell with normalized text. `rowEnd` and `columnEnd` are exclusive. */
+export interface Cell {
+  row: number;
+  rowEnd: number;
+  column: number;
+  columnEnd: number;
+  lines: TextLine[];
+  text: string;
+  source: TableCell;
+}
+
+// Bounds the work for one merged cell; a spreadsheet can merge a million rows.
+const MAX_SPAN = 64;
+const INSTANT_PATTERN =
+  /\d{4}-\d\d-\d\d[T ]\d\d:\d\d(?::\d\d(?:\.\d+)?(?: ?UTC|[+-](?:0\d|1[0-4]):?\d\d(?!:))|(?::[\d.]+)?Z)$/;
+const WRAPPED_LINE_END_PATTERN = /\d\s?(?:[ap]m?|h)?\s?(?:-|to)$/i;
+const WRAPPED_LINE_START_PATTERN = /^(?:[ap]m\b(?! \d)|-$|to$|(?:-|to)\s?\d)/i;
+
+/** True if the text came from OCR and can therefore contain recognition errors. */
+export const isRecognized = (line: TextLine) => line.confidence < 1;
+
+export const getConfidence = (lines: TextLine[]) =>
+  lines.reduce((lowest, line) => Math.min(lowest, line.confidence), 1);
+
+export function normalizeText(text: string): string {
+  return text
+    .normalize("NFKC")
+    .replace(/[\p{Pd}−]|(?<=\d ?)一/gu, "-")
+    .replace(/\p{Cf}/gu, "")
+    .replace(/[\s\p{Cc}]+/gu, " ")
+    .trim();
+}
+
+function localizeInstant(text: string, timezone: string): string {
+  return text.replace(INSTANT_PATTERN, (instant) => {
+    if (Number.isNaN(Date.parse(instant))) return instant;
+    const { date, time } = toWallTime(instant, timezone);
+    return `${date} ${time}`;
+  });
+}
+
+/** Normalizes each line, and joins a time range that wraps onto the next line. */
+function normalizeLines(sourceLines: TextLine[], timezone: string): TextLine[] {
+  const lines: TextLine[] = [];
+  for (const sourceLine of sourceLines) {
+    const line = { ...sourceLine, text: localizeInstant(normalizeText(sourceLine.text), timezone) };
+    const previous = lines.at(-1);
+    const previousEnd = previous?.text.slice(-8) ?? "";
+    const isWrapped =
+      WRAPPED_LINE_END_PATTERN.test(previousEnd) ||
+      (/\d/.test(previousEnd) && WRAPPED_LINE_START_PATTERN.test(line.text));
+    if (previous && isWrapped && previous.isStruckOut === line.isStruckOut) {
+      previous.text += ` ${line.text}`;
+      previous.confidence = getConfidence([previous, line]);
+      previous.alternatives = [];
+    } else if (line.text || isRecognized(line)) {
+      lines.push(line);
+    }
+  }
+  return lines;
+}
+
+export function replaceLines(cell: Omit<Cell, "lines" | "text">, lines: TextLine[]): Cell {
+  return {
+    ...cell,
+    lines,
+    text: lines
+      .map(({ text }) => text)
+      .join(" ")
+      .trim(),
+  };
+}
+
+export function sortCells(cells: Cell[]): Cell[] {
+  return cells.toSorted((first, second) => first.row - second.row || first.column - second.column);
+}
+
+/** The table's non-empty cells in reading order. */
+export function listCells(tableCells: TableCell[], timezone: string): Cell[] {
+  const cells = tableCells.map((source) => {
+    const position = {
+      row: source.rowIndex,
+      rowEnd: source.rowIndex + Math.min(source.rowSpan, MAX_SPAN),
+      column: source.columnIndex,
+      columnEnd: source.columnIndex + Math.min(source.columnSpan, MAX_SPAN),
+    };
+    return replaceLines({ ...position, source }, normalizeLines(source.lines, timezone));
+  });
+  return sortCells(cells.filter(({ lines }) => lines.length > 0));
+}
+
+export function transposeCell(cell: Cell): Cell {
+  return {
+    ...cell,
+    row: cell.column,
+    rowEnd: cell.columnEnd,
+    column: cell.row,
+    columnEnd: cell.rowEnd,
+  };
+}
+
+export function listRows({ row, rowEnd }: Pick<Cell, "row" | "rowEnd">): number[] {
+  return Array.from({ length: rowEnd - row }, (_, offset) => row + offset);
+}

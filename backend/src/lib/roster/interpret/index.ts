@@ -1,0 +1,129 @@
+import { splitWords } from "@rotapin/core/names/normalize";
+import { DAY_MS } from "@rotapin/core/time/intervals";
+import { NON_ROSTER, ROSTER } from "../grammar/vocabulary";
+import { MAX_PARSED_LINE_LENGTH } from "../limits";
+import type { ExtractedDocument, Sheet } from "../sheet";
+import type { RosterContext, RosterResult, UnreadCell } from "../types";
+import { type Page, readBlocks } from "./blocks";
+import { getMedian } from "./collections";
+import { createClassifier } from "./fragments";
+import { listCells } from "./grid";
+import { hasDay } from "./layout/day-labels";
+import { readLegend } from "./legend";
+import { createLexicon } from "./lexicon";
+import { createAssessor } from "./resolve/confidence";
+import { resolveDates } from "./resolve/dates";
+import { resolvePeople } from "./resolve/people";
+import { getShiftMinutes, resolveShifts, type Shift } from "./resolve/shifts";
+import { formatDate, toRosterRow, truncateText } from "./rows";
+
+const TITLE_CELL_COUNT = 12;
+const MAX_APPOINTMENT_MINUTES = 100;
+const CLOSED_PATTERN = /^(?:closed|geschlossen|ruhetag|cerrado|ferm[eé]|chiuso|gesloten|fechado)$/i;
+
+function toPage({ name, tables, captions }: Sheet, timezone: string): Page {
+  const captionCells = captions.map((line, rowIndex) => ({
+    rowIndex,
+    columnIndex: 0,
+    rowSpan: 1,
+    columnSpan: 1,
+    lines: [line],
+    positionConfidence: 1,
+    region: line.region,
+    cellReference: null,
+  }));
+  return {
+    name,
+    tables: tables.map((table) => listCells(table.cells, timezone)),
+    captions: listCells(captionCells, timezone),
+  };
+}
+
+/** Opening hours, menus and timetables also pair days with times, but they name no member. */
+function isRoster(pages: Page[], shifts: Shift[], hasMembers: boolean): boolean {
+  if (hasMembers) return true;
+  const titles = pages.flatMap(({ captions, tables }) => [
+    ...captions,
+    ...tables.flatMap((cells) => cells.slice(0, TITLE_CELL_COUNT)),
+  ]);
+  const titleWords = titles.map(({ text }) => splitWords(text.slice(0, MAX_PARSED_LINE_LENGTH)));
+  if (titleWords.some((words) => ROSTER.occursIn(words))) return true;
+  if (titleWords.some((words) => NON_ROSTER.occursIn(words))) return false;
+  if (shifts.length === 0) return true;
+  if (getMedian(shifts.map(({ times }) => getShiftMinutes(times))) <= MAX_APPOINTMENT_MINUTES) {
+    return shifts.some(({ draft }) => draft.range.endWord && draft.person);
+  }
+  if (shifts.some(({ draft }) => draft.person)) return true;
+  const hasClosedDay = pages.some(({ tables }) =>
+    tables.flat().some(({ text }) => CLOSED_PATTERN.test(text)),
+  );
+  return !hasClosedDay && shifts.some(({ draft }) => draft.day.label && hasDay(draft.day.label));
+}
+
+/** Turns the tables of a document into shifts. */
+export function interpretDocument(
+  document: ExtractedDocument,
+  context: RosterContext,
+): RosterResult {
+  const { pageImages } = document;
+  const sourcePages = document.sheets.map((sheet) => toPage(sheet, context.timezone));
+  const { legend, legendCells } = readLegend(
+    sourcePages.flatMap(({ captions }) => captions.map(({ text }) => text)),
+    sourcePages.flatMap(({ tables }) => tables),
+    createLexicon(context),
+  );
+  const pages = sourcePages.map((page) => ({
+    ...page,
+    tables: page.tables.map((cells) => cells.filter((cell) => !legendCells.has(cell))),
+  }));
+  const classifier = createClassifier(createLexicon(context, legend));
+
+  const blocks = readBlocks(pages, classifier);
+  const drafts = blocks.flatMap((block) => block.shifts);
+  const unread = blocks.flatMap((block) => block.unread).filter(({ day }) => day.label);
+  // A shift that lies between days, such as one with an unreadable date, has no row to become.
+  for (const {
+    day,
+    person,
+    sources: [source],
+  } of drafts) {
+    if (!day.label && person && source)
+      unread.push({ kind: "illegible", person, day, text: source.cell.text, cell: source.cell });
+  }
+  const names = [
+    ...blocks.flatMap((block) => block.people),
+    ...[...drafts, ...unread].flatMap(({ person }) => person ?? []),
+  ];
+  const { people, resolvePerson } = resolvePeople(names, context, classifier);
+  const dates = resolveDates(blocks, Date.parse(context.today) / DAY_MS, context.timezone);
+  const shifts = resolveShifts(drafts, dates, resolvePerson, context);
+  if (
+    !isRoster(
+      pages,
+      shifts,
+      people.some(({ memberId }) => memberId),
+    )
+  ) {
+    return { rows: [], unreadCells: [], people: [], dates: [], pageImages };
+  }
+
+  const assessShift = createAssessor(shifts);
+  const unreadCells = unread.map(({ kind, person, day, text, cell }): UnreadCell => {
+    const date = dates.get(day)?.date;
+    return {
+      ...resolvePerson(person).match,
+      kind,
+      date: date === undefined ? null : formatDate(date),
+      rawText: truncateText(text, MAX_PARSED_LINE_LENGTH),
+      region: cell.source.region,
+      cellReference: cell.source.cellReference,
+    };
+  });
+  return {
+    rows: shifts.map((shift) => toRosterRow(shift, assessShift(shift))),
+    unreadCells,
+    people,
+    dates: [...new Set([...dates.values()].map(({ date }) => date))].map(formatDate).sort(),
+    pageImages,
+  };
+}

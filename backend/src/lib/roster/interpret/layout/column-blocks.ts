@@ -1,0 +1,263 @@
+import { parsePeriod } from "../../grammar/periods";
+import { getMedian, getShare, groupBy, listGroups, listPairs } from "../collections";
+import { type Classifier, isDefiniteTime } from "../fragments";
+import { type Cell, isRecognized } from "../grid";
+import { type Block, type Day, type DayLabel, UNREAD_LABEL } from "./block";
+import { getDayStep, hasDay, type LabeledCell, type LabelReader } from "./day-labels";
+import { type DayRow, findDayRows } from "./day-rows";
+
+/** The columns of one day; `end` is exclusive. */
+interface DayColumns {
+  label: DayLabel;
+  start: number;
+  end: number;
+}
+
+const MAX_TITLE_ROWS = 8;
+const MAX_DAY_WIDTH = 64;
+
+/** Joins headings that repeat one day, as in "Mon In | Mon Out". */
+function listHeadedColumns(labels: LabeledCell[]): DayColumns[] {
+  const days: DayColumns[] = [];
+  for (const label of labels) {
+    const previous = days.at(-1);
+    const isRepeat =
+      previous &&
+      getDayStep(previous.label, label) === 0 &&
+      previous.label.weekdayMask === label.weekdayMask;
+    if (isRepeat && (label.remainder || label.confidence === 1))
+      previous.end = label.cell.columnEnd;
+    else days.push({ label, start: label.cell.column, end: label.cell.columnEnd });
+  }
+  return days;
+}
+
+/** A heading that is centered over several columns starts to the right of its day's first column. */
+function alignToContent(
+  days: DayColumns[],
+  width: number,
+  body: Cell[],
+  classifier: Classifier,
+): void {
+  const cellsByColumn = groupBy(body, ({ column }) => column);
+  const hasStartHeading = (column: number) =>
+    cellsByColumn
+      .get(column)
+      ?.slice(0, 2)
+      .some(({ text }) => classifier.findField(text) === "start");
+  const hasTimes = (column: number) =>
+    getShare(cellsByColumn.get(column) ?? [], (cell) =>
+      classifier
+        .readCell(cell)
+        .some((fragment) => fragment.kind === "time" && isDefiniteTime(fragment)),
+    ) > 0.4;
+  let offset = 0;
+  while (offset < width - 1 && hasTimes((days[0]?.start ?? 0) - offset - 1)) offset += 1;
+
+  days.forEach((day, index) => {
+    const minStart = Math.max((days[index - 1]?.start ?? -1) + 1, day.end - width);
+    let start = day.start;
+    while (start >= minStart && !hasStartHeading(start)) start -= 1;
+    day.start =
+      start >= minStart ? start : Math.min(day.start, Math.max(minStart, day.start - offset));
+  });
+}
+
+/** Splits the days into tables that stand side by side, and restores days whose heading is missing. */
+function listSegments(
+  days: DayColumns[],
+  width: number,
+  hasNames: (column: number) => boolean,
+): DayColumns[][] {
+  const segments: DayColumns[][] = [[]];
+  days.forEach((day, index) => {
+    const next = days[index + 1];
+    const segment = segments.at(-1) ?? [];
+    const ownEnd = Math.max(day.end, day.start + width);
+    if (!next) return void segment.push({ ...day, end: ownEnd });
+    const gapWidth = next.start - ownEnd;
+    const missingCount = Math.round(gapWidth / width);
+    if (missingCount > 0 && getDayStep(day.label, next.label) === missingCount + 1) {
+      segment.push({ ...day, end: ownEnd });
+      for (let start = ownEnd; start < ownEnd + missingCount * width; start += width) {
+        segment.push({ label: UNREAD_LABEL, start, end: Math.min(start + width, next.start) });
+      }
+    } else if (
+      gapWidth > MAX_DAY_WIDTH ||
+      Array.from({ length: gapWidth }, (_, offset) => ownEnd + offset).some(hasNames)
+    ) {
+      segment.push({ ...day, end: ownEnd });
+      segments.push([]);
+    } else {
+      segment.push({ ...day, end: next.start });
+    }
+  });
+  return segments;
+}
+
+/** Adds a first or last day that has shifts under a heading which OCR could not read. */
+function extendSegment(
+  segment: DayColumns[],
+  width: number,
+  isUnreadDay: (column: number) => boolean,
+): void {
+  const [first, last] = [segment[0], segment.at(-1)];
+  if (!first || !last || (segment.length % 7 === 0 && segment.length < 28)) return;
+  const start = first.start - width;
+  if (start > 0 && isUnreadDay(start))
+    segment.unshift({ label: UNREAD_LABEL, start, end: first.start });
+  if (isUnreadDay(last.end))
+    segment.push({ label: UNREAD_LABEL, start: last.end, end: last.end + width });
+}
+
+/** Under weekday names alone, each row with a date in its label is one week. */
+function splitWeekRows(block: Block): Block[] {
+  if (block.days.some(({ label }) => label && hasDay(label))) return [block];
+  const weekCells = block.labelCells.filter(
+    ({ text }) => /\d/.test(text) && /start|end|week/.test(parsePeriod(text)?.kind ?? ""),
+  );
+  const weekRows = [...new Set(weekCells.map(({ row }) => row))];
+  if (weekRows.length < 2 || weekRows.length > 60) return [block];
+  return [-1, ...weekRows].map((firstRow, index) => {
+    const isInWeek = ({ row }: Cell) => row >= firstRow && row < (weekRows[index] ?? Infinity);
+    return {
+      ...block,
+      days: block.days.map(({ label, cells }) => ({ label, cells: cells.filter(isInWeek) })),
+      labelCells: block.labelCells.filter((cell) => isInWeek(cell) && !weekCells.includes(cell)),
+      trailingCells: block.trailingCells.filter(isInWeek),
+      titleCells: [...block.titleCells, ...weekCells.filter(isInWeek).reverse()],
+    };
+  });
+}
+
+function createBlocks(
+  dayRow: DayRow,
+  heading: Cell[],
+  body: Cell[],
+  titleCells: Cell[],
+  classifier: Classifier,
+): Block[] {
+  const days = listHeadedColumns(dayRow.labels);
+  const width = Math.min(
+    MAX_DAY_WIDTH,
+    getMedian(listPairs(days).map(([first, second]) => second.start - first.start)) || 1,
+  );
+  const cells = [...dayRow.labels.flatMap(({ remainder }) => remainder ?? []), ...body];
+  if (width > 1) alignToContent(days, width, cells, classifier);
+
+  const cellsByColumn = groupBy(cells, ({ column }) => column);
+  const getKindShare = (column: number, kind: string) =>
+    getShare(
+      cellsByColumn.get(column) ?? [],
+      (cell) => classifier.readCell(cell)[0]?.kind === kind,
+    );
+  const labelCells = new Set(dayRow.labels.map(({ cell }) => cell));
+  const cornerCells = heading.filter((cell) => !labelCells.has(cell));
+  const fieldColumns = new Set(
+    cornerCells.filter(({ text }) => classifier.findField(text)).map(({ column }) => column),
+  );
+  const isUnreadDay = (column: number) =>
+    !fieldColumns.has(column) &&
+    heading.some(({ lines }) => lines.some(isRecognized)) &&
+    [column, days[0]?.start ?? 0].every(
+      (index) => getKindShare(index, width > 1 ? "time" : "range") >= 0.25,
+    );
+
+  const segments = listSegments(
+    days,
+    width,
+    (column) => fieldColumns.has(column) || getKindShare(column, "name") > 0.5,
+  );
+  for (const segment of segments) extendSegment(segment, width, isUnreadDay);
+  const listCellsBetween = (start: number, end: number) =>
+    Array.from(
+      { length: Math.min(end - start, MAX_DAY_WIDTH) },
+      (_, offset) => cellsByColumn.get(start + offset) ?? [],
+    ).flat();
+
+  return segments.flatMap((segment, index) => {
+    const [start, end] = [segment[0]?.start ?? 0, segment.at(-1)?.end ?? 0];
+    const previousEnd = segments[index - 1]?.at(-1)?.end ?? 0;
+    const ownLabels = listCellsBetween(Math.max(previousEnd, start - MAX_DAY_WIDTH), start);
+    // Weeks that only a column of totals separates share the first week's names.
+    const hasOwnLabels =
+      index === 0 || getShare(ownLabels, ({ text }) => /\p{L}|\d-\d/u.test(text)) > 0.3;
+    return splitWeekRows({
+      isTransposed: false,
+      days: segment.map((day): Day => ({
+        label: day.label,
+        cells: listCellsBetween(day.start, day.end),
+      })),
+      labelCells: hasOwnLabels ? ownLabels : listCellsBetween(0, segments[0]?.[0]?.start ?? 0),
+      trailingCells: listCellsBetween(end, segments[index + 1]?.[0]?.start ?? Infinity),
+      cornerCells,
+      titleCells: [...titleCells, ...cornerCells.filter(({ column }) => column < start)].filter(
+        (cell) => segments.length === 1 || (cell.columnEnd > previousEnd && cell.column < end),
+      ),
+      continuesPrevious: false,
+    }).map((block) => spreadMergedCells(block, segment, classifier));
+  });
+}
+
+/** Copies a cell that is merged across several days into each of them. */
+function spreadMergedCells(block: Block, segment: DayColumns[], classifier: Classifier): Block {
+  const days = block.days.map(({ label }): Day => ({ label, cells: [] }));
+  block.days.forEach(({ cells }, index) => {
+    for (const cell of cells) {
+      let dayCount = 1;
+      while ((segment[index + dayCount]?.start ?? Infinity) < cell.columnEnd) dayCount += 1;
+      const ranges =
+        dayCount > 1 ? classifier.readCell(cell).filter(({ kind }) => kind === "range") : [];
+      for (let offset = 0; offset < dayCount; offset++) {
+        // OCR joins the times of neighboring cells when they touch.
+        const range =
+          ranges.length === dayCount && cell.lines.length === 1 ? ranges[offset] : undefined;
+        const content = range && {
+          text: range.text,
+          lines: [{ ...range.line, text: range.text, alternatives: [] }],
+        };
+        const column = offset === 0 ? cell.column : (segment[index + offset]?.start ?? cell.column);
+        days[index + offset]?.cells.push(dayCount === 1 ? cell : { ...cell, ...content, column });
+      }
+    }
+  });
+  return { ...block, days };
+}
+
+/** Finds the blocks of a table whose days run across the page: grids and calendars. */
+export function findColumnBlocks(
+  cells: Cell[],
+  readLabels: LabelReader,
+  classifier: Classifier,
+): Block[] {
+  const rows = groupBy(cells, ({ row }) => row);
+  const hasShifts = (row: number) =>
+    (rows.get(row) ?? []).some((cell) => classifier.readCell(cell).some(isDefiniteTime));
+  const dayRows = findDayRows(rows, readLabels, hasShifts);
+
+  let sectionIndex = 0;
+  const sections = groupBy(cells, ({ row }) => {
+    while (row >= (dayRows[sectionIndex]?.row ?? Infinity)) sectionIndex += 1;
+    return sectionIndex;
+  });
+  return dayRows.flatMap((dayRow, index) => {
+    const section = sections.get(index + 1) ?? [];
+    const previousRow = dayRows[index - 1];
+    const cellsAbove = (sections.get(index) ?? []).filter(
+      ({ row }) => row > (previousRow?.lastRow ?? -1),
+    );
+    const rowsAbove = listGroups(cellsAbove, ({ row }) => row).slice(-MAX_TITLE_ROWS);
+    const lastShiftRow = previousRow ? rowsAbove.findLastIndex((row) => row.length > 2) : -1;
+    const heading = section.filter(({ row }) => row <= dayRow.lastRow);
+    const blocks = createBlocks(
+      dayRow,
+      heading,
+      section.slice(heading.length),
+      rowsAbove.slice(lastShiftRow + 1).flat(),
+      classifier,
+    );
+    const continuesPrevious =
+      dayRow.weekdayRow !== undefined && dayRow.weekdayRow === previousRow?.weekdayRow;
+    return blocks.map((block) => ({ ...block, continuesPrevious }));
+  });
+}

@@ -1,0 +1,224 @@
+import { findMonths } from "../../grammar/calendar-names";
+import { parseLeadingDate } from "../../grammar/dates";
+import { countWhere, getShare, groupBy, listPairs, maxBy, sumBy } from "../collections";
+import type { Classifier } from "../fragments";
+import { type Cell, replaceLines } from "../grid";
+import {
+  getDayStep,
+  hasDay,
+  hasMonth,
+  type LabeledCell,
+  type LabelReader,
+  listDaySteps,
+  mergeLabels,
+} from "./day-labels";
+
+/** A column whose cells name the days of the rows beside or below them. */
+export interface DayColumn {
+  /** The first column that holds a part of the date. */
+  column: number;
+  labels: LabeledCell[];
+  /** What remains of each cell that holds a part of a date. */
+  remainders: Map<Cell, Cell | null>;
+}
+
+interface Candidate {
+  column: number;
+  heading: string;
+  labels: LabeledCell[];
+  score: number;
+}
+
+const MAX_COMPANION_DISTANCE = 3;
+const MIDNIGHT_PATTERN = /^(?:0?0:00(?::00)?|12:00(?::00)? ?AM)$/i;
+
+/** True for "12.07. - 18.07.", which is a period and not a day. */
+function isPeriod({ remainder }: LabeledCell): boolean {
+  const end = remainder && parseLeadingDate(remainder.text.replace(/^(?:to|bis|au|al?) /, ""));
+  return Boolean(end && !end.rest && end.readings[0]?.month);
+}
+
+function scoreLabels(labels: LabeledCell[]): number {
+  const steps = listDaySteps(labels);
+  if (labels.some((label) => label.isDistinctive)) {
+    return labels.some(hasDay) || steps.length > 0
+      ? sumBy(labels, (label) => (hasDay(label) ? 4 : 2))
+      : 0;
+  }
+  const isSeries = steps.length >= 3 && getShare(steps, (step) => step === 1) >= 0.7;
+  return isSeries ? labels.length / 8 : 0;
+}
+
+function readCandidate(
+  column: number,
+  cells: Cell[],
+  readLabels: LabelReader,
+  classifier: Classifier,
+): Candidate {
+  const heading = cells.slice(0, 6).findLast(({ text }) => classifier.findField(text))?.text ?? "";
+  const field = classifier.findField(heading);
+  const parsed = readLabels(cells, field === "date").filter((label) => !isPeriod(label));
+  // Next to full dates, "Sam" is a name and "3" is a count.
+  const dated = parsed.filter((label) => label.isDistinctive && hasDay(label));
+  const distinctive = parsed.filter((label) => label.isDistinctive);
+  const weekdayCount = listDaySteps(distinctive.filter((label) => !hasDay(label))).length;
+  const isWeekdayName = (label: LabeledCell) => !label.remainder && label.cell.text.length > 5;
+  const labels =
+    dated.length > weekdayCount && dated.length * 8 >= parsed.length - distinctive.length
+      ? distinctive.filter((label) => hasDay(label) || isWeekdayName(label))
+      : parsed.filter((label) => label.isDistinctive || !label.remainder);
+  const weights: Partial<Record<string, number>> = {
+    date: 1.2,
+    start: 1.1,
+    end: 0.5,
+    ignored: 0,
+    notes: 0.5,
+    name: 0.9,
+  };
+  const weight = /week\b|week_/i.test(heading) ? 0.4 : (weights[field ?? ""] ?? 1);
+  return {
+    column,
+    heading,
+    labels,
+    score: scoreLabels(labels) * (labels.length > 1 && !field ? 1 : weight),
+  };
+}
+
+/** Joins a weekday and a date that are on successive rows, as in the margin of a phone's agenda. */
+function mergeStackedLabels(labels: LabeledCell[]): LabeledCell[] {
+  const isStacked = ([first, second]: [LabeledCell, LabeledCell]) =>
+    second.cell.row - first.cell.row <= 2 &&
+    hasDay(first) !== hasDay(second) &&
+    Boolean(first.weekdayMask) !== Boolean(second.weekdayMask);
+  if (countWhere(listPairs(labels), isStacked) < labels.length / 3) {
+    const hasWeekdays = getShare(labels, (label) => label.weekdayMask) > 0.5;
+    return labels.filter((label) => !hasWeekdays || label.weekdayMask || label.isDistinctive);
+  }
+  const merged: LabeledCell[] = [];
+  let pending: LabeledCell | undefined;
+  for (const label of labels) {
+    if (pending && isStacked([pending, label])) {
+      merged[merged.length - 1] = {
+        ...mergeLabels(pending, label),
+        cell: { ...pending.cell, rowEnd: label.cell.rowEnd },
+      };
+      pending = undefined;
+    } else {
+      merged.push(label);
+      pending = label;
+    }
+  }
+  return merged;
+}
+
+/** Completes the labels of `primary` with the weekday, day or month in neighboring columns. */
+function createDayColumn(
+  primary: Candidate,
+  candidates: Candidate[],
+  columns: Map<number, Cell[]>,
+): DayColumn {
+  const labelsByRow = new Map(primary.labels.map((label) => [label.cell.row, label]));
+  const hasOnlyMidnight = primary.labels.every(({ remainder }) =>
+    MIDNIGHT_PATTERN.test(remainder?.text ?? "0:00"),
+  );
+  const remainders = new Map(
+    primary.labels.map(({ cell, remainder }) => [cell, hasOnlyMidnight ? null : remainder]),
+  );
+  let firstColumn = primary.column;
+
+  const getDistance = ({ column }: Candidate) => Math.abs(column - primary.column);
+  const neighbors = candidates.filter(
+    (other) => other !== primary && getDistance(other) <= MAX_COMPANION_DISTANCE,
+  );
+  for (const other of neighbors.sort((first, second) => getDistance(first) - getDistance(second))) {
+    const pairs = other.labels.flatMap((companion) => {
+      const label = labelsByRow.get(companion.cell.row);
+      return label && !companion.remainder && hasDay(label) !== hasDay(companion)
+        ? { label, companion }
+        : [];
+    });
+    const agreement = getShare(
+      listPairs(pairs),
+      ([first, second]) =>
+        getDayStep(first.label, second.label) % 7 ===
+        getDayStep(first.companion, second.companion) % 7,
+    );
+    const isCompanion =
+      agreement >= 0.7 ||
+      pairs.every(({ companion }) => companion.isDistinctive && !hasDay(companion));
+    if (isCompanion && other.score > 0 && pairs.length >= 0.7 * labelsByRow.size) {
+      for (const { label, companion } of pairs)
+        labelsByRow.set(label.cell.row, mergeLabels(label, companion));
+      for (const companion of other.labels.filter(({ remainder }) => !remainder)) {
+        remainders.set(companion.cell, null);
+        if (!labelsByRow.has(companion.cell.row) && !hasDay(companion))
+          labelsByRow.set(companion.cell.row, companion);
+      }
+      firstColumn = Math.min(firstColumn, other.column);
+    }
+    const cells = (columns.get(other.column) ?? []).filter(({ row }) => labelsByRow.has(row));
+    if (!cells.every(({ text }) => /^\p{L}+\.?$/u.test(text) && findMonths(text).length > 0))
+      continue;
+    for (const cell of cells) {
+      const label = labelsByRow.get(cell.row);
+      const day = label?.readings[0]?.day;
+      remainders.set(cell, null);
+      if (!label || !day || hasMonth(label)) continue;
+      labelsByRow.set(cell.row, {
+        ...label,
+        readings: findMonths(cell.text).map((month) => ({ day, month })),
+      });
+    }
+  }
+  const labels = [...labelsByRow.values()].sort(
+    (first, second) => first.cell.row - second.cell.row,
+  );
+  return { column: firstColumn, labels: mergeStackedLabels(labels), remainders };
+}
+
+/** A centered date heading can lie in any column, so each is moved to the first column. */
+export function alignDateHeadings(cells: Cell[], readLabels: LabelReader): Cell[] {
+  const rows = [...groupBy(cells, ({ row }) => row).values()];
+  const headings = readLabels(rows.flatMap((row) => (row.length === 1 ? row : []))).filter(
+    (label) => label.isDistinctive && !label.remainder,
+  );
+  const column = headings.reduce((first, { cell }) => Math.min(first, cell.column), Infinity);
+  const headingCells = new Set(headings.map(({ cell }) => cell));
+  return cells.map((cell) =>
+    headingCells.has(cell) ? replaceLines({ ...cell, column }, cell.lines) : cell,
+  );
+}
+
+/** Finds the column of dates, or several if the list is printed in parts that stand side by side. */
+export function findDayColumns(
+  cells: Cell[],
+  readLabels: LabelReader,
+  classifier: Classifier,
+): DayColumn[] {
+  const columns = groupBy(cells, ({ column }) => column);
+  const candidates = [...columns].map(([column, columnCells]) =>
+    readCandidate(column, columnCells, readLabels, classifier),
+  );
+  const primary = maxBy(candidates, ({ score, column }) => score - column / 1e6);
+  if (!primary || primary.score === 0) return [];
+
+  const labelsByRow = new Map(primary.labels.map((label) => [label.cell.row, label]));
+  const isOtherDay = (label: LabeledCell) => {
+    const primaryLabel = labelsByRow.get(label.cell.row);
+    return (
+      !primaryLabel ||
+      (hasDay(primaryLabel) === hasDay(label) && getDayStep(primaryLabel, label) > 0)
+    );
+  };
+  const isParallel = (other: Candidate) =>
+    other.heading === primary.heading &&
+    Math.abs(other.column - primary.column) > 1 &&
+    other.score >= primary.score / 2 &&
+    other.labels.some(hasDay) === primary.labels.some(hasDay) &&
+    (other.heading !== "" || getShare(other.labels, isOtherDay) > 0.8);
+  return candidates
+    .filter((candidate) => candidate === primary || isParallel(candidate))
+    .sort((first, second) => first.column - second.column)
+    .slice(0, 12)
+    .map((candidate) => createDayColumn(candidate, candidates, columns));
+}

@@ -1,0 +1,144 @@
+import { resolveWeekdayMasks, shiftWeekdayMask } from "../../grammar/calendar-names";
+import { type DateReading, parseLeadingDate, toEpochDay } from "../../grammar/dates";
+import { repairDigits } from "../../grammar/times";
+import { MAX_PARSED_LINE_LENGTH } from "../../limits";
+import { countWhere, getShare, listPairs, memoize } from "../collections";
+import { type Cell, getConfidence, isRecognized, replaceLines } from "../grid";
+import type { DayLabel } from "./block";
+
+export interface LabeledCell extends DayLabel {
+  cell: Cell;
+  /** The cell without its date, or null if nothing else is in it. */
+  remainder: Cell | null;
+  /** False for a bare number or a one- or two-letter weekday, which are dates only in a series. */
+  isDistinctive: boolean;
+}
+
+/** Finds the day labels among the cells of one row or column. */
+export type LabelReader = (cells: Cell[], hasDateHeading?: boolean) => LabeledCell[];
+
+const MAX_LABEL_LINES = 3;
+const MIN_TIME_LIKE_STEPS = 3;
+
+function countDaysBetween(first: DateReading, second: DateReading): number[] {
+  if (first.order && second.order && first.order !== second.order) return [];
+  const { month: firstMonth } = first;
+  const { month: secondMonth } = second;
+  if (firstMonth === undefined || secondMonth === undefined) {
+    if (second.day >= first.day) return [second.day - first.day];
+    return [second.day + Math.max(0, (second.day === 1 ? 28 : 30) - first.day)];
+  }
+  // Without a printed year, February can have either length.
+  return (first.year ? [first.year] : [2023, 2024]).flatMap((year) => {
+    const secondYear = (first.year && second.year) ?? year + (secondMonth < firstMonth ? 1 : 0);
+    const start = toEpochDay(year, firstMonth, first.day);
+    const end = toEpochDay(secondYear, secondMonth, second.day);
+    return start !== null && end !== null && end >= start ? end - start : [];
+  });
+}
+
+/** The fewest days by which `second` can follow `first`; Infinity if it cannot. */
+export function getDayStep(first: DayLabel, second: DayLabel): number {
+  if (first.readings.length > 0 && second.readings.length > 0) {
+    return Math.min(
+      ...first.readings.flatMap((start) =>
+        second.readings.flatMap((end) => countDaysBetween(start, end)),
+      ),
+    );
+  }
+  const isStep = (step: number) => shiftWeekdayMask(first.weekdayMask, step) & second.weekdayMask;
+  return [1, 0, 2, 3, 4, 5, 6].find(isStep) ?? Infinity;
+}
+
+/** The steps between successive labels, without those between repeats of one day. */
+export function listDaySteps(labels: DayLabel[]): number[] {
+  return listPairs(labels)
+    .map(([first, second]) => getDayStep(first, second))
+    .filter((step) => step > 0);
+}
+
+export const hasDay = ({ readings }: DayLabel) => readings.length > 0;
+export const hasMonth = ({ readings }: DayLabel) => readings[0]?.month !== undefined;
+
+/** Combines two cells that describe one day, such as a weekday and a date. */
+export function mergeLabels<Label extends DayLabel>(label: Label, other: DayLabel): Label {
+  const prefersOther = !hasDay(label) || (hasMonth(other) && !hasMonth(label));
+  return {
+    ...label,
+    weekdayMask: label.weekdayMask || other.weekdayMask,
+    readings: prefersOther ? other.readings : label.readings,
+    confidence: prefersOther ? other.confidence : label.confidence,
+  };
+}
+
+function createCellParser(acceptsTimeLikeDates: boolean) {
+  const parseText = memoize((text: string) =>
+    text.length > MAX_PARSED_LINE_LENGTH ? null : parseLeadingDate(text, acceptsTimeLikeDates),
+  );
+  return (cell: Cell) => {
+    for (let lineCount = Math.min(MAX_LABEL_LINES, cell.lines.length); lineCount > 0; lineCount--) {
+      const lines = cell.lines.slice(0, lineCount);
+      const date = parseText(
+        lines.map((line) => (isRecognized(line) ? repairDigits(line.text) : line.text)).join(" "),
+      );
+      if (!date || (date.rest && lineCount > 1)) continue;
+      // "F1" is a shift code, and "T. Hill" is a name.
+      const isInitial = date.weekdayWord.length === 1 && (date.rest || /^\p{L}\d/u.test(cell.text));
+      if (isInitial) continue;
+      const restLines = date.rest
+        ? lines.map((line) => ({ ...line, text: date.rest, alternatives: [] }))
+        : [];
+      return [
+        {
+          cell,
+          date,
+          confidence: getConfidence(lines),
+          lines: [...restLines, ...cell.lines.slice(lineCount)],
+        },
+      ];
+    }
+    return [];
+  };
+}
+
+function toLabels(entries: ReturnType<ReturnType<typeof createCellParser>>): LabeledCell[] {
+  const printsWeekdays = entries.some(
+    ({ date }) => date.weekdays && date.readings.length > 0 && !date.isWeekdayOrMonth,
+  );
+  const masks = resolveWeekdayMasks(
+    entries.map(({ date }) => (date.isWeekdayOrMonth && !printsWeekdays ? null : date.weekdays)),
+  );
+  return entries.flatMap(({ cell, date, confidence, lines }, index) => {
+    const weekdayMask = masks[index] ?? 0;
+    const readings =
+      date.isWeekdayOrMonth && weekdayMask
+        ? date.readings.map(({ day }) => ({ day }))
+        : date.readings;
+    const label = { weekdayMask, readings, confidence };
+    if (!weekdayMask && date.weekdays && !hasMonth(label)) return [];
+    const isDistinctive =
+      hasMonth(label) || (weekdayMask > 0 && (hasDay(label) || date.weekdayWord.length > 2));
+    return {
+      ...label,
+      cell,
+      isDistinctive,
+      remainder: lines.length > 0 ? replaceLines(cell, lines) : null,
+    };
+  });
+}
+
+export function createLabelReader(): LabelReader {
+  const parseStrictly = createCellParser(false);
+  const parseLeniently = createCellParser(true);
+  return (cells, hasDateHeading = false) => {
+    const labels = toLabels(cells.flatMap(parseStrictly));
+    if (getShare(labels, hasMonth) > 0.8 && labels.length > cells.length / 2) return labels;
+    const lenientLabels = toLabels(cells.flatMap(parseLeniently));
+    if (countWhere(lenientLabels, hasMonth) <= countWhere(labels, hasMonth)) return labels;
+    // "4-1, 5-1, 6-1, 7-1" are dates because they are consecutive.
+    const steps = listDaySteps(lenientLabels.filter(hasMonth));
+    const isSeries =
+      steps.length >= MIN_TIME_LIKE_STEPS && getShare(steps, (step) => step === 1) >= 0.8;
+    return isSeries || hasDateHeading ? lenientLabels : labels;
+  };
+}

@@ -1,0 +1,166 @@
+import { countWhere, getMedian, getShare, listPairs } from "../collections";
+import type { Cell } from "../grid";
+import {
+  getDayStep,
+  hasDay,
+  type LabeledCell,
+  type LabelReader,
+  listDaySteps,
+  mergeLabels,
+} from "./day-labels";
+
+/** A row whose cells name the days of the columns below it. */
+export interface DayRow {
+  row: number;
+  /** The last row of the heading, which can have one row for weekdays and one for dates. */
+  lastRow: number;
+  labels: LabeledCell[];
+  /** The row of weekday names that this row of dates lies under. */
+  weekdayRow?: DayRow;
+}
+
+const MIN_INDISTINCT_STEPS = 4;
+const MAX_HEADING_ROW_GAP = 2;
+
+/** Removes what only resembles a day at either end of the row, such as a row number or a total. */
+function trimLabels(candidates: LabeledCell[]): LabeledCell[] {
+  const isDistinctiveRow = getShare(candidates, (label) => label.isDistinctive) >= 0.5;
+  const labels = candidates.filter((label, index) => {
+    const [previous, next] = [candidates[index - 1], candidates[index + 1]];
+    const isLinked =
+      (previous && getDayStep(previous, label) === 1) || (next && getDayStep(label, next) === 1);
+    return label.isDistinctive || !isDistinctiveRow || (isLinked && previous && next);
+  });
+  const links = listPairs(labels).map(([first, second]) => {
+    const step = getDayStep(first, second);
+    if (!isDistinctiveRow) return step === 1 || step === 2;
+    return hasDay(first) && hasDay(second) ? true : step <= 3;
+  });
+  return labels.slice(Math.max(0, links.indexOf(true)), links.lastIndexOf(true) + 2);
+}
+
+function isDaySeries(labels: LabeledCell[], candidateCount: number): boolean {
+  const steps = listDaySteps(labels);
+  if (getShare(labels, (label) => label.isDistinctive) >= 0.5) {
+    if (steps.length === 1)
+      return labels.every((label) => !label.remainder) && (labels.every(hasDay) || steps[0] === 1);
+    return getShare(steps, (step) => step <= (labels.some(hasDay) ? 14 : 2)) >= 0.5;
+  }
+  const unitStepCount = countWhere(steps, (step) => step === 1);
+  return (
+    unitStepCount >= MIN_INDISTINCT_STEPS &&
+    unitStepCount >= 0.7 * steps.length &&
+    unitStepCount >= 0.45 * candidateCount
+  );
+}
+
+/** Returns a lookup of the label of `dayRow` that lies over a cell. */
+function indexByColumn({ labels }: DayRow): (cell: Cell) => LabeledCell | undefined {
+  const width = Math.min(
+    8,
+    getMedian(listPairs(labels).map(([first, second]) => second.cell.column - first.cell.column)),
+  );
+  const labelsByColumn = new Map<number, LabeledCell>();
+  for (const label of labels) {
+    const { column, columnEnd } = label.cell;
+    for (let index = column; index < Math.max(columnEnd, column + width); index++)
+      labelsByColumn.set(index, label);
+  }
+  return (cell) => labelsByColumn.get(cell.columnEnd - 1) ?? labelsByColumn.get(cell.column);
+}
+
+/** Merges the labels of two rows by column. A day that only one row has is kept. */
+function mergeRows(dayRow: DayRow, other: DayRow): LabeledCell[] {
+  const findOther = indexByColumn(other);
+  const unusedLabels = new Set(other.labels);
+  const merged = dayRow.labels.map((label) => {
+    const otherLabel = findOther(label.cell);
+    if (otherLabel) unusedLabels.delete(otherLabel);
+    return otherLabel ? mergeLabels(label, otherLabel) : label;
+  });
+  return [...merged, ...unusedLabels].sort(
+    (first, second) => first.cell.column - second.cell.column,
+  );
+}
+
+/** True if `partial` has too few days to be a series but lies one week from `full`. */
+function isAdjacentWeek(partial: DayRow, full: DayRow): boolean {
+  const findLabel = indexByColumn(full);
+  const isOneWeekApart = (label: LabeledCell) => {
+    const [day, fullDay] = [label, findLabel(label.cell)].map((entry) => entry?.readings[0]?.day);
+    if (day === undefined || fullDay === undefined) return false;
+    const difference = partial.row < full.row ? fullDay - day : day - fullDay;
+    return (
+      difference === 7 || (partial.labels.length > 1 && difference <= -21 && difference >= -24)
+    );
+  };
+  return getShare(partial.labels, isOneWeekApart) > 0.6;
+}
+
+/** Adds the weeks of a calendar that have few days, or several misread day numbers. */
+function addPartialWeeks(seriesRows: DayRow[], candidates: DayRow[]): DayRow[] {
+  const [weekdayRow] = seriesRows;
+  if (!weekdayRow || weekdayRow.labels.some(hasDay) || weekdayRow.labels.length > 7)
+    return seriesRows;
+  let nextIndex = 0;
+  return candidates.flatMap((candidate) => {
+    const next = seriesRows[nextIndex];
+    if (next?.row === candidate.row) {
+      nextIndex += 1;
+      return next;
+    }
+    const partial = { ...candidate, labels: candidate.labels.filter(hasDay) };
+    const isWeek =
+      nextIndex > 0 &&
+      [seriesRows[nextIndex - 1], next].some((full) => full && isAdjacentWeek(partial, full));
+    return isWeek ? partial : [];
+  });
+}
+
+/** Finds the rows that head columns of days. `hasShifts` tells whether a row holds any time. */
+export function findDayRows(
+  rows: Map<number, Cell[]>,
+  readLabels: LabelReader,
+  hasShifts: (row: number) => boolean,
+): DayRow[] {
+  const candidates = [...rows].map(([row, cells]) => ({
+    row,
+    lastRow: row,
+    labels: readLabels(cells),
+  }));
+  const seriesRows = candidates.flatMap((candidate) => {
+    const labels = trimLabels(candidate.labels);
+    return isDaySeries(labels, candidate.labels.length) ? { ...candidate, labels } : [];
+  });
+
+  const dayRows: DayRow[] = [];
+  let weekdayRow: DayRow | undefined;
+  for (const dayRow of addPartialWeeks(seriesRows, candidates)) {
+    const previous = dayRows.at(-1);
+    const isDated = dayRow.labels.some(hasDay);
+    const gap = dayRow.row - (previous?.lastRow ?? -Infinity);
+    const isAdjacent = gap === 1 || (gap <= MAX_HEADING_ROW_GAP && !hasShifts(dayRow.row - 1));
+    const [firstLabel, previousLabel] = [dayRow.labels[0], previous?.labels[0]];
+    const repeatsDays = firstLabel && previousLabel && getDayStep(previousLabel, firstLabel) === 0;
+    if (
+      previous &&
+      isAdjacent &&
+      (previous.labels.some(hasDay) !== isDated || (repeatsDays && gap === 1))
+    ) {
+      previous.labels = isDated ? mergeRows(dayRow, previous) : mergeRows(previous, dayRow);
+      previous.lastRow = dayRow.row;
+      previous.weekdayRow = isDated ? weekdayRow : undefined;
+    } else if (
+      isDated &&
+      weekdayRow &&
+      weekdayRow.labels.length <= 7 &&
+      dayRow.labels.length <= 7
+    ) {
+      dayRows.push({ ...dayRow, labels: mergeRows(dayRow, weekdayRow), weekdayRow });
+    } else {
+      weekdayRow = isDated ? undefined : dayRow;
+      dayRows.push({ ...dayRow });
+    }
+  }
+  return dayRows;
+}

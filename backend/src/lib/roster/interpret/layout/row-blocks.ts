@@ -1,0 +1,170 @@
+import { countWhere, groupBy } from "../collections";
+import { type Classifier, isDefiniteTime, isMemberName, isTimed } from "../fragments";
+import { type Cell, transposeCell } from "../grid";
+import { type Block, type DayLabel, UNREAD_LABEL } from "./block";
+import { alignDateHeadings, type DayColumn, findDayColumns } from "./day-columns";
+import type { LabelReader } from "./day-labels";
+import { assignRows } from "./ownership";
+
+interface Row {
+  index: number;
+  cells: Cell[];
+  label: DayLabel | null;
+  /** True if the date is printed in this row. */
+  hasOwnLabel: boolean;
+}
+
+const MAX_HEADER_ROWS = 4;
+const MAX_TITLE_ROWS = 8;
+const UNCERTAIN_OWNER_CONFIDENCE = 0.3;
+
+/** True for a row of column headings: field names, or the time bands of the columns. */
+function isHeaderRow({ cells, hasOwnLabel }: Row, classifier: Classifier): boolean {
+  const fragments = cells.flatMap(classifier.readCell);
+  if (cells.length < 2 || fragments.some(isMemberName)) return false;
+  const fieldCount = countWhere(cells, ({ text }) => classifier.findField(text));
+  if (!fragments.some(isDefiniteTime))
+    return fieldCount >= Math.max(2, cells.length * (hasOwnLabel ? 0.8 : 0.3));
+  const bandCount = countWhere(cells, (cell) => classifier.readCell(cell).some(isDefiniteTime));
+  return (
+    !hasOwnLabel &&
+    bandCount >= 2 &&
+    classifier.findField(cells[0]?.text ?? "") !== null &&
+    !/start|end/.test(classifier.findField(cells[0]?.text ?? "") ?? "")
+  );
+}
+
+/** Starts a block at each header, so that stacked tables can have different columns. */
+function splitAtHeaders(rows: Row[], classifier: Classifier): Block[] {
+  const sections: { header: Row[]; body: Row[] }[] = [{ header: [], body: [] }];
+  for (const row of rows) {
+    const { header, body } = sections.at(-1) ?? { header: [], body: [] };
+    const cornerText = header.findLast(({ cells }) => cells.length > 1)?.cells[0]?.text;
+    const repeatsHeader =
+      !row.hasOwnLabel && row.cells.length > 1 && row.cells[0]?.text === cornerText;
+    const isHeader = repeatsHeader || isHeaderRow(row, classifier);
+    if (row.cells.length === 0) body.push(row);
+    else if (body.every(({ cells }) => cells.length === 0))
+      (isHeader || !row.label ? header : body).push(row);
+    else if (!isHeader) body.push(row);
+    else
+      sections.push({
+        header: [...body.splice(body.findLastIndex(({ label }) => label) + 1), row],
+        body: [],
+      });
+  }
+
+  return sections.map(({ header, body }) => {
+    const headerRows = header.filter(({ cells }) => cells.length > 1).slice(-MAX_HEADER_ROWS);
+    const days: Block["days"] = [];
+    for (const { label, cells } of body) {
+      if (days.at(-1)?.label !== label) days.push({ label, cells: [] });
+      days.at(-1)?.cells.push(...cells.map(transposeCell));
+    }
+    return {
+      isTransposed: true,
+      days,
+      labelCells: headerRows.flatMap(({ cells }) => cells.map(transposeCell)),
+      trailingCells: [],
+      cornerCells: [],
+      titleCells: header.slice(-MAX_TITLE_ROWS).flatMap(({ cells }) => cells),
+      continuesPrevious: false,
+    };
+  });
+}
+
+function listDatedRows(
+  cells: Cell[],
+  { labels, remainders }: DayColumn,
+  classifier: Classifier,
+): Row[] {
+  const rows = [...groupBy(cells, ({ row }) => row)].map(([index, rowCells]): Row => ({
+    index,
+    cells: rowCells.flatMap((cell) => (remainders.has(cell) ? (remainders.get(cell) ?? []) : cell)),
+    label: null,
+    hasOwnLabel: rowCells.some((cell) => remainders.has(cell)),
+  }));
+  // Dates are either headings above their rows, or they are in the margin beside them.
+  const dateColumn = labels.at(-1)?.cell.column;
+  const hasMarginText = (row: Row) =>
+    !row.hasOwnLabel && row.cells.some(({ column }) => column === dateColumn);
+  const hasTimes = (row: Row) => row.cells.some((cell) => classifier.readCell(cell).some(isTimed));
+  const firstIndex = labels[0]?.cell.row ?? 0;
+  const isInMargin =
+    countWhere(
+      rows,
+      (row) => row.hasOwnLabel && row.cells.some(({ column }) => column !== dateColumn),
+    ) > countWhere(rows, (row) => row.index > firstIndex && hasMarginText(row));
+  const firstFullRow = rows.find((row) => row.cells.length > (row.hasOwnLabel ? 0 : 1));
+  const isTitle = (index: number) =>
+    isInMargin && firstFullRow?.hasOwnLabel === false && index < firstFullRow.index;
+
+  const spans = labels
+    .filter(({ cell }) => !isTitle(cell.row))
+    .map((label) => ({ ...label.cell, label }));
+  const firstRow = spans[0]?.row ?? 0;
+  const isAboveFirstDay = (row: Row) =>
+    row.index < firstRow &&
+    (!isInMargin ||
+      row === firstFullRow ||
+      hasMarginText(row) ||
+      !row.cells.some((cell) => classifier.readCell(cell).some(isDefiniteTime)) ||
+      !rows.some((other) => other.hasOwnLabel && hasTimes(other)));
+  const owners = assignRows(
+    spans,
+    rows.filter((row) => !isAboveFirstDay(row)).map(({ index }) => index),
+  );
+
+  let endedLabel: DayLabel | undefined;
+  for (const row of rows) {
+    const owner = owners.get(row.index);
+    if (!owner) continue;
+    const { label } = owner.label;
+    if (isInMargin && hasMarginText(row) && row.index >= owner.label.rowEnd) {
+      endedLabel = label;
+      const marginText = row.cells.find(({ column }) => column === dateColumn)?.text ?? "";
+      const isUnreadDate =
+        /\d/.test(marginText) && row.cells.length > 1 && !classifier.findField(marginText);
+      if (isUnreadDate && row.cells.some(({ lines }) => lines.some((line) => line.confidence < 1)))
+        row.label = { ...UNREAD_LABEL };
+    }
+    if (label !== endedLabel)
+      row.label = owner.isCertain ? label : { ...label, confidence: UNCERTAIN_OWNER_CONFIDENCE };
+  }
+  return rows;
+}
+
+/** Finds the blocks of a table whose days run down the page: lists and transposed grids. */
+export function findRowBlocks(
+  tableCells: Cell[],
+  readLabels: LabelReader,
+  classifier: Classifier,
+): Block[] {
+  const cells = alignDateHeadings(tableCells, readLabels);
+  const dayColumns = findDayColumns(cells, readLabels, classifier);
+  const firstColumn = cells.reduce((first, { column }) => Math.min(first, column), Infinity);
+  const indent = (dayColumns[0]?.column ?? 0) - firstColumn;
+  return dayColumns.flatMap((dayColumn, index) => {
+    const [start, end] = [
+      dayColumn.column - indent,
+      (dayColumns[index + 1]?.column ?? Infinity) - indent,
+    ];
+    const part = cells.filter(({ column }) => column >= start && column < end);
+    return splitAtHeaders(listDatedRows(part, dayColumn, classifier), classifier);
+  });
+}
+
+/** Treats a table without dates as the one day that its title names. */
+export function createSingleDayBlocks(
+  cells: Cell[],
+  label: DayLabel,
+  classifier: Classifier,
+): Block[] {
+  const rows = [...groupBy(cells, ({ row }) => row)].map(([index, rowCells]) => ({
+    index,
+    cells: rowCells,
+    label,
+    hasOwnLabel: false,
+  }));
+  return splitAtHeaders(rows, classifier);
+}

@@ -1,0 +1,130 @@
+import { splitWords } from "@rotapin/core/names/normalize";
+import { parseLeadingDate } from "../grammar/dates";
+import { type PrintedRange, repairDigits, scanTimes } from "../grammar/times";
+import { BREAK, DAY_OFF, isLeave, ROLE } from "../grammar/vocabulary";
+import { MAX_PARSED_LINE_LENGTH } from "../limits";
+import { countDistinct, groupBy, listGroups, memoize } from "./collections";
+import type { Cell } from "./grid";
+import { getCodeKey, type Legend, type Lexicon } from "./lexicon";
+
+interface Definition {
+  code: string;
+  ranges: PrintedRange[];
+  /** True if the text has an equals sign, which only a legend uses. */
+  isExplicit: boolean;
+}
+
+const LEGEND_TITLE_PATTERN =
+  /^(?:key|legend[ae]?|légende|leyenda|codes?|shifts?|shift (?:codes|times))\b\s*:?\s*/i;
+const MAX_LABEL_WORDS = 4;
+const MAX_ENTRY_CELLS = 4;
+const MAX_SHORT_CODE_LENGTH = 3;
+
+/** The ways in which the table can abbreviate a label such as "E = Early" or "Early (E)". */
+function listCodes(label: string): string[] {
+  const entry = /\S+ ?=[^=]*$/.exec(label)?.[0] ?? label.split(/[,;|]/).at(-1) ?? "";
+  const parts = entry
+    .replace(/^[^\p{L}\d]+/u, "")
+    .replace(LEGEND_TITLE_PATTERN, (title) => (title.includes(":") ? "" : title))
+    .split(/[=:()[\]]|(?:^| )-|-(?: |$)/)
+    .map((part) => part.trim())
+    .filter(Boolean);
+  const words = parts.join(" ").split(" ");
+  if (words.length > MAX_LABEL_WORDS && !label.includes("=")) return [];
+  const [firstWord = ""] = words;
+  return firstWord && firstWord.length <= MAX_SHORT_CODE_LENGTH ? [...parts, firstWord] : parts;
+}
+
+function parseDefinitions(text: string): Definition[] {
+  if (text.length > MAX_PARSED_LINE_LENGTH || !/\d/.test(text)) return [];
+  const definitions: Definition[] = [];
+  let label = "";
+  let ranges: PrintedRange[] = [];
+  for (const token of scanTimes(repairDigits(text))) {
+    if (token.kind !== "range") {
+      label += ` ${token.text}`;
+      continue;
+    }
+    // A range without its own label is the second part of a split shift.
+    if (!/^[\s/+&,]*(?:y|et|und|and)?$/.test(label)) {
+      ranges = [];
+      const isExplicit = label.includes("=");
+      definitions.push(...listCodes(label).map((code) => ({ code, ranges, isExplicit })));
+    }
+    ranges.push(token.range);
+    label = "";
+  }
+  return definitions;
+}
+
+/** Splits a row at its empty cells. */
+function listRuns(row: Cell[]): Cell[][] {
+  let runIndex = 0;
+  let previousEnd = -1;
+  return listGroups(row, ({ column, columnEnd }) => {
+    if (column > previousEnd) runIndex += 1;
+    previousEnd = columnEnd;
+    return runIndex;
+  });
+}
+
+/**
+ * Finds the legend entries inside a table. A short run of cells such as "E | Early | 7-15" is an
+ * entry only if other cells use its code, because a person's row has the same form.
+ */
+function findTableEntries(cells: Cell[], usesByCode: Map<string, Cell[]>) {
+  const parseRun = memoize(parseDefinitions);
+  const tableCells = new Set(cells);
+  const isUsedAsCode = (code: string, run: Cell[]) => {
+    const uses = usesByCode.get(getCodeKey(code)) ?? [];
+    const resemblesCode =
+      code.length <= MAX_SHORT_CODE_LENGTH || /\d/.test(code) || ROLE.covers(splitWords(code));
+    const isOutsideRun = (use: Cell) =>
+      !tableCells.has(use) || run.every(({ column }) => column !== use.column);
+    return resemblesCode && /\p{L}/u.test(code) && uses.slice(0, 50).some(isOutsideRun);
+  };
+  return listGroups(cells, ({ row }) => row)
+    .flatMap((row) => (row.length <= 2 ? [row] : listRuns(row)))
+    .flatMap((run) => {
+      const text = run
+        .map((cell) => cell.text)
+        .join(" ")
+        .replace(/(\d:\d\d(?: ?[ap]m)?) (?=\d\d?:\d\d)/gi, "$1-");
+      const definitions = parseRun(text).filter(
+        ({ code, isExplicit }) => isExplicit || isUsedAsCode(code, run),
+      );
+      const entryCount = countDistinct(definitions, ({ ranges }) => ranges);
+      return run.length <= MAX_ENTRY_CELLS * entryCount ? { run, definitions } : [];
+    });
+}
+
+/** Collects the printed legend of a document, and the table cells that it occupies. */
+export function readLegend(captions: string[], tables: Cell[][], lexicon: Lexicon) {
+  const getKey = memoize(getCodeKey);
+  const usesByCode = groupBy(tables.flat(), ({ text }) => getKey(text));
+  const entries = tables.flatMap((cells) => findTableEntries(cells, usesByCode));
+  const isCode = ({ code, isExplicit }: Definition) => {
+    const words = splitWords(code);
+    if (isLeave(words) || BREAK.occursIn(words)) return false;
+    const isWord = code.length > 1 && (DAY_OFF.equals(words) || lexicon.isMember(code));
+    return isExplicit || !(isWord || (code.length > 2 && parseLeadingDate(code)?.rest === ""));
+  };
+  const definitions = [
+    ...captions.flatMap(parseDefinitions),
+    ...entries.flatMap((entry) => entry.definitions),
+  ];
+
+  const legend: Legend = new Map();
+  for (const [code, group] of groupBy(
+    definitions.filter(isCode),
+    (definition) => definition.code,
+  )) {
+    // A word printed with several different times is a role or a place.
+    const isConsistent = countDistinct(group, ({ ranges }) => JSON.stringify(ranges)) === 1;
+    if (group[0] && isConsistent) legend.set(code, group[0].ranges);
+  }
+  const legendCells = entries.flatMap(({ run, definitions: [first] }) =>
+    first && legend.has(first.code) && (run.length > 1 || first.isExplicit) ? run : [],
+  );
+  return { legend, legendCells: new Set(legendCells) };
+}

@@ -1,0 +1,141 @@
+import { type DateOrder, type DateReading, getDateParts, toEpochDay } from "../../grammar/dates";
+import type { Period } from "../../grammar/periods";
+import { maxBy } from "../collections";
+
+// Costs approximate negative log-likelihoods: a difference of 1 is odds of about 3 to 1.
+
+/** What is known about a run of days apart from their own labels. Dates are epoch days. */
+export interface DateEvidence {
+  today: number;
+  order: DateOrder;
+  /** Titles, each with a weight from 0 to 1 that falls with its distance from the block. */
+  periods: { period: Period; weight: number }[];
+  /** Where the run would start if it repeated or followed the previous block. */
+  expectedStarts: number[];
+}
+
+const EXPECTED_START_BONUS = 4;
+
+/** The dates that `reading` can mean, within a year of `near` if parts are missing. */
+export function expandReading(
+  { day, month, year }: DateReading,
+  near: number,
+  monthRadius = 1,
+): number[] {
+  const nearParts = getDateParts(near);
+  if (month === undefined) {
+    const offsets = Array.from({ length: 2 * monthRadius + 1 }, (_, index) => index - monthRadius);
+    return offsets.flatMap(
+      (offset) => toEpochDay(nearParts.year, nearParts.month + offset, day) ?? [],
+    );
+  }
+  const years = year === undefined ? [-1, 0, 1].map((offset) => nearParts.year + offset) : [year];
+  return years.flatMap((candidate) => toEpochDay(candidate, month, day) ?? []);
+}
+
+/** The readings that agree with `order`, or all of them if none does. */
+export function filterByOrder(readings: DateReading[], order: DateOrder): DateReading[] {
+  const matching = readings.filter((reading) => (reading.order ?? order) === order);
+  return matching.length > 0 ? matching : readings;
+}
+
+function getIsoWeekStart(year: number, week: number): number {
+  const fourthOfJanuary = toEpochDay(year, 1, 4) ?? 0;
+  return fourthOfJanuary - ((getDateParts(fourthOfJanuary).weekday + 6) % 7) + (week - 1) * 7;
+}
+
+/** The first days that `period` can mean for a run of `dayCount` days. */
+export function listPeriodStarts(
+  period: Period,
+  dayCount: number,
+  { today, order }: DateEvidence,
+): number[] {
+  switch (period.kind) {
+    case "year":
+      return [toEpochDay(period.year, 7, 1) ?? today];
+    case "month":
+      return period.months.flatMap((month) =>
+        expandReading({ day: 1, month, year: period.year }, today),
+      );
+    case "week": {
+      const starts = [-1, 0, 1].map((offset) =>
+        getIsoWeekStart(period.year ?? getDateParts(today).year + offset, period.week),
+      );
+      // "Week 2" far from the upload date numbers the weeks of a rotation.
+      return starts.filter(
+        (start) => (period.year && period.week > 6) || (start > today - 21 && start < today + 70),
+      );
+    }
+    default: {
+      const offset = period.kind === "end" ? Math.ceil(dayCount / 7) * 7 - 1 : 0;
+      return filterByOrder(period.readings, order).flatMap((reading) =>
+        expandReading(reading, today).map((date) => date - offset),
+      );
+    }
+  }
+}
+
+function getPeriodBonus(
+  period: Period,
+  periodStarts: number[],
+  start: number,
+  dayCount: number,
+): number {
+  const middle = start + Math.floor(dayCount / 2);
+  if (period.kind === "year") return getDateParts(middle).year === period.year ? 2 : 0;
+  const bonuses = periodStarts.map((periodStart) => {
+    if (period.kind === "month") {
+      const isInMonth = (date: number) =>
+        date >= periodStart && getDateParts(date).day === date - periodStart + 1;
+      if (isInMonth(middle)) return 6;
+      return isInMonth(start) || isInMonth(start + dayCount - 1) ? 4.5 : 0;
+    }
+    const offset = start - periodStart;
+    if (offset === 0) return 7;
+    if (Math.abs(offset) <= 2) return 5.5;
+    return offset < 0 && offset > -dayCount ? 5 : 0;
+  });
+  // A printed year outweighs any distance from the upload date.
+  const hasYear =
+    period.kind === "month" || period.kind === "week" ? period.year : period.readings[0]?.year;
+  return Math.max(0, ...bonuses) * (hasYear ? 1.6 : 1);
+}
+
+/** Rosters are uploaded shortly before their first day, or while they are in force. */
+function getDistanceCost(start: number, dayCount: number, today: number): number {
+  if (start >= today) return 1.2 * Math.log1p((start - today) / 14);
+  const elapsedShare = Math.min(1, (today - start) / dayCount);
+  return 0.5 + 1.2 * elapsedShare + Math.log1p(Math.max(0, today - start - dayCount) / 14);
+}
+
+/** Returns how well each first date is supported by titles and neighbors, and what it costs. */
+export function createStartPrior(evidence: DateEvidence, dayCount: number) {
+  const periods = evidence.periods.map((entry) => ({
+    ...entry,
+    starts: listPeriodStarts(entry.period, dayCount, evidence),
+  }));
+  const getSupport = (start: number) => {
+    const bonuses = periods.map(
+      ({ period, weight, starts }) => weight * getPeriodBonus(period, starts, start, dayCount),
+    );
+    const continuationBonus = evidence.expectedStarts.includes(start) ? EXPECTED_START_BONUS : 0;
+    return Math.max(0, ...bonuses) + continuationBonus;
+  };
+  const getCost = (start: number) =>
+    getDistanceCost(start, dayCount, evidence.today) - getSupport(start);
+  const strongest = maxBy(
+    periods.flatMap(({ starts }) => starts),
+    (start) => -getCost(start),
+  );
+  const referenceDates = [
+    evidence.today,
+    ...evidence.expectedStarts,
+    ...(strongest === undefined ? [] : [strongest]),
+  ];
+  return {
+    getCost,
+    getSupport,
+    referenceDates,
+    periodStarts: periods.flatMap(({ starts }) => starts),
+  };
+}

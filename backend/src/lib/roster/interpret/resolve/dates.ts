@@ -1,0 +1,163 @@
+import { getNameKey } from "@rotapin/core/names/normalize";
+import { shiftWeekdayMask } from "../../grammar/calendar-names";
+import { type DateOrder, getDateParts } from "../../grammar/dates";
+import type { BoundBlock } from "../bind/draft";
+import { countDistinct, getShare, listGroups, listPairs, maxBy, sumBy } from "../collections";
+import type { Day, DayLabel } from "../layout/block";
+import { getDayStep, hasDay } from "../layout/day-labels";
+import { createStartPrior, type DateEvidence } from "./date-prior";
+import {
+  AMBIGUITY_MARGIN,
+  type ResolvedDay,
+  type ResolvedSequence,
+  resolveSequence,
+} from "./date-sequence";
+
+export interface TitledBlock extends BoundBlock {
+  periods: DateEvidence["periods"];
+}
+
+type LabeledDay = Day & { label: DayLabel };
+
+/** Blocks whose days follow one another, such as the weeks of a calendar. */
+interface Run extends Pick<TitledBlock, "periods" | "shifts"> {
+  days: LabeledDay[];
+  isList: boolean;
+}
+
+const MONTH_FIRST_ZONE_PATTERN =
+  /^(?:US\/|Canada\/|Pacific\/(?:Honolulu|Guam)|Asia\/Manila|America\/(?!Argentina|Asuncion|Bahia|Belem|Bogota|Buenos|Cancun|Caracas|Costa|El_Salvador|Fortaleza|Guatemala|Guayaquil|Havana|La_Paz|Lima|Managua|Manaus|Merida|Mexico|Monterrey|Montevideo|Recife|Santiago|Santo|Sao|Tegucigalpa|Tijuana))/;
+const FOREIGN_ORDER_COST = 2.5;
+// With weekday names alone, a later start can equally mean the week in progress.
+const MAX_CERTAIN_LEAD_DAYS = 3;
+const WEEKDAYS = [1, 0, 2, 3, 4, 5, 6];
+
+function listRuns(blocks: TitledBlock[]): Run[] {
+  const runs: Run[] = [];
+  for (const { block, periods, shifts } of blocks) {
+    const days = block.days.filter((day): day is LabeledDay => day.label !== null);
+    const previous = runs.at(-1);
+    if (previous && block.continuesPrevious) previous.days.push(...days);
+    else if (days.length > 0) runs.push({ days, periods, shifts, isList: block.isTransposed });
+  }
+  return runs;
+}
+
+const listPersonDays = ({ shifts }: Run) =>
+  shifts.map(({ person, day }) => `${getNameKey(person?.text ?? "")}:${day.label?.weekdayMask}`);
+
+/** Each day's distance from the start of the run, and the weekday on which the run starts. */
+function measureWeekdays(run: Run): { offsets: number[]; firstWeekday: number } {
+  const labels = run.days.map(({ label }) => label);
+  const offsets = [0];
+  for (const [first, second] of listPairs(labels)) {
+    const step = getDayStep(first, second);
+    offsets.push((offsets.at(-1) ?? 0) + (Number.isFinite(step) ? step : 1));
+  }
+  const countAgreements = (weekday: number) =>
+    sumBy([...labels.entries()], ([index, label]) =>
+      Math.sign(shiftWeekdayMask(1 << weekday, (offsets[index] ?? 0) % 7) & label.weekdayMask),
+    );
+  const firstWeekday = maxBy(WEEKDAYS, countAgreements) ?? 1;
+
+  // A list that is sorted by person returns to Monday without starting another week.
+  const offsetsByDay = new Map<Day, number | undefined>(
+    run.days.map((day, index) => [day, offsets[index]]),
+  );
+  const personDays = listPersonDays(run);
+  const isOneWeek = listGroups(run.shifts.entries(), ([index]) => personDays[index]).every(
+    (group) => countDistinct(group, ([, { day }]) => offsetsByDay.get(day)) === 1,
+  );
+  if (!run.isList || !isOneWeek || (offsets.at(-1) ?? 0) < 7) return { offsets, firstWeekday };
+  const weekStart = firstWeekday === 0 ? 0 : 1;
+  return {
+    offsets: offsets.map((offset) => (offset + firstWeekday - weekStart) % 7),
+    firstWeekday: weekStart,
+  };
+}
+
+/** Dates a run that prints only weekdays, from its title or else the upload date. */
+function resolveWeekdays(
+  run: Run,
+  evidence: DateEvidence,
+  isPreviousCertain: boolean,
+): ResolvedSequence {
+  const { offsets, firstWeekday } = measureWeekdays(run);
+  const prior = createStartPrior(evidence, (maxBy(offsets, (offset) => offset) ?? 0) + 1);
+  const starts = [...prior.referenceDates, ...prior.periodStarts].flatMap((date) => {
+    const nextStart = date + ((firstWeekday - getDateParts(date).weekday + 7) % 7);
+    return [nextStart, nextStart - 7];
+  });
+  const start = maxBy(starts, (candidate) => -prior.getCost(candidate)) ?? evidence.today;
+  const isSupported =
+    prior.getSupport(start) > Math.max(prior.getSupport(start - 7), prior.getSupport(start + 7));
+  const isImminent = start >= evidence.today && start - evidence.today <= MAX_CERTAIN_LEAD_DAYS;
+  const isCertain = evidence.expectedStarts.includes(start)
+    ? isPreviousCertain
+    : isSupported || isImminent;
+  const days = offsets.map((offset) => ({
+    date: start + offset,
+    isCertain,
+    alternatives: isCertain ? [] : [start + offset - 7, start + offset + 7],
+  }));
+  return { days, cost: prior.getCost(start) };
+}
+
+function resolveRuns(runs: Run[], today: number, order: DateOrder) {
+  const dates = new Map<Day, ResolvedDay>();
+  let cost = 0;
+  let previous: { run: Run; first: ResolvedDay; last: ResolvedDay } | undefined;
+  for (const run of runs) {
+    const labels = run.days.map(({ label }) => label);
+    const evidence: DateEvidence = { today, order, periods: run.periods, expectedStarts: [] };
+    if (previous) {
+      const { first, last } = previous;
+      const nextStarts = [
+        last.date + 1,
+        first.date + Math.ceil((last.date - first.date + 1) / 7) * 7,
+      ];
+      // The same people again mean the next week; other people mean another department.
+      const previousPersonDays = new Set(listPersonDays(previous.run));
+      const repeatsPeople =
+        getShare(listPersonDays(run), (key) => previousPersonDays.has(key)) > 0.3;
+      evidence.expectedStarts = labels.some(hasDay)
+        ? [first.date, ...nextStarts]
+        : repeatsPeople
+          ? nextStarts
+          : [first.date];
+    }
+    const sequence = labels.some(hasDay)
+      ? resolveSequence(labels, run.isList, evidence)
+      : resolveWeekdays(run, evidence, previous?.first.isCertain ?? false);
+    cost += sequence.cost;
+    sequence.days.forEach((resolved, index) => dates.set(run.days[index] as Day, resolved));
+    const [first, last] = [sequence.days[0], sequence.days.at(-1)];
+    if (first && last && run.shifts.length > 0) previous = { run, first, last };
+  }
+  return { dates, cost };
+}
+
+/** Dates every day of a document, under the order of day and month that explains it best. */
+export function resolveDates(
+  blocks: TitledBlock[],
+  today: number,
+  timezone: string,
+): Map<Day, ResolvedDay> {
+  const runs = listRuns(blocks);
+  const isMonthFirst = MONTH_FIRST_ZONE_PATTERN.test(timezone);
+  const local = resolveRuns(runs, today, isMonthFirst ? "monthFirst" : "dayFirst");
+  const foreign = resolveRuns(runs, today, isMonthFirst ? "dayFirst" : "monthFirst");
+  const margin = foreign.cost + FOREIGN_ORDER_COST - local.cost;
+  const [best, rival] = margin >= 0 ? [local, foreign] : [foreign, local];
+  if (Math.abs(margin) >= AMBIGUITY_MARGIN) return best.dates;
+  for (const [day, resolved] of best.dates) {
+    const rivalDate = rival.dates.get(day)?.date ?? resolved.date;
+    if (rivalDate !== resolved.date)
+      best.dates.set(day, {
+        ...resolved,
+        isCertain: false,
+        alternatives: [rivalDate, ...resolved.alternatives],
+      });
+  }
+  return best.dates;
+}

@@ -1,0 +1,111 @@
+import { matchNames } from "@rotapin/core/names/match";
+import { getNameKey } from "@rotapin/core/names/normalize";
+import { distance } from "fastest-levenshtein";
+import type { PersonMatch, RosterContext } from "../../types";
+import type { PrintedName } from "../bind/draft";
+import { groupBy, maxBy, memoize } from "../collections";
+import type { Lexicon } from "../lexicon";
+
+export interface ResolvedPerson {
+  match: PersonMatch;
+  /** False if OCR may have misread the name. */
+  isLegible: boolean;
+}
+
+const NOBODY: ResolvedPerson = {
+  match: { rawName: "", memberId: null, isSuggestedMatch: false },
+  isLegible: true,
+};
+// At this confidence, a near miss is a different name, as Ana is from Anna.
+const CONFIDENT_SPELLING = 0.85;
+const MIN_UNMATCHED_CONFIDENCE = 0.7;
+const MIN_MATCHED_CONFIDENCE = 0.3;
+const MIN_LONG_NAME_LENGTH = 10;
+const MAX_RAW_NAME_LENGTH = 100;
+
+/** Replaces the characters that OCR confuses with letters where a name cannot contain them. */
+function repairLetters({ text, confidence }: PrintedName): string {
+  if (confidence === 1) return text;
+  return text
+    .replace(/(?<=^| )l(?=\p{Ll}{2}|\.?$)/gu, "I")
+    .replace(/(?<=\p{Ll})[I1](?=\p{Ll})|(?<=^\p{Lu})I(?=\p{Ll})/gu, (match, index: number) =>
+      index < 4 ? "l" : match,
+    )
+    .replace(/(?<=\p{Ll})0(?=\p{L})/gu, "o")
+    .replace(/(?<!\d)0(?=\p{L}|\.?$)/gu, "O");
+}
+
+/** Matches the printed names of a document to members, treating OCR variants as one person. */
+export function resolvePeople(names: PrintedName[], context: RosterContext, lexicon: Lexicon) {
+  const getKey = memoize(getNameKey);
+  const getText = (name: PrintedName) =>
+    lexicon.findMembers(name.text).isExact ? name.text : repairLetters(name);
+  const spellings = [...groupBy(new Set(names), (name) => getKey(getText(name)))].map(
+    ([key, group]) => {
+      const best = maxBy(
+        group,
+        ({ text, confidence }) => confidence + Number(text.includes(" ")),
+      ) as PrintedName;
+      const confidence = group.reduce((highest, name) => Math.max(highest, name.confidence), 0);
+      return {
+        key,
+        text: [...getText(best)].slice(0, MAX_RAW_NAME_LENGTH).join(""),
+        confidence,
+        count: group.length,
+      };
+    },
+  );
+  const printedMemberIds = new Set(
+    spellings.flatMap(({ text }) => lexicon.findMembers(text).memberIds),
+  );
+  const unprintedMembers = context.members.filter(({ id }) => !printedMemberIds.has(id));
+
+  const correctSpelling = ({ key, text, confidence, count }: (typeof spellings)[number]) => {
+    if (confidence >= CONFIDENT_SPELLING || confidence === 0 || lexicon.isMember(text)) return text;
+    const isNear = (otherKey: string) =>
+      key.length >= 3 && distance(key, otherKey) <= (key.length >= MIN_LONG_NAME_LENGTH ? 2 : 1);
+    const candidates = [
+      ...spellings
+        .filter(
+          (other) =>
+            other.key !== key &&
+            (other.count > count || lexicon.isMember(other.text)) &&
+            other.count > 1 &&
+            isNear(other.key),
+        )
+        .map((other) => other.text),
+      ...unprintedMembers
+        .map(({ displayName }) => displayName)
+        .filter((name) => isNear(getKey(name))),
+    ];
+    return candidates.length === 1 ? (candidates[0] ?? text) : text;
+  };
+  const corrected = spellings.map((spelling) => ({
+    ...spelling,
+    rawName: correctSpelling(spelling),
+  }));
+  const matches = matchNames(
+    corrected.map(({ rawName }) => rawName),
+    context.members,
+    context.nameAliases,
+  );
+  const people = new Map(
+    [...matches].map(([rawName, match]): [string, PersonMatch] => [rawName, { rawName, ...match }]),
+  );
+  const resolvedByKey = new Map(
+    corrected.map(({ key, text, rawName, confidence }): [string, ResolvedPerson] => {
+      const match = people.get(rawName) ?? NOBODY.match;
+      const minConfidence = match.memberId ? MIN_MATCHED_CONFIDENCE : MIN_UNMATCHED_CONFIDENCE;
+      const isLongMatch = match.memberId !== null && key.length >= MIN_LONG_NAME_LENGTH;
+      return [
+        key,
+        { match, isLegible: rawName === text && (isLongMatch || confidence >= minConfidence) },
+      ];
+    }),
+  );
+  return {
+    people: [...people.values()].filter(({ rawName }) => rawName),
+    resolvePerson: (name: PrintedName | null) =>
+      (name && resolvedByKey.get(getKey(getText(name)))) ?? NOBODY,
+  };
+}

@@ -1,0 +1,113 @@
+import type { RosterContext } from "../../types";
+import type { PrintedName, ShiftDraft } from "../bind/draft";
+import { listGroups } from "../collections";
+import type { Day } from "../layout/block";
+import type { ResolvedDay } from "./date-sequence";
+import {
+  createMeridiemResolver,
+  getDurationMinutes,
+  type ResolvedTimes,
+  type ShiftTimes,
+} from "./meridiem";
+import type { ResolvedPerson } from "./people";
+
+export interface Shift {
+  draft: ShiftDraft;
+  person: ResolvedPerson;
+  day: ResolvedDay;
+  times: ResolvedTimes;
+  /** The times under the other OCR readings of the text. */
+  otherReadings: ShiftTimes[];
+  overlapsOtherShift: boolean;
+}
+
+const MAX_SLOT_MINUTES = 60;
+const MAX_BREAK_MINUTES = 120;
+
+export const getShiftMinutes = ({ start, end }: ShiftTimes) =>
+  end === null ? 0 : getDurationMinutes(start, end);
+const getEnd = ({ times }: Shift) => times.start + getShiftMinutes(times);
+
+/** Removes repeats and unlabeled breaks from one person's day, and joins consecutive time slots. */
+function mergeShifts(shifts: Shift[]): Shift[] {
+  const isSlot = ({ draft, times }: Shift) =>
+    getShiftMinutes(times) <= MAX_SLOT_MINUTES &&
+    draft.sources.every(
+      (source) => source.kind === "name" || (source.kind === "range" && source.isCode),
+    );
+  const merged: Shift[] = [];
+  for (const shift of shifts.toSorted((first, second) => first.times.start - second.times.start)) {
+    const previous = merged.at(-1);
+    if (!previous || !shift.draft.person || shift.times.start > getEnd(previous)) {
+      merged.push(shift);
+    } else if (
+      shift.times.start === previous.times.start &&
+      shift.times.end === previous.times.end
+    ) {
+      continue;
+    } else if (shift.times.start === getEnd(previous)) {
+      if (isSlot(shift)) previous.times = { ...previous.times, end: shift.times.end };
+      else merged.push(shift);
+    } else {
+      const isBreak =
+        shift.draft.day === previous.draft.day &&
+        getEnd(shift) < getEnd(previous) &&
+        shift.times.start > previous.times.start &&
+        getShiftMinutes(shift.times) <= MAX_BREAK_MINUTES;
+      if (isBreak) continue;
+      previous.overlapsOtherShift = true;
+      merged.push({ ...shift, overlapsOtherShift: true });
+    }
+  }
+  return merged;
+}
+
+/** Settles the person, the date and the times of each draft that lies on a dated day. */
+export function resolveShifts(
+  drafts: ShiftDraft[],
+  dates: Map<Day, ResolvedDay>,
+  resolvePerson: (name: PrintedName | null) => ResolvedPerson,
+  context: RosterContext,
+): Shift[] {
+  const located = drafts.flatMap((draft) => {
+    const day = dates.get(draft.day);
+    return day ? { draft, day, person: resolvePerson(draft.person) } : [];
+  });
+  const resolveTimes = createMeridiemResolver(
+    located.map(({ draft }) => draft.range),
+    context.pastShifts,
+  );
+
+  return listGroups(located, ({ person, day }) => `${day.date}:${person.match.rawName}`).flatMap(
+    (group) => {
+      let earliestStart: number | undefined;
+      const isSplitShift =
+        group.length === 2 &&
+        group.every(({ draft }) => draft.person && draft.day === group[0]?.draft.day);
+      const shifts = group.map(({ draft, day, person }, index): Shift => {
+        const { range, dayPart } = draft;
+        const hints = {
+          memberId: person.match.memberId,
+          dayPart,
+          earliestStart,
+          isFollowed: isSplitShift && index === 0,
+        };
+        const times = resolveTimes(range, hints);
+        if (isSplitShift) earliestStart = times.start;
+        const otherRanges = range.fragments.flatMap(({ alternatives }, position) =>
+          alternatives.flatMap((token) => {
+            if (token.kind === "range") return token.range;
+            return token.kind === "time"
+              ? { ...range, [position === 0 ? "start" : "end"]: token.clock }
+              : [];
+          }),
+        );
+        const otherReadings = otherRanges
+          .map((other) => resolveTimes(other, hints))
+          .filter(({ start, end }) => start !== times.start || end !== times.end);
+        return { draft, day, person, times, otherReadings, overlapsOtherShift: false };
+      });
+      return mergeShifts(shifts);
+    },
+  );
+}

@@ -1,0 +1,166 @@
+import { splitWords } from "@rotapin/core/names/normalize";
+import { type Clock, type PrintedRange, scanTimes, type TimeToken } from "../grammar/times";
+import { BREAK, DAY_OFF, isLeave, MEAL, ROLE, ROSTER, UNASSIGNED } from "../grammar/vocabulary";
+import { MAX_PARSED_LINE_LENGTH } from "../limits";
+import { countWhere } from "./collections";
+import type { Lexicon } from "./lexicon";
+
+/** A classified piece of one line. A "name" is only a candidate unless `isMember` is set. */
+export type Token = { text: string } & (
+  | { kind: "range"; range: PrintedRange; isCode: boolean; isInSentence: boolean }
+  | { kind: "time"; clock: Clock }
+  | { kind: "name"; isMember: boolean }
+  | { kind: "dayOff" | "leave" | "unassigned" | "role" | "text" | "illegible" | "struckOut" }
+);
+
+const MAX_BREAK_MINUTES = 180;
+const MAX_MEAL_MINUTES = 90;
+const MAX_SEGMENTED_WORDS = 8;
+const PIECE_SEPARATOR_PATTERN = /[/&+;|()[\]:=·•@]| - | (?:and|und|y|et|en|och|og) /;
+const NAME_PATTERN = /^\p{L}[\p{L}\p{M}'’.,_ -]*[\p{L}\p{M}.](?:[ _-]?\d{1,4})?$/u;
+const SURNAME_FIRST_PATTERN = /^[\p{Lu}'’ -]{2,}, ?\p{Lu}\p{Ll}[^,]*$/u;
+export const CHECK_MARK_PATTERN = /^[✓✔√☑✅●•■█]+$/u;
+
+const trimPunctuation = (text: string) => text.replace(/^[\s,.'"*-]+|[\s,'"*-]+$/g, "");
+
+function readCode(text: string, lexicon: Lexicon): Token[] | undefined {
+  const ranges = lexicon.findCode(text);
+  if (ranges?.length === 0) return [{ kind: "dayOff", text }];
+  return ranges?.map((range) => ({
+    kind: "range",
+    range,
+    isCode: true,
+    isInSentence: false,
+    text,
+  }));
+}
+
+/** Classifies text that the lexicon or the vocabulary knows as a whole. */
+function readKnownText(text: string, lexicon: Lexicon): Token[] | undefined {
+  const code = readCode(text, lexicon);
+  if (code) return code;
+  const words = splitWords(text);
+  if (lexicon.findMembers(text).isExact && !text.includes("/"))
+    return [{ kind: "name", isMember: true, text }];
+  if (DAY_OFF.equals(words)) return [{ kind: "dayOff", text }];
+  if (isLeave([words.join("")])) return [{ kind: "leave", text }];
+  return UNASSIGNED.equals(words) ? [{ kind: "unassigned", text }] : undefined;
+}
+
+/** Splits text that has only spaces between a name and a role, a code or another name. */
+function segmentWords(text: string, lexicon: Lexicon): Token[] | undefined {
+  const words = text.split(" ");
+  if (words.length > MAX_SEGMENTED_WORDS) return undefined;
+  const readPart = (part: string): Token[] | undefined =>
+    readKnownText(part, lexicon) ??
+    (/^\S\S/.test(part) && ROLE.covers(splitWords(part))
+      ? [{ kind: "role", text: part }]
+      : undefined);
+
+  for (let count = 1; count < words.length; count++) {
+    const [head, tail] = [words.slice(0, count).join(" "), words.slice(count).join(" ")];
+    // In "Anna L", the letter is an initial even if it is also a code.
+    if (Math.min(head.length, tail.length) <= 2 && lexicon.isMember(text)) continue;
+    const headTokens = readPart(head);
+    const tailTokens = readPart(tail) ?? (headTokens && segmentWords(tail, lexicon));
+    if (headTokens && tailTokens) {
+      const tokens = [...headTokens, ...tailTokens];
+      if (tokens.some(({ kind }) => kind !== "role")) return tokens;
+    } else if (
+      tailTokens &&
+      tailTokens[0]?.kind !== "name" &&
+      (count >= 2 || tailTokens[0]?.kind === "dayOff") &&
+      tail.length > 2
+    ) {
+      return [classifyPiece(head, lexicon), ...tailTokens];
+    }
+  }
+  return undefined;
+}
+
+function classifyPiece(text: string, lexicon: Lexicon): Token {
+  const words = splitWords(text);
+  const isMember = lexicon.isMember(text);
+  const isNumbered = /\p{L}{4}[ _-]?(?:\d+|\b\p{Lu})$/u.test(text);
+  if (ROLE.covers(words)) return { kind: "role", text };
+  if (isLeave(words)) return { kind: "leave", text };
+  // A short heading word such as "Fran" or "Van" is also a first name.
+  const isHeading =
+    (lexicon.findField(text) || ROSTER.occursIn(words)) &&
+    !isNumbered &&
+    !(isMember && text.length <= 4);
+  const isProse =
+    countWhere(text.split(" "), (word) => /^\p{Ll}{3}/u.test(word)) >=
+    (/^\p{Lu}/u.test(text) && words.length < 4 ? 2 : 3);
+  const isName = NAME_PATTERN.test(text) && words.length <= 5 && !isHeading && !isProse;
+  return isName ? { kind: "name", isMember, text } : { kind: "text", text };
+}
+
+/** Splits at commas, except the one in "Surname, First". */
+function splitList(text: string, lexicon: Lexicon): string[] {
+  const parts = text.split(",");
+  if (parts.length !== 2) return parts;
+  const [first = [], second = []] = parts.map((part) => lexicon.findMembers(part).memberIds);
+  const isOneName = SURNAME_FIRST_PATTERN.test(text) || first.some((id) => second.includes(id));
+  return isOneName ? [text] : parts;
+}
+
+function readWords(text: string, lexicon: Lexicon): Token[] {
+  const known = readKnownText(trimPunctuation(text), lexicon);
+  if (known) return known;
+  const tokens = text
+    .split(PIECE_SEPARATOR_PATTERN)
+    .flatMap((piece) => splitList(trimPunctuation(piece), lexicon))
+    .map(trimPunctuation)
+    .filter(Boolean)
+    .flatMap(
+      (piece) =>
+        readKnownText(piece, lexicon) ??
+        segmentWords(piece, lexicon) ??
+        classifyPiece(piece, lexicon),
+    );
+  // "T/L" is one unknown code even if "L" is known.
+  const isAbbreviation =
+    /^\p{L}\/\p{L}$/u.test(text) && tokens.some(({ kind }) => kind !== "range");
+  return isAbbreviation ? [{ kind: "text", text }] : tokens;
+}
+
+function isBreak(token: TimeToken, neighbors: (TimeToken | undefined)[]): boolean {
+  const words = neighbors.flatMap((neighbor) =>
+    neighbor?.kind === "text" ? splitWords(neighbor.text) : [],
+  );
+  if (token.kind === "time") return BREAK.occursIn(words);
+  if (token.kind === "text" || !token.range.end) return false;
+  const { start, end } = token.range;
+  const minutes = ((end.hour - start.hour + 24) * 60 + end.minute - start.minute) % 720 || 720;
+  return (
+    (minutes <= MAX_BREAK_MINUTES && BREAK.occursIn(words)) ||
+    (minutes <= MAX_MEAL_MINUTES && MEAL.occursIn(words))
+  );
+}
+
+/** Classifies one normalized line. Breaks produce no token. */
+export function tokenizeLine(text: string, lexicon: Lexicon): Token[] {
+  if (!text) return [{ kind: "illegible", text }];
+  if (text.length > MAX_PARSED_LINE_LENGTH || /\S@\S+\./.test(text))
+    return [{ kind: "text", text }];
+  const known = /\d-\d/.test(text) ? readCode(text, lexicon) : readKnownText(text, lexicon);
+  if (known) return known;
+  if (!/[\p{L}\d]/u.test(text)) {
+    return [
+      { kind: CHECK_MARK_PATTERN.test(text) || text.includes("?") ? "text" : "dayOff", text },
+    ];
+  }
+
+  const timeTokens = scanTimes(text, lexicon.timeWords);
+  const prose = timeTokens.flatMap((token) => (token.kind === "text" ? token.text.split(" ") : []));
+  const lowerCaseWordCount = countWhere(prose, (word) => /^\p{Ll}{2}/u.test(word));
+  const isInSentence = lowerCaseWordCount >= (/[.!]$/.test(text) ? 1 : 3);
+  return timeTokens.flatMap((token, index): Token | Token[] => {
+    if (token.kind === "text")
+      return BREAK.occursIn(splitWords(token.text)) ? [] : readWords(token.text, lexicon);
+    if (isBreak(token, [timeTokens[index - 1], timeTokens[index + 1]])) return [];
+    if (token.kind === "range") return { ...token, isCode: false, isInSentence };
+    return isInSentence ? { kind: "text", text: token.text } : token;
+  });
+}
