@@ -23,8 +23,9 @@ export function useOfflineSync(): void {
   useEffect(() => {
     if (!teams) return;
     const teamIds = teams.map((team) => team.id);
-    for (const teamId of previousTeamIds.current) {
-      if (!teamIds.includes(teamId)) removeTeamData(queryClient, teamId);
+    for (const teamId of previousTeamIds.current.filter((id) => !teamIds.includes(id))) {
+      removeTeamData(queryClient, teamId);
+      void editQueue.removeTeam(teamId);
     }
     previousTeamIds.current = teamIds;
   }, [queryClient, teams]);

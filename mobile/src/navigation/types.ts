@@ -24,6 +24,7 @@ export interface ShiftEditorParams {
   /** The shift to edit; without it, the editor adds one. */
   shiftId?: string;
   date?: string;
+  /** The default is the current user; the empty string means unassigned. */
   assigneeId?: string;
   /** A refused edit whose values fill the form. */
   editId?: string;

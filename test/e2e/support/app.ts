@@ -1,4 +1,5 @@
 import { test } from "@playwright/test";
+import { getSignInCode } from "../../support/factories";
 
 /**
  * Opens `path` signed in as a factory user, with `team` selected (by default their first team).
@@ -31,6 +32,18 @@ export async function openSecondApp(page, user, path?, contextOptions = {}) {
 
 export function getButton(scope, name) {
   return scope.getByRole("button", { name, exact: true });
+}
+
+export async function requestCode(page, contact) {
+  await page.getByLabel("E-mail").fill(contact);
+  await getButton(page, "Send me a code").click();
+  await page.getByLabel("Six-digit code").waitFor();
+}
+
+/** Signs in through the Sign in screen. */
+export async function signIn(page, server, contact) {
+  await requestCode(page, contact);
+  await page.getByLabel("Six-digit code").fill(getSignInCode(server, contact));
 }
 
 /** Matches only visible text: screens below the top of the stack stay in the document, hidden. */

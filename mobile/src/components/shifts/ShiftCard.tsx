@@ -13,7 +13,7 @@ import { useNow } from "@/hooks/useNow";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
 import { mergeClasses } from "@/lib/class-names";
 import { getAssigneeLabel } from "@/lib/format";
-import { usePendingShifts } from "@/lib/offline/shift-edits";
+import { useHasPendingEdit } from "@/lib/offline/shift-edits";
 import { isOvernight } from "@/lib/schedule/days";
 import { useRootNavigation } from "@/navigation/stack";
 import { RoleStripe, RoleText } from "./RoleMarks";
@@ -31,7 +31,7 @@ export function ShiftCard({ shift, showDate = false, onPress }: ShiftCardProps) 
   const user = useCurrentUser();
   const { timeZone, uses24HourClock } = useTimeDisplay();
   const isChanged = isRecentlyChanged(shift, useNow());
-  const isPending = usePendingShifts().some(({ id }) => id === shift.id);
+  const isPending = useHasPendingEdit(shift.id);
   const { date, start, end } = toWallInterval(shift, timeZone);
 
   return (

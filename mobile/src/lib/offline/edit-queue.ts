@@ -3,13 +3,7 @@ import type { Shift } from "@rotapin/core/schemas/shifts";
 import * as z from "zod";
 import { createStore } from "zustand";
 import { parseStoredJson } from "@/lib/device/storage";
-import {
-  completeEdit,
-  queuedEditSchema,
-  refuseEdit,
-  type QueuedEdit,
-  type Refusal,
-} from "./queued-edit";
+import { queuedEditSchema, refuseEdit, type QueuedEdit, type Refusal } from "./queued-edit";
 
 const QUEUE_KEY = "rotapin.editQueue";
 const QUEUE_FORMAT_VERSION = 1;
@@ -28,9 +22,13 @@ interface EditQueueOptions {
   sendEdit: (edit: QueuedEdit) => Promise<SendResult>;
 }
 
+const getRevisionKey = (shift: Shift) => `${shift.id}@${shift.version}`;
+
 /** A durable FIFO of shift edits. An edit is stored before it is sent and removed once answered. */
 export function createEditQueue({ storage, sendEdit }: EditQueueOptions) {
   const store = createStore<{ edits: QueuedEdit[] }>(() => ({ edits: [] }));
+  /** The version that each of this device's accepted edits produced, by `getRevisionKey`. */
+  const producedVersions = new Map<string, number>();
   let ownerId: string | null = null;
   let lastWrite: Promise<unknown> = Promise.resolve();
   let activeFlush: Promise<void> | null = null;
@@ -49,17 +47,26 @@ export function createEditQueue({ storage, sendEdit }: EditQueueOptions) {
     return write;
   }
 
+  /** Moves `edit` past the user's own accepted edits, so that it does not conflict with them. */
+  function rebaseEdit(edit: QueuedEdit): QueuedEdit {
+    const version = producedVersions.get(getRevisionKey(edit.shift));
+    if (version === undefined || version === edit.shift.version) return edit;
+    return rebaseEdit({ ...edit, shift: { ...edit.shift, version } });
+  }
+
+  function recordResult(sent: QueuedEdit, result: SendResult): Promise<void> {
+    return updateEdits((edits) => {
+      if ("refusal" in result) return refuseEdit(edits, sent, result.refusal);
+      producedVersions.set(getRevisionKey(sent.shift), result.shift.version);
+      return edits.filter(({ id }) => id !== sent.id).map(rebaseEdit);
+    });
+  }
+
   const findNextEdit = () => store.getState().edits.find((edit) => edit.refusal === null);
 
   async function sendPendingEdits(): Promise<void> {
     for (let edit = findNextEdit(); edit; edit = findNextEdit()) {
-      const sent = edit;
-      const result = await sendEdit(sent);
-      await updateEdits((edits) =>
-        "shift" in result
-          ? completeEdit(edits, sent, result.shift.version)
-          : refuseEdit(edits, sent, result.refusal),
-      );
+      await recordResult(edit, await sendEdit(edit));
     }
   }
 
@@ -72,9 +79,12 @@ export function createEditQueue({ storage, sendEdit }: EditQueueOptions) {
       return updateEdits((edits) => edits);
     },
 
-    enqueue: (edit: QueuedEdit) => updateEdits((edits) => [...edits, edit]),
+    enqueue: (edit: QueuedEdit) => updateEdits((edits) => [...edits, rebaseEdit(edit)]),
 
     remove: (editId: string) => updateEdits((edits) => edits.filter(({ id }) => id !== editId)),
+
+    removeTeam: (teamId: string) =>
+      updateEdits((edits) => edits.filter(({ shift }) => shift.teamId !== teamId)),
 
     clear: () => updateEdits(() => []),
 

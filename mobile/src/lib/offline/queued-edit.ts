@@ -3,7 +3,7 @@ import { shiftSchema, type Shift } from "@rotapin/core/schemas/shifts";
 import * as z from "zod";
 
 export const EDITABLE_FIELDS = ["assigneeId", "start", "end", "roleLabel", "notes"] as const;
-export type EditableField = (typeof EDITABLE_FIELDS)[number];
+type EditableField = (typeof EDITABLE_FIELDS)[number];
 
 export const queuedEditSchema = z.object({
   /** Sent as the Idempotency-Key, so that the server applies a repeated request once. */
@@ -13,12 +13,12 @@ export const queuedEditSchema = z.object({
   shift: shiftSchema,
   changedFields: z.array(z.enum(EDITABLE_FIELDS)),
   /** The server's reason for refusing the edit; null while the edit is pending. */
-  refusal: z.object({ code: z.string(), message: z.string() }).nullable(),
+  refusal: z.object({ status: z.int(), code: z.string(), message: z.string() }).nullable(),
 });
 export type QueuedEdit = z.infer<typeof queuedEditSchema>;
 export type Refusal = NonNullable<QueuedEdit["refusal"]>;
 
-type EditableValues = Pick<Shift, EditableField>;
+export type EditableValues = Pick<Shift, EditableField>;
 
 /** `start` and `end` count as one value, so that reapplying an edit never mixes two intervals. */
 export function listChangedFields(before: EditableValues, after: EditableValues): EditableField[] {
@@ -32,16 +32,15 @@ export function getChangedValues({ shift, changedFields }: QueuedEdit): Partial<
   return Object.fromEntries(changedFields.map((field) => [field, shift[field]]));
 }
 
-/** Removes `sent` and bases the edits that were made on top of it on the version it produced. */
-export function completeEdit(edits: QueuedEdit[], sent: QueuedEdit, version: number): QueuedEdit[] {
-  return edits
-    .filter((edit) => edit.id !== sent.id)
-    .map((edit) =>
-      edit.shift.id === sent.shift.id && edit.shift.version === sent.shift.version
-        ? { ...edit, shift: { ...edit.shift, version } }
-        : edit,
-    );
+/** `shift` with the fields that `edit` changed. */
+export function applyEdit(shift: Shift, edit: QueuedEdit): Shift {
+  const { assigneeName, printedName } = edit.changedFields.includes("assigneeId")
+    ? edit.shift
+    : shift;
+  return { ...shift, ...getChangedValues(edit), assigneeName, printedName };
 }
+
+export const isConflict = (refusal: Refusal) => refusal.code === "VERSION_CONFLICT";
 
 /** Marks `sent` as refused. Refused updates of one shift are merged, to be redone in one step. */
 export function refuseEdit(edits: QueuedEdit[], sent: QueuedEdit, refusal: Refusal): QueuedEdit[] {
@@ -51,16 +50,15 @@ export function refuseEdit(edits: QueuedEdit[], sent: QueuedEdit, refusal: Refus
       edit.id !== sent.id &&
       edit.shift.id === sent.shift.id &&
       edit.shift.version === sent.shift.version &&
-      edit.kind !== "delete",
+      (edit.kind === "create" || (edit.kind === "update" && isConflict(refusal))),
   );
   if (!earlier || sent.kind !== "update") {
     return edits.map((edit) => (edit.id === sent.id ? { ...edit, refusal } : edit));
   }
-  const { assigneeName } = sent.changedFields.includes("assigneeId") ? sent.shift : earlier.shift;
   const merged: QueuedEdit = {
     ...earlier,
     id: sent.id,
-    shift: { ...earlier.shift, ...getChangedValues(sent), assigneeName },
+    shift: applyEdit(earlier.shift, sent),
     changedFields: [...new Set([...earlier.changedFields, ...sent.changedFields])],
   };
   return edits

@@ -1,6 +1,6 @@
 import { shiftSchema, type Shift } from "@rotapin/core/schemas/shifts";
 import { api } from "@/lib/api/client";
-import { ApiError, hasErrorStatus } from "@/lib/api/errors";
+import { ApiError } from "@/lib/api/errors";
 import type { SendResult } from "./edit-queue";
 import { getChangedValues, type QueuedEdit } from "./queued-edit";
 
@@ -30,8 +30,8 @@ export async function sendEdit(edit: QueuedEdit): Promise<SendResult> {
   try {
     return { shift: await requestEdit(edit) };
   } catch (error) {
-    if (error instanceof ApiError && hasErrorStatus(error, ...REFUSAL_STATUSES)) {
-      return { refusal: { code: error.code, message: error.message } };
+    if (error instanceof ApiError && error.status && REFUSAL_STATUSES.includes(error.status)) {
+      return { refusal: { status: error.status, code: error.code, message: error.message } };
     }
     throw error;
   }

@@ -36,3 +36,7 @@ export function usePendingShifts(): Shift[] {
   const edits = usePendingEdits();
   return useMemo(() => [...new Map(edits.map(({ shift }) => [shift.id, shift])).values()], [edits]);
 }
+
+export function useHasPendingEdit(shiftId: string): boolean {
+  return usePendingEdits().some((edit) => edit.shift.id === shiftId);
+}

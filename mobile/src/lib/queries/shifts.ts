@@ -87,15 +87,23 @@ export function useShift(shiftId: string | undefined) {
   const queryClient = useQueryClient();
   const edits = usePendingEdits().filter((edit) => edit.shift.id === shiftId);
   const id = shiftId ?? "";
+  const listed = findListedShift(queryClient, id);
   const { data, error, dataUpdatedAt, refetch } = useQuery({
     queryKey: getShiftKey(id),
     queryFn: () => api.get(`/shifts/${encodeURIComponent(id)}`, shiftSchema),
     enabled: id !== "" && !edits.some((edit) => edit.kind === "create"),
-    initialData: () => findListedShift(queryClient, id)?.shift,
-    initialDataUpdatedAt: () => findListedShift(queryClient, id)?.updatedAt,
+    initialData: listed?.shift,
+    initialDataUpdatedAt: listed?.updatedAt,
     meta: { isPersisted: true },
   });
-  return { data: edits.at(-1)?.shift ?? data, error, dataUpdatedAt, refetch };
+  // Offline, a list may have been fetched more recently than this query.
+  const isListNewer = listed && listed.shift.version >= (data?.version ?? 0);
+  return {
+    data: edits.at(-1)?.shift ?? (isListNewer ? listed.shift : data),
+    dataUpdatedAt: Math.max(dataUpdatedAt, isListNewer ? listed.updatedAt : 0),
+    error,
+    refetch,
+  };
 }
 
 export function useShiftChanges(shift: Pick<Shift, "id" | "teamId">) {

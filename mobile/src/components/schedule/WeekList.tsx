@@ -1,0 +1,85 @@
+import { formatDuration } from "@rotapin/core/time/format";
+import { FlashList } from "@shopify/flash-list";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMemo, type ReactElement } from "react";
+import { View } from "react-native";
+import { DayTimeOff } from "@/components/planning/DayTimeOff";
+import { ShiftCard } from "@/components/shifts/ShiftCard";
+import { Divider, FAB_CLEARANCE, SectionLabel, Text } from "@/components/ui";
+import { useBottomInset } from "@/hooks/useBottomInset";
+import { formatCount, formatDayHeading } from "@/lib/format";
+import { sumDurationsMs, type ScheduleDay } from "@/lib/schedule/days";
+import { buildWeekRows, type WeekRow } from "@/lib/schedule/week-rows";
+
+interface WeekListProps {
+  days: ScheduleDay[];
+  today: string;
+  isMineOnly: boolean;
+  header: ReactElement;
+  /** Shown below the header when `days` is empty. */
+  placeholder: ReactElement;
+}
+
+function summarizeDay({ shifts }: ScheduleDay, isMineOnly: boolean): string {
+  if (shifts.length === 0) return "No shifts";
+  return isMineOnly ? formatDuration(sumDurationsMs(shifts)) : formatCount(shifts.length, "shift");
+}
+
+function PastDivider() {
+  return (
+    <View className="flex-row items-center gap-3 px-4 pb-1 pt-4">
+      <Divider className="flex-1" />
+      <Text variant="caption" weight="semibold">
+        Earlier this week
+      </Text>
+      <Divider className="flex-1" />
+    </View>
+  );
+}
+
+export function WeekList({ days, today, isMineOnly, header, placeholder }: WeekListProps) {
+  const queryClient = useQueryClient();
+  const paddingBottom = useBottomInset() + FAB_CLEARANCE;
+  const rows = useMemo(() => buildWeekRows(days, today), [days, today]);
+  const refresh = useMutation({ mutationFn: () => queryClient.invalidateQueries() });
+
+  function renderRow({ item: row }: { item: WeekRow }) {
+    switch (row.type) {
+      case "pastDivider":
+        return <PastDivider />;
+      case "day":
+        return (
+          <View className="px-4">
+            <SectionLabel
+              title={formatDayHeading(row.day.date, today)}
+              detail={summarizeDay(row.day, isMineOnly)}
+              className="pb-2 pt-1.5"
+            />
+            <DayTimeOff date={row.day.date} />
+          </View>
+        );
+      case "shift":
+        return (
+          <View className="px-4 pb-2">
+            <ShiftCard shift={row.shift} />
+          </View>
+        );
+    }
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      ListHeaderComponent={header}
+      ListEmptyComponent={placeholder}
+      // Anchoring to a row would scroll the header away when the filter or the week changes.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom }}
+      refreshing={refresh.isPending}
+      onRefresh={() => refresh.mutate()}
+    />
+  );
+}
