@@ -5,12 +5,14 @@ import { create as createHttpClient } from "axios";
 import { registerRootComponent } from "expo";
 import { App } from "@/App";
 import { getApiUrl } from "@/lib/device/api-url";
+import { openDeviceSocket } from "@/lib/device/socket";
 import { deviceTokenStore } from "@/lib/device/token-store";
 import { configureServices } from "@/lib/services";
 
 configureServices({
   apiUrl: getApiUrl(),
   httpClient: createHttpClient(),
+  openSocket: openDeviceSocket,
   tokenStore: deviceTokenStore,
 });
 

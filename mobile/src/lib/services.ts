@@ -1,4 +1,5 @@
 import type { AxiosInstance } from "axios";
+import type { SocketOpener } from "@/lib/realtime/transport";
 
 export interface TokenStore {
   /** Rejects when the store is unavailable, which does not mean that the user is signed out. */
@@ -12,6 +13,7 @@ export interface Services {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
   httpClient: AxiosInstance;
+  openSocket: SocketOpener;
   tokenStore: TokenStore;
 }
 

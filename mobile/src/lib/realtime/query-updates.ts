@@ -1,0 +1,43 @@
+import type { Query, QueryClient, QueryKey } from "@tanstack/react-query";
+
+// A response in flight may have been read before an event, and would then overwrite its effect.
+function isFetching(query: Query): boolean {
+  return query.state.fetchStatus !== "idle";
+}
+
+function runAfterFetch(query: Query, callback: () => void): void {
+  void query.promise?.then(callback, callback);
+}
+
+/** Refetches or marks stale each query whose resource, the first element of its key, matches. */
+export function refreshQueries(
+  queryClient: QueryClient,
+  isAffected: (resource: string) => boolean = () => true,
+): void {
+  for (const query of queryClient.getQueryCache().getAll()) {
+    if (!isAffected(String(query.queryKey[0]))) continue;
+    const filters = { predicate: (other: Query) => other === query };
+    // Without cancelRefetch, a burst of events shares one refetch.
+    const invalidate = () => void queryClient.invalidateQueries(filters, { cancelRefetch: false });
+    if (isFetching(query)) runAfterFetch(query, invalidate);
+    else invalidate();
+  }
+}
+
+/** Updates a query's cached data, and the result of its current fetch. `update` is idempotent. */
+export function patchQuery<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (data: Data) => Data,
+): void {
+  const query = queryClient.getQueryCache().find({ queryKey });
+  if (!query) return;
+  const applyUpdate = () => {
+    const { isInvalidated } = query.state;
+    queryClient.setQueryData<Data>(queryKey, (data) => data && update(data));
+    // setQueryData clears this flag, but a patch does not make the rest of the data current.
+    if (isInvalidated) query.invalidate();
+  };
+  if (isFetching(query)) runAfterFetch(query, applyUpdate);
+  applyUpdate();
+}
