@@ -4,9 +4,10 @@ import { idSchema, instantSchema } from "./common";
 /** iOS keeps at most 64 pending notifications per app. */
 export const MAX_SCHEDULED_REMINDERS = 60;
 
-/** A pending reminder, with what the device needs to word it. */
+/** The reminder of a shift that has not started, with what the device needs to word it. */
 export const reminderSchema = z.object({
   shiftId: idSchema,
+  shiftVersion: z.int(),
   fireAt: instantSchema,
   start: instantSchema,
   end: instantSchema,

@@ -1,4 +1,5 @@
 import type { AxiosInstance } from "axios";
+import type { Notifier } from "@/lib/notifications/notifier";
 import type { SocketOpener } from "@/lib/realtime/transport";
 
 export interface TokenStore {
@@ -13,6 +14,7 @@ export interface Services {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
   httpClient: AxiosInstance;
+  notifier: Notifier;
   openSocket: SocketOpener;
   tokenStore: TokenStore;
 }

@@ -27,6 +27,7 @@ describe("reminders", () => {
     expect(await theo.get("/me/reminders")).toEqual([
       {
         shiftId: shift.id,
+        shiftVersion: 1,
         fireAt: "2027-03-09T09:00:00.000Z",
         start: shift.start,
         end: shift.end,
@@ -58,6 +59,13 @@ describe("reminders", () => {
   ])("there is none once %s", async (_name, applyChange) => {
     await applyChange();
     expect(await server.db.reminder.count({ where: { userId: theo.id } })).toBe(0);
+  });
+
+  test("one that is due stays listed until its shift starts", async () => {
+    server.clock.set("2027-03-09T09:30:00Z");
+    expect(await listFireTimes(theo)).toEqual(["2027-03-09T09:00"]);
+    server.clock.set(shift.start);
+    expect(await listFireTimes(theo)).toEqual([]);
   });
 
   test("a new lead time applies across all my teams", async () => {

@@ -22,7 +22,7 @@ export const alertJobs: JobDefinition[] = [
       await db.alertFallback.deleteMany({
         where: { dueAt: buildAgeFilter(FALLBACK_RETRY_WINDOW_MS) },
       });
-      await db.reminder.deleteMany({ where: { fireAt: { lt: now } } });
+      await db.reminder.deleteMany({ where: { fireAt: buildAgeFilter(DAY_MS) } });
     },
   },
 ];

@@ -37,7 +37,7 @@ preferencesRouter.openapi(
   {
     method: "get",
     path: "/me/reminders",
-    summary: "List my nearest pending reminders across all teams",
+    summary: "List my nearest reminders across all teams",
     responses: describeResponses(z.array(reminderSchema)),
   },
   async (c) => c.json({ data: await listReminders(c.var.userContext) }, 200),

@@ -1,5 +1,49 @@
+import type { Acknowledgement } from "@rotapin/core/schemas/acknowledgements";
 import type { Shift, ShiftChange } from "@rotapin/core/schemas/shifts";
+import CheckCheck from "lucide-react-native/icons/check-check";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import { View } from "react-native";
+import { Icon, Text } from "@/components/ui";
+import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useNow } from "@/hooks/useNow";
+import { useTimeDisplay } from "@/hooks/useTimeDisplay";
+import { formatTimestamp, joinDetails } from "@/lib/format";
+import { useShiftAcknowledgements } from "@/lib/queries/acknowledgements";
+import { AcknowledgeButton } from "./AcknowledgeButton";
 
-export function ChangeAcknowledgement(_props: { shift: Shift; change: ShiftChange }) {
-  return null;
+function AcknowledgementStatus({ userId, displayName, acknowledgedAt }: Acknowledgement) {
+  const name = useCurrentUser().id === userId ? "You" : displayName;
+  const display = useTimeDisplay();
+  const now = useNow();
+  const color = acknowledgedAt ? "success" : "muted";
+  return (
+    <View className="w-full flex-row items-center gap-1.5">
+      <Icon icon={acknowledgedAt ? CheckCheck : Hourglass} color={color} size={15} />
+      <Text variant="caption" color={color} className="flex-1">
+        {acknowledgedAt
+          ? joinDetails(`${name} confirmed`, formatTimestamp(acknowledgedAt, now, display))
+          : `${name} hasn't confirmed yet`}
+      </Text>
+    </View>
+  );
+}
+
+/** "Got it" on a history entry that awaits the user's confirmation, and everyone else's status. */
+export function ChangeAcknowledgement({ shift, change }: { shift: Shift; change: ShiftChange }) {
+  const user = useCurrentUser();
+  const { data = [] } = useShiftAcknowledgements(shift);
+  const acknowledgements = data.filter(({ changeId }) => changeId === change.id);
+  const ownPending = acknowledgements.find(
+    ({ userId, acknowledgedAt }) => userId === user.id && acknowledgedAt === null,
+  );
+  return (
+    <>
+      {ownPending && <AcknowledgeButton teamId={shift.teamId} changeIds={[change.id]} />}
+      {acknowledgements
+        .filter((acknowledgement) => acknowledgement !== ownPending)
+        .map((acknowledgement) => (
+          <AcknowledgementStatus key={acknowledgement.userId} {...acknowledgement} />
+        ))}
+    </>
+  );
 }

@@ -1,0 +1,25 @@
+import { restoreAccount } from "@/lib/account";
+import { fetchAlerts } from "@/lib/queries/alerts";
+import { fetchReminders } from "@/lib/queries/reminders";
+import { getSession } from "@/lib/state/session-store";
+import { presentAlerts } from "./alerts";
+import { reconcileReminders } from "./reminders";
+
+/** The shortest interval that Android allows for a background task. */
+export const SYNC_INTERVAL_MINUTES = 15;
+
+/** Updates reminders and shows missed alerts without a React tree. Resolves with false on failure. */
+export async function syncNotifications(): Promise<boolean> {
+  try {
+    if (!getSession()) await restoreAccount();
+    const token = getSession()?.token;
+    if (!token) return true;
+    const [reminders, alerts] = await Promise.all([fetchReminders(), fetchAlerts()]);
+    if (token === getSession()?.token) {
+      await Promise.all([reconcileReminders(reminders), presentAlerts(alerts)]);
+    }
+    return true;
+  } catch {
+    return false;
+  }
+}
