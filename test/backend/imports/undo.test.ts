@@ -1,0 +1,69 @@
+import { beforeEach, expect, test } from "vitest";
+import { listShifts } from "../../support/factories";
+import { buildRow, createImportTeam, getCounts, setUpImportServer } from "./support";
+
+const SHEET = [buildRow("Theo Brask", 0), buildRow("Theo Brask", 1)];
+const CORRECTED_SHEET = [buildRow("Theo Brask", 0, "10:00"), buildRow("Theo Brask", 2)];
+
+const server = setUpImportServer();
+let cafe, firstJob;
+beforeEach(async () => {
+  cafe = await createImportTeam(server, ["Theo Brask"]);
+  firstJob = await cafe.publishSheet(SHEET);
+});
+
+const undoImport = (job) => cafe.admin.post(`/imports/${job.id}/undo`);
+
+test("reverts additions, changes and removals", async () => {
+  const scheduleBefore = await cafe.describeSchedule();
+
+  const result = await undoImport(await cafe.publishSheet(CORRECTED_SHEET));
+
+  expect(result).toEqual({ revertedCount: 3, skippedShifts: [] });
+  expect(await cafe.describeSchedule()).toEqual(scheduleBefore);
+});
+
+test("lists and keeps the shifts that changed since", async () => {
+  const [shift] = await listShifts(cafe.admin, cafe.team);
+  await cafe.admin.patch(`/shifts/${shift.id}`, { version: 1, notes: "Bring keys" });
+
+  expect(await undoImport(firstJob)).toMatchObject({
+    revertedCount: 1,
+    skippedShifts: [{ id: shift.id }],
+  });
+  expect(await cafe.describeSchedule()).toEqual(["Theo Brask 0 09:00-17:00"]);
+});
+
+test("returns the import to review, with the comparison it had before", async () => {
+  const job = await cafe.publishSheet(CORRECTED_SHEET);
+
+  await undoImport(job);
+
+  expect(getCounts(await cafe.admin.get(`/imports/${job.id}`))).toEqual({
+    added: 1,
+    changed: 1,
+    removed: 1,
+  });
+});
+
+test("undoes successive imports in turn", async () => {
+  await undoImport(await cafe.publishSheet(CORRECTED_SHEET));
+  await undoImport(firstJob);
+
+  expect(await cafe.describeSchedule()).toEqual([]);
+});
+
+test("restores a former member's removed shift as unassigned", async () => {
+  const job = await cafe.publishSheet(SHEET.slice(1));
+  await cafe.admin.delete(`/teams/${cafe.team.id}/members/${cafe.members[0].id}`);
+
+  await undoImport(job);
+
+  expect(await cafe.describeSchedule()).toEqual(["() 0 09:00-17:00", "() 1 09:00-17:00"]);
+});
+
+test("refuses a second undo", async () => {
+  await undoImport(firstJob);
+
+  await expect(undoImport(firstJob)).rejects.toThrow("NOT_PUBLISHED");
+});
