@@ -1,13 +1,13 @@
 import { describe, expect, test } from "vitest";
 import { buildInterval, createShift, getTeamDate, listShifts } from "../../support/factories";
 import {
+  createSwapFixture,
   offerOpenShift,
   requestCover,
   requestSwap,
   sendAction,
 } from "../../support/swap-factories";
 import { setUpTestServer } from "../../support/test-server";
-import { createSwapFixture } from "./fixture";
 
 const server = setUpTestServer();
 

@@ -1,8 +1,12 @@
 import { describe, expect, test } from "vitest";
 import { buildInterval, getTeamDate } from "../../support/factories";
-import { requestCover, requestSwap, sendAction } from "../../support/swap-factories";
+import {
+  createSwapFixture,
+  requestCover,
+  requestSwap,
+  sendAction,
+} from "../../support/swap-factories";
 import { setUpTestServer } from "../../support/test-server";
-import { createSwapFixture } from "./fixture";
 
 const server = setUpTestServer();
 const createFixture = () => createSwapFixture(server, { requireApproval: true });

@@ -2,9 +2,14 @@ import { swapRequestSchema } from "@rotapin/core/schemas/swaps";
 import { MAX_UNFINISHED_REQUESTS_PER_TEAM } from "@rotapin/core/swaps/limits";
 import { describe, expect, test } from "vitest";
 import { buildInterval, createShift, createTeam, getTeamDate } from "../../support/factories";
-import { requestCover, requestSwap, sendAction } from "../../support/swap-factories";
+import {
+  copyRequest,
+  createSwapFixture,
+  requestCover,
+  requestSwap,
+  sendAction,
+} from "../../support/swap-factories";
 import { setUpTestServer } from "../../support/test-server";
-import { copyRequest, createSwapFixture } from "./fixture";
 
 const server = setUpTestServer();
 

@@ -1,8 +1,12 @@
 import { MAX_REQUEST_HISTORY_COUNT } from "@rotapin/core/swaps/limits";
 import { expect, test } from "vitest";
-import { requestCover, sendAction } from "../../support/swap-factories";
+import {
+  copyRequest,
+  createSwapFixture,
+  requestCover,
+  sendAction,
+} from "../../support/swap-factories";
 import { setUpTestServer } from "../../support/test-server";
-import { copyRequest, createSwapFixture } from "./fixture";
 
 const server = setUpTestServer();
 const listRequests = (user, team) => user.get(`/teams/${team.id}/swaps`);

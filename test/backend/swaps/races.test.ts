@@ -1,8 +1,12 @@
 import { expect, test } from "vitest";
 import { createShift, createTeam, getTeamDate } from "../../support/factories";
-import { requestCover, requestSwap, sendAction } from "../../support/swap-factories";
+import {
+  createSwapFixture,
+  requestCover,
+  requestSwap,
+  sendAction,
+} from "../../support/swap-factories";
 import { setUpTestServer } from "../../support/test-server";
-import { createSwapFixture } from "./fixture";
 
 const ROUND_COUNT = 8;
 const server = setUpTestServer();

@@ -17,6 +17,7 @@ async function cancelRequests(
   transaction: MemberTransaction,
   requests: SwapRequest[],
   cancelReason: CancelReason,
+  changedAssigneeIds?: Set<string>,
 ) {
   if (requests.length === 0) return;
   const { db, actor, now } = transaction;
@@ -25,10 +26,11 @@ async function cancelRequests(
     data: { status: "cancelled", cancelReason, closedAt: now, closedById: actor.userId },
   });
   for (const request of requests) {
-    queuePartyNotices(transaction, request, {
+    const text = {
       title: `The ${REQUEST_NOUNS[request.type]} was cancelled`,
       detail: CANCEL_DETAILS[cancelReason],
-    });
+    };
+    queuePartyNotices(transaction, request, text, changedAssigneeIds);
   }
   emitEvent(transaction, { type: "swaps.changed" });
 }
@@ -52,8 +54,9 @@ export async function cancelRequestsOnShifts(
   const hasDeletedShift = ({ shiftId, targetShiftId }: SwapRequest) =>
     deletedShiftIds.has(shiftId) || deletedShiftIds.has(targetShiftId);
   const editedRequests = requests.filter((request) => !hasDeletedShift(request));
-  await cancelRequests(transaction, requests.filter(hasDeletedShift), "shiftDeleted");
-  await cancelRequests(transaction, editedRequests, "shiftEdited");
+  const assigneeIds = new Set(changes.flatMap(({ before }) => before?.assigneeId ?? []));
+  await cancelRequests(transaction, requests.filter(hasDeletedShift), "shiftDeleted", assigneeIds);
+  await cancelRequests(transaction, editedRequests, "shiftEdited", assigneeIds);
 }
 
 /** The requester still needs someone for the shift, so the request reopens instead of closing. */

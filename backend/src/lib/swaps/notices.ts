@@ -1,7 +1,6 @@
 import type { Notice } from "@rotapin/core/schemas/alerts";
 import type { RequestAction, RequestType, SwapRequest } from "@rotapin/core/schemas/swaps";
 import { getRequestPhase, listPartyIds } from "@rotapin/core/swaps/state-machine";
-import type { Interval } from "@rotapin/core/time/intervals";
 import { queueNotice } from "../alerts/queue";
 import { listAdminIds } from "../teams/members";
 import type { MemberTransaction, TeamTransaction } from "../teams/transaction";
@@ -9,51 +8,66 @@ import type { MemberTransaction, TeamTransaction } from "../teams/transaction";
 export const REQUEST_NOUNS: Record<RequestType, string> = {
   swap: "swap",
   cover: "cover request",
-  openShift: "open shift",
+  openShift: "open shift request",
 };
 
-/** For a swap, a notice shows the one shift that `userId` now has, never the other person's. */
-function getNoticeInterval(request: SwapRequest, userId?: string): Interval {
-  const targetShiftAssigneeId = request.completedAt ? request.requesterId : request.targetUserId;
-  const { start, end } =
-    request.targetShift && userId === targetShiftAssigneeId
-      ? request.targetShift
-      : (request.part ?? request.shift);
-  return { start, end };
+type NoticeText = Pick<Notice, "title" | "detail">;
+
+/** For a swap, each party's notice shows their own shift, never the other person's. */
+function getNoticeShift(
+  request: SwapRequest,
+  userId?: string,
+): Pick<Notice, "shiftId" | "interval"> {
+  const { targetShiftId, targetShift, part } = request;
+  // With `shiftId`, a later change to the whole shift would be reported as the part's new time.
+  if (part) return { interval: part };
+  const [shiftId, { start, end }] =
+    targetShiftId && targetShift && userId === request.targetUserId
+      ? [targetShiftId, targetShift]
+      : [request.shiftId, request.shift];
+  return { shiftId, interval: { start, end } };
 }
 
-/** States whether `userId` works the shift, so that no step is mistaken for a handover. */
-function describeAssignment(request: SwapRequest, userId: string): string | undefined {
-  const isCompleted = request.completedAt !== null;
-  if (request.type === "swap")
-    return isCompleted ? "You now work this shift." : "This shift is still yours.";
-  if (userId === request.takerId)
-    return isCompleted ? "You now work this shift." : "You're not working this shift.";
-  if (request.type === "openShift") return undefined;
-  if (!isCompleted) return "This shift is still yours.";
-  return request.part ? "You still work the rest of the shift." : "You no longer work this shift.";
-}
-
+/**
+ * If `hasShiftChanged`, the recipient's alert already lists their shift's new state, so the notice
+ * omits the time that it replaced.
+ */
 function queuePartyNotice(
   transaction: TeamTransaction,
   request: SwapRequest,
-  userId: string,
-  text: Pick<Notice, "title" | "detail">,
+  { userId, hasShiftChanged }: { userId: string; hasShiftChanged: boolean },
+  text: NoticeText,
 ) {
+  const isAboutOwnShift = request.type !== "openShift" || userId === request.takerId;
   queueNotice(transaction, [userId], {
     ...text,
-    interval: getNoticeInterval(request, userId),
-    isAboutOwnShift: request.type !== "openShift" || userId === request.takerId,
+    ...(hasShiftChanged && isAboutOwnShift ? {} : getNoticeShift(request, userId)),
+    isAboutOwnShift,
     target: { screen: "swaps", tab: "mine" },
   });
 }
 
+/** `changedAssigneeIds` are the people whose shifts changed in the same transaction. */
 export function queuePartyNotices(
   transaction: TeamTransaction,
   request: SwapRequest,
-  text: Pick<Notice, "title" | "detail">,
+  text: NoticeText,
+  changedAssigneeIds = new Set<string>(),
 ): void {
-  for (const userId of listPartyIds(request)) queuePartyNotice(transaction, request, userId, text);
+  for (const userId of listPartyIds(request)) {
+    const hasShiftChanged = changedAssigneeIds.has(userId);
+    queuePartyNotice(transaction, request, { userId, hasShiftChanged }, text);
+  }
+}
+
+/** States whether `userId` works the shift, so that no earlier step is mistaken for a handover. */
+function describeAssignment(request: SwapRequest, userId: string): string | undefined {
+  if (request.completedAt) return undefined;
+  if (userId === request.takerId) return "You're not working this shift.";
+  if (request.type === "openShift") return undefined;
+  return getRequestPhase(request) === "awaitingApproval"
+    ? "This shift is still yours until an admin approves."
+    : "This shift is still yours.";
 }
 
 function describeAction(request: SwapRequest, action: RequestAction): string {
@@ -86,7 +100,7 @@ function queueApprovalNotice(
   queueNotice(transaction, adminIds, {
     title: "A request needs your approval",
     detail: details[request.type],
-    interval: getNoticeInterval(request),
+    ...getNoticeShift(request),
     target: { screen: "swaps", tab: "approval" },
   });
 }
@@ -104,11 +118,10 @@ export async function queueActionNotices(
 
   for (const userId of listPartyIds(request)) {
     if (approverIds.includes(userId)) continue;
-    queuePartyNotice(transaction, request, userId, {
+    const recipient = { userId, hasShiftChanged: request.completedAt !== null };
+    queuePartyNotice(transaction, request, recipient, {
       title: `${actor.displayName} ${describeAction(request, action)}`,
-      detail: isApprovalDue
-        ? "This shift is still yours until an admin approves."
-        : describeAssignment(request, userId),
+      detail: describeAssignment(request, userId),
     });
   }
 }
