@@ -1,0 +1,91 @@
+import type { Conversation, Message } from "@rotapin/core/schemas/chat";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
+import { Platform, View, type NativeScrollEvent } from "react-native";
+import { IconButton } from "@/components/ui";
+import { useReadTracking } from "@/hooks/useReadTracking";
+import type { MessageRow } from "@/lib/chat/message-rows";
+import { MessageActions } from "./MessageActions";
+import { StoredMessage } from "./StoredMessage";
+import { UnsentMessage } from "./UnsentMessage";
+
+/** As a fraction of the list's height. Nearer the end than this, new messages scroll into view. */
+const AUTOSCROLL_THRESHOLD = 0.3;
+
+const POSITION_OPTIONS = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD,
+  animateAutoScrollToBottom: false,
+};
+
+interface MessageListProps {
+  conversation: Conversation;
+  rows: MessageRow[];
+  header: ReactElement;
+  onStartReached: () => void;
+}
+
+function isFarFromEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+  const distance = contentSize.height - layoutMeasurement.height - contentOffset.y;
+  return distance > layoutMeasurement.height * AUTOSCROLL_THRESHOLD;
+}
+
+export function MessageList({ conversation, rows, header, onStartReached }: MessageListProps) {
+  const listRef = useRef<FlashListRef<MessageRow>>(null);
+  const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
+  const [isScrolledUp, setScrolledUp] = useState(false);
+  useReadTracking(conversation);
+
+  const scrollToEnd = () => listRef.current?.scrollToEnd({ animated: false });
+  const lastRow = rows.at(-1);
+  const lastOutgoingId = lastRow?.kind === "outgoing" ? lastRow.message.id : null;
+  useEffect(() => {
+    if (lastOutgoingId) scrollToEnd();
+  }, [lastOutgoingId]);
+
+  const renderRow = useCallback(
+    ({ item: row }: { item: MessageRow }) =>
+      row.kind === "stored" ? (
+        <StoredMessage row={row} onOpenActions={setSelectedMessage} />
+      ) : (
+        <UnsentMessage message={row.message} />
+      ),
+    [],
+  );
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={({ message }) => message.id}
+        getItemType={({ kind }) => kind}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={POSITION_OPTIONS}
+        onStartReached={onStartReached}
+        onStartReachedThreshold={1}
+        onScroll={({ nativeEvent }) => setScrolledUp(isFarFromEnd(nativeEvent))}
+        // A browser would also take the focus from the composer when a new message scrolls the list.
+        keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 12 }}
+      />
+      {isScrolledUp && (
+        <IconButton
+          icon={ArrowDown}
+          label="Go to the latest message"
+          color="accent"
+          onPress={scrollToEnd}
+          className="absolute bottom-3 right-4 border border-line-strong bg-surface"
+        />
+      )}
+      <MessageActions
+        conversation={conversation}
+        message={selectedMessage}
+        onClose={() => setSelectedMessage(null)}
+      />
+    </View>
+  );
+}
