@@ -3,6 +3,7 @@ import { api, ignoredDataSchema } from "@/lib/api/client";
 import { readRegionCode } from "@/lib/device/locale";
 import { restoreQueryCache } from "@/lib/offline/cache-persistence";
 import { editQueue } from "@/lib/offline/shift-edits";
+import { clearChatState } from "@/lib/state/chat-store";
 import { endSession, restoreSession, startSession } from "@/lib/state/session-store";
 import { useTeamStore } from "@/lib/state/team-store";
 
@@ -28,8 +29,9 @@ export async function signIn(contact: string, code: string): Promise<void> {
   await startSession(session);
 }
 
-/** Removes everything that the device holds about the user, including unsent edits. */
+/** Removes everything that the device holds about the user, including unsent edits and messages. */
 export async function clearAccountData(): Promise<void> {
+  clearChatState();
   await Promise.all([editQueue.clear(), endSession()]);
 }
 

@@ -9,15 +9,20 @@ const ICON_SIZE = 22;
 
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
   const colors = useColors();
-  const bottom = useTabBarOffset();
+  const offset = useTabBarOffset();
 
   return (
     <View
       role="navigation"
       pointerEvents="box-none"
-      className="absolute inset-x-3 items-center"
-      style={{ bottom }}
+      className="absolute inset-x-0 bottom-0 items-center px-3"
+      style={{ paddingBottom: offset }}
     >
+      {/* Hides the strip of content that would otherwise scroll past below the bar. */}
+      <View
+        className="absolute inset-x-0 bottom-0 bg-canvas sm:hidden"
+        style={{ height: offset + TAB_BAR_HEIGHT / 2 }}
+      />
       <View
         role="tablist"
         className="w-full max-w-[480px] flex-row rounded-[22px] border border-line bg-surface"

@@ -13,7 +13,7 @@ export function useColors(): Palette {
 /** Maps `key` to the same hue on every device, ignoring case. A null key is neutral grey. */
 export function getHue(key: string | null, schemeName: "light" | "dark"): Hue {
   const hash = [...(key ?? "").toLowerCase()].reduce(
-    (value, character) => (value * 31 + character.charCodeAt(0)) >>> 0,
+    (value, character) => (value * 89 + character.charCodeAt(0)) >>> 0,
     0,
   );
   const hue = key ? hues[hash % hues.length] : undefined;

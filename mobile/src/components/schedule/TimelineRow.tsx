@@ -15,7 +15,7 @@ import { useRoleHue } from "@/theme/colors";
 export const NAME_COLUMN_WIDTH = 72;
 
 /** The average advance of a character in the 12 px time label, to estimate whether it fits. */
-const LABEL_CHARACTER_WIDTH = 6.6;
+const LABEL_CHARACTER_WIDTH = 6.2;
 const LABEL_PADDING = 16;
 
 /** Puts the label in the bar if it fits there, and otherwise in the widest available area. */

@@ -60,9 +60,9 @@ export function Avatar({ userId, name, size = 32 }: Person & { size?: number }) 
 /** Overlapping avatars of the first `maxCount` people. */
 export function AvatarStack({ people, maxCount = 3 }: { people: Person[]; maxCount?: number }) {
   return (
-    <View className="flex-row pl-2">
+    <View className="flex-row pl-1.5">
       {people.slice(0, maxCount).map((person, index) => (
-        <View key={person.userId ?? index} className="-ml-2 rounded-full bg-surface p-0.5">
+        <View key={person.userId ?? index} className="-ml-1.5 rounded-full bg-surface p-0.5">
           <Avatar userId={person.userId} name={person.name} />
         </View>
       ))}

@@ -1,3 +1,4 @@
+import { parseJson } from "@rotapin/core/text/json";
 import type * as z from "zod";
 
 /** Parses a stored JSON document. Returns null if `json` is absent, malformed or fails `schema`. */
@@ -5,10 +6,5 @@ export function parseStoredJson<Value>(
   json: string | null,
   schema: z.ZodType<Value>,
 ): Value | null {
-  if (json === null) return null;
-  try {
-    return schema.parse(JSON.parse(json));
-  } catch {
-    return null;
-  }
+  return json === null ? null : (schema.safeParse(parseJson(json)).data ?? null);
 }

@@ -44,9 +44,13 @@ function getUpdatedAt(queryClient: QueryClient, queryKey: QueryKey): number {
   return queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
 }
 
-/** Keeps the query's timestamp: a partial update does not make the rest of its data fresh. */
+/** Keeps the query's timestamp and staleness: a partial update does not refresh the rest. */
 function patchQueryData(queryClient: QueryClient, queryKey: QueryKey, data: Shift | Shift[]) {
-  queryClient.setQueryData(queryKey, data, { updatedAt: getUpdatedAt(queryClient, queryKey) });
+  const state = queryClient.getQueryState(queryKey);
+  queryClient.setQueryData(queryKey, data, { updatedAt: state?.dataUpdatedAt });
+  if (state?.isInvalidated) {
+    void queryClient.invalidateQueries({ queryKey, exact: true, refetchType: "none" });
+  }
 }
 
 /** The newest of `shifts` for each id, without those that the cache holds in a newer version. */

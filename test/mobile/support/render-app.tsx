@@ -1,0 +1,60 @@
+import { resolveWallInterval, toWallTime } from "@rotapin/core/time/zones";
+import { notifyManager, onlineManager } from "@tanstack/react-query";
+import { act, configure, render, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { App } from "@/App";
+import { clearAccountData } from "@/lib/account";
+import { queryClient } from "@/lib/queries/query-client";
+import { startSession, useSessionStore } from "@/lib/state/session-store";
+import { selectTeam } from "@/lib/state/team-store";
+import { createMemoryApi } from "./memory-api";
+import { buildShift, SESSION, TEAM } from "./records";
+import { configureTestServices } from "./services";
+
+configure({ asyncUtilTimeout: 60_000 });
+notifyManager.setNotifyFunction((notify) => void act(notify));
+// A mutation's garbage-collection timer would keep Jest from exiting.
+queryClient.setDefaultOptions({
+  ...queryClient.getDefaultOptions(),
+  mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
+});
+
+const appStateListeners = new Set();
+
+beforeEach(() => {
+  AppState.currentState = "active";
+  jest.spyOn(AppState, "addEventListener").mockImplementation((_event, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+afterEach(async () => {
+  await act(clearAccountData);
+  await act(async () => onlineManager.setOnline(true));
+});
+
+export function setAppState(state) {
+  AppState.currentState = state;
+  return act(async () => [...appStateListeners].forEach((listener) => listener(state)));
+}
+
+/** One of the user's shifts that starts today, between two wall-clock times in the team's zone. */
+export function buildShiftToday(start, end) {
+  const { date } = toWallTime(new Date(), TEAM.timezone);
+  const interval = resolveWallInterval({ date, start, end }, TEAM.timezone);
+  return buildShift({ start: interval.start, end: interval.end });
+}
+
+/** Launches the whole app with a stored session and waits for the schedule. */
+export async function renderApp({ shifts = [], ...overrides } = {}) {
+  const services = configureTestServices({ api: createMemoryApi(shifts), ...overrides });
+  await startSession(SESSION);
+  selectTeam(TEAM.id);
+  // As at a launch, the session is in storage but not yet in memory.
+  useSessionStore.setState({ session: null });
+
+  render(<App />);
+  await screen.findByText("My shifts only");
+  return services;
+}
