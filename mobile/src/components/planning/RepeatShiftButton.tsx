@@ -1,5 +1,21 @@
 import type { Shift } from "@rotapin/core/schemas/shifts";
+import { canManageShift } from "@rotapin/core/shifts/rules";
+import Repeat from "lucide-react-native/icons/repeat";
+import { Button } from "@/components/ui";
+import { useCurrentTeam } from "@/hooks/useCurrentTeam";
+import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useRootNavigation } from "@/navigation/stack";
 
-export function RepeatShiftButton(_props: { shift: Shift }) {
-  return null;
+export function RepeatShiftButton({ shift }: { shift: Shift }) {
+  const navigation = useRootNavigation();
+  const actor = { userId: useCurrentUser().id, role: useCurrentTeam().role };
+  if (!canManageShift(actor, shift)) return null;
+  return (
+    <Button
+      variant="ghost"
+      icon={Repeat}
+      label="Repeat on other days"
+      onPress={() => navigation.navigate("RepeatShift", { shiftId: shift.id })}
+    />
+  );
 }

@@ -1,5 +1,72 @@
 import type { Shift } from "@rotapin/core/schemas/shifts";
+import type { Member } from "@rotapin/core/schemas/teams";
+import { FlashList } from "@shopify/flash-list";
+import { useMemo } from "react";
+import { View } from "react-native";
+import { Divider, FAB_CLEARANCE, QueryState } from "@/components/ui";
+import { useBottomInset } from "@/hooks/useBottomInset";
+import { useCurrentTeam } from "@/hooks/useCurrentTeam";
+import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { buildGridLines, buildPersonWeeks, type GridLine } from "@/lib/planning/person-weeks";
+import { useMembers } from "@/lib/queries/teams";
+import { useWeekTimeOff } from "@/lib/queries/time-off";
+import { groupShiftsByDay } from "@/lib/schedule/days";
+import { useTeamStore } from "@/lib/state/team-store";
+import { GridHeader } from "./grid/GridHeader";
+import { GridRow } from "./grid/GridRow";
 
-export function WeekGrid(_props: { weekStart: string; shifts: Shift[] }) {
-  return null;
+interface WeekGridProps {
+  weekStart: string;
+  shifts: Shift[];
+}
+
+const renderLine = ({ item }: { item: GridLine }) => <GridRow line={item} />;
+
+function GridTable({ weekStart, shifts, members }: WeekGridProps & { members: Member[] }) {
+  const { timezone, role } = useCurrentTeam();
+  const userId = useCurrentUser().id;
+  const isMineOnly = useTeamStore((state) => state.isMineOnly);
+  const timeOff = useWeekTimeOff(weekStart).data;
+  const paddingBottom = useBottomInset() + FAB_CLEARANCE;
+
+  const days = useMemo(
+    () => groupShiftsByDay(shifts, weekStart, timezone),
+    [shifts, weekStart, timezone],
+  );
+  const lines = useMemo(() => {
+    const weeks = buildPersonWeeks(days, members, timeOff ?? []).filter((week) => {
+      if (isMineOnly) return week.userId === userId;
+      // Admins keep the empty unassigned row, to add open shifts to it.
+      return week.kind === "member" || week.shiftCount > 0 || role === "admin";
+    });
+    return buildGridLines(weeks);
+  }, [days, members, timeOff, isMineOnly, userId, role]);
+
+  return (
+    <View
+      testID="week-grid"
+      className="mx-4 mt-1 flex-1 overflow-hidden rounded-t-2xl border-x border-t border-line bg-surface"
+    >
+      <GridHeader days={days} />
+      <FlashList
+        data={lines}
+        renderItem={renderLine}
+        keyExtractor={(line) => line.key}
+        ListFooterComponent={Divider}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom }}
+        // A scroll bar would narrow the rows and misalign them with the header.
+        showsVerticalScrollIndicator={false}
+      />
+    </View>
+  );
+}
+
+/** The week as people by days, for wide windows. */
+export function WeekGrid(props: WeekGridProps) {
+  return (
+    <QueryState query={useMembers()}>
+      {(members) => <GridTable {...props} members={members} />}
+    </QueryState>
+  );
 }

@@ -1,0 +1,53 @@
+import { formatDate, formatDuration } from "@rotapin/core/time/format";
+import { Pressable, View } from "react-native";
+import { Text } from "@/components/ui";
+import { useToday } from "@/hooks/useNow";
+import { mergeClasses } from "@/lib/class-names";
+import { formatCount } from "@/lib/format";
+import { sumDurationsMs, type ScheduleDay } from "@/lib/schedule/days";
+import { useRootNavigation } from "@/navigation/stack";
+import { DAY_COLUMN_CLASSES, NAME_COLUMN_CLASSES } from "./columns";
+
+function DayHeading({ day: { date, shifts }, isToday }: { day: ScheduleDay; isToday: boolean }) {
+  const navigation = useRootNavigation();
+  return (
+    <Pressable
+      role="button"
+      onPress={() =>
+        navigation.navigate("Tabs", {
+          screen: "Schedule",
+          params: { screen: "Day", params: { date } },
+        })
+      }
+      className={mergeClasses(
+        "min-h-11 justify-center rounded-xl px-2 py-1 active:opacity-70",
+        isToday ? "bg-primary" : "bg-subtle",
+      )}
+    >
+      <Text weight="bold" color={isToday ? "on-primary" : "ink"}>
+        {formatDate(date, "EEE d")}
+      </Text>
+      <Text variant="small" color={isToday ? "on-primary" : "muted"}>
+        {shifts.length === 0 ? "No shifts" : formatCount(shifts.length, "shift")}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function GridHeader({ days }: { days: ScheduleDay[] }) {
+  const today = useToday();
+  const shifts = days.flatMap((day) => day.shifts);
+  return (
+    <View className="flex-row bg-subtle">
+      <View className={`justify-center ${NAME_COLUMN_CLASSES}`}>
+        <Text weight="bold">{formatDuration(sumDurationsMs(shifts))}</Text>
+        <Text variant="small">{formatCount(shifts.length, "shift")} this week</Text>
+      </View>
+      {days.map((day) => (
+        <View key={day.date} className={DAY_COLUMN_CLASSES}>
+          <DayHeading day={day} isToday={day.date === today} />
+        </View>
+      ))}
+    </View>
+  );
+}
