@@ -39,7 +39,8 @@ export function mergeShift(shift: StoredShift, requested: WallShift): WallShift 
 
   // Unassigning removes a shift from someone's schedule, so it needs an admin's resolution.
   const isUnassigning = current.memberId !== null && requested.memberId === null;
-  const isRoleEdited = current.roleLabel !== (isManual ? null : baseline.roleLabel);
+  const isRoleEdited =
+    current.roleLabel !== baseline.roleLabel || (isManual && current.roleLabel !== null);
   return combineFields(
     isSamePerson(current, baseline) && !isUnassigning ? requested : current,
     !isManual && hasSameTimes(current, baseline) ? requested : current,

@@ -55,7 +55,14 @@ function listRounds(
   const replaceableShifts = liveShifts.filter((shift) => !shift.isManual && isMovable(shift));
   // Separate rounds keep a row from taking a shift to which a later row has a stronger claim.
   const tiers = [
-    listCandidates(uneditedShifts, "current"),
+    listCandidates(
+      uneditedShifts.filter(({ isManual }) => !isManual),
+      "current",
+    ),
+    listCandidates(
+      uneditedShifts.filter(({ isManual }) => isManual),
+      "current",
+    ),
     ...sides.map((side) => listCandidates(liveShifts, side)),
     listCandidates(deletedShifts, "baseline"),
   ];

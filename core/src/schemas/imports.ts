@@ -156,9 +156,8 @@ export const reviewEditSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("saveRow"), rowId: idSchema, values: rowValuesSchema }),
   z.object({ type: z.literal("setRowDeleted"), rowId: idSchema, isDeleted: z.boolean() }),
   z.object({
-    type: z.literal("mapName"),
-    rawName: printedNameSchema,
-    memberId: idSchema.nullable(),
+    type: z.literal("mapNames"),
+    answers: z.array(rowValuesSchema.pick({ rawName: true, memberId: true })),
   }),
   z.object({ type: z.literal("defineTerm"), term: termSchema }),
   z.object({ type: z.literal("keepOnlyMember"), memberId: idSchema.nullable() }),

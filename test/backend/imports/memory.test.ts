@@ -26,7 +26,7 @@ async function importNames(...rawNames) {
 
 async function mapName(rawName, memberId) {
   const job = await cafe.importSheet([buildRow(rawName, 0), buildRow(rawName.toUpperCase(), 1)]);
-  return cafe.editReview(job, { type: "mapName", rawName, memberId });
+  return cafe.editReview(job, { type: "mapNames", answers: [{ rawName, memberId }] });
 }
 
 test("maps a name once for all its rows, and remembers it", async () => {

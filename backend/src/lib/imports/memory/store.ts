@@ -25,7 +25,7 @@ export async function saveNameAliases(
     answeredAt: now,
   }));
   await db.nameAlias.deleteMany({ where: { teamId, key: { in: data.map(({ key }) => key) } } });
-  await db.nameAlias.createMany({ data });
+  await db.nameAlias.createMany({ data, skipDuplicates: true });
   assertWithinLimit(await db.nameAlias.count({ where: { teamId } }), MAX_NAME_ALIASES, "names");
 }
 

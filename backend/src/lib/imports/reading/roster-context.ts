@@ -1,10 +1,10 @@
 import { DAY_MS } from "@rotapin/core/time/intervals";
 import { toWallTime } from "@rotapin/core/time/zones";
+import { createZoneConverter } from "@rotapin/core/shifts/zone-converter";
 import type { DatabaseClient } from "../../database/client";
 import type { RosterContext } from "../../roster/types";
 import { getMemberAliases } from "../memory/name-matching";
 import { loadTeamMemory } from "../memory/queries";
-import { createZoneConverter } from "../zone-converter";
 
 const PAST_SHIFT_LOOKBACK_DAYS = 56;
 const MAX_PAST_SHIFTS = 1000;

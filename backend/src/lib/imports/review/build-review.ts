@@ -2,9 +2,9 @@ import { hash } from "node:crypto";
 import { countOutcomes, isWrite, reconcileSheet } from "@rotapin/core/imports/reconcile";
 import type { Sheet, StoredShift } from "@rotapin/core/imports/types";
 import type { Review } from "@rotapin/core/schemas/imports";
+import { createZoneConverter, type ZoneConverter } from "@rotapin/core/shifts/zone-converter";
 import type { Draft } from "../draft";
 import { loadTeamMemory } from "../memory/queries";
-import { createZoneConverter, type ZoneConverter } from "../zone-converter";
 import { resolveDraft, type ResolvedDraft } from "./resolve-draft";
 import { loadStoredShifts, type ReviewScope } from "./stored-shifts";
 

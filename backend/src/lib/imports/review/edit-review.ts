@@ -3,7 +3,7 @@ import type { ImportJob, ReviewEdit, RowValues } from "@rotapin/core/schemas/imp
 import { addDays, countDaysBetween } from "@rotapin/core/time/calendar";
 import type { UserContext } from "../../../context";
 import { NotFoundError, ValidationError } from "../../errors";
-import { getActiveMember } from "../../teams/members";
+import { listActiveMembers } from "../../teams/members";
 import type { MemberTransaction } from "../../teams/transaction";
 import { assertNotPublished, getReviewDraft, runImportTransaction } from "../access";
 import { draftSchema, type Draft } from "../draft";
@@ -37,14 +37,34 @@ function moveDates(draft: Draft, firstDate: string) {
   if (issue) throw new ValidationError(issue.message);
 }
 
+function mapNames(
+  transaction: MemberTransaction,
+  draft: Draft,
+  answers: Pick<RowValues, "rawName" | "memberId">[],
+) {
+  const unnamedAnswer = answers.find(({ rawName }) => rawName === "");
+  if (unnamedAnswer) draft.unnamedOwner = { memberId: unnamedAnswer.memberId };
+  return saveNameAliases(
+    transaction,
+    answers.flatMap(({ rawName, memberId }) => (rawName ? { printedName: rawName, memberId } : [])),
+  );
+}
+
+async function assertMembers(
+  { db, team }: MemberTransaction,
+  references: { memberId: string | null }[],
+) {
+  const memberIds = new Set((await listActiveMembers(db, team.id)).map(({ userId }) => userId));
+  if (references.some(({ memberId }) => memberId && !memberIds.has(memberId))) {
+    throw new NotFoundError("member");
+  }
+}
+
 /** Applies `edit` to `draft` in place. Answers about names and terms go to the team's memory. */
 async function applyEdit(transaction: MemberTransaction, draft: Draft, edit: ReviewEdit) {
-  const assertMember = (memberId: string | null) =>
-    memberId && getActiveMember(transaction, memberId);
-
   switch (edit.type) {
     case "saveRow":
-      await assertMember(edit.values.memberId);
+      await assertMembers(transaction, [edit.values]);
       return saveRow(draft, edit.rowId, edit.values);
     case "setRowDeleted":
       return setRowDeleted(draft, edit.rowId, edit.isDeleted);
@@ -52,15 +72,11 @@ async function applyEdit(transaction: MemberTransaction, draft: Draft, edit: Rev
       return moveDates(draft, edit.firstDate);
     case "defineTerm":
       return saveTerm(transaction, edit.term);
-    case "mapName": {
-      const { rawName, memberId } = edit;
-      await assertMember(memberId);
-      if (rawName) await saveNameAliases(transaction, [{ printedName: rawName, memberId }]);
-      else draft.unnamedOwner = { memberId };
-      return;
-    }
+    case "mapNames":
+      await assertMembers(transaction, edit.answers);
+      return mapNames(transaction, draft, edit.answers);
     case "keepOnlyMember":
-      await assertMember(edit.memberId);
+      await assertMembers(transaction, [edit]);
       draft.onlyMemberId = edit.memberId;
       return;
     case "resolveShift": {

@@ -6,12 +6,12 @@ import type {
   SheetSource,
   UnknownTerm,
 } from "@rotapin/core/schemas/imports";
+import type { ZoneConverter } from "@rotapin/core/shifts/zone-converter";
 import { groupBy } from "../../roster/interpret/collections";
 import { getCodeKey } from "../../roster/interpret/lexicon";
 import type { Draft, DraftEntry, Reading } from "../draft";
 import { resolveNames } from "../memory/name-matching";
 import type { TeamMemory } from "../memory/queries";
-import type { ZoneConverter } from "../zone-converter";
 import { resolveTimes, type FindTerm } from "./resolve-times";
 
 /** A draft with the team's members and remembered answers applied. */

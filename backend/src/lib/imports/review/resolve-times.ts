@@ -1,8 +1,8 @@
 import { LOW_CONFIDENCE_THRESHOLD } from "@rotapin/core/limits";
 import type { Term } from "@rotapin/core/schemas/import-memory";
 import type { ImportRow, RowUncertainty } from "@rotapin/core/schemas/imports";
+import type { ZoneConverter } from "@rotapin/core/shifts/zone-converter";
 import type { DraftEntry, Reading } from "../draft";
-import type { ZoneConverter } from "../zone-converter";
 
 const FLAGGED_CONFIDENCE = 0.5;
 const CONFIRMED = { confidence: 1, uncertainty: null };

@@ -4,10 +4,10 @@ import type { WallShift } from "@rotapin/core/schemas/imports";
 import type { Shift, ShiftChange, ShiftState } from "@rotapin/core/schemas/shifts";
 import { countDaysBetween } from "@rotapin/core/time/calendar";
 import { getDaysInterval } from "@rotapin/core/time/zones";
+import type { ZoneConverter } from "@rotapin/core/shifts/zone-converter";
 import type { DatabaseClient } from "../../database/client";
 import { findShiftsByIds } from "../../shifts/queries";
 import type { Draft } from "../draft";
-import type { ZoneConverter } from "../zone-converter";
 
 export interface ReviewScope {
   db: DatabaseClient;
