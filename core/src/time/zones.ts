@@ -1,6 +1,7 @@
 import { Temporal } from "temporal-polyfill";
 import { addDays } from "./calendar";
 import type { Interval } from "./intervals";
+import { getSupportedZoneName } from "./zone-aliases";
 
 // Every conversion between instants and wall-clock time is in this module. It uses Temporal because
 // date-fns-tz is off by an hour around daylight-saving transitions, including the device's own.
@@ -32,7 +33,7 @@ export function isValidTimeZone(timeZone: string): boolean {
 
 export function toWallTime(instant: string | Date, timeZone: string): WallTime {
   const dateTime = Temporal.Instant.fromEpochMilliseconds(new Date(instant).getTime())
-    .toZonedDateTimeISO(timeZone)
+    .toZonedDateTimeISO(getSupportedZoneName(timeZone))
     .toPlainDateTime()
     .toString();
   return { date: dateTime.slice(0, 10), time: dateTime.slice(11, 16) };
@@ -40,7 +41,9 @@ export function toWallTime(instant: string | Date, timeZone: string): WallTime {
 
 /** A repeated time resolves to its first occurrence; a skipped time moves forward by the gap. */
 export function toInstant({ date, time }: WallTime, timeZone: string): string {
-  const zoned = Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(timeZone);
+  const zoned = Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(
+    getSupportedZoneName(timeZone),
+  );
   return new Date(zoned.epochMilliseconds).toISOString();
 }
 
