@@ -25,3 +25,8 @@ body {
 header :focus-visible {
   outline-color: var(--color-on-primary);
 }
+
+/* html2canvas finds the text baseline with an inline image; Tailwind's reset makes images blocks. */
+body img {
+  display: inline-block;
+}

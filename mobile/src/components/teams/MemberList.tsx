@@ -1,0 +1,79 @@
+import type { Member } from "@rotapin/core/schemas/teams";
+import { FlashList } from "@shopify/flash-list";
+import Search from "lucide-react-native/icons/search";
+import Users from "lucide-react-native/icons/users";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { Avatar, Divider, EmptyState, ListRow, QueryState, TextField } from "@/components/ui";
+import { useBottomInset } from "@/hooks/useBottomInset";
+import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { joinDetails } from "@/lib/format";
+import { useMembers } from "@/lib/queries/teams";
+import { matchesSearch } from "@/lib/search";
+
+interface MemberListProps {
+  includesSelf?: boolean;
+  footer?: ReactElement | null;
+  onSelect: (userId: string) => void;
+}
+
+/** The current team's members under a search field. It fills a screen that does not scroll. */
+export function MemberList({ includesSelf = false, footer, onSelect }: MemberListProps) {
+  const [searchText, setSearchText] = useState("");
+  const currentUserId = useCurrentUser().id;
+  const query = useMembers();
+  const bottomInset = useBottomInset();
+  const isListed = ({ userId, displayName }: Member) =>
+    (includesSelf || userId !== currentUserId) && matchesSearch(displayName, searchText);
+
+  const emptyState = searchText.trim() ? (
+    <EmptyState
+      icon={Search}
+      title="No one by that name"
+      message="Check the spelling, or type less of it."
+    />
+  ) : (
+    <EmptyState
+      icon={Users}
+      title="No teammates yet"
+      message="Share your team's join code from Settings to invite them."
+    />
+  );
+
+  return (
+    <>
+      <View className="px-4 pb-2 pt-4">
+        <TextField
+          label="Find a teammate"
+          icon={Search}
+          autoCorrect={false}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <QueryState query={query}>
+        {(members) => (
+          <FlashList
+            data={members.filter(isListed)}
+            keyExtractor={({ userId }) => userId}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            ItemSeparatorComponent={Divider}
+            ListEmptyComponent={emptyState}
+            ListFooterComponent={footer}
+            contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset + 8 }}
+            renderItem={({ item: { userId, displayName, role } }) => (
+              <ListRow
+                title={displayName}
+                value={joinDetails(userId === currentUserId && "You", role === "admin" && "Admin")}
+                leading={<Avatar userId={userId} name={displayName} />}
+                onPress={() => onSelect(userId)}
+                className="px-0 py-2.5"
+              />
+            )}
+          />
+        )}
+      </QueryState>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Shift } from "@rotapin/core/schemas/shifts";
+import { addDays } from "@rotapin/core/time/calendar";
+import { formatDate, formatTimeRange, type TimeDisplay } from "@rotapin/core/time/format";
+import { formatTimeZone, joinDetails } from "@/lib/format";
+import { isOvernight, type ScheduleDay } from "@/lib/schedule/days";
+
+/** The content of a shared week. It leaves the app, so it has no join code and no shift notes. */
+export interface WeekSummary {
+  teamName: string;
+  /** Set when the summary holds only one person's shifts. */
+  personName: string | null;
+  weekStart: string;
+  days: ScheduleDay[];
+  display: TimeDisplay;
+}
+
+export function formatSummaryTitle({ teamName, personName }: WeekSummary): string {
+  return personName ? `${personName} at ${teamName}` : teamName;
+}
+
+export function formatSummarySubtitle({ weekStart, display }: WeekSummary): string {
+  const dates = `${formatDate(weekStart, "d MMM")} – ${formatDate(addDays(weekStart, 6), "d MMM yyyy")}`;
+  return joinDetails(dates, `${formatTimeZone(display.timeZone)} time`);
+}
+
+export function formatShiftHours(shift: Shift, display: TimeDisplay): string {
+  const hours = formatTimeRange(shift, display);
+  return isOvernight(shift, display.timeZone) ? `${hours} (next day)` : hours;
+}
+
+export function formatSummaryText(summary: WeekSummary): string {
+  const { personName, days, display } = summary;
+  const formatShift = (shift: Shift) =>
+    joinDetails(
+      formatShiftHours(shift, display),
+      !personName && (shift.assigneeName ?? shift.printedName ?? "Unassigned"),
+      shift.roleLabel,
+    );
+  const dayBlocks = days.map(({ date, shifts }) => {
+    return `${formatDate(date)}\n${shifts.map(formatShift).join("\n") || "No shifts"}`;
+  });
+  const heading = `${formatSummaryTitle(summary)}\n${formatSummarySubtitle(summary)}`;
+  return [heading, ...dayBlocks].join("\n\n");
+}
