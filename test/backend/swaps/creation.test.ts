@@ -1,3 +1,4 @@
+import { REQUEST_RATE_LIMIT } from "@rotapin/backend/lib/swaps/rate-limit";
 import { swapRequestSchema } from "@rotapin/core/schemas/swaps";
 import { MAX_UNFINISHED_REQUESTS_PER_TEAM } from "@rotapin/core/swaps/limits";
 import { describe, expect, test } from "vitest";
@@ -113,5 +114,13 @@ describe("refusals", () => {
     const request = await requestCover(priya, priyaShift);
     await copyRequest(server, request, MAX_UNFINISHED_REQUESTS_PER_TEAM - 1);
     expect((await postRequest(jonas, "cover", jonasShift)).error.code).toBe("TOO_MANY_REQUESTS");
+  });
+
+  test("429 past the hourly limit", async () => {
+    const { jonas, jonasShift } = await createSwapFixture(server);
+    for (let count = 0; count < REQUEST_RATE_LIMIT.maxCount; count++) {
+      await server.context.rateLimiter.consume(REQUEST_RATE_LIMIT, jonas.id);
+    }
+    expect((await postRequest(jonas, "cover", jonasShift)).status).toBe(429);
   });
 });

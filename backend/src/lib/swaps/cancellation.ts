@@ -3,7 +3,7 @@ import { emitEvent } from "../events/emit";
 import type { AppliedShiftChange } from "../shifts/plan-write";
 import type { MemberTransaction } from "../teams/transaction";
 import { queuePartyNotices, REQUEST_NOUNS } from "./notices";
-import { buildUnfinishedFilter, findRequests } from "./queries";
+import { buildUnfinishedFilter, findRequests, toRequests } from "./queries";
 
 type CancelReason = NonNullable<SwapRequest["cancelReason"]>;
 
@@ -35,19 +35,30 @@ async function cancelRequests(
   emitEvent(transaction, { type: "swaps.changed" });
 }
 
+/** Filters in memory: a team's unfinished requests are capped, but a batch of changes is not. */
+async function findAffectedRequests(
+  { db, team, now }: MemberTransaction,
+  changes: AppliedShiftChange[],
+) {
+  const shiftIds = new Set<string | null>(
+    changes.filter(({ kind }) => kind !== "created").map(({ shift }) => shift.id),
+  );
+  if (shiftIds.size === 0) return [];
+  const records = await db.swapRequest.findMany({ where: buildUnfinishedFilter(team.id, now) });
+  return toRequests(
+    db,
+    records.filter(
+      ({ shiftId, targetShiftId }) => shiftIds.has(shiftId) || shiftIds.has(targetShiftId),
+    ),
+  );
+}
+
 /** Cancels every unfinished request that has a changed shift on either side. */
 export async function cancelRequestsOnShifts(
   transaction: MemberTransaction,
   changes: AppliedShiftChange[],
 ): Promise<void> {
-  const { db, team, now } = transaction;
-  const shiftIds = changes.filter(({ kind }) => kind !== "created").map(({ shift }) => shift.id);
-  if (shiftIds.length === 0) return;
-  const requests = await findRequests(db, {
-    ...buildUnfinishedFilter(team.id, now),
-    OR: [{ shiftId: { in: shiftIds } }, { targetShiftId: { in: shiftIds } }],
-  });
-
+  const requests = await findAffectedRequests(transaction, changes);
   const deletedShiftIds = new Set<string | null>(
     changes.filter(({ kind }) => kind === "deleted").map(({ shift }) => shift.id),
   );

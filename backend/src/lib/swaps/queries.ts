@@ -48,7 +48,10 @@ export async function toRequest(db: DatabaseClient, record: RequestRecord): Prom
   return serializeRequest(record, await findUserNames(db, [record]));
 }
 
-async function toRequests(db: DatabaseClient, records: RequestRecord[]): Promise<SwapRequest[]> {
+export async function toRequests(
+  db: DatabaseClient,
+  records: RequestRecord[],
+): Promise<SwapRequest[]> {
   if (records.length === 0) return [];
   const names = await findUserNames(db, records);
   return records.map((record) => serializeRequest(record, names));

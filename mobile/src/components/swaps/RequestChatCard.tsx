@@ -5,12 +5,13 @@ import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useRequestControls } from "@/hooks/useRequestControls";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
 import { useRequest } from "@/lib/queries/swaps";
+import { formatShiftLabels, formatShiftPart } from "@/lib/swaps/shift-labels";
 import { formatRequestOutcome, formatRequestTitle } from "@/lib/swaps/wording";
 import { useRootNavigation } from "@/navigation/stack";
 import { RequestActionButton } from "./RequestActionButton";
 import { RequestStatusBadge } from "./RequestStatusBadge";
 import { RequestWarnings } from "./RequestWarnings";
-import { formatShiftLabels, formatShiftPart, RoleCaption } from "./ShiftPanels";
+import { RoleCaption } from "./ShiftPanels";
 
 const CHAT_ACTIONS: RequestAction[] = ["offer", "withdraw", "approve"];
 

@@ -1,33 +1,18 @@
 import type { ShiftSnapshot } from "@rotapin/core/schemas/swaps";
-import { formatDate, formatTimeRange, type TimeDisplay } from "@rotapin/core/time/format";
 import type { Interval } from "@rotapin/core/time/intervals";
-import { toWallTime } from "@rotapin/core/time/zones";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { RoleStripe, RoleText } from "@/components/shifts/RoleMarks";
 import { Card, Icon, Text } from "@/components/ui";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
-import { isOvernight } from "@/lib/schedule/days";
+import { formatShiftLabels, formatShiftPart } from "@/lib/swaps/shift-labels";
 
 const PANEL_CLASSES = "rounded-xl border-0 bg-subtle p-2.5";
 
 interface PanelProps {
   shift: ShiftSnapshot;
   onPress?: () => void;
-}
-
-export function formatShiftLabels(interval: Interval, display: TimeDisplay) {
-  const overnightSuffix = isOvernight(interval, display.timeZone) ? " +1" : "";
-  return {
-    date: formatDate(toWallTime(interval.start, display.timeZone).date),
-    times: formatTimeRange(interval, display) + overnightSuffix,
-  };
-}
-
-/** "Last part of 1:00 PM – 9:00 PM" */
-export function formatShiftPart(shift: Interval, part: Interval, display: TimeDisplay): string {
-  return `${part.start === shift.start ? "First" : "Last"} part of ${formatTimeRange(shift, display)}`;
 }
 
 /** A caption followed by the shift's role, if it has one. */
