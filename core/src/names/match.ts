@@ -69,7 +69,9 @@ export function createMemberFinder(
   const findByRotation = indexMembers(entries, ({ words }) => listRotations(words));
   const findByWord = indexMembers(entries, ({ words }) => words.filter((word) => /\D./.test(word)));
   const findWithoutAccentedLetters = indexMembers(entries, ({ displayName }) =>
-    listRotations(splitWords(displayName.normalize("NFC").replace(/[^ -~]/g, ""))),
+    /[^ -~]/.test(displayName)
+      ? listRotations(splitWords(displayName.normalize("NFC").replace(/[^ -~]/g, "")))
+      : [],
   );
 
   return (printedName) => {

@@ -22,7 +22,9 @@ function parseReference(reference: string) {
 /** Formats a number as Excel displays it, except that dates get an unambiguous format. */
 function formatNumber(value: number, pattern: string, epochOffsetDays: number): string {
   const serial = value + epochOffsetDays;
-  if (serial >= MIN_DATE_SERIAL && isDateFormat(pattern)) {
+  // Excel stores a typed "9-5" as a date, and people then format it to look as they typed it.
+  const isTimeRange = /^(?:m\\?-d|d\\?-m)(?:;@)?$/.test(pattern);
+  if (serial >= MIN_DATE_SERIAL && !isTimeRange && isDateFormat(pattern)) {
     const { day, month, hours } = getFormatDateInfo(pattern);
     if (day) return format(hours ? "yyyy-mm-dd hh:mm" : "yyyy-mm-dd", serial);
     if (month) return format("mmmm yyyy", serial);

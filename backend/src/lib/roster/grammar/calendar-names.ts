@@ -18,8 +18,8 @@ function listNames(locale: string, options: Intl.DateTimeFormatOptions, dates: n
   const partType = options.weekday ? "weekday" : "month";
   return dates.map((date) => {
     const name = formatter.formatToParts(date).find(({ type }) => type === partType)?.value ?? "";
-    // Portuguese, Irish and Welsh add a word for "day" that rosters omit.
-    return toKey(name.replace(/-feira$|^(?:Dé|Dydd|de) /, ""));
+    // Some languages add an article or a word for "day" that rosters omit.
+    return toKey(name.replace(/-feira$|^(?:Dé|Dydd|de|e) /, ""));
   });
 }
 
@@ -41,7 +41,8 @@ function buildDictionary() {
   for (const locale of LOCALES) {
     for (const width of ["long", "short", "narrow"] as const) {
       listNames(locale, { weekday: width }, weekDates).forEach((name, weekday) => {
-        for (const length of [1, 2, 3, 4, name.length]) {
+        // Every Catalan weekday starts with "di".
+        for (const length of [...(locale === "ca" ? [] : [1, 2]), 3, 4, name.length]) {
           addWeekday(name.slice(0, length), locale, weekday);
         }
         if (name.length >= MIN_MISSPELLED_LENGTH) longNames.add(name);

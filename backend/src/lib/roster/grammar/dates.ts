@@ -25,9 +25,9 @@ export interface PrintedDate {
 
 const EXCEL_SERIAL_OF_UNIX_EPOCH = 25_569;
 const SEPARATOR_PATTERN = /^[\s,.()[\]'"/:|*_·-]+/;
-const FILLER_PATTERN = /^(?:de|del|of|the|le|el|den|dia|date|datum|fecha|feira|dé|dydd)$/i;
+const FILLER_PATTERN = /^(?:de|del|of|the|le|el|den|dia|day|date|datum|fecha|feira|dé|dydd)$/i;
 const ORDINAL = String.raw`(?:(?:st|nd|rd|th|er|o|°)(?!\p{Ll}))?`;
-const NOT_A_TIME = String.raw`(?!\d|[:.,h]\d|h\b|\s?[ap]\.?m\b|[ap]\b|\s?(?:-|to)\s?\d)`;
+const NOT_A_TIME = String.raw`(?!\d|[:.,h/]\d|h\b|\s?[ap]\.?m\b|[ap]\b|\s?(?:-|to)\s?\d)`;
 const DAY_PATTERN = new RegExp(
   String.raw`^(\d{1,2})(?:(?= - \d[\d:.apm ]*-)|${NOT_A_TIME})${ORDINAL}`,
   "iu",
@@ -80,7 +80,13 @@ function matchNumericDate(text: string, acceptsTimeLikeDates: boolean) {
   const yearLast = YEAR_LAST_PATTERN.exec(text);
   if (yearLast) {
     const year = Number(yearLast[4] ?? `20${yearLast[5]}`);
-    return toResult(yearLast, listOrders(Number(yearLast[1]), Number(yearLast[3]), year));
+    const [first, second] = [Number(yearLast[1]), Number(yearLast[3])];
+    // Sweden and Hungary also write a two-digit year first.
+    const reversed =
+      yearLast[5] && yearLast[2] !== "/" && first >= 15
+        ? [{ year: 2000 + first, month: second, day: year - 2000 }]
+        : [];
+    return toResult(yearLast, [...listOrders(first, second, year), ...reversed]);
   }
   const yearless =
     YEARLESS_PATTERN.exec(text) ?? (acceptsTimeLikeDates ? TIME_LIKE_PATTERN.exec(text) : null);
@@ -140,12 +146,28 @@ export function parseLeadingDate(text: string, acceptsTimeLikeDates = false): Pr
       year = 2000 + (Number(yearMatch[1]) % 100);
       return yearMatch[0].length;
     }
-    const word = /^\p{L}+/u.exec(input)?.[0] ?? "";
-    const name = correctCalendarName(word);
+    // OCR can put a space inside a word: "Novem ber".
+    const [twoWords = "", firstWord = ""] = /^(\p{L}+)(?: \p{L}+)?/u.exec(input) ?? [];
+    const joinedWord = twoWords.replace(" ", "");
+    const isSplitWord = joinedWord.length > 4 && assignWords([joinedWord], true).length > 0;
+    const word = isSplitWord ? twoWords : firstWord;
+    const name = isSplitWord ? joinedWord : correctCalendarName(word);
     // After the day, a short weekday that is followed by more text is usually a name or a code.
     const isName =
       hasDay && word.length < 5 && findMonths(word).length === 0 && /^\S+\s+\S/.test(input);
-    if (!word || isName || assignWords([...words, name], !numericReadings).length === 0) return 0;
+    // In "Mar 8 - Mar 14", the second month starts another date.
+    const isSecondMonth =
+      hasDay &&
+      separator.includes("-") &&
+      [words.at(-1) ?? "", name].every((other) => findMonths(other).length > 0) &&
+      /^\S+ ?\d/.test(input);
+    if (
+      !word ||
+      isName ||
+      isSecondMonth ||
+      assignWords([...words, name], !numericReadings).length === 0
+    )
+      return 0;
     words.push(name);
     return word.length;
   };

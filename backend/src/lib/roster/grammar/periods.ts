@@ -1,4 +1,5 @@
 import { foldText } from "@rotapin/core/names/normalize";
+import { MAX_PARSED_LINE_LENGTH } from "../limits";
 import { correctCalendarName, findMonths } from "./calendar-names";
 import { type DateReading, parseLeadingDate } from "./dates";
 
@@ -15,6 +16,9 @@ const WEEK_END_PATTERN =
   /(?:ending|ended|ends?|\bw\s?[/.]\s?e|until|through|bis|hasta|jusquau)\W*$/;
 const WEEK_NUMBER_PATTERN =
   /(?:week|wk|kw|woche|semaine|semana|settimana|vecka|uge|uke|viikko|tydzien|tyden)\W{0,3}(?:n[or]?\W{1,2})?(\d{1,2})(?![\d/-]|\.\d|st|nd|rd|th)/;
+// Titles in which "22-06" or "8.02" is a date: they name a week, or consist of two such dates.
+const TIME_LIKE_TITLE_PATTERN =
+  /week|woche|sem[ae]|settimana|vecka|uge|uke|tydzien|^\d+\.(?:0[1-9]|1[0-2]) ?- ?\d+\.(?:0[1-9]|1[0-2])$|^\d+-\d\d - \d+-\d\d$/;
 // The first day of "8-14 March" and "del 8 al 14 de marzo", which shares the last day's month.
 const LEADING_DAY_PATTERN =
   /(?<![\d/.-])(\d{1,2})(?:st|nd|rd|th|er|\.)?\s*(?:-|to|bis|al?|au|tot|t\/m)\s*$/;
@@ -36,7 +40,10 @@ function findDates(text: string): { readings: DateReading[]; prefix: string }[] 
     if (index < consumedLength) continue;
     // Without the comma, "March 8-14" would be a month followed by a time range.
     const input = text.slice(index).replace(/^(\p{L}+\.? ?\d{1,2}) ?(?:-|to)/u, "$1, to");
-    const date = parseLeadingDate(input);
+    const date = parseLeadingDate(
+      input,
+      /^\d\d?[-.](?:0\d|1[0-2])(?! ?\p{L})/u.test(input) && TIME_LIKE_TITLE_PATTERN.test(text),
+    );
     const readings = date?.readings.filter(({ month }) => month !== undefined) ?? [];
     if (!date || readings.length === 0) continue;
     dates.push({ readings, prefix: text.slice(consumedLength, index) });
@@ -45,8 +52,14 @@ function findDates(text: string): { readings: DateReading[]; prefix: string }[] 
   return dates;
 }
 
+/** True for a line such as "Printed 3 May 14:05". */
+export function isPrintStamp(line: string): boolean {
+  return foldText(line).search(PRINT_DATE_PATTERN) >= 0 && /\d[/.]\d+[/.]\d|20\d\d/.test(line);
+}
+
 /** Extracts the period that a title or caption names. A print or revision date is ignored. */
 export function parsePeriod(title: string): Period | null {
+  if (title.length > MAX_PARSED_LINE_LENGTH) return null;
   const text = foldText(
     title.replace(/(\p{Ll}|\bOF|WEEKOF)(?=\p{Lu})/gu, "$1 ").replaceAll("_", " "),
   ).replace(PRINT_DATE_PATTERN, " ");
@@ -79,5 +92,8 @@ export function parsePeriod(title: string): Period | null {
   if (months.length > 0) return { kind: "month", months, year };
   if (numericMonth)
     return { kind: "month", months: [Number(numericMonth[1] ?? numericMonth[2])], year };
+  // The month of "Week of June 28, 2027" can be illegible while its day is not.
+  const day = Number(/(?<!\d)(\d{1,2}), ?20\d\d/.exec(text)?.[1]);
+  if (day >= 1 && day <= 31) return { kind: "start", readings: [{ day }] };
   return year ? { kind: "year", year } : null;
 }

@@ -1,4 +1,5 @@
 import { foldText } from "@rotapin/core/names/normalize";
+import type { DayPart } from "./vocabulary";
 
 /** A time of day as printed, before a missing am or pm is resolved. */
 export interface Clock {
@@ -9,8 +10,9 @@ export interface Clock {
   notation: "resolved" | "padded" | "plain";
   /** True for digits that can also be an amount, such as "8" or "7.5". */
   isBareNumber: boolean;
-  /** True if a typing error was corrected, as in "17015". */
-  isRepaired: boolean;
+  hasMinutes: boolean;
+  /** True if the digits are probably wrong, as in the typing error "17015". */
+  isSuspect: boolean;
 }
 
 export interface PrintedRange {
@@ -18,6 +20,8 @@ export interface PrintedRange {
   end: Clock | null;
   /** The unknown word printed instead of an end time. */
   endWord: string | null;
+  /** What the legend entry's label says about am or pm, as in "N = Night 11-7". */
+  dayPart?: DayPart | null;
 }
 
 export type TimeToken = { text: string } & (
@@ -37,7 +41,7 @@ const FIXED_TIME_WORDS: TimeWords = new Map([
 const DIGITS = String.raw`\d{1,2}(?: ?[:;] ?|[.,'hu]| h )\d\d(?::\d\d(?:\.\d+)?)?(?!\d)|\d{1,2}[.,]\d(?![\d:-]\d*[:.]\d\d)|\d+`;
 const SUFFIX = String.raw`(?: ?(?:[ap]\.? ?m\.?|noon|midnight|mn|uhr|hrs?|hs|h)|[apnu])(?!\p{L})|[ap]m(?=to)|h(?=[aà]\d)`;
 // Dates, phone numbers and amounts are matched so that their digits are not read as times.
-const NON_TIME = String.raw`\d{4}-\d\d-\d\dT?|\d{1,4}/\d{1,2}/\d{2,4}|\d{1,2}[.-]\d{1,2}[.-]20\d\d(?!\d)|\d\d\.\d\d\.\d\d(?![\d.])|\(?\d{3}[-). ]+\d{3}[-. ]\d{4}|[1-9]\d\d-0\d{3}|[$€£#] ?[\d.,]+|[\d.,]+ ?[%€]`;
+const NON_TIME = String.raw`\d+(?:-\d+){4}|\w+_\d+_\w+|\d{4}-\d\d-\d\dT?|\d{1,4}/\d{1,2}/\d{2,4}|\d{1,2}[.-]\d{1,2}[.-]20\d\d(?!\d)|\d\d\.\d\d\.\d\d(?![\d.])|\(?\d{3}[-). ]+\d{3}[-. ]\d{4}|[1-9]\d\d-0\d{3}|[$€£#] ?[\d.,]+|[\d.,]+ ?[%€]`;
 const ATOM_PATTERN = new RegExp(`(${NON_TIME})|(${DIGITS})(${SUFFIX})?|\\p{L}+|\\?+`, "giu");
 const CONNECTOR_PATTERN =
   /^[\s.]*(?:-+>?|[~>→_=]|to|till?|until|thru|bis|[aà]|[aà]s|a las|alle|au|hasta|tot|do|до)[\s.]*$/iu;
@@ -46,10 +50,27 @@ const OPEN_END_PATTERN =
 
 export function createResolvedClock(time: string): Clock {
   const [hour = 0, minute = 0] = time.split(":").map(Number);
-  return { hour, minute, notation: "resolved", isBareNumber: false, isRepaired: false };
+  return {
+    hour,
+    minute,
+    notation: "resolved",
+    isBareNumber: false,
+    hasMinutes: true,
+    isSuspect: false,
+  };
 }
 
 export const isOpenEndWord = (word: string) => OPEN_END_PATTERN.test(foldText(word));
+
+/** True for "07:00-1": whoever prints zero minutes on one side prints minutes on the other. */
+export function isTruncated({ start, end }: PrintedRange): boolean {
+  return (
+    end !== null &&
+    start.hasMinutes !== end.hasMinutes &&
+    start.minute + end.minute === 0 &&
+    [start, end].every(({ notation }) => notation !== "resolved")
+  );
+}
 
 function splitDigits(digits: string): { hour: number; minute: number } | null {
   const [whole = "", fraction] = digits.split(/\D+/);
@@ -80,7 +101,8 @@ function parseClock(digits: string, suffix: string): Clock | null {
     minute: parts.minute,
     notation: hasMeridiem ? "resolved" : unresolvedNotation,
     isBareNumber: !hasMeridiem && (/^\d+(?:[.,]\d+)?$/.test(digits) || /hr/i.test(suffix)),
-    isRepaired: /^\d{5}$/.test(digits),
+    hasMinutes: digits.length > 2,
+    isSuspect: /^\d{5}$/.test(digits),
   };
 }
 
@@ -100,6 +122,7 @@ interface Atom {
   start: number;
   end: number;
   clock: Clock | null;
+  isEndWord?: boolean;
 }
 
 function listAtoms(text: string, timeWords?: TimeWords): Atom[] {
@@ -111,7 +134,12 @@ function listAtoms(text: string, timeWords?: TimeWords): Atom[] {
     const word = foldText(atomText);
     const time = timeWords?.get(word) ?? FIXED_TIME_WORDS.get(word);
     if (time) return { ...position, clock: createResolvedClock(time) };
-    return isOpenEndWord(word) ? { ...position, clock: null } : [];
+    // Teams have their own words for closing time: "17:30-stängning".
+    const isEndWord =
+      isOpenEndWord(word) ||
+      (/^\p{Ll}{4,}$/u.test(text.slice(match.index)) &&
+        /[\dm]-$|(?:\d\d|[ap]m) - $/.test(text.slice(0, match.index)));
+    return isEndWord ? { ...position, clock: null, isEndWord } : [];
   });
 }
 
@@ -142,9 +170,7 @@ export function scanTimes(line: string, timeWords?: TimeWords): TimeToken[] {
     // In "Till 2 - 9:00-17:00", the first number belongs to the text.
     if (clock.isBareNumber && hasWords && isLinked(index + 1) && !isLinked(index + 2)) return;
     const isOpenEnd =
-      next &&
-      isOpenEndWord(next.text) &&
-      (isLinked(index) || (next.start === end && /^cl/i.test(next.text)));
+      next?.isEndWord && (isLinked(index) || (next.start === end && /^cl/i.test(next.text)));
     if (next && (isOpenEnd || (next.clock && isLinked(index)))) {
       const endWord = next.clock || next.text.startsWith("?") ? null : next.text;
       const range = { start: clock, end: next.clock, endWord };
@@ -155,7 +181,13 @@ export function scanTimes(line: string, timeWords?: TimeWords): TimeToken[] {
         clock: { ...clock, isBareNumber: false },
         text: text.slice(start),
       });
-    } else if (!clock.isBareNumber || !hasWords) {
+    } else if (
+      !clock.isBareNumber ||
+      !hasWords ||
+      (start === 0 &&
+        /^ [(\p{Ll}]/u.test(text.slice(end)) &&
+        !/^ (?:h|min|std)/.test(text.slice(end)))
+    ) {
       addToken(start, { kind: "time", clock, text: atomText });
     }
   });
@@ -171,12 +203,15 @@ const DIGITS_BY_LOOKALIKE: Record<string, string> = Object.fromEntries(
 const toDigits = (text: string) =>
   text.replace(/\D/g, (letter) => DIGITS_BY_LOOKALIKE[letter] ?? letter);
 
-/** Replaces O, l and I inside a number, where OCR output cannot mean a letter. */
+/** Corrects OCR output where only one reading is possible: "1O:3 0" and "0ctober". */
 export function repairDigits(text: string): string {
-  return text.replace(
-    /(?<![\p{L}\d])[\dOolI][\dOolI:.-]*(?=$|[^\p{L}]|[ap]m?\b|[AP]M\b|h)/gu,
-    (run) => (/\d/.test(run) ? toDigits(run) : run),
-  );
+  return text
+    .replace(/(?<=[\dm] ?)t0(?= ?\d)/g, "to")
+    .replace(/(\d[:.]\d) (?=\d(?!\d))/g, "$1")
+    .replace(/(?<=^|\d\d|[^\d:.])0(?=[ck]t|ut|ff)/gi, "O")
+    .replace(/(?<![\p{L}\d])[\dOolI][\dOolI:.-]*(?=$|[^\p{L}]|[ap]m?\b|[AP]M\b|h)/gu, (run) =>
+      /\d/.test(run) ? toDigits(run) : run,
+    );
 }
 
 /** Replaces every letter that resembles a digit. The result is a guess. */

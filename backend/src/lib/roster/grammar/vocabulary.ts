@@ -5,7 +5,7 @@ import * as lists from "./word-lists";
 export type Field =
   "name" | "date" | "start" | "end" | "time" | "hours" | "role" | "notes" | "ignored";
 
-export type DayPart = "morning" | "evening";
+export type DayPart = "morning" | "evening" | "night";
 
 class WordSet {
   private readonly keys: Set<string>;
@@ -47,11 +47,19 @@ export const UNASSIGNED = new WordSet(lists.UNASSIGNED_WORDS);
 export const ROSTER = new WordSet(lists.ROSTER_WORDS);
 export const NON_ROSTER = new WordSet(lists.NON_ROSTER_WORDS);
 /** Roles, departments and names of shifts. */
-export const ROLE = new WordSet(lists.ROLE_WORDS, lists.MORNING_WORDS, lists.EVENING_WORDS);
+export const ROLE = new WordSet(
+  lists.ROLE_WORDS,
+  lists.MORNING_WORDS,
+  lists.EVENING_WORDS,
+  lists.NIGHT_WORDS,
+);
 
 const LEAVE = new WordSet(lists.LEAVE_WORDS);
-const MORNING = new WordSet(lists.MORNING_WORDS);
-const EVENING = new WordSet(lists.EVENING_WORDS);
+const DAY_PARTS: [DayPart, WordSet][] = [
+  ["morning", new WordSet(lists.MORNING_WORDS)],
+  ["evening", new WordSet(lists.EVENING_WORDS)],
+  ["night", new WordSet(lists.NIGHT_WORDS)],
+];
 const TIME_FIELD = new WordSet(lists.TIME_FIELD_WORDS);
 const START_PREPOSITION = new WordSet(lists.START_PREPOSITIONS);
 const END_PREPOSITION = new WordSet(lists.END_PREPOSITIONS);
@@ -65,6 +73,7 @@ const FIELD_SETS: [Field, WordSet][] = [
       "lunch_start lunch_end lunch_in lunch_out",
     ),
   ],
+  ["date", new WordSet("week_ending week_starting week_start")],
   ["notes", new WordSet(lists.NOTES_FIELD_WORDS)],
   ["start", new WordSet(lists.START_FIELD_WORDS)],
   ["end", new WordSet(lists.END_FIELD_WORDS)],
@@ -77,12 +86,15 @@ const FIELD_SETS: [Field, WordSet][] = [
 const MAX_HEADING_WORDS = 5;
 
 export function classifyField(heading: string): Field | null {
-  const words = splitWords(heading).filter((word) => /\D/.test(word));
+  const words = splitWords(heading).filter(
+    (word, index) => /\D/.test(word) && !(word === "id" && index > 0),
+  );
   if (words.length === 0 || words.length > MAX_HEADING_WORDS) return null;
   const qualifiers = words.filter((word) => !TIME_FIELD.equals([word]));
   if (qualifiers.length === 0) return "time";
   if (START_PREPOSITION.equals(qualifiers)) return "start";
-  if (END_PREPOSITION.equals(qualifiers)) return "end";
+  // "Do 14.1." is a Thursday, not the Polish word for "until".
+  if (END_PREPOSITION.equals(qualifiers) && !/\d\D?\d|\d\./.test(heading)) return "end";
   // A single letter beside other words is an initial, not "H" for hours.
   return FIELD_SETS.find(([, set]) => set.equals(words) || set.occursIn(words, 2))?.[0] ?? null;
 }
@@ -94,7 +106,6 @@ export function isLeave(words: string[]): boolean {
 
 export function findDayPart(text: string): DayPart | null {
   const words = splitWords(text);
-  const isMorning = MORNING.occursIn(words);
-  if (isMorning === EVENING.occursIn(words)) return null;
-  return isMorning ? "morning" : "evening";
+  const matches = DAY_PARTS.filter(([, set]) => set.occursIn(words));
+  return matches.length === 1 ? (matches[0]?.[0] ?? null) : null;
 }

@@ -28,10 +28,13 @@ export const MORNING_WORDS = `
   morgen aamu утро день`;
 
 export const EVENING_WORDS = `
-  pm afternoon afternoons evening evenings eve late lates dinner closer closing close night nights
-  overnight twilight graveyard swing spat spatdienst spatschicht nachmittag abend nacht nachtdienst
-  nachtschicht tarde noche soir nuit apres_midi pomeriggio sera notte noite middag avond laat noc
-  popoludnie kvall natt aften nat ilta вечер ночь`;
+  pm afternoon afternoons evening evenings eve late lates dinner closer closing close twilight swing
+  spat spatdienst spatschicht nachmittag abend tarde soir apres_midi pomeriggio sera middag avond
+  laat popoludnie kvall aften ilta вечер`;
+
+export const NIGHT_WORDS = `
+  night nights overnight graveyard nacht nachtdienst nachtschicht noche nuit notte noite noc nocna
+  natt ночь`;
 
 export const ROLE_WORDS = `
   manager managers management mgr mod assistant asst deputy supervisor supervisors lead leader
@@ -88,7 +91,7 @@ export const HOURS_FIELD_WORDS = `
   ore totale uren totaal godziny godz suma razem timmar timer tunnit часы итого`;
 
 export const ROLE_FIELD_WORDS = `
-  role roles position job title station task post area section grade rolle funktion bereich puesto
+  role roles position job station task post area section grade rolle funktion bereich puesto
   rol cargo poste fonction ruolo mansione funcao functie stanowisko должность`;
 
 export const NOTES_FIELD_WORDS = `
@@ -115,4 +118,5 @@ export const NON_ROSTER_WORDS = `
   trading_hours visiting_hours we_are_open were_open menu happy_hour timetable classes
   class_schedule agenda programme departures arrivals showtimes fixtures offnungszeiten sprechzeiten
   speisekarte stundenplan fahrplan kursplan douverture de_apertura de_atencion horario_comercial
-  di_apertura de_funcionamento openingstijden godziny_otwarcia oppettider`;
+  di_apertura de_funcionamento openingstijden godziny_otwarcia oppettider open_daily open_every_day
+  geoffnet abierto ouvert aperto aberto geopend otwarte oppet`;

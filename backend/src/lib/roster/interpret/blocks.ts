@@ -1,160 +1,164 @@
-import { parsePeriod } from "../grammar/periods";
-import { MAX_PARSED_LINE_LENGTH } from "../limits";
 import { bindBlock } from "./bind";
 import type { BoundBlock } from "./bind/draft";
-import { maxBy, memoize, sumBy } from "./collections";
+import { countDistinct, countWhere, listGroups, maxBy, sumBy } from "./collections";
 import type { Classifier } from "./fragments";
 import type { Cell } from "./grid";
-import type { Block } from "./layout/block";
+import { type Block, UNREAD_LABEL } from "./layout/block";
 import { findColumnBlocks } from "./layout/column-blocks";
-import { appendContinuation, getCellsRegion } from "./layout/continuation";
+import { appendContinuation } from "./layout/continuation";
 import { createLabelReader } from "./layout/day-labels";
+import { tabulateProse } from "./layout/prose";
 import { createSingleDayBlocks, findRowBlocks } from "./layout/row-blocks";
 import type { TitledBlock } from "./resolve/dates";
+import { createTitleReader, listCaptionsAbove, type Page } from "./titles";
 
-/** One image, PDF page or tab, with normalized text. Each caption is a cell of its own. */
-export interface Page {
-  name: string | null;
-  tables: Cell[][];
-  captions: Cell[];
-}
-
-interface DatedTable {
+interface BoundTable {
   page: Page;
   cells: Cell[];
-  /** The table's blocks with days across the page, and with days down the page. */
-  layouts: Block[][];
+  blocks: BoundBlock[];
+  score: number;
 }
 
-const DISTANT_TITLE_WEIGHT = 0.3;
-const MAX_TITLES = 40;
+const MIN_WEEK_LENGTH = 5;
+const MAX_PROSE_CELLS = 1000;
+// Each attempt to join two tables reads both again; this bounds the total work.
+const MAX_REJOINED_CELLS = 40_000;
+
+const listNames = ({ blocks }: BoundTable) =>
+  blocks.flatMap(({ shifts }) => shifts.flatMap(({ person }) => person?.text ?? []));
 
 /** More shifts are better, and so are shifts that have a known person and both times. */
-function scoreLayout(blocks: BoundBlock[], classifier: Classifier): number {
-  return sumBy(blocks, ({ shifts, unread }) => {
-    const datedShifts = shifts.filter(({ day }) => day.label);
-    const getPersonWeight = (name?: string) =>
-      name === undefined ? 0.5 : classifier.isMember(name) ? 2 : 1;
-    return (
-      sumBy(
-        datedShifts,
-        ({ person, range }) => getPersonWeight(person?.text) * (range.end ? 1 : 0.3),
-      ) + Math.min(1, unread.length / 100)
-    );
-  });
+function scoreBlocks(blocks: BoundBlock[], classifier: Classifier): number {
+  const getPersonWeight = (name?: string) =>
+    name === undefined ? 0.5 : classifier.isMember(name) ? 2 : 1;
+  // A layout that puts a whole week on one day gains nothing from it.
+  const shifts = listGroups(
+    blocks.flatMap((block) => block.shifts).filter(({ day }) => day.label),
+    ({ day }) => day,
+  )
+    .flatMap((dayShifts) => listGroups(dayShifts, ({ person }) => person?.text))
+    .flatMap((group) => group.slice(0, 1));
+  const unreadCount = sumBy(
+    blocks,
+    ({ unread }) => unread.filter(({ kind }) => kind === "unknownCode").length,
+  );
+  return (
+    sumBy(shifts, ({ person, range }) => getPersonWeight(person?.text) * (range.end ? 1 : 0.3)) +
+    unreadCount / 50
+  );
 }
 
-/** Finds the tables that have dates. Any other table continues one of them, or is a caption. */
-function findDatedTables(pages: Page[], classifier: Classifier): DatedTable[] {
+/** Reads each table in the layout that explains most, alone or as a continuation of the last one. */
+function readTables(pages: Page[], classifier: Classifier): BoundTable[] {
   const readLabels = createLabelReader();
-  const findLayouts = (cells: Cell[]) => [
-    findColumnBlocks(cells, readLabels, classifier),
-    findRowBlocks(cells, readLabels, classifier),
-  ];
-  const datedTables: DatedTable[] = [];
-  const extendedTables = new Set<DatedTable>();
+  const { findDayTitle } = createTitleReader(classifier);
+  const readTable = (page: Page, cells: Cell[]): BoundTable => {
+    const bindLayout = (layout: Block[]) => {
+      const blocks = layout.map((block) =>
+        bindBlock(
+          block,
+          [...listCaptionsAbove(page, block), ...(layout[0]?.titleCells ?? [])],
+          classifier,
+        ),
+      );
+      return { page, cells, blocks, score: scoreBlocks(blocks, classifier) };
+    };
+    const columnBlocks = findColumnBlocks(cells, readLabels, classifier);
+    const rowBlocks = findRowBlocks(cells, readLabels, classifier);
+    // Stacked weeks also put dates in a column, but only one for each week.
+    const maxStackedDates = sumBy(columnBlocks, ({ days }) => Math.min(3, days.length - 2));
+    const isGrid =
+      maxStackedDates > 0 &&
+      rowBlocks.every(({ days }) => countWhere(days, ({ label }) => label) <= maxStackedDates);
+    const columnLayout = bindLayout(columnBlocks);
+    if (isGrid && columnLayout.score > 0) return columnLayout;
+    const best = maxBy([columnLayout, bindLayout(rowBlocks)], ({ score }) => score) ?? columnLayout;
+    if (!isGrid && cells.length <= MAX_PROSE_CELLS) {
+      const prose = bindLayout(
+        findRowBlocks(tabulateProse(cells, classifier), readLabels, classifier),
+      );
+      const countDays = ({ blocks }: BoundTable) =>
+        countDistinct(
+          blocks.flatMap(({ shifts }) => shifts.filter(({ day }) => day.label)),
+          ({ day }) => day,
+        );
+      if (
+        prose.score > 1.5 * best.score &&
+        countDays(prose) >
+          1.5 * sumBy(best.blocks, ({ shifts }) => countWhere(shifts, ({ day }) => day.label))
+      )
+        return prose;
+    }
+    const hasDays =
+      best.score > 0 || [...columnBlocks, ...rowBlocks].some(({ days }) => days.length > 2);
+    if (hasDays) return best;
+
+    const label = findDayTitle(page, cells);
+    const singleDay = bindLayout(createSingleDayBlocks(cells, label ?? UNREAD_LABEL, classifier));
+    const names = new Set(listNames(singleDay));
+    if (label) return names.size > 1 ? singleDay : best;
+    // Without any date, the shifts of members are reported as unread.
+    for (const day of singleDay.blocks.flatMap(({ block }) => block.days)) day.label = null;
+    return [...names].some(classifier.isMember) ? { ...singleDay, score: 0 } : best;
+  };
+
+  const tables: BoundTable[] = [];
+  let rejoinedCellCount = 0;
   for (const sourcePage of pages) {
     const page = { ...sourcePage, captions: [...sourcePage.captions] };
     for (const cells of page.tables) {
-      const layouts = findLayouts(cells);
-      const dayCount = Math.max(
-        ...layouts.map((blocks) =>
-          sumBy(blocks, ({ days }) => days.filter(({ label }) => label).length),
-        ),
-      );
-      const previous = datedTables.at(-1);
-      const extended =
-        dayCount < 2 &&
+      const table = readTable(page, cells);
+      const previous = tables.at(-1);
+      const joinedCells =
         previous &&
-        previous.layouts.flat().some(({ days }) => days.length > 1) &&
+        rejoinedCellCount < MAX_REJOINED_CELLS &&
         appendContinuation(previous.cells, cells);
-      if (extended) {
-        previous.cells = extended;
-        extendedTables.add(previous);
-      } else {
-        datedTables.push({ page, cells, layouts });
-      }
-      if (dayCount < 2 && page.tables.length > 1) page.captions.push(...cells.slice(0, MAX_TITLES));
+      const joined = joinedCells && readTable(previous.page, joinedCells);
+      rejoinedCellCount += joined ? joined.cells.length : 0;
+      // Under a table of several days, a date from the title is no evidence for a separate table.
+      const ownScore = sumBy(table.blocks, ({ block }) => block.days.length) > 1 ? table.score : 0;
+      if (joined && joined.score > previous.score + ownScore + 0.01)
+        tables[tables.length - 1] = joined;
+      else if (table.blocks.length > 0) tables.push(table);
+      if (table.score === 0 && page.tables.length > 1) page.captions.push(...cells.slice(0, 20));
     }
   }
-  for (const table of extendedTables) table.layouts = findLayouts(table.cells);
-  return datedTables;
+  return tables;
 }
 
-/** Finds the blocks of every table and binds their times, in the layout that explains most. */
+/** Finds the blocks of every table, binds their times, and attaches the titles that date them. */
 export function readBlocks(pages: Page[], classifier: Classifier): TitledBlock[] {
-  const findPeriod = memoize((text: string) =>
-    text.length > MAX_PARSED_LINE_LENGTH || classifier.findMembers(text).isExact
-      ? null
-      : parsePeriod(text),
-  );
-  const usedTitles = new Set<Cell | Page>();
+  const tables = readTables(pages, classifier);
+  const namesPeople = tables.some((table) => new Set(listNames(table)).size > 1);
+  const bestScore = maxBy(tables, ({ score }) => score)?.score ?? 0;
+  // Beside a roster, other tables are opening hours, statistics or settings.
+  const isRosterTable = ({ blocks, score }: BoundTable) => {
+    const hasShifts = blocks.some(({ shifts }) =>
+      shifts.some(({ person, day }) => day.label && (person ?? !namesPeople)),
+    );
+    const codeDays = new Set(
+      blocks.flatMap(({ unread }) =>
+        unread
+          .filter(({ kind, text }) => kind === "unknownCode" && /\p{L}/u.test(text))
+          .map(({ day }) => day),
+      ),
+    );
+    return hasShifts || score === bestScore || codeDays.size >= MIN_WEEK_LENGTH;
+  };
+  const { listPeriods } = createTitleReader(classifier);
+  const hasContent = ({ shifts, unread, people }: BoundBlock) =>
+    shifts.length + unread.length + people.length > 0;
 
-  return findDatedTables(pages, classifier).flatMap(({ page, cells, layouts }) => {
-    const listCaptionsAbove = (block: Block) => {
-      const top =
-        page.captions.length > 0
-          ? (getCellsRegion(block.days.flatMap((day) => day.cells))?.top ?? 1)
-          : 1;
-      return page.captions
-        .filter(({ source }) => (source.region?.top ?? 0) < top + 0.05)
-        .slice(-MAX_TITLES);
-    };
-    const bindLayout = (blocks: Block[]) =>
-      blocks.map((block) => bindBlock(block, listCaptionsAbove(block), classifier));
-    let best = maxBy(layouts.map(bindLayout), (blocks) => scoreLayout(blocks, classifier)) ?? [];
-    if (scoreLayout(best, classifier) === 0) {
-      const titles = [...page.captions, ...cells.slice(0, 6)]
-        .map(({ text }) => text)
-        .concat(page.name ?? []);
-      const period = titles
-        .filter((text) => !/week|w\/c|woche|seman|semaine/i.test(text))
-        .map(findPeriod)
-        .find((found) => found?.kind === "start");
-      if (period?.kind === "start" && best.every(({ block }) => block.days.length < 3)) {
-        const singleDay = bindLayout(
-          createSingleDayBlocks(
-            cells,
-            { weekdayMask: 0, readings: period.readings, confidence: 1 },
-            classifier,
-          ),
-        );
-        best = singleDay.filter(({ shifts }) => shifts.some(({ person }) => person));
-      }
-    }
-
-    const hasContent = (bound: BoundBlock) =>
-      bound.shifts.length + bound.unread.length + bound.people.length > 0;
-    return best
-      .filter(
-        (bound, index) =>
-          hasContent(bound) ||
-          bound.block.continuesPrevious ||
-          best[index + 1]?.block.continuesPrevious,
-      )
-      .map((bound) => {
-        // A title describes the first block below it; later blocks follow from that one.
-        const ownTitles = [
-          page,
-          ...listCaptionsAbove(bound.block),
-          ...bound.block.titleCells,
-        ].filter((title) => !usedTitles.has(title));
-        if (bound.shifts.length > 0) for (const title of ownTitles) usedTitles.add(title);
-        const listPeriods = (titles: (Cell | Page)[]) =>
-          titles
-            .flatMap(
-              (title) => findPeriod("tables" in title ? (title.name ?? "") : title.text) ?? [],
-            )
-            .slice(-MAX_TITLES);
-        const ownPeriods = listPeriods(ownTitles)
-          .reverse()
-          .map((period, index) => ({ period, weight: Math.max(0.7, 1 - 0.15 * index) }));
-        const distantPeriods = listPeriods([
-          page,
-          ...page.captions.slice(0, MAX_TITLES),
-          ...cells.slice(0, 6),
-        ]).map((period) => ({ period, weight: DISTANT_TITLE_WEIGHT }));
-        return { ...bound, periods: [...ownPeriods, ...distantPeriods] };
-      });
-  });
+  return tables
+    .filter(isRosterTable)
+    .flatMap(({ page, cells, blocks }) =>
+      blocks
+        .filter(
+          (bound, index) =>
+            hasContent(bound) ||
+            bound.block.continuesPrevious ||
+            blocks[index + 1]?.block.continuesPrevious,
+        )
+        .map((bound) => ({ ...bound, periods: listPeriods(page, cells, bound) })),
+    );
 }

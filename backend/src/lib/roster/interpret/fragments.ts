@@ -56,7 +56,10 @@ function readLine(line: TextLine, cell: Cell, tokenize: (text: string) => Token[
   const readings = [line, ...line.alternatives]
     .map(({ text, confidence }) => ({ text: repairDigits(normalizeText(text)), confidence }))
     .map((reading) => ({ ...reading, tokens: tokenize(reading.text) }));
-  const [best, ...others] = readings.filter(({ text, tokens }) => isFullyParsed(text, tokens));
+  const [best, ...others] = readings.filter(
+    ({ text, tokens }, index) =>
+      isFullyParsed(text, tokens) && (index === 0 || tokens.some(isTimed)),
+  );
   if (best) {
     const confidence = Math.min(line.confidence, best.confidence);
     return toFragments(

@@ -1,4 +1,5 @@
 import { toWallTime } from "@rotapin/core/time/zones";
+import { findMonths } from "../grammar/calendar-names";
 import type { TableCell, TextLine } from "../sheet";
 
 /** A non-empty cell with normalized text. `rowEnd` and `columnEnd` are exclusive. */
@@ -14,6 +15,7 @@ export interface Cell {
 
 // Bounds the work for one merged cell; a spreadsheet can merge a million rows.
 const MAX_SPAN = 64;
+const MAX_SPECK_CONFIDENCE = 0.35;
 const INSTANT_PATTERN =
   /\d{4}-\d\d-\d\d[T ]\d\d:\d\d(?::\d\d(?:\.\d+)?(?: ?UTC|[+-](?:0\d|1[0-4]):?\d\d(?!:))|(?::[\d.]+)?Z)$/;
 const WRAPPED_LINE_END_PATTERN = /\d\s?(?:[ap]m?|h)?\s?(?:-|to)$/i;
@@ -63,6 +65,15 @@ function normalizeLines(sourceLines: TextLine[], timezone: string): TextLine[] {
   return lines;
 }
 
+/** Removes the dashes and stray characters that OCR finds in dirt beside a cell's real text. */
+function removeSpecks(lines: TextLine[]): TextLine[] {
+  const isSpeck = (line: TextLine) =>
+    isRecognized(line) &&
+    (/^[-.,'" ]+$/.test(line.text) ||
+      (line.text.length === 1 && line.confidence < MAX_SPECK_CONFIDENCE));
+  return lines.every(isSpeck) ? lines : lines.filter((line) => !isSpeck(line));
+}
+
 export function replaceLines(cell: Omit<Cell, "lines" | "text">, lines: TextLine[]): Cell {
   return {
     ...cell,
@@ -74,12 +85,31 @@ export function replaceLines(cell: Omit<Cell, "lines" | "text">, lines: TextLine
   };
 }
 
+/** Returns `cell` with one line of `text`, which is as uncertain as the lines that it replaces. */
+export function replaceText(cell: Cell, text: string): Cell {
+  const confidence = getConfidence(cell.lines);
+  return replaceLines(
+    cell,
+    cell.lines.slice(0, 1).map((line) => ({ ...line, text, confidence, alternatives: [] })),
+  );
+}
+
 export function sortCells(cells: Cell[]): Cell[] {
   return cells.toSorted((first, second) => first.row - second.row || first.column - second.column);
 }
 
 /** The table's non-empty cells in reading order. */
 export function listCells(tableCells: TableCell[], timezone: string): Cell[] {
+  // OCR reads the initials I and O as digits, but "1." can also start a numbered list.
+  const isNumberedList = tableCells.some(({ lines }) =>
+    lines.some(({ text }) => /^[2-9]\. ?\p{Lu}/u.test(text)),
+  );
+  const repairInitial = (line: TextLine): TextLine => {
+    const [, digit, surname = ""] = /^([01l])\. ?(\p{Lu}[\p{L}']+)/u.exec(line.text) ?? [];
+    if (!digit || isNumberedList || !isRecognized(line) || findMonths(surname).length > 0)
+      return line;
+    return { ...line, text: line.text.replace(digit, digit === "0" ? "O" : "I") };
+  };
   const cells = tableCells.map((source) => {
     const position = {
       row: source.rowIndex,
@@ -87,7 +117,10 @@ export function listCells(tableCells: TableCell[], timezone: string): Cell[] {
       column: source.columnIndex,
       columnEnd: source.columnIndex + Math.min(source.columnSpan, MAX_SPAN),
     };
-    return replaceLines({ ...position, source }, normalizeLines(source.lines, timezone));
+    return replaceLines(
+      { ...position, source },
+      removeSpecks(normalizeLines(source.lines.map(repairInitial), timezone)),
+    );
   });
   return sortCells(cells.filter(({ lines }) => lines.length > 0));
 }

@@ -4,18 +4,19 @@ import { NON_ROSTER, ROSTER } from "../grammar/vocabulary";
 import { MAX_PARSED_LINE_LENGTH } from "../limits";
 import type { ExtractedDocument, Sheet } from "../sheet";
 import type { RosterContext, RosterResult, UnreadCell } from "../types";
-import { type Page, readBlocks } from "./blocks";
-import { getMedian } from "./collections";
+import { readBlocks } from "./blocks";
+import { countDistinct, getMedian } from "./collections";
 import { createClassifier } from "./fragments";
 import { listCells } from "./grid";
 import { hasDay } from "./layout/day-labels";
 import { readLegend } from "./legend";
 import { createLexicon } from "./lexicon";
 import { createAssessor } from "./resolve/confidence";
-import { resolveDates } from "./resolve/dates";
+import { resolveDates, type TitledBlock } from "./resolve/dates";
 import { resolvePeople } from "./resolve/people";
 import { getShiftMinutes, resolveShifts, type Shift } from "./resolve/shifts";
 import { formatDate, toRosterRow, truncateText } from "./rows";
+import type { Page } from "./titles";
 
 const TITLE_CELL_COUNT = 12;
 const MAX_APPOINTMENT_MINUTES = 100;
@@ -40,8 +41,7 @@ function toPage({ name, tables, captions }: Sheet, timezone: string): Page {
 }
 
 /** Opening hours, menus and timetables also pair days with times, but they name no member. */
-function isRoster(pages: Page[], shifts: Shift[], hasMembers: boolean): boolean {
-  if (hasMembers) return true;
+function isRoster(pages: Page[], blocks: TitledBlock[], shifts: Shift[]): boolean {
   const titles = pages.flatMap(({ captions, tables }) => [
     ...captions,
     ...tables.flatMap((cells) => cells.slice(0, TITLE_CELL_COUNT)),
@@ -53,11 +53,20 @@ function isRoster(pages: Page[], shifts: Shift[], hasMembers: boolean): boolean 
   if (getMedian(shifts.map(({ times }) => getShiftMinutes(times))) <= MAX_APPOINTMENT_MINUTES) {
     return shifts.some(({ draft }) => draft.range.endWord && draft.person);
   }
-  if (shifts.some(({ draft }) => draft.person)) return true;
+  if (
+    countDistinct(
+      shifts.filter(({ draft }) => /^\P{Ll}/u.test(draft.person?.text ?? "")),
+      ({ person }) => person.match,
+    ) > 1
+  )
+    return true;
   const hasClosedDay = pages.some(({ tables }) =>
     tables.flat().some(({ text }) => CLOSED_PATTERN.test(text)),
   );
-  return !hasClosedDay && shifts.some(({ draft }) => draft.day.label && hasDay(draft.day.label));
+  const isDated = ({ block, periods }: TitledBlock) =>
+    block.days.some(({ label }) => label && hasDay(label)) ||
+    periods.some(({ period }) => "readings" in period);
+  return !hasClosedDay && blocks.some(isDated);
 }
 
 /** Turns the tables of a document into shifts. */
@@ -68,7 +77,7 @@ export function interpretDocument(
   const { pageImages } = document;
   const sourcePages = document.sheets.map((sheet) => toPage(sheet, context.timezone));
   const { legend, legendCells } = readLegend(
-    sourcePages.flatMap(({ captions }) => captions.map(({ text }) => text)),
+    sourcePages.flatMap(({ captions }) => captions),
     sourcePages.flatMap(({ tables }) => tables),
     createLexicon(context),
   );
@@ -76,7 +85,10 @@ export function interpretDocument(
     ...page,
     tables: page.tables.map((cells) => cells.filter((cell) => !legendCells.has(cell))),
   }));
-  const classifier = createClassifier(createLexicon(context, legend));
+  const texts = pages
+    .flatMap(({ tables }) => tables.flat())
+    .flatMap(({ lines }) => lines.map(({ text }) => text));
+  const classifier = createClassifier(createLexicon(context, legend, texts));
 
   const blocks = readBlocks(pages, classifier);
   const drafts = blocks.flatMap((block) => block.shifts);
@@ -97,13 +109,7 @@ export function interpretDocument(
   const { people, resolvePerson } = resolvePeople(names, context, classifier);
   const dates = resolveDates(blocks, Date.parse(context.today) / DAY_MS, context.timezone);
   const shifts = resolveShifts(drafts, dates, resolvePerson, context);
-  if (
-    !isRoster(
-      pages,
-      shifts,
-      people.some(({ memberId }) => memberId),
-    )
-  ) {
+  if (!people.some(({ memberId }) => memberId) && !isRoster(pages, blocks, shifts)) {
     return { rows: [], unreadCells: [], people: [], dates: [], pageImages };
   }
 

@@ -1,10 +1,10 @@
 import { splitWords } from "@rotapin/core/names/normalize";
 import { parseLeadingDate } from "../grammar/dates";
 import { type PrintedRange, repairDigits, scanTimes } from "../grammar/times";
-import { BREAK, DAY_OFF, isLeave, ROLE } from "../grammar/vocabulary";
+import { BREAK, DAY_OFF, findDayPart, isLeave, ROLE } from "../grammar/vocabulary";
 import { MAX_PARSED_LINE_LENGTH } from "../limits";
 import { countDistinct, groupBy, listGroups, memoize } from "./collections";
-import type { Cell } from "./grid";
+import { type Cell, getConfidence } from "./grid";
 import { getCodeKey, type Legend, type Lexicon } from "./lexicon";
 
 interface Definition {
@@ -16,6 +16,7 @@ interface Definition {
 
 const LEGEND_TITLE_PATTERN =
   /^(?:key|legend[ae]?|légende|leyenda|codes?|shifts?|shift (?:codes|times))\b\s*:?\s*/i;
+const MIN_LEGEND_CONFIDENCE = 0.45;
 const MAX_LABEL_WORDS = 4;
 const MAX_ENTRY_CELLS = 4;
 const MAX_SHORT_CODE_LENGTH = 3;
@@ -40,7 +41,12 @@ function parseDefinitions(text: string): Definition[] {
   const definitions: Definition[] = [];
   let label = "";
   let ranges: PrintedRange[] = [];
-  for (const token of scanTimes(repairDigits(text))) {
+  // "7-15 = E" is read as "E = 7-15".
+  const isReversed =
+    /^[^=]*\d\s?(?:-|to|bis)\s?\d[^=]*=/.test(text) &&
+    !/=.*\d\s?(?:-|to|bis)\s?\d[^=]*$/.test(text);
+  const entries = isReversed ? text.replace(/(\d[^=]*)= ?([^\s,;]+)/g, "$2 = $1") : text;
+  for (const token of scanTimes(repairDigits(entries))) {
     if (token.kind !== "range") {
       label += ` ${token.text}`;
       continue;
@@ -51,8 +57,17 @@ function parseDefinitions(text: string): Definition[] {
       const isExplicit = label.includes("=");
       definitions.push(...listCodes(label).map((code) => ({ code, ranges, isExplicit })));
     }
-    ranges.push(token.range);
+    ranges.push({ ...token.range, dayPart: findDayPart(label) });
     label = "";
+  }
+  return definitions;
+}
+
+/** A misread legend makes every use of its code wrong, however clear the code itself is. */
+function markSuspect(definitions: Definition[], cells: Cell[]): Definition[] {
+  const lines = cells.flatMap((cell) => cell.lines).filter(({ text }) => /\d/.test(text));
+  if (getConfidence(lines) < MIN_LEGEND_CONFIDENCE) {
+    for (const { start } of definitions.flatMap(({ ranges }) => ranges)) start.isSuspect = true;
   }
   return definitions;
 }
@@ -80,7 +95,8 @@ function findTableEntries(cells: Cell[], usesByCode: Map<string, Cell[]>) {
     const resemblesCode =
       code.length <= MAX_SHORT_CODE_LENGTH || /\d/.test(code) || ROLE.covers(splitWords(code));
     const isOutsideRun = (use: Cell) =>
-      !tableCells.has(use) || run.every(({ column }) => column !== use.column);
+      !tableCells.has(use) ||
+      use.column !== (run.find(({ text }) => text === code) ?? run[0])?.column;
     return resemblesCode && /\p{L}/u.test(code) && uses.slice(0, 50).some(isOutsideRun);
   };
   return listGroups(cells, ({ row }) => row)
@@ -94,12 +110,17 @@ function findTableEntries(cells: Cell[], usesByCode: Map<string, Cell[]>) {
         ({ code, isExplicit }) => isExplicit || isUsedAsCode(code, run),
       );
       const entryCount = countDistinct(definitions, ({ ranges }) => ranges);
-      return run.length <= MAX_ENTRY_CELLS * entryCount ? { run, definitions } : [];
+      const startsWithEntry =
+        definitions[0]?.ranges === parseRun(text)[0]?.ranges ||
+        definitions.some(({ isExplicit }) => isExplicit);
+      return startsWithEntry && run.length <= MAX_ENTRY_CELLS * entryCount
+        ? { run, definitions }
+        : [];
     });
 }
 
 /** Collects the printed legend of a document, and the table cells that it occupies. */
-export function readLegend(captions: string[], tables: Cell[][], lexicon: Lexicon) {
+export function readLegend(captions: Cell[], tables: Cell[][], lexicon: Lexicon) {
   const getKey = memoize(getCodeKey);
   const usesByCode = groupBy(tables.flat(), ({ text }) => getKey(text));
   const entries = tables.flatMap((cells) => findTableEntries(cells, usesByCode));
@@ -110,8 +131,8 @@ export function readLegend(captions: string[], tables: Cell[][], lexicon: Lexico
     return isExplicit || !(isWord || (code.length > 2 && parseLeadingDate(code)?.rest === ""));
   };
   const definitions = [
-    ...captions.flatMap(parseDefinitions),
-    ...entries.flatMap((entry) => entry.definitions),
+    ...captions.flatMap((cell) => markSuspect(parseDefinitions(cell.text), [cell])),
+    ...entries.flatMap((entry) => markSuspect(entry.definitions, entry.run)),
   ];
 
   const legend: Legend = new Map();
@@ -123,8 +144,13 @@ export function readLegend(captions: string[], tables: Cell[][], lexicon: Lexico
     const isConsistent = countDistinct(group, ({ ranges }) => JSON.stringify(ranges)) === 1;
     if (group[0] && isConsistent) legend.set(code, group[0].ranges);
   }
-  const legendCells = entries.flatMap(({ run, definitions: [first] }) =>
-    first && legend.has(first.code) && (run.length > 1 || first.isExplicit) ? run : [],
-  );
+  // One cell with one entry, such as "E 7-15", is also a shift or the label of a band.
+  const legendCells = entries.flatMap(({ run, definitions: entryDefinitions }) => {
+    const accepted = entryDefinitions.filter(({ code }) => legend.has(code));
+    const isOnlyLegend = accepted.some(
+      ({ isExplicit, ranges }) => isExplicit || run.length > 1 || ranges !== accepted[0]?.ranges,
+    );
+    return isOnlyLegend ? run : [];
+  });
   return { legend, legendCells: new Set(legendCells) };
 }

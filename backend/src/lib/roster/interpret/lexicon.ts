@@ -3,7 +3,8 @@ import { foldText } from "@rotapin/core/names/normalize";
 import { createResolvedClock, type PrintedRange, type TimeWords } from "../grammar/times";
 import { classifyField, type Field } from "../grammar/vocabulary";
 import type { RosterContext } from "../types";
-import { memoize } from "./collections";
+import { MAX_PARSED_LINE_LENGTH } from "../limits";
+import { countDistinct, getShare, memoize } from "./collections";
 
 /** The ranges of each shift code. A code without ranges is not a shift. */
 export type Legend = Map<string, PrintedRange[]>;
@@ -15,13 +16,37 @@ export interface Lexicon {
   findCode: (text: string) => PrintedRange[] | undefined;
   findField: (heading: string) => Field | null;
   timeWords: TimeWords;
+  /** True if "Berg, Anna" is one person and not two. */
+  printsSurnameFirst: boolean;
 }
+
+const COMMA_LIST_PATTERN = /\p{Lu}[\p{L}'’-]+(?:, ?\p{Lu}[\p{L}-]+)+/gu;
 
 export const getCodeKey = (code: string) => foldText(code).replace(/[\s.*()]/g, "");
 const getLookalikeKey = (code: string) =>
   getCodeKey(code.replace(/(?<=^\p{Lu})[Oo]$/u, "0").replace(/(?<=^\p{Lu})[Il]$/u, "1"));
 
-export function createLexicon(context: RosterContext, printedLegend: Legend = new Map()): Lexicon {
+/** In a list of people, the same name occurs on both sides of a comma or with several partners. */
+function detectSurnameFirst(texts: string[], findMembers: Lexicon["findMembers"]): boolean {
+  const matches = texts.flatMap(
+    (text) => text.slice(0, MAX_PARSED_LINE_LENGTH).match(COMMA_LIST_PATTERN) ?? [],
+  );
+  const lists = [...new Set(matches)].map((match) => match.split(/, ?/));
+  const laterWords = new Set(lists.flatMap((words) => words.slice(1)));
+  const isOnePerson = ([surname = "", ...others]: string[]) =>
+    others.length === 1 && !laterWords.has(surname) && !findMembers(surname).isExact;
+  return (
+    lists.length >= 2 &&
+    getShare(lists, isOnePerson) > 0.8 &&
+    countDistinct(lists, ([surname]) => surname) >= 0.7 * lists.length
+  );
+}
+
+export function createLexicon(
+  context: RosterContext,
+  printedLegend: Legend = new Map(),
+  texts: string[] = [],
+): Lexicon {
   const rememberedCodes = Object.entries(context.legend ?? {}).map(
     ([code, times]): [string, PrintedRange[]] => [
       code,
@@ -47,6 +72,7 @@ export function createLexicon(context: RosterContext, printedLegend: Legend = ne
 
   return {
     findMembers,
+    printsSurnameFirst: detectSurnameFirst(texts, findMembers),
     isMember: (name) => findMembers(name).memberIds.length > 0,
     findCode: (text) =>
       codes.get(text) ?? codesByKey.get(getCodeKey(text)) ?? codesByKey.get(getLookalikeKey(text)),

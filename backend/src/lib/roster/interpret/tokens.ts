@@ -1,6 +1,17 @@
 import { splitWords } from "@rotapin/core/names/normalize";
+import { findWeekdays } from "../grammar/calendar-names";
+import { isPrintStamp } from "../grammar/periods";
 import { type Clock, type PrintedRange, scanTimes, type TimeToken } from "../grammar/times";
-import { BREAK, DAY_OFF, isLeave, MEAL, ROLE, ROSTER, UNASSIGNED } from "../grammar/vocabulary";
+import {
+  BREAK,
+  DAY_OFF,
+  isLeave,
+  MEAL,
+  NON_ROSTER,
+  ROLE,
+  ROSTER,
+  UNASSIGNED,
+} from "../grammar/vocabulary";
 import { MAX_PARSED_LINE_LENGTH } from "../limits";
 import { countWhere } from "./collections";
 import type { Lexicon } from "./lexicon";
@@ -19,8 +30,15 @@ const MAX_SEGMENTED_WORDS = 8;
 const PIECE_SEPARATOR_PATTERN = /[/&+;|()[\]:=·•@]| - | (?:and|und|y|et|en|och|og) /;
 const NAME_PATTERN = /^\p{L}[\p{L}\p{M}'’.,_ -]*[\p{L}\p{M}.](?:[ _-]?\d{1,4})?$/u;
 const SURNAME_FIRST_PATTERN = /^[\p{Lu}'’ -]{2,}, ?\p{Lu}\p{Ll}[^,]*$/u;
+// One lower-case word beside a capitalized name, other than a particle such as "van".
+const REMARK_PATTERN = /^(\p{Ll}{4,} )?(\p{Lu}\S*(?: \p{Lu}\S*)*)( \p{Ll}{3,})?$/u;
+const SURNAME_ROLE_PATTERN =
+  /^(?:cook|baker|porter|day|ward|head|long|fry|house|sales|sala|driver|stock)$/i;
+export const FULL_NAME_PATTERN = /^\p{Lu}\S+ \p{Lu}\S*$/u;
 export const CHECK_MARK_PATTERN = /^[✓✔√☑✅●•■█]+$/u;
 
+const namesWeekday = (words: string[]) =>
+  words.some((word) => word.length > 4 && findWeekdays(word));
 const trimPunctuation = (text: string) => text.replace(/^[\s,.'"*-]+|[\s,'"*-]+$/g, "");
 
 function readCode(text: string, lexicon: Lexicon): Token[] | undefined {
@@ -57,12 +75,38 @@ function segmentWords(text: string, lexicon: Lexicon): Token[] | undefined {
       ? [{ kind: "role", text: part }]
       : undefined);
 
+  const [, leadingRemark, name, trailingRemark] = REMARK_PATTERN.exec(text) ?? [];
+  if (
+    name &&
+    (leadingRemark ?? trailingRemark) &&
+    (leadingRemark ||
+      name.includes(" ") ||
+      ROLE.covers(splitWords(trailingRemark ?? "")) ||
+      lexicon.isMember(name))
+  ) {
+    const readRemark = (remark = ""): Token[] =>
+      remark ? (readPart(remark.trim()) ?? [{ kind: "text", text: remark.trim() }]) : [];
+    const nameTokens = readPart(name) ?? [classifyPiece(name, lexicon)];
+    if (nameTokens[0]?.kind === "name" && !isLeave(splitWords(text)))
+      return [...readRemark(leadingRemark), ...nameTokens, ...readRemark(trailingRemark)];
+  }
+
   for (let count = 1; count < words.length; count++) {
     const [head, tail] = [words.slice(0, count).join(" "), words.slice(count).join(" ")];
     // In "Anna L", the letter is an initial even if it is also a code.
     if (Math.min(head.length, tail.length) <= 2 && lexicon.isMember(text)) continue;
-    const headTokens = readPart(head);
-    const tailTokens = readPart(tail) ?? (headTokens && segmentWords(tail, lexicon));
+    const readFirstName = (part: string, other: string): Token[] | undefined => {
+      const isSeparate =
+        other.length > 1 &&
+        !SURNAME_ROLE_PATTERN.test(other) &&
+        /role|range/.test(readPart(other)?.[0]?.kind ?? "");
+      return isSeparate && lexicon.isMember(part) && !lexicon.isMember(text)
+        ? [classifyPiece(part, lexicon)]
+        : undefined;
+    };
+    const headTokens = readPart(head) ?? readFirstName(head, tail);
+    const tailTokens =
+      readPart(tail) ?? readFirstName(tail, head) ?? (headTokens && segmentWords(tail, lexicon));
     if (headTokens && tailTokens) {
       const tokens = [...headTokens, ...tailTokens];
       if (tokens.some(({ kind }) => kind !== "role")) return tokens;
@@ -83,7 +127,9 @@ function classifyPiece(text: string, lexicon: Lexicon): Token {
   const isMember = lexicon.isMember(text);
   const isNumbered = /\p{L}{4}[ _-]?(?:\d+|\b\p{Lu})$/u.test(text);
   if (ROLE.covers(words)) return { kind: "role", text };
-  if (isLeave(words)) return { kind: "leave", text };
+  // "Cover for Ben's leave" describes a shift.
+  if (isLeave(words))
+    return { kind: words.length > 4 || /cover|\bfor\b/i.test(text) ? "text" : "leave", text };
   // A short heading word such as "Fran" or "Van" is also a first name.
   const isHeading =
     (lexicon.findField(text) || ROSTER.occursIn(words)) &&
@@ -92,7 +138,12 @@ function classifyPiece(text: string, lexicon: Lexicon): Token {
   const isProse =
     countWhere(text.split(" "), (word) => /^\p{Ll}{3}/u.test(word)) >=
     (/^\p{Lu}/u.test(text) && words.length < 4 ? 2 : 3);
-  const isName = NAME_PATTERN.test(text) && words.length <= 5 && !isHeading && !isProse;
+  const isName =
+    (isMember || !namesWeekday(words)) &&
+    NAME_PATTERN.test(text) &&
+    words.length <= 5 &&
+    !isHeading &&
+    !isProse;
   return isName ? { kind: "name", isMember, text } : { kind: "text", text };
 }
 
@@ -101,7 +152,10 @@ function splitList(text: string, lexicon: Lexicon): string[] {
   const parts = text.split(",");
   if (parts.length !== 2) return parts;
   const [first = [], second = []] = parts.map((part) => lexicon.findMembers(part).memberIds);
-  const isOneName = SURNAME_FIRST_PATTERN.test(text) || first.some((id) => second.includes(id));
+  const isOneName =
+    SURNAME_FIRST_PATTERN.test(text) ||
+    (lexicon.printsSurnameFirst && first.length * second.length === 0) ||
+    first.some((id) => second.includes(id));
   return isOneName ? [text] : parts;
 }
 
@@ -142,7 +196,7 @@ function isBreak(token: TimeToken, neighbors: (TimeToken | undefined)[]): boolea
 /** Classifies one normalized line. Breaks produce no token. */
 export function tokenizeLine(text: string, lexicon: Lexicon): Token[] {
   if (!text) return [{ kind: "illegible", text }];
-  if (text.length > MAX_PARSED_LINE_LENGTH || /\S@\S+\./.test(text))
+  if (text.length > MAX_PARSED_LINE_LENGTH || /\S@\S+\./.test(text) || isPrintStamp(text))
     return [{ kind: "text", text }];
   const known = /\d-\d/.test(text) ? readCode(text, lexicon) : readKnownText(text, lexicon);
   if (known) return known;
@@ -155,7 +209,9 @@ export function tokenizeLine(text: string, lexicon: Lexicon): Token[] {
   const timeTokens = scanTimes(text, lexicon.timeWords);
   const prose = timeTokens.flatMap((token) => (token.kind === "text" ? token.text.split(" ") : []));
   const lowerCaseWordCount = countWhere(prose, (word) => /^\p{Ll}{2}/u.test(word));
-  const isInSentence = lowerCaseWordCount >= (/[.!]$/.test(text) ? 1 : 3);
+  const words = splitWords(prose.join(" "));
+  if (NON_ROSTER.occursIn(words)) return [{ kind: "text", text }];
+  const isInSentence = lowerCaseWordCount >= (/[.!]$/.test(text) || namesWeekday(words) ? 1 : 3);
   return timeTokens.flatMap((token, index): Token | Token[] => {
     if (token.kind === "text")
       return BREAK.occursIn(splitWords(token.text)) ? [] : readWords(token.text, lexicon);

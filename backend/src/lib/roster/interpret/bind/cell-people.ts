@@ -1,10 +1,14 @@
+import { splitWords } from "@rotapin/core/names/normalize";
 import { countDistinct, countWhere, getShare, groupBy, listGroups, maxBy } from "../collections";
-import { type Classifier, isMemberName } from "../fragments";
+import { type Classifier, isDefiniteTime, isMemberName } from "../fragments";
 import { replaceLines } from "../grid";
 import { type Block, getPageRow } from "../layout/block";
 import type { Entry } from "./draft";
 import { readPersonName } from "./row-people";
 import { isShiftContent } from "./shift-details";
+
+const startsTimedLine = ({ line, text }: Entry) =>
+  line.text.startsWith(text) && /\d/.test(line.text.slice(text.length));
 
 /** Replaces the entries under "Name" headings with one name for each cell or record. */
 function readNameFields(entries: Entry[], block: Block, classifier: Classifier): Entry[] {
@@ -24,13 +28,23 @@ function readNameFields(entries: Entry[], block: Block, classifier: Classifier):
     const isList =
       cells.length === 1 &&
       people.length > 1 &&
-      (people.every(({ text }) => classifier.findMembers(text).isExact) ||
+      (people.some(({ text }) => classifier.findMembers(text).isExact && text.includes(" ")) ||
+        (countDistinct(people.filter(isMemberName), ({ text }) =>
+          classifier.findMembers(text).memberIds.join(),
+        ) > 1 &&
+          !classifier.isMember(cells[0]?.text ?? "") &&
+          !isSurnameFirst) ||
+        people.every(({ text }) => classifier.findMembers(text).isExact) ||
         (!isSurnameFirst && /[,;&/+]/.test(first?.cell.text ?? "")));
     if (!first || isList || record.some((entry) => entry.kind === "range" && !entry.isCode))
       continue;
 
-    const parts = cells.filter(({ text }) => !/[\d@]/.test(text)).map(({ text }) => text);
-    const joinedText = [...new Set(parts)].slice(0, 2).join(" ");
+    // Two name columns hold a first name and a surname, unless they repeat a word.
+    const [firstPart = "", secondPart = ""] = cells
+      .map(({ text }) => text)
+      .filter((text) => !/[\d@]/.test(text));
+    const isRepeat = splitWords(secondPart).some((word) => splitWords(firstPart).includes(word));
+    const joinedText = isRepeat ? firstPart : `${firstPart} ${secondPart}`.trim();
     const joined = replaceLines(first.cell, [{ ...first.line, text: joinedText }]);
     const candidates = cells.length > 1 && joinedText ? [joined, ...cells] : cells;
     const cell =
@@ -56,7 +70,7 @@ function groupByPosition(names: Entry[], block: Block, classifier: Classifier): 
     const [range] = ranges;
     const lineOffset =
       range && ranges.length === 1 ? cell.lines.indexOf(line) - cell.lines.indexOf(range.line) : 0;
-    return `${block.isTransposed ? cell.row : ""}:${lineOffset}`;
+    return `${block.isTransposed && ranges.length === 0 ? cell.row : ""}:${lineOffset}`;
   });
 }
 
@@ -84,28 +98,62 @@ function selectPeople(names: Entry[], block: Block, classifier: Classifier): Ent
   );
   const bestTexts = new Set(best?.map(({ text }) => text));
   // One text on every row of a personal schedule is the employer or the place.
-  if (bestTexts.size === 1 && names.length > 2) return names.filter(isInBand);
+  if (bestTexts.size === 1 && names.length > 2 && !names.some(startsTimedLine))
+    return names.filter(isInBand);
   return groups.flatMap((group) =>
     group.some(({ text }) => bestTexts.has(text)) ? group : group.filter(isInBand),
   );
 }
 
 /** Returns `entries` with the kind "name" only on people, for a block that has names in its cells. */
-export function markPeople(blockEntries: Entry[], block: Block, classifier: Classifier): Entry[] {
+export function markPeople(
+  blockEntries: Entry[],
+  block: Block,
+  hasTitleName: boolean,
+  classifier: Classifier,
+): Entry[] {
   const entries = readNameFields(blockEntries, block, classifier);
-  const names = entries.filter((entry) => entry.kind === "name" && isShiftContent(entry));
+  const names = entries.filter(
+    (entry) =>
+      entry.kind === "name" &&
+      isShiftContent(entry) &&
+      (entry.isMember || !/start|end|hours/.test(entry.heading.field ?? "")),
+  );
   const linesWithNames = groupBy(names, ({ line }) => line);
   // In "Anna (Patio)", the text in brackets describes the person before it.
+  // So does a path such as "Store 12/Grocery/Cashier".
   const isAnnotation = (entry: Entry) =>
-    linesWithNames.get(entry.line)?.[0] !== entry &&
     !isMemberName(entry) &&
-    entry.line.text.includes(`(${entry.text}`);
+    ((linesWithNames.get(entry.line)?.[0] !== entry &&
+      entry.line.text.includes(`(${entry.text}`)) ||
+      (/\S\/.+\/\S/.test(entry.line.text) &&
+        classifier.tokenize(entry.line.text).some(({ kind }) => kind === "role")));
+  // A few remarks on a personal schedule are not people.
+  const timeCount =
+    countWhere(entries, ({ kind }) => kind === "range") +
+    countWhere(entries, (entry) => entry.kind === "time" && isDefiniteTime(entry)) / 2;
+  const isRemark = (entry: Entry) =>
+    !isMemberName(entry) &&
+    entry.heading.field !== "name" &&
+    entry.heading.bands.length === 0 &&
+    entry.day.label &&
+    ((hasTitleName && !startsTimedLine(entry)) || /^\p{Ll}/u.test(entry.text));
+  const hasOnlyRemarks =
+    (names.length <= timeCount * (hasTitleName ? 0.7 : 0.5) ||
+      (hasTitleName && countDistinct(names, ({ text }) => text) === 1)) &&
+    names.every(
+      (name) =>
+        isRemark(name) ||
+        (!isMemberName(name) && !name.day.label && name.day === block.days.at(-1)),
+    );
   const people = new Set(
-    selectPeople(
-      names.filter((entry) => !isAnnotation(entry)),
-      block,
-      classifier,
-    ),
+    hasOnlyRemarks
+      ? []
+      : selectPeople(
+          names.filter((entry) => !isAnnotation(entry)),
+          block,
+          classifier,
+        ),
   );
   return entries.map((entry) =>
     entry.kind === "name" && !people.has(entry) ? { ...entry, kind: "role" } : entry,

@@ -114,7 +114,9 @@ export function readRowHeadings(
   );
 
   const headings = new Map<number, Heading>();
-  let group: { heading: Heading; column: number } | null = null;
+  const bodyRows = new Set(rows);
+  // A label on a row of its own heads a section, which also contains labeled rows.
+  let group: { heading: Heading; column: number; isSection: boolean } | null = null;
   for (const row of [...new Set([...rows, ...cellsByRow.keys()])].sort(
     (first, second) => first - second,
   )) {
@@ -126,13 +128,20 @@ export function readRowHeadings(
     if (heading.bands.length === 0)
       heading.bands = rowCells.flatMap((cell) => slots.get(cell) ?? []);
 
-    const groupColumn: number = group?.column ?? Infinity;
+    const isInSection: boolean =
+      group?.isSection === true &&
+      group.heading.bands.length > 0 &&
+      bodyRows.has(row) &&
+      heading.field !== "ignored";
     const startsGroup =
       heading.bands.length > 0 ||
-      rowCells.some(({ column }) => column <= groupColumn && column === (group?.column ?? column));
+      (!isInSection && rowCells.some(({ column }) => column === (group?.column ?? column)));
     if (startsGroup) {
       const column = (heading.bands[0]?.fragments[0] ?? heading.title)?.cell.column;
-      group = column === undefined || personRows.has(row) ? null : { heading, column };
+      group =
+        column === undefined || personRows.has(row)
+          ? null
+          : { heading, column, isSection: !bodyRows.has(row) };
     } else if (group) {
       heading.bands = group.heading.bands;
       heading.title = group.heading.title;

@@ -1,17 +1,18 @@
 import { countWhere } from "../collections";
-import { type Classifier, isMemberName } from "../fragments";
-import { type Cell, listRows } from "../grid";
+import { type Classifier, type Fragment, isDefiniteTime, isMemberName } from "../fragments";
+import { type Cell, listRows, replaceText } from "../grid";
 import { type Block, getPageColumn, getPageRow } from "../layout/block";
-import { CHECK_MARK_PATTERN } from "../tokens";
+import { CHECK_MARK_PATTERN, FULL_NAME_PATTERN } from "../tokens";
 import type { BoundBlock, Entry, Heading } from "./draft";
 import { mergeHeadings, readColumnHeadings, readRowHeadings } from "./headings";
+import { normalizeLabels } from "./labels";
 import { bindNamedCells } from "./named-cells";
 import { bindPersonRows } from "./person-rows";
 import { findNameLabels } from "./row-people";
 
 const WORK_MARK_PATTERN = /^(?:1|y|yes|w|p|on|work|working|true|ja|si|oui)$/i;
 const TITLE_NAME_PATTERN =
-  /(?:^(?:name|employee|nombre|nom|nome|naam|mitarbeiter)\b[^:]{0,8}:|\b(?:for|für|pour|voor) )\s*(\p{Lu}[^\d:(]+)/iu;
+  /(?:^(?:name|employee|nombre|nom|nome|naam|mitarbeiter)\b[^:]{0,8}:|(?:schedule|rota|roster|plan|horario|turni|rooster|grafik|escala|schema)[^:]{0,20}:|\b(?:for|für|pour|voor) )\s*(\p{Lu}[^\d:(]+)/iu;
 
 /** Turns a mark under a time band into that band. "X" means off if the sheet has another mark. */
 function expandMarks(entries: Entry[]): Entry[] {
@@ -28,7 +29,9 @@ function expandMarks(entries: Entry[]): Entry[] {
         (entry) => !test(entry) && (entry.kind === "range" || entry.kind === "name"),
       ),
   );
-  if (!isMark) return entries;
+  // Beside a grid of shifts, the numbers under a shift's name are head counts.
+  if (!isMark || countWhere(entries, isDefiniteTime) > countWhere(bandEntries, isMark) / 2)
+    return entries;
   return entries.flatMap((entry): Entry[] => {
     if (entry.heading.bands.length === 0 || !isMark(entry)) return [entry];
     const heading = { ...entry.heading, role: isTask(entry) ? entry.text : entry.heading.role };
@@ -44,14 +47,13 @@ function expandMarks(entries: Entry[]): Entry[] {
 }
 
 /** The one person that the text above a block names, as on a personal schedule. */
-function findTitleName(titleCells: Cell[], classifier: Classifier): Entry | null {
+function findTitleName(block: Block, captionCells: Cell[], classifier: Classifier): Entry | null {
+  const titleCells = [...captionCells, ...block.titleCells];
   const fragments = titleCells.flatMap((cell) => {
     const text =
       TITLE_NAME_PATTERN.exec(cell.text)?.[1]?.trim() ?? cell.text.replace(/['’]s .*/, "");
     const isLabeled = text !== cell.text && /^\p{Lu}/u.test(text);
-    const [line] = cell.lines;
-    const nameCell =
-      isLabeled && line ? { ...cell, text, lines: [{ ...line, text, alternatives: [] }] } : cell;
+    const nameCell = isLabeled ? replaceText(cell, text) : cell;
     return classifier
       .readCell(nameCell)
       .filter(
@@ -60,7 +62,24 @@ function findTitleName(titleCells: Cell[], classifier: Classifier): Entry | null
           (isLabeled && cell.text.includes(":") && fragment.kind === "name"),
       );
   });
-  const fragment = fragments.at(-1);
+  // In a list that has names as headings, the first heading is the last line above the first day.
+  const isName = ({ kind }: Fragment) => kind === "name";
+  const hasNameHeadings = block.days
+    .slice(0, -1)
+    .some(({ label, cells }) => !label && cells.flatMap(classifier.readCell).some(isName));
+  const hasNamesInBody =
+    block.isTransposed &&
+    block.days.some(({ cells }) => cells.flatMap(classifier.readCell).some(isName));
+  const isHeading = (fragment: Fragment) =>
+    isName(fragment) &&
+    (hasNameHeadings || (!hasNamesInBody && FULL_NAME_PATTERN.test(fragment.cell.text)));
+  const firstHeading = titleCells.flatMap(classifier.readCell).findLast(isHeading);
+  const fragment =
+    fragments.findLast(({ cell }) =>
+      block.titleCells.some(({ source }) => source === cell.source),
+    ) ??
+    firstHeading ??
+    fragments.at(-1);
   return fragment
     ? { ...fragment, heading: mergeHeadings(), day: { label: null, cells: [] } }
     : null;
@@ -82,7 +101,7 @@ export function bindBlock(block: Block, captionCells: Cell[], classifier: Classi
   const isInSubheader = ({ row }: Cell) => subheaderRows.has(row);
   const body = {
     ...block,
-    labelCells: block.labelCells.filter(
+    labelCells: normalizeLabels(block, classifier).filter(
       (cell) => !isInSubheader(cell) || classifier.isMember(cell.text),
     ),
     cornerCells: [
@@ -148,10 +167,5 @@ export function bindBlock(block: Block, captionCells: Cell[], classifier: Classi
         nameLabels,
         classifier,
       )
-    : bindNamedCells(
-        body,
-        entries,
-        findTitleName([...captionCells, ...block.titleCells], classifier),
-        classifier,
-      );
+    : bindNamedCells(body, entries, findTitleName(block, captionCells, classifier), classifier);
 }

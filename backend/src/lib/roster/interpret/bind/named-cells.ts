@@ -1,6 +1,7 @@
 import { countWhere, getShare, listGroups, listPairs } from "../collections";
 import { type Classifier, isDefiniteTime, isMemberName } from "../fragments";
 import { type Block, getPageRow } from "../layout/block";
+import { hasDay, listDaySteps } from "../layout/day-labels";
 import { markPeople } from "./cell-people";
 import type { BoundBlock, Entry, PrintedName, UnreadDraft } from "./draft";
 import { type Item, type Pair, pairItems } from "./pairing";
@@ -93,6 +94,8 @@ function pairWithPrevious(items: Item[], pairs: Pair[], unpaired: Item[], block:
     listGroups(pairs, ({ name }) => name.text).every((group) => group.length === 1);
   const unpairedItems = new Set(unpaired);
   const isConvention = unpaired.length >= pairs.length / 2;
+  const labels = block.days.flatMap(({ label }) => label ?? []);
+  const isSortedByDate = labels.every(hasDay) && listDaySteps(labels).every((step) => step <= 14);
   let previous: Pair | undefined;
   return items.flatMap((item): Pair[] => {
     const { entry, rangeEntry } = item;
@@ -102,8 +105,8 @@ function pairWithPrevious(items: Item[], pairs: Pair[], unpaired: Item[], block:
     const isSameDay = previous.rangeEntry.entry.day === entry.day;
     const isSameCell = previous.name.cell === entry.cell;
     if (rangeEntry && (isSameCell || (!repeatsNames && (isSameDay || isGroupedByPerson)))) {
-      // In a list with a name column, an occasional empty name is an open shift.
-      if (previous.name.heading.field === "name" && !isConvention) return [];
+      // An empty cell in a name column is an open shift, unless the list is grouped by person.
+      if (previous.name.heading.field === "name" && (!isConvention || isSortedByDate)) return [];
       return [{ name: previous.name, rangeEntry, isCertain: isConvention || isSameCell }];
     }
     const hasTimeColumn =
@@ -152,7 +155,7 @@ export function bindNamedCells(
   titleName: Entry | null,
   classifier: Classifier,
 ): BoundBlock {
-  const entries = markPeople(blockEntries, block, classifier);
+  const entries = markPeople(blockEntries, block, titleName !== null, classifier);
   const getNeighbors = indexNeighbors(entries, block);
   const bodyItems = listItems(entries, block, getNeighbors);
   const names = entries.filter(({ kind }) => kind === "name");
@@ -162,9 +165,13 @@ export function bindNamedCells(
       (name) => name.heading.bands.length > 0 || getNeighbors(name).some(isDefiniteTime),
     ) > 0.3;
   const usesTitleName =
-    titleName && !hasNamesBesideTimes && (block.isTransposed || names.length === 0);
-  const items =
-    usesTitleName && block.isTransposed ? [{ entry: titleName }, ...bodyItems] : bodyItems;
+    titleName && !hasNamesBesideTimes && (block.isTransposed || names.length <= 1);
+  // Under a grid for one person, the only name is the heading of the next grid.
+  const titledItems =
+    block.isTransposed && titleName
+      ? [{ entry: titleName }, ...bodyItems]
+      : bodyItems.filter(({ rangeEntry }) => rangeEntry);
+  const items = usesTitleName ? titledItems : bodyItems;
 
   const { pairs, unpaired } = pairItems(items, block);
   const allPairs = [...pairs, ...pairWithPrevious(items, pairs, unpaired, block)];
@@ -190,6 +197,11 @@ export function bindNamedCells(
   const unread = leftovers.flatMap(({ entry }) =>
     entry.kind === "name" && entry !== titleName ? toUnread(entry, getNeighbors(entry)) : [],
   );
+  // Many shifts on one day belong to several people, whose names were not found.
+  const hasOneShiftPerDay = listGroups(
+    leftovers.filter(({ rangeEntry }) => rangeEntry),
+    ({ entry }) => entry.day,
+  ).every((group) => group.length <= 2);
   const hasNameField = entries.some(({ heading }) => heading.field === "name");
   const unnamedShifts = leftovers.flatMap(({ entry, rangeEntry }) => {
     const details = getDetails(entry);
@@ -199,7 +211,10 @@ export function bindNamedCells(
     const person = usesTitleName ? toPerson(titleName) : null;
     return {
       ...createDraft(rangeEntry, person, details),
-      isPersonCertain: allPairs.length === 0 || isEmptyName,
+      isPersonCertain:
+        (allPairs.length === 0 &&
+          (person !== null || entry.confidence === 1 || hasOneShiftPerDay)) ||
+        isEmptyName,
     };
   });
   const reportedCells = new Set(unread.map(({ cell }) => cell));

@@ -1,10 +1,11 @@
 import { splitWords } from "@rotapin/core/names/normalize";
-import { UNASSIGNED } from "../../grammar/vocabulary";
+import { BREAK, NON_ROSTER, UNASSIGNED } from "../../grammar/vocabulary";
 import { countWhere, groupBy, listGroups } from "../collections";
 import { type Classifier, isDefiniteTime, isTimed } from "../fragments";
 import { type Cell, isRecognized, listRows } from "../grid";
 import { type Block, getPageRow } from "../layout/block";
 import { assignRows } from "../layout/ownership";
+import { FULL_NAME_PATTERN } from "../tokens";
 import type { BoundBlock, Entry, UnreadDraft } from "./draft";
 import { assembleRanges, pairTimes, preferPrintedRanges } from "./ranges";
 import type { NameLabel } from "./row-people";
@@ -60,9 +61,9 @@ export function bindPersonRows(
     ),
   );
   const totalCells = findTotalCells(block, classifier);
-  const printsStartsOnly =
-    countWhere(entries, (entry) => entry.kind === "time" && isDefiniteTime(entry)) >
-    countWhere(entries, ({ kind }) => kind === "range");
+  const printsSeparateTimes =
+    countWhere(entries, ({ kind }) => kind === "time") >
+    4 * countWhere(entries, ({ kind }) => kind === "range");
 
   const bindGroup = (label: NameLabel, group: Entry[]) => {
     const isOwnRow = ({ cell }: Entry) => cell.row < label.rowEnd && cell.rowEnd > label.row;
@@ -74,14 +75,15 @@ export function bindPersonRows(
     const assembled = assembleRanges(
       content,
       block,
-      content.every((entry) => entry.kind !== "range" || entry.isCode),
+      content.every((entry) => entry.kind !== "range" || entry.isCode) &&
+        (printsSeparateTimes || content.some(isDefiniteTime)),
     );
     const ranges = preferPrintedRanges(assembled.ranges);
     const start = assembled.unusedTimes.find(
       (entry) =>
         isDefiniteTime(entry) &&
         entry.heading.field !== "end" &&
-        (printsStartsOnly || isOwnRow(entry)),
+        (printsSeparateTimes || isOwnRow(entry)),
     );
     if (ranges.length === 0 && start) ranges.push({ range: pairTimes(start), entry: start });
 
@@ -126,6 +128,20 @@ export function bindPersonRows(
       draft.totalCell ??= listRows(label).flatMap((row) => totalCells.get(row) ?? [])[0] ?? null;
       result.shifts.push(draft);
     }
+
+    // A name such as "Billie Holiday" is taken for a heading until that person is a member.
+    const skippedRanges =
+      isUnnamed &&
+      FULL_NAME_PATTERN.test(label.text) &&
+      !NON_ROSTER.occursIn(splitWords(label.text)) &&
+      !BREAK.occursIn(splitWords(label.text))
+        ? group.filter(
+            (entry) =>
+              !isShiftContent(entry) && entry.kind === "range" && entry.text === entry.cell.text,
+          )
+        : [];
+    for (const { day, cell } of skippedRanges)
+      result.unread.push({ kind: "illegible", person, day, text: cell.text, cell });
 
     const isAbsent = content.some(
       ({ kind, text }) => kind === "leave" || (kind === "dayOff" && /\p{L}/u.test(text)),

@@ -31,6 +31,16 @@ const isMidnight = (entry?: Entry) =>
   entry?.kind === "time" && entry.clock.hour === 0 && entry.clock.minute === 0;
 const isOpenEnd = (entry: Entry) => entry.kind !== "range" && isOpenEndWord(entry.text);
 
+/** Without headings, two plain numbers are more often counts than the hours of a shift. */
+function resemblesShift({ clock: start }: TimeEntry, { clock: end }: TimeEntry): boolean {
+  const hours = (end.hour - start.hour + 24) % 24;
+  return (
+    start.hasMinutes ||
+    end.hasMinutes ||
+    (start.hour >= 1 && start.hour < 24 && (hours > 12 ? hours - 12 : hours) >= 2)
+  );
+}
+
 /** Pairs the times under "Start" and "End" headings, in reading order. */
 function pairByField(entries: Entry[]): [TimeEntry, Entry?][] {
   const pairs: [TimeEntry, Entry?][] = [];
@@ -77,6 +87,13 @@ function pairByPosition(entries: Entry[], block: Block, spansCells: boolean): [T
         const [start, end] = [times[index], times[index + 1]];
         // After the first pair, "0:30" is the length of a break.
         if (!start || !end || !isTime(start) || (index > 0 && start.clock.hour === 0)) break;
+        if (
+          start.cell !== end.cell &&
+          isAmount(start) &&
+          isTime(end) &&
+          !resemblesShift(start, end)
+        )
+          break;
         pairs.push([start, end]);
       }
       if (pairs.length > 0) for (const entry of group) unpaired.delete(entry);
@@ -131,7 +148,13 @@ export function assembleRanges(entries: Entry[], block: Block, spansCells: boole
 
 const isCode = ({ entry }: RangeEntry) => entry.kind === "range" && entry.isCode;
 
-/** Printed times take precedence over the times of a code beside them. */
+/** A printed range takes precedence over a lone start beside it, and both over a code. */
 export function preferPrintedRanges(ranges: RangeEntry[]): RangeEntry[] {
-  return ranges.every(isCode) ? ranges : ranges.filter((range) => !isCode(range));
+  const printed = ranges.filter(
+    (range) =>
+      !isCode(range) && (range.range.end || range.entry.kind === "range" || range.range.endWord),
+  );
+  return (
+    [printed, ranges.filter((range) => !isCode(range))].find((group) => group.length > 0) ?? ranges
+  );
 }

@@ -2,7 +2,7 @@ import { splitWords } from "@rotapin/core/names/normalize";
 import { ROLE } from "../../grammar/vocabulary";
 import { countDistinct, countWhere, getShare, groupBy, maxBy } from "../collections";
 import { type Classifier, type Fragment, isMemberName } from "../fragments";
-import { type Cell, getConfidence, replaceLines } from "../grid";
+import { type Cell, getConfidence, replaceText } from "../grid";
 import type { Block } from "../layout/block";
 import type { PrintedName } from "./draft";
 
@@ -48,7 +48,10 @@ export function readPersonName(cell: Cell, classifier: Classifier): PrintedName 
         cell.lines.length === 1 &&
         piece === cell.text &&
         classifier.isMember(piece);
-      return isSurname || tokens.some(({ kind }) => kind === "name") ? piece : [];
+      const isWrappedInitial = /^\p{Lu}\.?$/u.test(piece) && piece === cell.lines[1]?.text;
+      return isSurname || isWrappedInitial || tokens.some(({ kind }) => kind === "name")
+        ? piece
+        : [];
     });
   const [first, second] = pieces;
   if (!first) return null;
@@ -61,11 +64,9 @@ export function readPersonName(cell: Cell, classifier: Classifier): PrintedName 
 }
 
 const joinCells = (first: Cell, second: Cell): Cell =>
-  replaceLines(
+  replaceText(
     { ...first, rowEnd: Math.max(first.rowEnd, second.rowEnd), columnEnd: second.columnEnd },
-    first.lines
-      .slice(0, 1)
-      .map((line) => ({ ...line, text: `${first.text} ${second.text}`.replace("- ", "-") })),
+    `${first.text} ${second.text}`.replace("- ", "-"),
   );
 
 /** Joins first names and surnames that are in neighboring columns. */
@@ -94,8 +95,8 @@ function joinNameColumns(
   return cells;
 }
 
-/** Joins a name that wraps onto the next row. */
-function joinWrappedNames(cells: Cell[], classifier: Classifier): Cell[] {
+/** Joins a name that wraps onto the next row. A row of end times never starts a person. */
+function joinWrappedNames(cells: Cell[], endRows: Set<number>, classifier: Classifier): Cell[] {
   const joined: Cell[] = [];
   for (const cell of cells) {
     const previous = joined.at(-1);
@@ -103,7 +104,10 @@ function joinWrappedNames(cells: Cell[], classifier: Classifier): Cell[] {
       previous && cell.row - previous.rowEnd <= 1 ? joinCells(previous, cell) : null;
     const isWrapped =
       candidate &&
-      (/\p{L}[,-]$/u.test(previous?.text ?? "") ||
+      ((endRows.has(cell.row) &&
+        cell.text !== previous?.text &&
+        readPersonName(cell, classifier)) ||
+        /\p{L}[,-]$/u.test(previous?.text ?? "") ||
         (/\p{L}/u.test(cell.text) &&
           /\p{L}/u.test(previous?.text ?? "") &&
           classifier.findMembers(candidate.text).isExact));
@@ -137,8 +141,15 @@ function arePeople(
     classifier.readCell(cell).some(({ kind }) => kind === "range"),
   );
   const bodyNames = body.filter(({ kind }) => kind === "name");
-  if (isListHeader) return false;
-  if (bodyNames.length < body.length / 4) return true;
+  const rangeRows = new Set(
+    body.filter(({ kind }) => kind === "range").map(({ cell }) => cell.row),
+  );
+  if (isListHeader)
+    return countWhere(labels, ({ person, row }) => person && rangeRows.has(row)) > 1;
+  const hasFullNames =
+    names.length >= 0.7 * labels.length &&
+    getShare(names, (name) => /^\p{Lu}\S+ \p{Lu}\p{L}/u.test(name)) > 0.8;
+  if (bodyNames.length < body.length / 4 || (hasFullNames && bandShare === 0)) return true;
   // Without a known name to decide, the side with more different names has the people.
   return (
     bandShare < 0.25 &&
@@ -183,8 +194,12 @@ export function findNameLabels(
     );
   };
   const [column, cells] = maxBy(columns, scoreColumn) ?? [0, []];
+  const endRows = new Set(
+    leadingCells.filter(({ text }) => classifier.findField(text) === "end").map(({ row }) => row),
+  );
   const labels = joinWrappedNames(
     joinNameColumns(cells, columns, hasNameHeading, classifier),
+    endRows,
     classifier,
   ).map((cell) => ({
     ...cell,

@@ -4,6 +4,8 @@ import { isRecognized } from "../grid";
 import type { Entry, PrintedName, ShiftDraft } from "./draft";
 import type { RangeEntry } from "./ranges";
 
+const PUBLIC_HOLIDAY_PATTERN = /^(?:[pb]h|(?:public|bank|stat) holiday|feiertag|festivo|férié)$/i;
+
 /** True for an entry that can hold a person or a time. */
 export const isShiftContent = ({ heading: { field } }: Entry) =>
   field !== "ignored" && field !== "notes" && field !== "role";
@@ -11,6 +13,14 @@ export const isShiftContent = ({ heading: { field } }: Entry) =>
 function findConflict({ range, entry }: RangeEntry, neighbors: Entry[]): ShiftDraft["conflict"] {
   const cellEntries = neighbors.filter(({ cell }) => cell === entry.cell);
   if (cellEntries.some(({ kind }) => kind === "struckOut")) return "struckOut";
+  // Hours on a public holiday are either worked or only paid.
+  if (cellEntries.some(({ text }) => PUBLIC_HOLIDAY_PATTERN.test(text))) return "unclearTime";
+  // Times under "AM" and "PM" headings can be the starts of two shifts.
+  const rangeEntries = neighbors.filter((other) => range.fragments.includes(other));
+  if (
+    rangeEntries.some(({ heading }) => heading.dayPart !== entry.heading.dayPart && !heading.field)
+  )
+    return "unclearTime";
   // Digits that touch a recognized range are probably a part of it.
   const touchesRange = ({ text, line }: Entry) =>
     line === entry.line &&
@@ -60,7 +70,10 @@ export function createDraft(
       findField("notes")
         ?.cell.source.lines.map(({ text }) => text)
         .join("\n") ?? null,
-    dayPart: findDayPart(nearestWords.map(({ text }) => text).join(" ")) ?? entry.heading.dayPart,
+    dayPart:
+      range.dayPart ??
+      findDayPart(nearestWords.map(({ text }) => text).join(" ")) ??
+      entry.heading.dayPart,
     totalCell: hours?.kind === "time" ? hours.cell : null,
     conflict: findConflict(rangeEntry, neighbors),
   };
@@ -68,6 +81,7 @@ export function createDraft(
 
 /** True if the range states the hours of leave, as in "Holiday 9-5". */
 export function isLeaveRange({ range, entry }: RangeEntry, neighbors: Entry[]): boolean {
+  if (entry.kind === "range" && entry.isInSentence) return false;
   const isAllDay =
     range.start.hour === 0 &&
     range.start.minute === 0 &&
@@ -88,6 +102,7 @@ export function isLeaveRange({ range, entry }: RangeEntry, neighbors: Entry[]): 
     neighbors.some(
       (other) =>
         other.kind === "leave" &&
+        !PUBLIC_HOLIDAY_PATTERN.test(other.text) &&
         other.heading.field !== "notes" &&
         other.heading.field !== "ignored" &&
         describesRange(other),

@@ -34,6 +34,8 @@ export interface Block {
   continuesPrevious: boolean;
 }
 
+/** The confidence of a label that is legible but may not apply to its cells. */
+export const UNCERTAIN_LABEL_CONFIDENCE = 0.3;
 export const UNREAD_LABEL: DayLabel = { weekdayMask: 0, readings: [], confidence: 0 };
 
 /** The row of `cell` on the page. */

@@ -1,7 +1,7 @@
 import { parsePeriod } from "../../grammar/periods";
 import { getMedian, getShare, groupBy, listGroups, listPairs } from "../collections";
 import { type Classifier, isDefiniteTime } from "../fragments";
-import { type Cell, isRecognized } from "../grid";
+import { type Cell, isRecognized, listRows, transposeCell } from "../grid";
 import { type Block, type Day, type DayLabel, UNREAD_LABEL } from "./block";
 import { getDayStep, hasDay, type LabeledCell, type LabelReader } from "./day-labels";
 import { type DayRow, findDayRows } from "./day-rows";
@@ -14,6 +14,7 @@ interface DayColumns {
 }
 
 const MAX_TITLE_ROWS = 8;
+const MAX_PERIOD_ROWS = 60;
 const MAX_DAY_WIDTH = 64;
 
 /** Joins headings that repeat one day, as in "Mon In | Mon Out". */
@@ -63,6 +64,26 @@ function alignToContent(
   });
 }
 
+/** Extends each day over the unheaded columns before it, such as a column of tasks before "Start". */
+function includeLeadingColumns(
+  days: DayColumns[],
+  width: number,
+  cellsByColumn: Map<number, Cell[]>,
+): void {
+  const listWords = (column: number) =>
+    (cellsByColumn.get(column) ?? [])
+      .map(({ text }) => text)
+      .filter((text) => /\p{L}{2}/u.test(text));
+  const [first, ...others] = days;
+  const repeatsDaily = (offset: number) => {
+    const otherWords = new Set(others.flatMap(({ start }) => listWords(start - offset)));
+    return getShare(listWords((first?.start ?? 0) - offset), (word) => otherWords.has(word)) > 0.4;
+  };
+  let offset = 0;
+  while (offset < width - 1 && repeatsDaily(offset + 1)) offset += 1;
+  for (const day of days) day.start -= offset;
+}
+
 /** Splits the days into tables that stand side by side, and restores days whose heading is missing. */
 function listSegments(
   days: DayColumns[],
@@ -110,22 +131,45 @@ function extendSegment(
     segment.push({ label: UNREAD_LABEL, start: last.end, end: last.end + width });
 }
 
-/** Under weekday names alone, each row with a date in its label is one week. */
-function splitWeekRows(block: Block): Block[] {
-  if (block.days.some(({ label }) => label && hasDay(label))) return [block];
-  const weekCells = block.labelCells.filter(
-    ({ text }) => /\d/.test(text) && /start|end|week/.test(parsePeriod(text)?.kind ?? ""),
-  );
-  const weekRows = [...new Set(weekCells.map(({ row }) => row))];
-  if (weekRows.length < 2 || weekRows.length > 60) return [block];
-  return [-1, ...weekRows].map((firstRow, index) => {
-    const isInWeek = ({ row }: Cell) => row >= firstRow && row < (weekRows[index] ?? Infinity);
+/** Under weekday names alone, each dated row is one week; under day numbers, each month's row is. */
+function splitPeriodRows(block: Block): Block[] {
+  const hasDayNumbers = block.days.some(({ label }) => label && hasDay(label));
+  if (
+    hasDayNumbers &&
+    !block.labelCells.every(({ text }) => parsePeriod(text)?.kind === "month" && !/ \D/.test(text))
+  )
+    return [block];
+  const weekColumn = block.cornerCells.find(
+    ({ text }) => parsePeriod(`${text} 10`)?.kind === "week",
+  )?.column;
+  const namesWeek = ({ text, column }: Cell) =>
+    /\d/.test(text) &&
+    (column === weekColumn || /start|end|week/.test(parsePeriod(text)?.kind ?? ""));
+  const periodCells = hasDayNumbers ? block.labelCells : block.labelCells.filter(namesWeek);
+  const periodRows = [
+    ...new Set(
+      periodCells
+        .filter(({ text }, index) => text !== periodCells[index - 1]?.text)
+        .map(({ row }) => row),
+    ),
+  ].sort((first, second) => first - second);
+  if (periodRows.length < (weekColumn === undefined ? 2 : 1) || periodRows.length > MAX_PERIOD_ROWS)
+    return [block];
+  const toTitle = (cell: Cell) =>
+    /^\d+$/.test(cell.text) ? { ...cell, text: `Week ${cell.text}` } : cell;
+  return [-1, ...periodRows].map((firstRow, index) => {
+    const isInPeriod = ({ row }: Cell) => row >= firstRow && row < (periodRows[index] ?? Infinity);
     return {
       ...block,
-      days: block.days.map(({ label, cells }) => ({ label, cells: cells.filter(isInWeek) })),
-      labelCells: block.labelCells.filter((cell) => isInWeek(cell) && !weekCells.includes(cell)),
-      trailingCells: block.trailingCells.filter(isInWeek),
-      titleCells: [...block.titleCells, ...weekCells.filter(isInWeek).reverse()],
+      days: block.days.map(({ label, cells }) => ({ label, cells: cells.filter(isInPeriod) })),
+      labelCells: block.labelCells.filter(
+        (cell) => isInPeriod(cell) && !periodCells.includes(cell),
+      ),
+      trailingCells: block.trailingCells.filter(isInPeriod),
+      titleCells: [
+        ...block.titleCells,
+        ...periodCells.filter(isInPeriod).slice(0, 2).map(toTitle).reverse(),
+      ],
     };
   });
 }
@@ -146,13 +190,14 @@ function createBlocks(
   if (width > 1) alignToContent(days, width, cells, classifier);
 
   const cellsByColumn = groupBy(cells, ({ column }) => column);
+  includeLeadingColumns(days, width, cellsByColumn);
   const getKindShare = (column: number, kind: string) =>
     getShare(
       cellsByColumn.get(column) ?? [],
       (cell) => classifier.readCell(cell)[0]?.kind === kind,
     );
-  const labelCells = new Set(dayRow.labels.map(({ cell }) => cell));
-  const cornerCells = heading.filter((cell) => !labelCells.has(cell));
+  const dayColumns = new Set(dayRow.labels.flatMap(({ cell }) => listRows(transposeCell(cell))));
+  const cornerCells = heading.filter(({ column }) => !dayColumns.has(column));
   const fieldColumns = new Set(
     cornerCells.filter(({ text }) => classifier.findField(text)).map(({ column }) => column),
   );
@@ -182,7 +227,7 @@ function createBlocks(
     // Weeks that only a column of totals separates share the first week's names.
     const hasOwnLabels =
       index === 0 || getShare(ownLabels, ({ text }) => /\p{L}|\d-\d/u.test(text)) > 0.3;
-    return splitWeekRows({
+    return splitPeriodRows({
       isTransposed: false,
       days: segment.map((day): Day => ({
         label: day.label,
@@ -208,7 +253,10 @@ function spreadMergedCells(block: Block, segment: DayColumns[], classifier: Clas
       while ((segment[index + dayCount]?.start ?? Infinity) < cell.columnEnd) dayCount += 1;
       const ranges =
         dayCount > 1 ? classifier.readCell(cell).filter(({ kind }) => kind === "range") : [];
-      for (let offset = 0; offset < dayCount; offset++) {
+      // A cell that starts inside one day and covers the start of the next belongs to the next.
+      const firstOffset =
+        dayCount > Math.max(1, ranges.length) && cell.column > (segment[index]?.start ?? 0) ? 1 : 0;
+      for (let offset = firstOffset; offset < dayCount; offset++) {
         // OCR joins the times of neighboring cells when they touch.
         const range =
           ranges.length === dayCount && cell.lines.length === 1 ? ranges[offset] : undefined;

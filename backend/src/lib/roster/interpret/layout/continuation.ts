@@ -2,6 +2,8 @@ import type { PageRegion } from "@rotapin/core/schemas/roster";
 import { maxBy } from "../collections";
 import { type Cell, sortCells } from "../grid";
 
+const LEADING_COLUMN_COUNT = 8;
+
 const getCenter = ({ left, width }: PageRegion) => left + width / 2;
 const getOverlap = (first: PageRegion, second: PageRegion) =>
   Math.min(first.left + first.width, second.left + second.width) -
@@ -22,7 +24,7 @@ export const getCellsRegion = (cells: Cell[]) =>
   mergeRegions(cells.map(({ source }) => source.region));
 
 /**
- * Appends `next`, a table without dates, to the table above it or on the previous page, aligning
+ * Appends `next` to the table above it or on the previous page, aligning
  * the columns by position. Returns null if `next` is not placed as a continuation.
  */
 export function appendContinuation(table: Cell[], next: Cell[]): Cell[] | null {
@@ -44,6 +46,8 @@ export function appendContinuation(table: Cell[], next: Cell[]): Cell[] | null {
     if (hasSameColumns || !cellRegion) return column;
     const getAffinity = (other: PageRegion) =>
       getOverlap(other, cellRegion) - Math.abs(getCenter(other) - getCenter(cellRegion));
+    // A table that has only the row of days lacks the columns of names.
+    if (getCenter(cellRegion) < region.left) return column - LEADING_COLUMN_COUNT;
     return maxBy(columnRegions, ([, other]) => getAffinity(other))?.[0] ?? column;
   };
   const rowOffset = maxBy(table, ({ rowEnd }) => rowEnd)?.rowEnd ?? 0;
@@ -58,5 +62,10 @@ export function appendContinuation(table: Cell[], next: Cell[]): Cell[] | null {
       columnEnd,
     };
   });
-  return [...table, ...sortCells(movedCells)];
+  const shift = movedCells.reduce((largest, { column }) => Math.max(largest, -column), 0);
+  return [...table, ...sortCells(movedCells)].map((cell) => ({
+    ...cell,
+    column: cell.column + shift,
+    columnEnd: cell.columnEnd + shift,
+  }));
 }

@@ -1,12 +1,23 @@
 import { findMonths } from "../../grammar/calendar-names";
 import { parseLeadingDate } from "../../grammar/dates";
-import { countWhere, getShare, groupBy, listPairs, maxBy, sumBy } from "../collections";
+import { type Field, findDayPart } from "../../grammar/vocabulary";
+import {
+  countDistinct,
+  countWhere,
+  getShare,
+  groupBy,
+  listPairs,
+  maxBy,
+  sumBy,
+} from "../collections";
 import type { Classifier } from "../fragments";
 import { type Cell, replaceLines } from "../grid";
+import { UNCERTAIN_LABEL_CONFIDENCE } from "./block";
 import {
   getDayStep,
   hasDay,
   hasMonth,
+  joinSplitDates,
   type LabeledCell,
   type LabelReader,
   listDaySteps,
@@ -25,11 +36,13 @@ export interface DayColumn {
 interface Candidate {
   column: number;
   heading: string;
+  field: Field | null;
   labels: LabeledCell[];
   score: number;
 }
 
 const MAX_COMPANION_DISTANCE = 3;
+const MAX_HEADING_DEPTH = 6;
 const MIDNIGHT_PATTERN = /^(?:0?0:00(?::00)?|12:00(?::00)? ?AM)$/i;
 
 /** True for "12.07. - 18.07.", which is a period and not a day. */
@@ -45,7 +58,9 @@ function scoreLabels(labels: LabeledCell[]): number {
       ? sumBy(labels, (label) => (hasDay(label) ? 4 : 2))
       : 0;
   }
-  const isSeries = steps.length >= 3 && getShare(steps, (step) => step === 1) >= 0.7;
+  const isSeries =
+    countDistinct(labels, ({ cell }) => cell.text) > 3 &&
+    getShare(steps, (step) => step === 1) >= 0.7;
   return isSeries ? labels.length / 8 : 0;
 }
 
@@ -55,9 +70,16 @@ function readCandidate(
   readLabels: LabelReader,
   classifier: Classifier,
 ): Candidate {
-  const heading = cells.slice(0, 6).findLast(({ text }) => classifier.findField(text))?.text ?? "";
+  const firstDateIndex =
+    cells
+      .slice(0, MAX_HEADING_DEPTH)
+      .findLastIndex(({ text }) => !parseLeadingDate(text.slice(0, 40))) + 1;
+  const heading =
+    cells.slice(0, firstDateIndex).findLast(({ text }) => classifier.findField(text))?.text ?? "";
   const field = classifier.findField(heading);
-  const parsed = readLabels(cells, field === "date").filter((label) => !isPeriod(label));
+  const parsed = readLabels(cells, field === "date" && !findDayPart(heading)).filter(
+    (label) => !isPeriod(label),
+  );
   // Next to full dates, "Sam" is a name and "3" is a count.
   const dated = parsed.filter((label) => label.isDistinctive && hasDay(label));
   const distinctive = parsed.filter((label) => label.isDistinctive);
@@ -71,7 +93,7 @@ function readCandidate(
     date: 1.2,
     start: 1.1,
     end: 0.5,
-    ignored: 0,
+    ignored: 0.3,
     notes: 0.5,
     name: 0.9,
   };
@@ -79,6 +101,7 @@ function readCandidate(
   return {
     column,
     heading,
+    field,
     labels,
     score: scoreLabels(labels) * (labels.length > 1 && !field ? 1 : weight),
   };
@@ -131,6 +154,12 @@ function createDayColumn(
     (other) => other !== primary && getDistance(other) <= MAX_COMPANION_DISTANCE,
   );
   for (const other of neighbors.sort((first, second) => getDistance(first) - getDistance(second))) {
+    // A row that runs from one date to a later one does not say on which days the shift is worked.
+    for (const end of other.field === "end" ? other.labels.filter(hasMonth) : []) {
+      const label = labelsByRow.get(end.cell.row);
+      if (label && getDayStep(label, end) > 1)
+        labelsByRow.set(end.cell.row, { ...label, confidence: UNCERTAIN_LABEL_CONFIDENCE });
+    }
     const pairs = other.labels.flatMap((companion) => {
       const label = labelsByRow.get(companion.cell.row);
       return label && !companion.remainder && hasDay(label) !== hasDay(companion)
@@ -178,15 +207,17 @@ function createDayColumn(
 
 /** A centered date heading can lie in any column, so each is moved to the first column. */
 export function alignDateHeadings(cells: Cell[], readLabels: LabelReader): Cell[] {
-  const rows = [...groupBy(cells, ({ row }) => row).values()];
+  const rows = [...groupBy(cells, ({ row }) => row).values()].map((row) =>
+    row.length === 2 && row[0]?.text.includes(" ") ? joinSplitDates(row) : row,
+  );
   const headings = readLabels(rows.flatMap((row) => (row.length === 1 ? row : []))).filter(
     (label) => label.isDistinctive && !label.remainder,
   );
   const column = headings.reduce((first, { cell }) => Math.min(first, cell.column), Infinity);
   const headingCells = new Set(headings.map(({ cell }) => cell));
-  return cells.map((cell) =>
-    headingCells.has(cell) ? replaceLines({ ...cell, column }, cell.lines) : cell,
-  );
+  return rows
+    .flat()
+    .map((cell) => (headingCells.has(cell) ? replaceLines({ ...cell, column }, cell.lines) : cell));
 }
 
 /** Finds the column of dates, or several if the list is printed in parts that stand side by side. */

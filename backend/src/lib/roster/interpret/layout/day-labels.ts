@@ -71,6 +71,32 @@ export function mergeLabels<Label extends DayLabel>(label: Label, other: DayLabe
   };
 }
 
+/** Joins a date that is split over neighboring cells of one row, as in "Wed | 1 Sep". */
+export function joinSplitDates(cells: Cell[]): Cell[] {
+  const joined: Cell[] = [];
+  for (const cell of cells) {
+    const previous = joined.at(-1);
+    const text = `${previous?.text} ${cell.text}`;
+    // A bare number before a weekday can be a row number.
+    const isCandidate =
+      previous?.columnEnd === cell.column &&
+      text.length <= 30 &&
+      /^\p{L}{2}|^\d+\D+[\p{L}\d]/u.test(previous.text) &&
+      !/^\p{L}\d/u.test(cell.text) &&
+      /^[\p{L}\d][^:]*$/u.test(cell.text);
+    const date = isCandidate ? parseLeadingDate(text) : null;
+    if (previous && date?.weekdays && !date.rest) {
+      joined[joined.length - 1] = replaceLines({ ...previous, columnEnd: cell.columnEnd }, [
+        ...previous.lines,
+        ...cell.lines,
+      ]);
+    } else {
+      joined.push(cell);
+    }
+  }
+  return joined;
+}
+
 function createCellParser(acceptsTimeLikeDates: boolean) {
   const parseText = memoize((text: string) =>
     text.length > MAX_PARSED_LINE_LENGTH ? null : parseLeadingDate(text, acceptsTimeLikeDates),

@@ -1,8 +1,9 @@
-import { countWhere, getMedian, getShare, listPairs } from "../collections";
+import { countDistinct, countWhere, getMedian, getShare, listPairs } from "../collections";
 import type { Cell } from "../grid";
 import {
   getDayStep,
   hasDay,
+  joinSplitDates,
   type LabeledCell,
   type LabelReader,
   listDaySteps,
@@ -46,6 +47,9 @@ function isDaySeries(labels: LabeledCell[], candidateCount: number): boolean {
       return labels.every((label) => !label.remainder) && (labels.every(hasDay) || steps[0] === 1);
     return getShare(steps, (step) => step <= (labels.some(hasDay) ? 14 : 2)) >= 0.5;
   }
+  // One letter can name successive days, so a row of shift codes can resemble a series.
+  if (countDistinct(labels, ({ cell }) => cell.text.toLowerCase()) < MIN_INDISTINCT_STEPS)
+    return false;
   const unitStepCount = countWhere(steps, (step) => step === 1);
   return (
     unitStepCount >= MIN_INDISTINCT_STEPS &&
@@ -126,7 +130,7 @@ export function findDayRows(
   const candidates = [...rows].map(([row, cells]) => ({
     row,
     lastRow: row,
-    labels: readLabels(cells),
+    labels: readLabels(joinSplitDates(cells)),
   }));
   const seriesRows = candidates.flatMap((candidate) => {
     const labels = trimLabels(candidate.labels);

@@ -22,7 +22,12 @@ export function assignRows<Label extends { row: number; rowEnd: number }>(
   const unlabeledRows = rows.filter((row) => !owners.has(row));
   const [firstLabel, lastLabel] = [labels[0], labels.at(-1)];
   if (!firstLabel || !lastLabel) return owners;
-  const isTopAligned = !unlabeledRows.includes(firstLabel.row - 1);
+  const [allRows, freeRows] = [new Set(rows), new Set(unlabeledRows)];
+  const liesBetweenRows = ({ row, rowEnd }: Label) =>
+    !allRows.has(row) && freeRows.has(row - 1) && freeRows.has(rowEnd);
+  const isTopAligned =
+    !freeRows.has(firstLabel.row - 1) &&
+    !(allRows.has(firstLabel.row) && labels.filter(liesBetweenRows).length > 1);
   const isCentered =
     unlabeledRows.some((row) => row >= lastLabel.rowEnd) || unlabeledRows.length >= labels.length;
 

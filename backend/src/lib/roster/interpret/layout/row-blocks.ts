@@ -1,9 +1,9 @@
-import { countWhere, groupBy } from "../collections";
+import { countWhere, groupBy, listPairs } from "../collections";
 import { type Classifier, isDefiniteTime, isMemberName, isTimed } from "../fragments";
-import { type Cell, transposeCell } from "../grid";
-import { type Block, type DayLabel, UNREAD_LABEL } from "./block";
+import { type Cell, isRecognized, transposeCell } from "../grid";
+import { type Block, type DayLabel, UNCERTAIN_LABEL_CONFIDENCE, UNREAD_LABEL } from "./block";
 import { alignDateHeadings, type DayColumn, findDayColumns } from "./day-columns";
-import type { LabelReader } from "./day-labels";
+import { getDayStep, type LabelReader } from "./day-labels";
 import { assignRows } from "./ownership";
 
 interface Row {
@@ -15,14 +15,21 @@ interface Row {
 }
 
 const MAX_HEADER_ROWS = 4;
+const MIN_TIMELINE_STEPS = 4;
 const MAX_TITLE_ROWS = 8;
-const UNCERTAIN_OWNER_CONFIDENCE = 0.3;
 
 /** True for a row of column headings: field names, or the time bands of the columns. */
 function isHeaderRow({ cells, hasOwnLabel }: Row, classifier: Classifier): boolean {
   const fragments = cells.flatMap(classifier.readCell);
   if (cells.length < 2 || fragments.some(isMemberName)) return false;
   const fieldCount = countWhere(cells, ({ text }) => classifier.findField(text));
+  const hours = fragments.flatMap((fragment) =>
+    fragment.kind === "time" ? fragment.clock.hour : [],
+  );
+  const isTimeline =
+    hours.length > MIN_TIMELINE_STEPS &&
+    listPairs(hours).every(([first, second]) => (second - first + 12) % 12 === 1);
+  if (isTimeline) return true;
   if (!fragments.some(isDefiniteTime))
     return fieldCount >= Math.max(2, cells.length * (hasOwnLabel ? 0.8 : 0.3));
   const bandCount = countWhere(cells, (cell) => classifier.readCell(cell).some(isDefiniteTime));
@@ -103,18 +110,39 @@ function listDatedRows(
     .filter(({ cell }) => !isTitle(cell.row))
     .map((label) => ({ ...label.cell, label }));
   const firstRow = spans[0]?.row ?? 0;
+  const hasTimesBesideDates =
+    countWhere(rows, (row) => row.hasOwnLabel && hasTimes(row)) >= labels.length / 3;
   const isAboveFirstDay = (row: Row) =>
     row.index < firstRow &&
     (!isInMargin ||
       row === firstFullRow ||
       hasMarginText(row) ||
       !row.cells.some((cell) => classifier.readCell(cell).some(isDefiniteTime)) ||
-      !rows.some((other) => other.hasOwnLabel && hasTimes(other)));
+      !hasTimesBesideDates);
   const owners = assignRows(
     spans,
     rows.filter((row) => !isAboveFirstDay(row)).map(({ index }) => index),
   );
 
+  // Where a day is missing, a line that is neither a name nor a time is its misread heading.
+  const labelsBeforeGap = new Set(
+    listPairs(labels)
+      .flatMap(([first, second]) => (getDayStep(first, second) > 1 ? first : []))
+      .concat(labels.slice(-1)),
+  );
+  const isUnreadHeading = ({ cells: rowCells, hasOwnLabel }: Row) => {
+    const fragments = rowCells.flatMap(classifier.readCell);
+    return (
+      !hasOwnLabel &&
+      rowCells.length <= 2 &&
+      fragments.some(
+        ({ kind, text, line }) =>
+          isRecognized(line) && (kind === "illegible" || /\p{L}{3}.*\d$/u.test(text)),
+      ) &&
+      !fragments.some((fragment) => isDefiniteTime(fragment) || isMemberName(fragment))
+    );
+  };
+  const replacements = new Map<DayLabel, DayLabel>();
   let endedLabel: DayLabel | undefined;
   for (const row of rows) {
     const owner = owners.get(row.index);
@@ -125,11 +153,15 @@ function listDatedRows(
       const marginText = row.cells.find(({ column }) => column === dateColumn)?.text ?? "";
       const isUnreadDate =
         /\d/.test(marginText) && row.cells.length > 1 && !classifier.findField(marginText);
-      if (isUnreadDate && row.cells.some(({ lines }) => lines.some((line) => line.confidence < 1)))
+      if (isUnreadDate && row.cells.some(({ lines }) => lines.some(isRecognized)))
         row.label = { ...UNREAD_LABEL };
     }
-    if (label !== endedLabel)
-      row.label = owner.isCertain ? label : { ...label, confidence: UNCERTAIN_OWNER_CONFIDENCE };
+    if (!isInMargin && labelsBeforeGap.has(label) && isUnreadHeading(row))
+      replacements.set(label, { ...UNREAD_LABEL });
+    if (label === endedLabel) continue;
+    row.label =
+      replacements.get(label) ??
+      (owner.isCertain ? label : { ...label, confidence: UNCERTAIN_LABEL_CONFIDENCE });
   }
   return rows;
 }

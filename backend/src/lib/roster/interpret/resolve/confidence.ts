@@ -1,5 +1,6 @@
 import { LOW_CONFIDENCE_THRESHOLD } from "@rotapin/core/limits";
 import type { Uncertainty } from "@rotapin/core/schemas/roster";
+import { isTruncated } from "../../grammar/times";
 import { groupBy, maxBy } from "../collections";
 import { isRecognized } from "../grid";
 import type { ShiftTimes } from "./meridiem";
@@ -33,6 +34,11 @@ function rescale(value: number, minTrusted: number): number {
 export function createAssessor(shifts: Shift[]): (shift: Shift) => Assessment {
   const totals = checkTotals(shifts);
   const shiftsByTimes = groupBy(shifts, ({ times }) => getTimesKey(times));
+  // A name whose shifts overlap on several days probably stands for two people.
+  const overlapsByPerson = groupBy(
+    shifts.filter((shift) => shift.overlapsOtherShift),
+    ({ person }) => person.match,
+  );
   const countRepeats = (times: ShiftTimes) => shiftsByTimes.get(getTimesKey(times))?.length ?? 0;
 
   return (shift) => {
@@ -68,10 +74,18 @@ export function createAssessor(shifts: Shift[]): (shift: Shift) => Assessment {
     if (times.end === null) ratings.push(["missingEnd", 0.55]);
     if (times.alternatives.length > 0) ratings.push(["ambiguousMeridiem", 0.5]);
     if (draft.conflict) ratings.push([draft.conflict, 0.5]);
-    if (start.isRepaired || end?.isRepaired || hasUnusualMinutes || shift.overlapsOtherShift)
+    if (
+      start.isSuspect ||
+      end?.isSuspect ||
+      (isFromOcr && isTruncated(draft.range)) ||
+      hasUnusualMinutes ||
+      shift.overlapsOtherShift
+    )
       ratings.push(["unclearTime", 0.6]);
     if (hasUnusualDuration && !isCode && !isTotaled) ratings.push(["unusualDuration", 0.6]);
-    if (!draft.isPersonCertain || !person.isLegible) ratings.push(["unclearName", 0.6]);
+    const isSharedName = (overlapsByPerson.get(person.match)?.length ?? 0) >= 4;
+    if (isSharedName || !draft.isPersonCertain || !person.isLegible)
+      ratings.push(["unclearName", 0.6]);
     if (!day.isCertain) ratings.push(["unclearDate", 0.58]);
     if (totals.get(shift) === false) ratings.push(["totalMismatch", 0.65]);
 

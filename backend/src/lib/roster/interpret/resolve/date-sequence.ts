@@ -102,6 +102,9 @@ export function resolveSequence(
   const starts = labels.slice(firstDatedIndex, firstDatedIndex + 3).flatMap((label, index) =>
     filterByOrder(label.readings, order)
       .flatMap((reading) =>
+        label.confidence < 1 ? [reading, { ...reading, year: undefined }] : reading,
+      )
+      .flatMap((reading) =>
         prior.referenceDates.flatMap((near) => expandReading(reading, near, 12)),
       )
       .map((date) => date - firstDatedIndex - index),

@@ -4,7 +4,7 @@ import { type DateOrder, getDateParts } from "../../grammar/dates";
 import type { BoundBlock } from "../bind/draft";
 import { countDistinct, getShare, listGroups, listPairs, maxBy, sumBy } from "../collections";
 import type { Day, DayLabel } from "../layout/block";
-import { getDayStep, hasDay } from "../layout/day-labels";
+import { getDayStep, hasDay, hasMonth } from "../layout/day-labels";
 import { createStartPrior, type DateEvidence } from "./date-prior";
 import {
   AMBIGUITY_MARGIN,
@@ -91,7 +91,9 @@ function resolveWeekdays(
   const start = maxBy(starts, (candidate) => -prior.getCost(candidate)) ?? evidence.today;
   const isSupported =
     prior.getSupport(start) > Math.max(prior.getSupport(start - 7), prior.getSupport(start + 7));
-  const isImminent = start >= evidence.today && start - evidence.today <= MAX_CERTAIN_LEAD_DAYS;
+  const hasUnusedTitle = run.periods.some(({ period }) => period.kind !== "week");
+  const isImminent =
+    !hasUnusedTitle && start >= evidence.today && start - evidence.today <= MAX_CERTAIN_LEAD_DAYS;
   const isCertain = evidence.expectedStarts.includes(start)
     ? isPreviousCertain
     : isSupported || isImminent;
@@ -109,6 +111,8 @@ function resolveRuns(runs: Run[], today: number, order: DateOrder) {
   let previous: { run: Run; first: ResolvedDay; last: ResolvedDay } | undefined;
   for (const run of runs) {
     const labels = run.days.map(({ label }) => label);
+    // One bare number among weekday names is more likely a stray mark than a date.
+    const isDated = labels.some(hasMonth) || getShare(labels, hasDay) > 0.2;
     const evidence: DateEvidence = { today, order, periods: run.periods, expectedStarts: [] };
     if (previous) {
       const { first, last } = previous;
@@ -120,13 +124,13 @@ function resolveRuns(runs: Run[], today: number, order: DateOrder) {
       const previousPersonDays = new Set(listPersonDays(previous.run));
       const repeatsPeople =
         getShare(listPersonDays(run), (key) => previousPersonDays.has(key)) > 0.3;
-      evidence.expectedStarts = labels.some(hasDay)
+      evidence.expectedStarts = isDated
         ? [first.date, ...nextStarts]
         : repeatsPeople
           ? nextStarts
           : [first.date];
     }
-    const sequence = labels.some(hasDay)
+    const sequence = isDated
       ? resolveSequence(labels, run.isList, evidence)
       : resolveWeekdays(run, evidence, previous?.first.isCertain ?? false);
     cost += sequence.cost;

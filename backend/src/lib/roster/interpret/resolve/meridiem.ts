@@ -47,8 +47,14 @@ export function getDurationMinutes(start: number, end: number): number {
 
 function getDurationCost(minutes: number): number {
   const hours = minutes / 60;
-  if (hours < 3) return (3 - hours) * 0.8;
-  return hours <= 12.5 ? Math.max(0, hours - 10) * 0.2 : Math.min(7, hours - 11.5);
+  if (hours < 3) return (3 - hours) * 0.5;
+  return hours <= 12.5 ? Math.max(0, hours - 10) * 0.2 : Math.min(7, hours - 10.5);
+}
+
+function getDayPartCost(dayPart: DayPart, startHour: number): number {
+  if (dayPart === "morning") return startHour >= 15 ? 5 : 0;
+  // A late shift can start before noon.
+  return startHour >= 1 && startHour < (dayPart === "night" ? 13 : 10) ? 6 : 0;
 }
 
 function listReadings(
@@ -61,7 +67,14 @@ function listReadings(
   const listOptions = (clock: Clock) => {
     const literal = { minutes: toMinutes(clock), cost: 0 };
     if (isUnambiguous(clock)) return [literal];
-    if (is24Hour && clock.notation === "padded") return [literal];
+    if (
+      is24Hour &&
+      (clock.notation === "padded" ||
+        (clock === range.start &&
+          (range.end?.hour ?? 0) > 12 &&
+          range.end?.notation !== "resolved"))
+    )
+      return [literal];
     return [
       literal,
       {
@@ -88,7 +101,7 @@ function listReadings(
       cost:
         startCost +
         end.cost +
-        (END_COSTS[Math.floor(end.minutes / 60)] ?? 0) +
+        (END_COSTS[Math.floor(end.minutes / 60)] ?? 0) * (end.minutes > start.minutes ? 0.5 : 1) +
         getDurationCost(getDurationMinutes(start.minutes, end.minutes)),
     }));
   });
@@ -116,7 +129,11 @@ export function createMeridiemResolver(
   const unmarkedRanges = sheetRanges.filter((range) =>
     listClocks(range).every(({ notation }) => notation !== "resolved"),
   );
+  // "9-5" shows that the sheet mixes both clocks.
+  const is12Hour = ({ start, end }: PrintedRange) =>
+    end?.notation === "plain" && start.hour <= 12 && end.hour > 0 && end.hour < start.hour;
   const uses24HourClock =
+    getShare(unmarkedRanges, is12Hour) < 0.05 &&
     getShare(unmarkedRanges, (range) => listClocks(range).some(isUnambiguous)) >= 0.3;
   const pastTimes = pastShifts.map(({ start, end, memberId }) => ({
     start: toMinutes(createResolvedClock(start)),
@@ -151,17 +168,9 @@ export function createMeridiemResolver(
     const getEvidenceCost = (times: ShiftTimes) => {
       const { start, end } = times;
       const minutesOutside = Math.max(0, opening - start) + Math.max(0, getEnd(times) - closing);
-      const contradictsDayPart =
-        dayPart === "morning"
-          ? start >= 15 * 60
-          : dayPart === "evening" && start < NOON && start >= 60;
       return (
         (hasWorkingHours ? Math.min(1.5, (0.35 * minutesOutside) / 60) : 0) +
-        (contradictsDayPart
-          ? start >= 10 * 60 && start < NOON && (end ?? 0) > 19 * 60
-            ? 1
-            : 4.5
-          : 0) +
+        (dayPart ? getDayPartCost(dayPart, start / 60) : 0) +
         (earliestStart !== undefined && start < earliestStart ? 3 : 0) +
         (isFollowed && start >= 16 * 60 ? 2.5 : 0) -
         (knownStarts.has(start) ? 0.5 : 0) -

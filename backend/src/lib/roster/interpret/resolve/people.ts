@@ -3,7 +3,7 @@ import { getNameKey } from "@rotapin/core/names/normalize";
 import { distance } from "fastest-levenshtein";
 import type { PersonMatch, RosterContext } from "../../types";
 import type { PrintedName } from "../bind/draft";
-import { groupBy, maxBy, memoize } from "../collections";
+import { getShare, groupBy, maxBy, memoize } from "../collections";
 import type { Lexicon } from "../lexicon";
 
 export interface ResolvedPerson {
@@ -23,23 +23,45 @@ const MIN_MATCHED_CONFIDENCE = 0.3;
 const MIN_LONG_NAME_LENGTH = 10;
 const MAX_RAW_NAME_LENGTH = 100;
 
-/** Replaces the characters that OCR confuses with letters where a name cannot contain them. */
-function repairLetters({ text, confidence }: PrintedName): string {
-  if (confidence === 1) return text;
-  return text
-    .replace(/(?<=^| )l(?=\p{Ll}{2}|\.?$)/gu, "I")
-    .replace(/(?<=\p{Ll})[I1](?=\p{Ll})|(?<=^\p{Lu})I(?=\p{Ll})/gu, (match, index: number) =>
-      index < 4 ? "l" : match,
-    )
+const FINAL_INITIAL_PATTERN = /(?: \p{L}|\p{Ll}\p{Lu})\.?$/u;
+
+/**
+ * Corrects the characters that OCR confuses. `endsWithInitial` tells that the sheet's names have
+ * the form "Oscar I", in which OCR also loses the space.
+ */
+function repairName(text: string, endsWithInitial: boolean, lexicon: Lexicon): string {
+  const repaired = text
+    .replace(/^t(?=u)/, "Ł")
+    .replace(/(?<=\p{L}{2}[aeiou])B(?=\p{Ll})/gu, text.includes(" ") ? "ß" : "B")
+    .replace(/(?<=^| )l(?=\p{Ll}{2}|\.)|(?<=^\p{Lu}+)l(?=,|\p{Lu}{2})/gu, "I")
+    .replace(/(?<=\p{Ll})1(?=\p{Ll})|(?<=^\p{Lu}\p{Ll}{0,2})I(?=\p{Ll})/gu, "l")
     .replace(/(?<=\p{Ll})0(?=\p{L})/gu, "o")
-    .replace(/(?<!\d)0(?=\p{L}|\.?$)/gu, "O");
+    .replace(/(?<!\d)0(?=\p{L})/gu, "O");
+  const withInitial = repaired
+    .replace(/(?<=\p{L}{2}) ?[l1]\.?$/u, " I")
+    .replace(/(?<=\p{L}{2}) ?0\.?$/u, " O")
+    .replace(/(?<=^\p{L}{3,})[cksuvwxzop]\.?$/u, (letter) => ` ${letter.toUpperCase()}`);
+  // The OCR model has no ß or Ł.
+  const variants = [
+    text,
+    repaired,
+    repaired.replace(/(?<=\p{Ll})B/gu, "ß"),
+    repaired.replace(/(?<=^| )t/g, "Ł"),
+  ];
+  return endsWithInitial && withInitial !== repaired
+    ? withInitial
+    : (variants.find(lexicon.isMember) ?? repaired);
 }
 
 /** Matches the printed names of a document to members, treating OCR variants as one person. */
 export function resolvePeople(names: PrintedName[], context: RosterContext, lexicon: Lexicon) {
   const getKey = memoize(getNameKey);
-  const getText = (name: PrintedName) =>
-    lexicon.findMembers(name.text).isExact ? name.text : repairLetters(name);
+  const endsWithInitial = getShare(names, ({ text }) => FINAL_INITIAL_PATTERN.test(text)) > 0.6;
+  const getRepairedText = memoize((text: string) =>
+    lexicon.findMembers(text).isExact ? text : repairName(text, endsWithInitial, lexicon),
+  );
+  const getText = ({ text, confidence }: PrintedName) =>
+    confidence === 1 ? text : getRepairedText(text);
   const spellings = [...groupBy(new Set(names), (name) => getKey(getText(name)))].map(
     ([key, group]) => {
       const best = maxBy(
@@ -61,7 +83,12 @@ export function resolvePeople(names: PrintedName[], context: RosterContext, lexi
   const unprintedMembers = context.members.filter(({ id }) => !printedMemberIds.has(id));
 
   const correctSpelling = ({ key, text, confidence, count }: (typeof spellings)[number]) => {
-    if (confidence >= CONFIDENT_SPELLING || confidence === 0 || lexicon.isMember(text)) return text;
+    if (
+      confidence >= (count > 2 ? MIN_UNMATCHED_CONFIDENCE : CONFIDENT_SPELLING) ||
+      confidence === 0 ||
+      lexicon.isMember(text)
+    )
+      return text;
     const isNear = (otherKey: string) =>
       key.length >= 3 && distance(key, otherKey) <= (key.length >= MIN_LONG_NAME_LENGTH ? 2 : 1);
     const candidates = [
