@@ -1,0 +1,140 @@
+import { parseLeadingDate } from "@rotapin/backend/lib/roster/grammar/dates";
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+import { formatRows, readPhotoTable, readTable } from "./support/tables";
+
+const LOCALES = "en-GB en-US de es fr it pt nl pl sv da nb fi cs hu ro el hr tr uk ru lt".split(
+  " ",
+);
+
+describe("parseLeadingDate", () => {
+  it("reads back any date as Intl formats it in European languages", () => {
+    const anyDate = fc.date({
+      min: new Date("2020-01-01"),
+      max: new Date("2030-12-31"),
+      noInvalidDate: true,
+    });
+    const property = fc.property(
+      anyDate,
+      fc.constantFrom(...LOCALES),
+      fc.constantFrom("full", "long", "medium", "short"),
+      (date, locale, dateStyle) => {
+        const text = date
+          .toLocaleDateString(locale, { dateStyle, timeZone: "UTC" })
+          .replace(/\s/g, " ");
+        const expected = {
+          year: date.getUTCFullYear(),
+          month: date.getUTCMonth() + 1,
+          day: date.getUTCDate(),
+        };
+        expect(parseLeadingDate(text)?.readings, text).toContainEqual(
+          expect.objectContaining(expected),
+        );
+      },
+    );
+    fc.assert(property, { seed: 1, numRuns: 1500 });
+  });
+
+  it.each(["9-5", "9:30", "12.30", "9am", "Anna", "31/31", "0900-1700"])("rejects %s", (text) => {
+    expect(parseLeadingDate(text)).toBeNull();
+  });
+
+  it("leaves a time range after a weekday unread", () => {
+    expect(parseLeadingDate("Mon 9-5")).toMatchObject({ readings: [], rest: "9-5" });
+  });
+});
+
+describe("the first date of a grid", () => {
+  const readFirstRow = (title, header, context) =>
+    readTable(`${title}\nName|${header}\nAnna Berg|9-5|9-5|9-5`, context).rows[0];
+
+  it.each([
+    ["Week of March 15, 2027", "Mon|Tue|Wed", "2027-03-15"],
+    ["w/c 15th Mar", "Mon|Tue|Wed", "2027-03-15"],
+    ["Week ending|21/03/2027", "Mon|Tue|Wed", "2027-03-15"],
+    ["March 15-21", "Mon|Tue|Wed", "2027-03-15"],
+    ["Semana del 15 al 21 de marzo", "Lun|Mar|Mié", "2027-03-15"],
+    ["Dienstplan KW 11", "Montag|Dienstag|Mittwoch", "2027-03-15"],
+    ["15.03. - 21.03.2027|Stand: 02.03.2027", "Montag|Dienstag|Mittwoch", "2027-03-15"],
+    ["Printed 01/03/2027", "Mon|Tue|Wed", "2027-03-08"],
+    ["Rota", "Thu 1|Fri 2|Sat 3", "2027-04-01"],
+    ["Rota", "04/01|04/02|04/03", "2027-04-01"],
+    ["Rota", "01/04|02/04|03/04", "2027-04-01"],
+    ["Rota", "Mar 9|Mar 10|Mar 11", "2027-03-09"],
+    ["Turnos", "Mar 6|Mié 7|Jue 8", "2027-04-06"],
+    ["Rooster", "ma 8-3|di 9-3|wo 10-3|do 11-3", "2027-03-08"],
+    ["Schema", "27-03-08|27-03-09|27-03-10", "2027-03-08"],
+    ["January 2024", "Mon 1|Tue 2|Wed 3", "2024-01-01"],
+  ])("under %s and %s is %s", (title, header, date) => {
+    expect(readFirstRow(title, header)).toMatchObject({ date, uncertainty: null });
+  });
+
+  it("is flagged when only weekdays are printed and the week is in progress", () => {
+    expect(readFirstRow("Rota", "Mon|Tue|Wed", { today: "2027-03-09" }).uncertainty).toMatchObject({
+      reason: "unclearDate",
+      alternatives: [{ date: "2027-03-08" }, { date: "2027-03-22" }],
+    });
+  });
+
+  it("is flagged when its weekday contradicts it", () => {
+    expect(readFirstRow("Rota", "Mon 09/03/2027|Tue 10/03/2027|Wed 11/03/2027")).toMatchObject({
+      date: "2027-03-09",
+      uncertainty: { reason: "unclearDate", alternatives: [{ date: "2027-03-08" }] },
+    });
+  });
+});
+
+describe("the dates of a sheet", () => {
+  it("cross New Year without a printed year", () => {
+    const table =
+      "|Tue 29 Dec|Wed 30 Dec|Thu 31 Dec\nAnna|||9-5\n|Fri 1 Jan|Sat 2 Jan|Sun 3 Jan\nAnna|9-5";
+    expect(readTable(table, { today: "2026-12-20" }).rows.map(({ date }) => date)).toEqual([
+      "2026-12-31",
+      "2027-01-01",
+    ]);
+  });
+
+  it("advance by a week where a table without dates repeats its people", () => {
+    const week = "|Mon|Tue|Wed\nAnna|9-5";
+    expect(formatRows(readTable(`${week}\n${week}`))).toEqual([
+      "Anna 03-08 09:00-17:00",
+      "Anna 03-15 09:00-17:00",
+    ]);
+  });
+
+  it("stay in one week where the next table has other people", () => {
+    const table = "|Mon|Tue|Wed\nAnna|9-5\n|Mon|Tue|Wed\nBen|9-5";
+    expect(formatRows(readTable(table))).toEqual([
+      "Anna 03-08 09:00-17:00",
+      "Ben 03-08 09:00-17:00",
+    ]);
+  });
+
+  it.each(["Wed 18/3{0.4}", "W#d{0.2}", ""])(
+    "restore the misread heading %j from its neighbors",
+    (heading) => {
+      const table = `|Mon 8/3|Tue 9/3|${heading}|Thu 11/3|Fri 12/3\nAnna|||9-5`;
+      expect(formatRows(readPhotoTable(table))).toEqual(["Anna 03-10 09:00-17:00"]);
+    },
+  );
+
+  it("flag the rows under a list heading that is illegible", () => {
+    const table = "Monday 8 March\nAnna 9-5\nTvcsbav 9{0.3}\nBen 9-5\nWednesday 10 March\nCara 9-5";
+    expect(formatRows(readPhotoTable(table))).toContain("Ben 03-09 09:00-17:00 unclearDate");
+  });
+
+  it.each([
+    ["Europe/London", "2027-05-04"],
+    ["America/Chicago", "2027-04-05"],
+  ])("follow the order of %s when nothing else decides", (timezone, date) => {
+    expect(readTable("Name|Date|Shift\nAnna|04/05/2027|9-5", { timezone }).rows[0].date).toBe(date);
+  });
+
+  it("include days on which nobody works", () => {
+    expect(readTable("|Mon 8|Tue 9|Wed 10\nAnna|9-5").dates).toEqual([
+      "2027-03-08",
+      "2027-03-09",
+      "2027-03-10",
+    ]);
+  });
+});

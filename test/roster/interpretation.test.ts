@@ -1,0 +1,244 @@
+import { uncertaintySchema } from "@rotapin/core/schemas/roster";
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+import { GRID_LAYOUTS } from "./support/grid-layouts";
+import { LIST_LAYOUTS } from "./support/list-layouts";
+import { formatRows, parseSheet, readPhotoTable, readSheets, readTable } from "./support/tables";
+
+const HEADER = "Name|Mon 8|Tue 9|Wed 10";
+const readCell = (text, context) => readTable(`${HEADER}\nAnna|${text}`, context);
+
+describe("a cell", () => {
+  it("can hold a split shift", () => {
+    expect(formatRows(readCell("10-2 / 6-10"))).toEqual([
+      "Anna 03-08 10:00-14:00",
+      "Anna 03-08 18:00-22:00",
+    ]);
+  });
+
+  it("gives its role and its place on the sheet", () => {
+    expect(readCell("9-5⏎Shift Lead").rows).toMatchObject([
+      { roleLabel: "Shift Lead", rawText: "9-5", cellReference: "B2" },
+    ]);
+  });
+
+  it("is flagged with the other reading when am or pm stays open", () => {
+    expect(readCell("6-12").rows).toMatchObject([
+      {
+        start: "06:00",
+        uncertainty: {
+          reason: "ambiguousMeridiem",
+          alternatives: [{ start: "18:00", end: "00:00" }],
+        },
+      },
+    ]);
+  });
+
+  it("takes am or pm from the team's past shifts", () => {
+    const pastShifts = [{ memberId: null, start: "18:00", end: "00:00" }];
+    expect(formatRows(readCell("6-12", { pastShifts }))).toEqual(["Anna 03-08 18:00-00:00"]);
+  });
+
+  it("takes am or pm from its row's label", () => {
+    expect(formatRows(readTable("||Mon 8|Tue 9|Wed 10\nAnna|NIGHT|7-11"))).toEqual([
+      "Anna 03-08 19:00-23:00",
+    ]);
+  });
+
+  it("has no end when it ends with an unknown word", () => {
+    expect(readCell("5-close").rows).toMatchObject([
+      { start: "17:00", end: null, endWord: "close", uncertainty: { reason: "missingEnd" } },
+    ]);
+  });
+
+  it("ends at the remembered time of a word", () => {
+    expect(formatRows(readCell("5-Close", { timeWords: { close: "23:30" } }))).toEqual([
+      "Anna 03-08 17:00-23:30",
+    ]);
+  });
+
+  it.each([
+    ["845-17015", "unclearTime"],
+    ["9:00-17:30{0.3}", "unclearTime"],
+    ["1500-2{0.99}", "unclearTime"],
+    ["06:00-23:00", "unusualDuration"],
+    ["~9-5⏎10-6", "struckOut"],
+  ])("with %s is flagged as %s", (text, reason) => {
+    expect(readCell(text).rows).toMatchObject([{ uncertainty: { reason } }]);
+  });
+
+  it.each([
+    ["N", "unknownCode"],
+    ["T/L", "unknownCode"],
+    ["97#-%{0.3}", "illegible"],
+    ["{0}", "illegible"],
+    ["~9-5", "struckOut"],
+  ])("with %s is reported as %s", (text, kind) => {
+    const legend = { L: { start: "14:00", end: "22:00" } };
+    expect(readCell(text, { legend })).toMatchObject({
+      rows: [],
+      unreadCells: [{ kind, rawName: "Anna", date: "2027-03-08" }],
+    });
+  });
+
+  it.each(["OFF", "-", "A/L", "Holiday 9-5", "Urlaub", "U"])(
+    "with %s is neither a shift nor a question",
+    (text) => {
+      expect(readCell(text, { legend: { U: null } })).toMatchObject({
+        rows: [],
+        unreadCells: [],
+        people: [{ rawName: "Anna" }],
+      });
+    },
+  );
+
+  it("uses the printed legend in preference to the remembered one", () => {
+    const result = readCell("N\nN = Night 11-7", {
+      legend: { N: { start: "21:00", end: "07:00" } },
+    });
+    expect(formatRows(result)).toEqual(["Anna 03-08 23:00-07:00"]);
+  });
+
+  it("uses another OCR reading when the first one is not a time", () => {
+    const sheet = parseSheet(`${HEADER}\nAnna|9:80-17:00{0.5}`);
+    sheet.tables[0].cells.at(-1).lines[0].alternatives = [{ text: "9:30-17:00", confidence: 0.4 }];
+    expect(formatRows(readSheets([sheet]))).toEqual(["Anna 03-08 09:30-17:00 unclearTime"]);
+  });
+});
+
+describe("a sheet", () => {
+  it("flags the person whose hours differ from the printed total", () => {
+    const table = `${HEADER}|Total\nAnna|9-5|||7.5\nBen|9-4|||6.5\nCara|8-5|||8.5\nDev|9-3|||7.5`;
+    expect(formatRows(readTable(table)).filter((row) => row.includes("totalMismatch"))).toEqual([
+      "Dev 03-08 09:00-15:00 totalMismatch",
+    ]);
+  });
+
+  it("gives an unlabeled row to the person above it", () => {
+    expect(formatRows(readCell("9-12\n|14-18"))).toEqual([
+      "Anna 03-08 09:00-12:00",
+      "Anna 03-08 14:00-18:00",
+    ]);
+  });
+
+  it("leaves a row of open shifts unassigned", () => {
+    expect(formatRows(readCell("9-5\nOpen shifts|2-10"))).toEqual([
+      "03-08 14:00-22:00",
+      "Anna 03-08 09:00-17:00",
+    ]);
+  });
+
+  it("reports the shifts of a name that is struck out", () => {
+    expect(readCell("OFF\n~Ben|9-5")).toMatchObject({
+      rows: [],
+      unreadCells: [{ kind: "struckOut", rawName: "Ben" }],
+    });
+  });
+
+  it("reports the shifts of a grid whose dates are cut off", () => {
+    expect(readPhotoTable("Anna|9-5|OFF\nBen|OFF|2-10").unreadCells).toMatchObject([
+      { rawName: "Anna", date: null },
+      { rawName: "Ben", date: null },
+    ]);
+  });
+
+  it("asks for the times of a band that has only a name", () => {
+    expect(readTable("|Mon 8|Tue 9|Wed 10\nEarly|Anna\nLate||Ben").unreadCells).toMatchObject([
+      { kind: "unknownCode", rawText: "Early", rawName: "Anna" },
+      { kind: "unknownCode", rawText: "Late", rawName: "Ben" },
+    ]);
+  });
+
+  it("separates the names that share a cell", () => {
+    const { rows } = readTable("|Mon 8|Tue 9|Wed 10\n9-5|Anna, Ben & Dev|Cara / Eli");
+    expect(rows.map(({ rawName }) => rawName)).toEqual(["Anna", "Ben", "Dev", "Cara", "Eli"]);
+  });
+
+  it("joins the hourly slots of one person", () => {
+    const table = "|Mon 8|Tue 9|Wed 10\n11:00|Anna\n12:00|Anna\n1:00|Anna, Ben\n2:00|Ben";
+    expect(formatRows(readTable(table))).toEqual([
+      "Anna 03-08 11:00-14:00",
+      "Ben 03-08 13:00-15:00",
+    ]);
+  });
+
+  it("reads one day from its title", () => {
+    const table =
+      "Daily lineup for Monday 8 March 2027\nName|Start|End\nAnna|9:00|17:00\nBen|14:00|22:00";
+    expect(formatRows(readTable(table))).toEqual([
+      "Anna 03-08 09:00-17:00",
+      "Ben 03-08 14:00-22:00",
+    ]);
+  });
+
+  it("expands a range of weekdays", () => {
+    expect(readTable("Anna: Mon-Wed 9-5, Sat 10-2").rows.map(({ date }) => date.slice(8))).toEqual([
+      "08",
+      "09",
+      "10",
+      "13",
+    ]);
+  });
+
+  it("for one person takes the name from its title", () => {
+    const table =
+      "Schedule for Anna Berg\nMon 8 Mar|9:00 AM - 5:00 PM|Harbour Street\nTue 9 Mar|Not scheduled";
+    expect(formatRows(readTable(table))).toEqual(["Anna Berg 03-08 09:00-17:00"]);
+  });
+
+  it("for one person can have no name", () => {
+    const table = "date|start|end\n2027-03-08|07:00|16:00\n2027-03-09|08:00|16:00";
+    expect(formatRows(readTable(table))).toEqual(["03-08 07:00-16:00", "03-09 08:00-16:00"]);
+  });
+
+  it("keeps the times in a notes column as a note", () => {
+    const table = "Name|Date|Shift|Notes\nAnna|8/3/2027|9-5|Dentist 6-7pm";
+    expect(readTable(table).rows).toMatchObject([{ start: "09:00", notes: "Dentist 6-7pm" }]);
+  });
+
+  it("applies a remembered name", () => {
+    const { rows } = readTable(`${HEADER}\nChef|9-5`, { nameAliases: { chef: "Ben Cole" } });
+    expect(rows).toMatchObject([{ rawName: "Chef", memberId: "Ben Cole", uncertainty: null }]);
+  });
+
+  it.each([
+    [
+      "opening hours",
+      "The Tin Heron\nOpening hours\nMonday|9:30-20:00\nTuesday|8:00-20:00\nWednesday|8:00-20:00",
+    ],
+    [
+      "untitled opening hours",
+      "Bäckerei Huber\nMo-Fr|7:00-18:00\nSamstag|7:00-13:00\nSonntag|geschlossen",
+    ],
+    ["a menu", "Lunch, Mon-Fri 12-3\nSunday roast|13.00\nWings (6-8 pieces)|16.00"],
+    [
+      "a class timetable",
+      "|Monday|Tuesday|Wednesday\n9:00-10:00|Yoga|Spin|Pilates\n10:00-11:00|Zumba|Yoga|Spin",
+    ],
+  ])("with %s has no rows", (_, table) => {
+    expect(readPhotoTable(table)).toMatchObject({ rows: [], unreadCells: [] });
+  });
+
+  it("of shuffled cells yields only valid rows", () => {
+    const texts = Object.values({ ...GRID_LAYOUTS, ...LIST_LAYOUTS });
+    const cell = fc.constantFrom(...new Set(texts.flatMap((text) => text.split(/[|\n]/))));
+    const property = fc.property(
+      fc.constantFrom(...texts),
+      fc.array(fc.tuple(fc.nat(), cell)),
+      fc.constantFrom(readTable, readPhotoTable),
+      (text, edits, read) => {
+        const parts = text.split(/([|\n])/);
+        for (const [index, replacement] of edits)
+          parts[(2 * index) % (parts.length + 1)] = replacement;
+        for (const row of read(parts.join("")).rows) {
+          uncertaintySchema.parse({
+            reason: "unclearTime",
+            alternatives: [row, ...(row.uncertainty?.alternatives ?? [])],
+          });
+          expect(row.uncertainty === null).toBe(row.confidence >= 0.7);
+        }
+      },
+    );
+    fc.assert(property, { seed: 1, numRuns: 400 });
+  });
+});

@@ -1,0 +1,67 @@
+import { createSheet } from "@rotapin/backend/lib/roster/files/cells";
+import { interpretDocument } from "@rotapin/backend/lib/roster/interpret/index";
+
+/** A London team that uploads on Friday 5 March 2027. Each member's id is their name. */
+export function createContext({
+  members = ["Anna Berg", "Ben Cole", "Cara Diaz"],
+  ...overrides
+} = {}) {
+  return {
+    today: "2027-03-05",
+    timezone: "Europe/London",
+    members: members.map((displayName) => ({ id: displayName, displayName })),
+    ...overrides,
+  };
+}
+
+/**
+ * Builds a sheet from text in which "|" separates cells and "⏎" separates the lines of a cell.
+ * A line that starts with "~" is struck out, and a suffix such as "{0.4}" sets its OCR confidence.
+ */
+export function parseSheet(text, { confidence = 1, name = null } = {}) {
+  const cells = text
+    .trim()
+    .split("\n")
+    .flatMap((row, rowIndex) =>
+      row.split("|").map((cell, columnIndex) => ({
+        rowIndex,
+        columnIndex,
+        rowSpan: 1,
+        columnSpan: 1,
+        text: cell.trim().replaceAll("⏎", "\n"),
+      })),
+    );
+  const sheet = createSheet(
+    name,
+    cells.filter((cell) => cell.text),
+  );
+  for (const line of sheet.tables[0].cells.flatMap(({ lines }) => lines)) {
+    const [, strikeMark, lineText, lineConfidence] = /^(~?)(.*?)(?:\{([\d.]+)\})?$/.exec(line.text);
+    Object.assign(line, {
+      text: lineText,
+      isStruckOut: strikeMark === "~",
+      confidence: Number(lineConfidence ?? confidence),
+    });
+  }
+  return sheet;
+}
+
+export function readSheets(sheets, context) {
+  return interpretDocument({ sheets, pageImages: [] }, createContext(context));
+}
+
+/** Interprets `text` as a spreadsheet. */
+export const readTable = (text, context) => readSheets([parseSheet(text)], context);
+
+/** Interprets `text` as the OCR output of a photo. */
+export const readPhotoTable = (text, context) =>
+  readSheets([parseSheet(text, { confidence: 0.98 })], context);
+
+/** Formats each row as "Anna 03-08 09:00-17:00", followed by its reason if it is flagged; sorted. */
+export function formatRows({ rows }) {
+  return rows
+    .map(({ rawName, date, start, end, uncertainty }) =>
+      `${rawName} ${date.slice(5)} ${start}-${end ?? "?"} ${uncertainty?.reason ?? ""}`.trim(),
+    )
+    .sort();
+}

@@ -1,0 +1,99 @@
+import { repairDigits, scanTimes } from "@rotapin/backend/lib/roster/grammar/times";
+import { createMeridiemResolver } from "@rotapin/backend/lib/roster/interpret/resolve/meridiem";
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+
+const pad = (value) => String(value).padStart(2, "0");
+const formatMinutes = (minutes) =>
+  minutes === null ? "?" : `${pad(Math.floor(minutes / 60))}:${pad(minutes % 60)}`;
+
+function readRanges(text) {
+  const ranges = scanTimes(text).flatMap((token) => token.range ?? []);
+  const resolveTimes = createMeridiemResolver(ranges);
+  return ranges
+    .map((range) => resolveTimes(range))
+    .map(({ start, end }) => `${formatMinutes(start)}-${formatMinutes(end)}`);
+}
+
+const CLOCK_FORMATS = [
+  (hour, minute) => `${pad(hour)}:${pad(minute)}`,
+  (hour, minute) => `${pad(hour)}.${pad(minute)}`,
+  (hour, minute) => `${pad(hour)}${pad(minute)}`,
+  (hour, minute) => `${hour}:${pad(minute)}:00`,
+  (hour, minute) => `${hour}h${minute ? pad(minute) : ""}`,
+  (hour, minute) => `${hour % 12 || 12}:${pad(minute)} ${hour < 12 ? "AM" : "PM"}`,
+  (hour, minute) => `${hour % 12 || 12}.${pad(minute)} ${hour < 12 ? "a.m." : "p.m."}`,
+  (hour, minute) => `${hour % 12 || 12}${minute ? pad(minute) : ""}${hour < 12 ? "a" : "p"}`,
+];
+
+describe("scanTimes", () => {
+  it("reads back any shift that includes 13:00, in any notation", () => {
+    const createTime = (minHour, maxHour) =>
+      fc.integer({ min: minHour * 12, max: maxHour * 12 }).map((steps) => steps * 5);
+    const connector = fc.constantFrom("-", " - ", " to ", " bis ", " à ", "~");
+    const property = fc.property(
+      createTime(5, 11),
+      createTime(13, 23),
+      fc.constantFrom(...CLOCK_FORMATS),
+      connector,
+      (start, end, format, separator) => {
+        const text = [start, end]
+          .map((minutes) => format(Math.floor(minutes / 60), minutes % 60))
+          .join(separator);
+        expect(readRanges(text)).toEqual([`${formatMinutes(start)}-${formatMinutes(end)}`]);
+      },
+    );
+    fc.assert(property, { seed: 1, numRuns: 2000 });
+  });
+
+  it("returns only valid clock times for any text", () => {
+    const text = fc.string({ unit: fc.constantFrom(..."0123456789:.-/ aphm?"), maxLength: 16 });
+    const property = fc.property(text, (line) => {
+      const clocks = scanTimes(line)
+        .flatMap(({ clock, range }) => [clock, range?.start, range?.end])
+        .filter(Boolean);
+      expect(clocks.filter(({ hour, minute }) => !(hour <= 24 && minute <= 59))).toEqual([]);
+    });
+    fc.assert(property, { seed: 1, numRuns: 2000 });
+  });
+
+  it.each([
+    ["9-5", ["09:00-17:00"]],
+    ["930-6", ["09:30-18:00"]],
+    ["2-4pm", ["14:00-16:00"]],
+    ["11-7am", ["23:00-07:00"]],
+    ["22:00-06:00", ["22:00-06:00"]],
+    ["16-24", ["16:00-00:00"]],
+    ["noon-midnight", ["12:00-00:00"]],
+    ["9.5-17.5", ["09:30-17:30"]],
+    ["de 9 a 17", ["09:00-17:00"]],
+    ["7-3MB", ["07:00-15:00"]],
+    ["06:45A-03:15P", ["06:45-15:15"]],
+    ["845-17015", ["08:45-17:15"]],
+    ["9-12,14-18", ["09:00-12:00", "14:00-18:00"]],
+    ["09:00-13:0017:00-21:00", ["09:00-13:00", "17:00-21:00"]],
+    ["Till 2 - 9:00-17:00", ["09:00-17:00"]],
+    ["5-close", ["17:00-?"]],
+    ["8-??", ["08:00-?"]],
+  ])("reads %s", (text, expected) => {
+    expect(readRanges(text)).toEqual(expected);
+  });
+
+  it.each(["555-0130", "212-555-1230", "2027-03-08", "2026-2027", "$9-$15", "25-30"])(
+    "finds no range in %s",
+    (text) => {
+      expect(readRanges(text)).toEqual([]);
+    },
+  );
+});
+
+describe("repairDigits", () => {
+  it.each([
+    ["l0:3O-I8:00", "10:30-18:00"],
+    ["3:3 0 t0 10", "3:30 to 10"],
+    ["26 0ctober", "26 October"],
+    ["Olli 9-5", "Olli 9-5"],
+  ])("turns %s into %s", (text, expected) => {
+    expect(repairDigits(text)).toBe(expected);
+  });
+});
