@@ -32,6 +32,8 @@ export default {
   theme: {
     colors: {
       transparent: "transparent",
+      // Tailwind's reset colors placeholders and empty inputs with this entry.
+      gray: { 400: "var(--color-muted)" },
       ...mapValues(colors.light, (_, name) => `var(--color-${name})`),
     },
     // Text is in rem and spacing in px: a larger browser font then scales only text, as on phones.

@@ -1,12 +1,12 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ErrorState } from "@/components/ui";
 import { ConfirmationHost } from "@/components/ui/ConfirmationHost";
+import { KeyboardProvider } from "@/components/ui/keyboard";
 import { ToastHost } from "@/components/ui/ToastHost";
 import { useNotificationSync } from "@/hooks/useNotificationSync";
 import { useOfflineSync } from "@/hooks/useOfflineSync";
@@ -42,26 +42,30 @@ function AppContent() {
   return (
     <>
       {isSignedIn && <SessionEffects />}
-      <RootNavigator />
+      <ErrorBoundary
+        fallbackRender={({ error, resetErrorBoundary }) => (
+          <ErrorState error={error} onRetry={resetErrorBoundary} />
+        )}
+      >
+        <RootNavigator />
+      </ErrorBoundary>
     </>
   );
 }
 
 export function App() {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <QueryClientProvider client={queryClient}>
-            <StatusBar style="light" />
-            <View className="flex-1 bg-canvas">
-              <AppContent />
-              <ConfirmationHost />
-              <ToastHost />
-            </View>
-          </QueryClientProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="light" />
+          <View className="flex-1 bg-canvas">
+            <AppContent />
+            <ConfirmationHost />
+            <ToastHost />
+          </View>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </SafeAreaProvider>
   );
 }

@@ -58,6 +58,20 @@ test("the cached schedule still opens 40 days later", async ({ page, context, se
   await expect(page.getByText(/^Last updated \w{3} \d+ \w{3}/)).toBeVisible();
 });
 
+test("old data is labelled while a stalled request has not failed yet", async ({
+  page,
+  context,
+  server,
+}) => {
+  await openCachedSchedule(page, server);
+
+  await context.route(/\/shifts\?/, () => {});
+  await page.clock.setSystemTime(Date.now() + 3_600_000);
+  await page.reload();
+
+  await expect(page.getByText("Updating…").locator("..")).toContainText("Last updated");
+});
+
 test("importing is disabled offline", async ({ page, context, server }) => {
   const { admin } = await createTeam(server);
   await openApp(page, admin);
@@ -127,6 +141,28 @@ test("an edit queued before a 401 is sent when the same user signs in again", as
   await signIn(page, server, member.contact);
 
   await expect.poll(() => admin.get(`/shifts/${shift.id}`)).toMatchObject({ roleLabel: "Bar" });
+});
+
+test("signing out warns about unsent edits and then deletes them", async ({
+  page,
+  context,
+  server,
+}) => {
+  const { team } = await openCachedSchedule(page, server);
+  await context.setOffline(true);
+  await getShiftCards(page).click();
+  await editOpenShift(page, "Role", "Terrace");
+  await getButton(page, "Back").click();
+  await page.getByRole("button", { name: team.name }).click();
+
+  await getButton(page, "Sign out").click();
+  await expect(page.getByRole("dialog")).toContainText("1 unsent shift edit");
+  await getButton(page.getByRole("dialog"), "Sign out").click();
+
+  await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(/Terrace|Kitchen/);
 });
 
 test("a removed member's device drops the team's data", async ({ page, server }) => {

@@ -1,8 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import type { Team } from "@rotapin/core/schemas/teams";
 import type { User } from "@rotapin/core/schemas/users";
-import { Platform } from "react-native";
-import { enableScreens } from "react-native-screens";
 import { LoadingState } from "@/components/ui";
 import { CurrentTeamContext } from "@/hooks/useCurrentTeam";
 import { useTeams } from "@/lib/queries/teams";
@@ -24,9 +22,6 @@ import { teamScreens } from "./features/team";
 import { linking } from "./linking";
 import { RootStack } from "./stack";
 import { TabNavigator } from "./TabNavigator";
-
-// This is the default on phones. In the browser it takes inactive tabs out of the focus order.
-if (Platform.OS === "web") enableScreens();
 
 /** The routes that exist at the user's stage of setup. */
 function renderScreens(user: User | undefined, team: Team | null) {

@@ -1,8 +1,17 @@
-import { useColorScheme } from "react-native";
+import { useSyncExternalStore } from "react";
+import { Appearance } from "react-native";
 import { colors, hues, type Hue, type Palette } from "./tokens";
 
+function subscribeToScheme(listener: () => void) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+const getSchemeName = () => (Appearance.getColorScheme() === "dark" ? "dark" : "light");
+
+// react-native-web's useColorScheme resubscribes on every render and can miss a change.
 function useSchemeName() {
-  return useColorScheme() === "dark" ? "dark" : "light";
+  return useSyncExternalStore(subscribeToScheme, getSchemeName);
 }
 
 /** The active palette, for props that take a color value instead of a class name. */

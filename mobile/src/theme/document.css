@@ -30,3 +30,12 @@ header :focus-visible {
 body img {
   display: inline-block;
 }
+
+/*
+ * Inactive screens keep their layout but leave the focus order. Under React Navigation's
+ * `display: none`, FlashList measures rows as 0 px, renders all of them and loses its scroll offset.
+ */
+[aria-hidden="true"]:has(main) {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,9 +1,9 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Gradient, Text } from "@/components/ui";
+import { KeyboardAwareScrollView } from "@/components/ui/keyboard";
 import { shadows } from "@/theme/tokens";
 import logo from "../../../assets/logo.png";
 

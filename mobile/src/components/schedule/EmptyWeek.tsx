@@ -1,14 +1,20 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Camera from "lucide-react-native/icons/camera";
 import Coffee from "lucide-react-native/icons/coffee";
+import { CopyLastWeekButton } from "@/components/planning/CopyLastWeekButton";
 import { Button, EmptyState } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { setMineOnly } from "@/lib/state/team-store";
 import { useRootNavigation } from "@/navigation/stack";
 
-/** `hasHiddenShifts` is true when the week is empty only because of "My shifts only". */
-export function EmptyWeek({ hasHiddenShifts }: { hasHiddenShifts: boolean }) {
+interface EmptyWeekProps {
+  weekStart: string;
+  /** True when the week is empty only because of "My shifts only". */
+  hasHiddenShifts: boolean;
+}
+
+export function EmptyWeek({ weekStart, hasHiddenShifts }: EmptyWeekProps) {
   const navigation = useRootNavigation();
   const isAdmin = useCurrentTeam().role === "admin";
   const isOnline = useIsOnline();
@@ -38,6 +44,7 @@ export function EmptyWeek({ hasHiddenShifts }: { hasHiddenShifts: boolean }) {
           onPress={() => navigation.navigate("ImportPhoto")}
         />
       )}
+      {isAdmin && <CopyLastWeekButton weekStart={weekStart} />}
     </EmptyState>
   );
 }

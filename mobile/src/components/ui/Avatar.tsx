@@ -41,7 +41,6 @@ export function Avatar({ userId, name, size = 32 }: Person & { size?: number }) 
   const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size * 0.37));
   return (
     <View
-      key="initials"
       aria-hidden
       className="items-center justify-center rounded-full"
       style={{ width: size, height: size, backgroundColor: hue.soft }}

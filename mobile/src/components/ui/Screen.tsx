@@ -1,12 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from "react-native-keyboard-controller";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { mergeClasses } from "@/lib/class-names";
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 
 /** Space between the caret and the keyboard or footer, enough for the field's error text. */

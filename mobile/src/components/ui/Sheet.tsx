@@ -1,9 +1,9 @@
 import X from "lucide-react-native/icons/x";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { Animated, Modal, PanResponder, Platform, ScrollView, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./IconButton";
+import { KeyboardAvoidingView } from "./keyboard";
 import { Scrim } from "./Scrim";
 import { Text } from "./Text";
 import { ToastHost } from "./ToastHost";

@@ -46,7 +46,7 @@ export function getShiftListOptions(filter: ShiftFilter) {
 
 /** A list of shifts sorted by start, with the user's unsent edits applied. */
 function useShiftList(filter: ShiftFilter) {
-  const { data, error, dataUpdatedAt, refetch } = useQuery(getShiftListOptions(filter));
+  const { data, error, dataUpdatedAt, isFetching, refetch } = useQuery(getShiftListOptions(filter));
   const pendingShifts = usePendingShifts();
   const { teamId, assigneeId } = filter;
   const { start, end } = filter.interval ?? {};
@@ -54,7 +54,7 @@ function useShiftList(filter: ShiftFilter) {
     const interval = start && end ? { start, end } : undefined;
     return data && replaceShifts(data, pendingShifts, { teamId, assigneeId, interval });
   }, [data, pendingShifts, teamId, assigneeId, start, end]);
-  return { data: shifts, error, dataUpdatedAt, refetch };
+  return { data: shifts, error, dataUpdatedAt, isFetching, refetch };
 }
 
 /** The current team's shifts that overlap `interval`. */
@@ -88,7 +88,7 @@ export function useShift(shiftId: string | undefined) {
   const edits = usePendingEdits().filter((edit) => edit.shift.id === shiftId);
   const id = shiftId ?? "";
   const listed = findListedShift(queryClient, id);
-  const { data, error, dataUpdatedAt, refetch } = useQuery({
+  const { data, error, dataUpdatedAt, isFetching, refetch } = useQuery({
     queryKey: getShiftKey(id),
     queryFn: () => api.get(`/shifts/${encodeURIComponent(id)}`, shiftSchema),
     enabled: id !== "" && !edits.some((edit) => edit.kind === "create"),
@@ -102,6 +102,7 @@ export function useShift(shiftId: string | undefined) {
     data: edits.at(-1)?.shift ?? (isListNewer ? listed.shift : data),
     dataUpdatedAt: Math.max(dataUpdatedAt, isListNewer ? listed.updatedAt : 0),
     error,
+    isFetching,
     refetch,
   };
 }

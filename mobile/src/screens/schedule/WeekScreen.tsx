@@ -46,19 +46,12 @@ export function WeekScreen({ route, navigation }: ScheduleScreenProps<"Week">) {
   const visibleShifts = useMemo(() => visibleDays.flatMap((day) => day.shifts), [visibleDays]);
   const ownDurationMs = sumDurationsMs(ownDays.flatMap((day) => day.shifts));
 
-  const calendar = (
-    <View>
-      <WeekNavigator
-        weekStart={weekStart}
-        today={today}
-        onChange={(date) => navigation.setParams({ date })}
-      />
-      <WeekStrip
-        ownDays={ownDays}
-        selectedDate={today}
-        onSelect={(date) => navigation.navigate("Day", { date })}
-      />
-    </View>
+  const weekNavigator = (
+    <WeekNavigator
+      weekStart={weekStart}
+      today={today}
+      onChange={(date) => navigation.setParams({ date })}
+    />
   );
   const filter = (
     <SwitchRow
@@ -75,17 +68,24 @@ export function WeekScreen({ route, navigation }: ScheduleScreenProps<"Week">) {
       <RefusedEdits />
       {team.role === "admin" && <ImportPrompts />}
       {isWide ? (
-        <View className="flex-row items-end gap-8">
-          <View className="flex-1">{calendar}</View>
-          <View className="flex-1 gap-2">
+        <View className="flex-row items-center gap-6">
+          <View className="flex-1">
             <NextShiftCard />
-            {filter}
           </View>
+          <View className="w-[320px]">{weekNavigator}</View>
+          <View className="flex-1">{filter}</View>
         </View>
       ) : (
         <>
           <NextShiftCard />
-          <View className="-mt-1">{calendar}</View>
+          <View className="-mt-1">
+            {weekNavigator}
+            <WeekStrip
+              ownDays={ownDays}
+              selectedDate={today}
+              onSelect={(date) => navigation.navigate("Day", { date })}
+            />
+          </View>
           {filter}
         </>
       )}
@@ -93,7 +93,9 @@ export function WeekScreen({ route, navigation }: ScheduleScreenProps<"Week">) {
     </View>
   );
   const placeholder = (
-    <QueryState query={query}>{() => <EmptyWeek hasHiddenShifts={hasShifts} />}</QueryState>
+    <QueryState query={query}>
+      {() => <EmptyWeek weekStart={weekStart} hasHiddenShifts={hasShifts} />}
+    </QueryState>
   );
 
   return (
