@@ -1,12 +1,12 @@
 import type { Point } from "../table/geometry";
-import { getMedian } from "../table/statistics";
+import { getFraction, getMedian } from "../table/statistics";
 import type { GrayImage } from "./raster";
 
 export interface EdgePoint extends Point {
   /** The signed horizontal gradient, in gray levels over two pixels. */
   gradient: number;
-  /** True next to a far stronger edge, where this one may be compression or sharpening ringing. */
-  isDominated: boolean;
+  /** False in the ringing beside a far stronger edge, and on the soft edge of a shadow. */
+  isDistinct: boolean;
 }
 
 /** A near-vertical edge, top to bottom, with one point in each strip that it crosses. */
@@ -17,6 +17,7 @@ export const STRIP_HEIGHT = 4;
 const MIN_GRADIENT = 2.5;
 const NOISE_MULTIPLE = 3.5;
 const RINGING_RADIUS = 5;
+const FLANK_OFFSET = 3;
 const SLOPE_WINDOW = 5;
 
 function computeStripGradients({ width, height, pixels }: GrayImage): Float32Array[] {
@@ -55,12 +56,14 @@ function findPeaks(gradients: Float32Array, y: number, threshold: number): EdgeP
     for (let index = Math.max(0, x - RINGING_RADIUS); index <= end; index++) {
       strongest = Math.max(strongest, Math.abs(gradients[index]!));
     }
+    const flanks = (gradients[x - FLANK_OFFSET] ?? 0) + (gradients[x + FLANK_OFFSET] ?? 0);
+    const isDistinct = strongest < 3.5 * Math.abs(gradient) && flanks / gradient < 1.1;
     // The vertex of the parabola through the three samples gives the subpixel position.
     peaks.push({
       x: x + rise / (rise + fall),
       y,
       gradient,
-      isDominated: strongest > 3.5 * Math.abs(gradient),
+      isDistinct,
     });
   }
   return peaks;
@@ -107,5 +110,5 @@ export function traceVerticalEdges(image: GrayImage, minLength: number, toleranc
       return edge;
     });
   });
-  return edges;
+  return edges.filter((edge) => getFraction(edge, (point) => point.isDistinct) > 0.4);
 }

@@ -13,7 +13,15 @@ import {
 import { getFraction, maxBy, sumBy } from "../table/statistics";
 import { STRIP_HEIGHT, traceVerticalEdges } from "./edges";
 import { PARALLEL_PENCIL, type Guide, type Pencil } from "./perspective";
-import { createImage, fillRectangle, getLevel, transposeImage, type GrayImage } from "./raster";
+import {
+  createImage,
+  cropImage,
+  fillRectangle,
+  getLevel,
+  getLevelQuantile,
+  transposeImage,
+  type GrayImage,
+} from "./raster";
 import { renderView } from "./view";
 
 // Evidence of the sheet's row and column directions. Lengths are in text heights.
@@ -26,6 +34,7 @@ const EDGE_DEVIATION = 0.04;
 /** Edges of at least this length are trusted fully; shorter ones may be parts of glyphs. */
 const RELIABLE_EDGE_LENGTH = 16;
 const TEXT_PROXIMITY = 3;
+const MIN_PAPER_BRIGHTNESS = 0.75;
 const MIN_GRID_CROSSING_COUNT = 12;
 export const TEXT_DEVIATION = 0.2;
 
@@ -50,20 +59,37 @@ export async function traceEdgeGuides(
   );
   const verticalEdges = traceEdges(view.image);
 
+  // Near text, the mask holds the level of the paper, which tells it from the wall behind it.
   const sheetMask = createImage(view.image);
-  for (const { from, to } of lines) {
-    fillRectangle(
-      sheetMask,
-      padRectangle(getBounds([from, to].map(toPixels)), TEXT_PROXIMITY * scale),
-      1,
-    );
+  const patches = lines
+    .map(({ from, to }) => getBounds([from, to].map(toPixels)))
+    .map((bounds) => ({
+      bounds,
+      level: getLevelQuantile(cropImage(view.image, padRectangle(bounds, scale)), 0.5),
+    }));
+  for (const { bounds, level } of patches.sort((a, b) => a.level - b.level)) {
+    fillRectangle(sheetMask, padRectangle(bounds, TEXT_PROXIMITY * scale), Math.max(1, level));
   }
-  extendAlongGrid(sheetMask, horizontalEdges, verticalEdges, scale);
+  const isOnSheet = (point: Point) => {
+    const paperLevel = getLevel(sheetMask, point);
+    const sideLevels = [-2, 2].map((offset) =>
+      getLevel(view.image, { x: point.x + offset, y: point.y + offset }),
+    );
+    return paperLevel > 0 && Math.max(...sideLevels) > MIN_PAPER_BRIGHTNESS * paperLevel;
+  };
+  extendAlongGrid(
+    sheetMask,
+    horizontalEdges.filter(
+      (edge) => edge.filter(isOnSheet).length * STRIP_HEIGHT > MIN_EDGE_LENGTH * scale,
+    ),
+    verticalEdges,
+    scale,
+  );
   const interior = padRectangle(getFrame(source), -0.005 * source.width);
   const step = Math.ceil((EDGE_GUIDE_LENGTH * scale) / STRIP_HEIGHT);
 
   const createGuides = (edge: Point[], orient: PointTransform): Guide[] => {
-    if (getFraction(edge, (point) => getLevel(sheetMask, point) > 0) < 0.3) return [];
+    if (getFraction(edge, isOnSheet) < 0.3) return [];
     // The boundary of the photo is an edge in the view, but not on the sheet.
     if (!containsPoint(interior, view.toSource(edge[edge.length >> 1]!))) return [];
     const length = (edge.length * STRIP_HEIGHT) / scale;
@@ -92,9 +118,7 @@ function extendAlongGrid(
   };
   for (const edge of verticalEdges) drawEdge(verticalMask, edge, STRIP_HEIGHT / 2);
   const gridRows = horizontalEdges.filter(
-    (edge) =>
-      edge.some((point) => getLevel(mask, point) > 0) &&
-      sumBy(edge, (point) => getLevel(verticalMask, point)) >= MIN_GRID_CROSSING_COUNT,
+    (edge) => sumBy(edge, (point) => getLevel(verticalMask, point)) >= MIN_GRID_CROSSING_COUNT,
   );
   for (const edge of gridRows)
     drawEdge(

@@ -9,6 +9,7 @@ import { convertToGray, resizeImage, scaleImage, type ColorImage, type GrayImage
 import { rectifySheet } from "./rectify";
 import { findRules } from "./rules";
 import { estimateTextAreas, findSegments } from "./segments";
+import { markStrikeouts } from "./strikeout";
 import { surveyText, type TextSurvey } from "./survey";
 import { readSegments } from "./text-boxes";
 
@@ -34,7 +35,10 @@ async function readSheet(
   const rules = findRules(view.image, estimateTextAreas(view.image, textMap));
   const segments = findSegments(view.image, textMap, rules);
   checkTextCount(segments.length);
-  const boxes = await readSegments(source, view, rules, segments, createLexicon(hints));
+  const boxes = markStrikeouts(
+    view.image,
+    await readSegments(source, view, rules, segments, createLexicon(hints)),
+  );
   return recoverSheet({ boxes, rules }, (rectangle) =>
     getPageRegion(page, view.toSource, rectangle),
   );

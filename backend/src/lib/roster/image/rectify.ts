@@ -27,14 +27,12 @@ import {
   type InvertibleTransform,
 } from "./perspective";
 import type { GrayImage } from "./raster";
-import { isElongated, type TextSurvey } from "./survey";
+import { isElongated, MIN_COMPLETE_LINE_COUNT, type TextSurvey } from "./survey";
 import { getSheetScale, renderView, type View } from "./view";
 
 // Lengths are in text heights.
 const TRACING_MARGIN = { x: 100, y: 10 };
-/** A survey with fewer lines may have found only the names of a grid of single letters. */
-const MIN_COMPLETE_LINE_COUNT = 40;
-const SHEET_MARGIN = 3;
+const SHEET_MARGIN = 4;
 const MIN_DIRECTED_LINE_LENGTH = 3;
 /** In radians. Screenshots and scans within this of a right angle are not resampled at a slant. */
 const SNAP_ANGLE = 0.01;
@@ -159,9 +157,10 @@ export async function rectifySheet(source: GrayImage, survey: TextSurvey): Promi
     ...getEndpoints([...lines, ...edges.horizontal.filter(isReliableEdge)]),
     ...getEndpoints(edges.vertical.filter(isReliableEdge)).map(transposePoint),
   ];
-  const marginX = lines.length < MIN_COMPLETE_LINE_COUNT ? TRACING_MARGIN.x : SHEET_MARGIN;
+  // A sparse survey may have found only the names of a grid of single letters.
+  const margin = lines.length < MIN_COMPLETE_LINE_COUNT ? TRACING_MARGIN.x : SHEET_MARGIN;
   const area = getIntersection(
-    padRectangle(getBounds(content.map(toSheet)), marginX, SHEET_MARGIN),
+    padRectangle(getBounds(content.map(toSheet)), margin),
     getBounds([...corners, ...content].map(toSheet)),
   );
   return renderView(source, (point) => deskew.toImage(toImage(point)), area, getSheetScale(area));

@@ -1,25 +1,14 @@
-import {
-  containsPoint,
-  getBounds,
-  getWidth,
-  padRectangle,
-  type Rectangle,
-} from "../table/geometry";
-import { TEXT_HEIGHT, type Rule, type Rules } from "../table/layout";
+import { getBounds, getWidth, padRectangle, type Rectangle } from "../table/geometry";
+import { TEXT_HEIGHT, type Rules } from "../table/layout";
 import { getFraction, getMedian, groupLinked } from "../table/statistics";
 import { STRIP_HEIGHT, traceVerticalEdges, type Edge } from "./edges";
 import { createImage, fillRectangle, transposeImage, type GrayImage } from "./raster";
+import { getFractionInside, selectRules, type EdgeGroup } from "./rule-filter";
 
 export interface RuleMasks {
   /** Nonzero on the pixels of horizontal rules. */
   horizontalMask: GrayImage;
   verticalMask: GrayImage;
-}
-
-/** The edges of one rule: both of its sides, in pieces. */
-interface EdgeGroup extends Rule {
-  points: Edge;
-  strength: number;
 }
 
 const MIN_EDGE_LENGTH = 1.5 * TEXT_HEIGHT;
@@ -52,17 +41,6 @@ function hasSteadyContrast(edge: Edge): boolean {
   return getFraction(isSteady, Boolean) >= 0.5;
 }
 
-function getFractionInside(points: Edge, rectangles: Rectangle[]): number {
-  const bounds = getBounds(points);
-  const nearby = rectangles.filter(
-    ({ left, top, right, bottom }) =>
-      left <= bounds.right && right >= bounds.left && top <= bounds.bottom && bottom >= bounds.top,
-  );
-  return getFraction(points, (point) =>
-    nearby.some((rectangle) => containsPoint(rectangle, point)),
-  );
-}
-
 function getXNear(edge: Edge, y: number): number {
   const index = Math.round((y - edge[0]!.y) / STRIP_HEIGHT);
   return edge[Math.max(0, Math.min(edge.length - 1, index))]!.x;
@@ -78,16 +56,15 @@ function belongToOneRule(first: Edge, second: Edge): boolean {
   );
 }
 
-/** The candidate vertical rules of `image`, without the edges that belong to `textAreas`. */
-function findEdgeGroups(image: GrayImage, textAreas: Rectangle[]): EdgeGroup[] {
+function findVerticalRules(image: GrayImage, textAreas: Rectangle[]): EdgeGroup[] {
+  const paddedAreas = textAreas.map((area) => padRectangle(area, 2));
   const edges = traceVerticalEdges(image, MIN_EDGE_LENGTH, 1).filter(
     (edge) =>
       Math.abs(edge.at(-1)!.x - edge[0]!.x) <= 1 + 0.08 * edge.length * STRIP_HEIGHT &&
-      getFraction(edge, (point) => point.isDominated) < 0.7 &&
       hasSteadyContrast(edge) &&
-      (1 - getFractionInside(edge, textAreas)) * edge.length >= Math.max(1.5, 0.15 * edge.length),
+      (1 - getFractionInside(edge, paddedAreas)) * edge.length >= Math.max(1.5, 0.15 * edge.length),
   );
-  return groupLinked(edges, belongToOneRule).map((group) => {
+  const groups = groupLinked(edges, belongToOneRule).map((group) => {
     const points = group.flat().sort((a, b) => a.y - b.y);
     return {
       points,
@@ -97,6 +74,7 @@ function findEdgeGroups(image: GrayImage, textAreas: Rectangle[]): EdgeGroup[] {
       strength: getStrength(points),
     };
   });
+  return selectRules(groups, textAreas);
 }
 
 function drawMask(
@@ -115,30 +93,15 @@ function drawMask(
   return mask;
 }
 
-/** Drops folds, shadow boundaries and moiré stripes: weak lines that run through the text. */
-function rejectOverlays(groups: EdgeGroup[], textAreas: Rectangle[]): EdgeGroup[] {
-  const interiors = textAreas.map((area) => padRectangle(area, -0.5 * TEXT_HEIGHT, 0));
-  const longGroups = groups.filter((group) => group.end - group.start > 6 * TEXT_HEIGHT);
-  const typicalStrength =
-    longGroups.length >= 4 ? getMedian(longGroups.map((group) => group.strength)) : 40;
-  return groups.filter(
-    (group) =>
-      group.strength >= 0.45 * typicalStrength || getFractionInside(group.points, interiors) < 0.1,
-  );
-}
-
 /** Finds the rules of a rectified sheet. `textAreas` approximate the ink of its text lines. */
 export function findRules(sheet: GrayImage, textAreas: Rectangle[]): Rules & RuleMasks {
-  const paddedAreas = textAreas.map((area) => padRectangle(area, 2));
+  const transposedAreas = textAreas.map(transposeRectangle);
   // A line along the middle of text is a strikeout or a fold.
-  const middleBands = textAreas
-    .map(transposeRectangle)
-    .map((area) => padRectangle(area, -0.2 * getWidth(area), 0));
-  const horizontal = findEdgeGroups(
-    transposeImage(sheet),
-    paddedAreas.map(transposeRectangle),
-  ).filter((group) => getFractionInside(group.points, middleBands) < 0.2);
-  const vertical = rejectOverlays(findEdgeGroups(sheet, paddedAreas), textAreas);
+  const middleBands = transposedAreas.map((area) => padRectangle(area, -0.25 * getWidth(area), 0));
+  const horizontal = findVerticalRules(transposeImage(sheet), transposedAreas).filter(
+    (group) => getFractionInside(group.points, middleBands) < 0.2,
+  );
+  const vertical = findVerticalRules(sheet, textAreas);
   return {
     horizontal,
     vertical,

@@ -1,5 +1,6 @@
 import { findTextCores } from "../ocr/detect";
 import {
+  getCenterY,
   getHeight,
   getLength,
   getOverlap,
@@ -123,7 +124,7 @@ function refineCore(strokes: GrayImage, core: Rectangle, masks: RuleMasks): Segm
 }
 
 export const isDash = (bounds: Rectangle) =>
-  getHeight(bounds) <= 0.45 * TEXT_HEIGHT && getWidth(bounds) > getHeight(bounds);
+  getHeight(bounds) <= 0.45 * TEXT_HEIGHT && getWidth(bounds) >= 1.5 * getHeight(bounds);
 
 const measurePeak = (strokes: GrayImage, bounds: Rectangle) =>
   getLevelQuantile(cropImage(strokes, bounds), 0.95);
@@ -161,6 +162,11 @@ function belongToOneSegment(first: Segment, second: Segment, masks: RuleMasks): 
   const overlapY = getOverlap(getYRange(first), getYRange(second));
   if (overlapY < 0.6 * Math.min(getHeight(first), getHeight(second))) return false;
   if (gap < 0) return true;
+  if (
+    Math.abs(getCenterY(first) - getCenterY(second)) >
+    0.3 * Math.max(getHeight(first), getHeight(second))
+  )
+    return false;
   if (gap > 2 && Math.min(getWidth(first), getWidth(second)) > 1.6 * TEXT_HEIGHT) return false;
   const leftSegment = first.left < second.left ? first : second;
   return padUpToRules(leftSegment, { x: gap, y: 0 }, masks).right === leftSegment.right + gap;
@@ -183,7 +189,7 @@ export function findSegments(sheet: GrayImage, textMap: GrayImage, masks: RuleMa
   const detected = candidates.filter(
     (segment, index) =>
       getWidth(segment) > 3 &&
-      getHeight(segment) > 2 &&
+      (getHeight(segment) > 0.45 * TEXT_HEIGHT || isDash(segment)) &&
       (getWidth(segment) > TEXT_HEIGHT || peaks[index]! > 0.25 * typicalPeak),
   );
   const segments = [...detected, ...findUndetectedSegments(strokes, detected, typicalPeak)];

@@ -1,8 +1,18 @@
 import { measureContrast } from "../ocr/crop";
-import { getHeight, getWidth, padRectangle, type Rectangle } from "../table/geometry";
+import {
+  getGaps,
+  getHeight,
+  getLength,
+  getWidth,
+  padRectangle,
+  type Rectangle,
+} from "../table/geometry";
+import { TEXT_HEIGHT, type TextBox } from "../table/layout";
 import { cropImage, type GrayImage } from "./raster";
 
 const MIN_ASPECT_RATIO = 1.6;
+const MIN_WORD_ASPECT_RATIO = 3;
+const MIN_COVERAGE = 0.97;
 /** Relative to the contrast of the text; the gaps between glyphs stay below it even when blurred. */
 const INK_THRESHOLD = 0.55;
 
@@ -29,6 +39,42 @@ function measureStrikeCoverage(sheet: GrayImage, bounds: Rectangle): number {
   return 1 - fewestMisses / width;
 }
 
-export function hasStrikeLine(sheet: GrayImage, bounds: Rectangle): boolean {
-  return measureStrikeCoverage(sheet, bounds) >= 0.97;
+function markStruckOut(box: TextBox): TextBox {
+  return {
+    ...box,
+    isStruckOut: true,
+    slice(range) {
+      const part = box.slice(range);
+      return part && markStruckOut(part);
+    },
+  };
+}
+
+/** Marks the text that is struck out. A box with struck and intact words is split between them. */
+export function markStrikeouts(sheet: GrayImage, boxes: TextBox[]): TextBox[] {
+  return boxes.flatMap((box) => {
+    if (getHeight(box) < 0.6 * TEXT_HEIGHT) return [box];
+    if (measureStrikeCoverage(sheet, box) >= MIN_COVERAGE) return [markStruckOut(box)];
+    // The stroke closes the gaps that it crosses, so struck words form one long word.
+    const words = getGaps([
+      { start: -Infinity, end: box.left },
+      ...box.wordGaps,
+      { start: box.right, end: Infinity },
+    ]);
+    const struck = words.filter(
+      (word) =>
+        getLength(word) >= MIN_WORD_ASPECT_RATIO * getHeight(box) &&
+        words.length > 1 &&
+        measureStrikeCoverage(sheet, { ...box, left: word.start, right: word.end }) >= MIN_COVERAGE,
+    );
+    if (struck.length === 0) return [box];
+    const intact = getGaps([
+      { start: -Infinity, end: box.left },
+      ...struck,
+      { start: box.right, end: Infinity },
+    ]);
+    return [...struck.map(markStruckOut(box).slice), ...intact.map(box.slice)].filter(
+      (part) => part !== null,
+    );
+  });
 }

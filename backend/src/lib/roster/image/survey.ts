@@ -19,8 +19,10 @@ export interface TextSurvey {
 
 /** The second size is used only when the text is too small for the first. */
 const DETECTION_PIXEL_COUNTS = [400_000, 1_400_000];
-const MIN_CORE_THICKNESS = 3;
-const MIN_LINE_COUNT = 8;
+const MIN_CORE_THICKNESS = 3.2;
+/** Few lines may be only the headings of a page whose other text is too small to detect. */
+const MIN_SPARSE_CORE_THICKNESS = 5.5;
+export const MIN_COMPLETE_LINE_COUNT = 40;
 const DIRECTION_SAMPLE_SIZE = 8;
 const HEIGHT_SAMPLE_SIZE = 40;
 const MAX_SAMPLE_ASPECT_RATIO = 6;
@@ -60,7 +62,12 @@ async function detectLines(image: GrayImage): Promise<OrientedBox[]> {
       thickness: thickness / scale,
     }));
     const thickness = getMedian(cores.map((core) => core.thickness));
-    if (cores.length >= MIN_LINE_COUNT && thickness >= MIN_CORE_THICKNESS) break;
+    const isSparse = cores.length < MIN_COMPLETE_LINE_COUNT;
+    if (
+      cores.length >= DIRECTION_SAMPLE_SIZE &&
+      thickness >= (isSparse ? MIN_SPARSE_CORE_THICKNESS : MIN_CORE_THICKNESS)
+    )
+      break;
   }
   return lines;
 }

@@ -20,7 +20,6 @@ import { maxBy } from "../table/statistics";
 import type { GrayImage } from "./raster";
 import type { RuleMasks } from "./rules";
 import { isDash, type Segment } from "./segments";
-import { hasStrikeLine } from "./strikeout";
 import { padUpToRules } from "./strokes";
 import type { View } from "./view";
 
@@ -47,6 +46,15 @@ function getWordGaps(segment: Segment): Interval[] {
   );
 }
 
+/** `pair` holds the characters on both sides of a gap of `gapWidth` line heights. */
+function isWordBoundary(pair: string, gapWidth: number, spaceProbability: number): boolean {
+  // A narrow "1" leaves a gap on each side, and handwritten digits are unevenly spaced.
+  if (/^[\d:.]+$/.test(pair)) return gapWidth >= 0.75;
+  if (/\p{Ll}\p{Lu}|\p{L}\d|\d\p{Lu}/u.test(pair))
+    return gapWidth >= 0.4 || spaceProbability > 0.01;
+  return gapWidth >= 0.5 || spaceProbability > 0.15;
+}
+
 /** The recognizer often omits spaces, so a space is inserted where the ink has a clear gap. */
 function insertSpaces(pass: Pass, segment: Segment): Pass {
   const emissions = decodeBestPath(pass.map(({ frame }) => frame));
@@ -57,11 +65,13 @@ function insertSpaces(pass: Pass, segment: Segment): Pass {
     const [previous, next] = [emissions[nextIndex - 1], emissions[nextIndex]];
     if (!previous || !next || previous.character === " " || next.character === " ") return [];
     const between = pass.slice(previous.frameIndex + 1, next.frameIndex);
-    // A narrow "1" leaves a gap on each side.
-    const isNearOne = /1[\d:.]|[\d:.]1/.test(previous.character + next.character);
-    const isWide = getLength(gap) >= (isNearOne ? 0.7 : 0.45) * getHeight(segment);
-    const isPlausible = !isNearOne && between.some(({ frame }) => (frame.get(" ") ?? 0) > 0.02);
-    return isWide || isPlausible ? [maxBy(between, ({ frame }) => frame.get("") ?? 0)] : [];
+    const spaceProbability = Math.max(0, ...between.map(({ frame }) => frame.get(" ") ?? 0));
+    const isSpace = isWordBoundary(
+      previous.character + next.character,
+      getLength(gap) / getHeight(segment),
+      spaceProbability,
+    );
+    return isSpace ? [maxBy(between, ({ frame }) => frame.get("") ?? 0)] : [];
   });
   return pass.map((step) => (spaces.includes(step) ? { x: step.x, frame: SPACE_FRAME } : step));
 }
@@ -76,12 +86,12 @@ function decodePasses(passes: Pass[], lexicon: Lexicon): Reading {
 interface RecognizedSegment {
   segment: Segment;
   passes: Pass[];
-  isStruckOut: boolean;
+
   maxConfidence: number;
 }
 
 function createTextBox(recognized: RecognizedSegment, lexicon: Lexicon): TextBox {
-  const { segment, passes, isStruckOut, maxConfidence } = recognized;
+  const { segment, passes, maxConfidence } = recognized;
   const { left, top, right, bottom } = segment;
   const reading = decodePasses(passes, lexicon);
   return {
@@ -91,7 +101,7 @@ function createTextBox(recognized: RecognizedSegment, lexicon: Lexicon): TextBox
     bottom,
     ...reading,
     confidence: Math.min(reading.confidence, maxConfidence),
-    isStruckOut,
+    isStruckOut: false,
     wordGaps: getWordGaps(segment),
     slice(range) {
       const inkRuns = segment.inkRuns.filter((run) => getOverlap(run, range) > 0);
@@ -118,16 +128,20 @@ function createTextBox(recognized: RecognizedSegment, lexicon: Lexicon): TextBox
 /** True if the boundary of the picture may have cut characters off either end of `segment`. */
 function touchesFrame(segment: Segment, source: GrayImage, sheet: View): boolean {
   const y = getCenterY(segment);
-  return [segment.left - 1.5, segment.right + 3].some(
+  return [segment.left - 1.5, segment.right + 4].some(
     (x) => !containsPoint(getFrame(source), sheet.toSource({ x, y })),
   );
 }
 
-/** Specks, icons and pins: small or undetected marks that do not read clearly. */
+/** Specks and icons: marks that do not read as text and that the detector did not take for text. */
 function isNoise(box: TextBox, segment: Segment): boolean {
   const hasContent = /[\p{L}\d?/-]/u.test(box.text);
-  if (getWidth(box) > 2 * TEXT_HEIGHT) return false;
-  return !hasContent || (!segment.isDetected && box.confidence < 0.35);
+  if (segment.isDetected)
+    return !hasContent && Math.min(getWidth(box), getHeight(box)) < 0.75 * TEXT_HEIGHT;
+  return (
+    getWidth(box) < 2 * TEXT_HEIGHT &&
+    (!hasContent || box.confidence < (getHeight(box) < 0.8 * TEXT_HEIGHT ? 0.7 : 0.25))
+  );
 }
 
 /** Recognizes `segments` of the rectified `sheet` from the pixels of `source`. */
@@ -141,7 +155,7 @@ export async function readSegments(
   const entries = segments.map((segment): RecognizedSegment => ({
     segment,
     passes: isDash(segment) ? [[{ x: segment.left, frame: DASH_FRAME }]] : [],
-    isStruckOut: !isDash(segment) && hasStrikeLine(sheet.image, segment),
+
     maxConfidence: touchesFrame(segment, source, sheet) ? TRUNCATED_CONFIDENCE : 1,
   }));
 

@@ -1,4 +1,4 @@
-/** The recognizer's output classes that can occur in Latin text. The CTC blank is "". */
+/** The recognizer's output classes that can occur in Latin text.  */
 export type Alphabet = { classIndex: number; character: string }[];
 
 const LATIN_CHARACTER = /^[\p{Script=Latin}\d !"#%&'()*+,\-./:;<=>?@[\]|]$/u;
@@ -37,5 +37,5 @@ export function createAlphabet(dictionary: string): Alphabet {
       classIndex,
       character: replacements.get(entry) ?? entry.normalize("NFKC"),
     }))
-    .filter(({ classIndex, character }) => classIndex === 0 || LATIN_CHARACTER.test(character));
+    .filter(({ character }) => LATIN_CHARACTER.test(character));
 }

@@ -23,6 +23,14 @@ function getComparisonKey(text: string): string {
     .replaceAll("o", "0");
 }
 
+/** Removes what rules and specks add to a line: bars, and punctuation around a short code. */
+function cleanText(text: string): string {
+  return text
+    .replace(/[\s|]+/g, " ")
+    .replace(/^[\s.,:;'"]*(\p{Lu}\d?)[\s.,:;'"]*$/u, "$1")
+    .trim();
+}
+
 export function createLexicon({ names, codes }: ExtractionHints): Lexicon {
   const nameForms = names.flatMap((name) => {
     const words = name.split(/\s+/);
@@ -46,7 +54,7 @@ function rankHypotheses(passes: Frame[][], lexicon: Lexicon): (Hypothesis & { ke
     const key = getComparisonKey(text);
     const group = groups.get(key) ?? {
       key,
-      text: text.replace(/[\s|]+/g, " ").trim(),
+      text: cleanText(text),
       probability: 0,
     };
     group.probability += probability * (lexicon.has(key) ? LEXICON_PRIOR : 1);

@@ -8,17 +8,24 @@ export const CROP_HEIGHT = 48;
 export const FRAME_WIDTH = 8;
 /** The sum of the crop widths in one inference call. */
 const MAX_BATCH_WIDTH = 2400;
-const MIN_CHARACTER_PROBABILITY = 0.001;
+const MIN_CHARACTER_PROBABILITY = 0.003;
+const FOREIGN_TRANSFER = 0.7;
 
+/**
+ * Restricts a frame to the Latin alphabet. Handwriting often resembles Chinese characters to the
+ * model, so most of their probability passes to the Latin characters in proportion to their own.
+ */
 function readFrame(probabilities: Float32Array, alphabet: Alphabet): Frame {
-  const frame: Frame = new Map();
+  const blank = probabilities[0]!;
+  let latinTotal = Number.MIN_VALUE;
+  for (const { classIndex } of alphabet) latinTotal += probabilities[classIndex]!;
+  const total = latinTotal + FOREIGN_TRANSFER * Math.max(0, 1 - blank - latinTotal);
+  const frame: Frame = new Map([["", Math.max(blank, Number.EPSILON)]]);
   for (const { classIndex, character } of alphabet) {
-    const probability = probabilities[classIndex]!;
+    const probability = (probabilities[classIndex]! / latinTotal) * total;
     if (probability >= MIN_CHARACTER_PROBABILITY)
       frame.set(character, (frame.get(character) ?? 0) + probability);
   }
-  // A glyph outside the alphabet decodes as an improbable blank.
-  if (frame.size === 0) frame.set("", MIN_CHARACTER_PROBABILITY);
   return frame;
 }
 

@@ -1,8 +1,8 @@
 import { encodePageImage, getPageRegion, getTurnCount } from "../image/page-image";
-import { convertToGray, snapToPixels, type ColorImage } from "../image/raster";
+import { convertToGray, type ColorImage } from "../image/raster";
 import type { ExtractedPage } from "../image/read-page";
 import { findRules } from "../image/rules";
-import { hasStrikeLine } from "../image/strikeout";
+import { markStrikeouts } from "../image/strikeout";
 import { getSheetScale, renderView } from "../image/view";
 import { recoverSheet } from "../table";
 import {
@@ -10,47 +10,38 @@ import {
   getCorners,
   getFrame,
   getIntersection,
+  getUnion,
   padRectangle,
   rotatePoint,
-  type Point,
   type PointTransform,
 } from "../table/geometry";
 import { checkTextCount } from "../table/layout";
-import { getMedian, maxBy, sumBy } from "../table/statistics";
-import type { TextRun } from "./text-layer";
-import { joinWords, splitWords } from "./words";
+import { getFraction, getMedian, maxBy } from "../table/statistics";
+import { createPhraseBox, groupPhrases } from "./phrases";
+import type { Glyph } from "./text-layer";
 
-/** The height of a digit as a fraction of the font size. */
-const DIGIT_HEIGHT = 0.74;
 /** In text heights; includes the borders of a table whose outer cells are empty. */
 const SHEET_MARGIN = 8;
-
-function getRunCorners({ origin, angle, width, fontSize }: TextRun): Point[] {
-  return getCorners({ left: 0, top: -DIGIT_HEIGHT * fontSize, right: width, bottom: 0 })
-    .map((corner) => rotatePoint(corner, angle))
-    .map(({ x, y }) => ({ x: origin.x + x, y: origin.y + y }));
-}
 
 /** Recovers the tables of a page from its exact text and from the rules in its rendering. */
 export async function readTextPage(
   picture: ColorImage,
   pageIndex: number,
-  runs: TextRun[],
+  glyphs: Glyph[],
 ): Promise<ExtractedPage> {
-  checkTextCount(runs.length);
   const turnCount =
     maxBy([0, 1, 2, 3], (count) =>
-      sumBy(runs, (run) => (getTurnCount(run.angle) === count ? run.text.length : 0)),
+      getFraction(glyphs, (glyph) => getTurnCount(glyph.angle) === count),
     ) ?? 0;
   const page = { picture, pageIndex, turnCount };
   const rotation = (turnCount * Math.PI) / 2;
-  const textHeight = DIGIT_HEIGHT * getMedian(runs.map((run) => run.fontSize));
+  const textHeight = getMedian(glyphs.map((glyph) => glyph.textHeight));
   const toSheet: PointTransform = ({ x, y }) =>
     rotatePoint({ x: x / textHeight, y: y / textHeight }, rotation);
   const toPicture: PointTransform = ({ x, y }) =>
     rotatePoint({ x: x * textHeight, y: y * textHeight }, -rotation);
   const area = getIntersection(
-    padRectangle(getBounds(runs.flatMap(getRunCorners).map(toSheet)), SHEET_MARGIN),
+    padRectangle(getBounds(glyphs.flatMap((glyph) => glyph.corners).map(toSheet)), SHEET_MARGIN),
     getBounds(getCorners(getFrame(picture)).map(toSheet)),
   );
   const scale = getSheetScale(area);
@@ -60,16 +51,22 @@ export async function readTextPage(
     y: (y - area.top) * scale,
   });
 
-  const lines = runs
-    // Diagonal text is a watermark.
-    .filter(
-      (run) =>
-        Math.abs(Math.sin(2 * run.angle)) < 0.2 || DIGIT_HEIGHT * run.fontSize < 2 * textHeight,
-    )
-    .map((run) => ({ ...getBounds(getRunCorners(run).map(toSheet).map(toView)), text: run.text }));
-  const rules = findRules(view.image, lines);
-  const boxes = joinWords(lines.flatMap(splitWords), rules.vertical, (bounds) =>
-    hasStrikeLine(view.image, snapToPixels(bounds, view.image)),
+  const isWatermark = (glyph: Glyph) =>
+    Math.abs(Math.sin(2 * glyph.angle)) > 0.2 && glyph.textHeight > 2 * textHeight;
+  const placedGlyphs = glyphs
+    .filter((glyph) => !isWatermark(glyph))
+    .map(({ text, followsSpace, corners, angle }) => ({
+      ...getBounds(corners.map(toSheet).map(toView)),
+      text,
+      followsSpace,
+      isUpright: getTurnCount(angle) === turnCount,
+    }));
+  const textAreas = groupPhrases(placedGlyphs, []).map(getUnion);
+  checkTextCount(textAreas.length);
+  const rules = findRules(view.image, textAreas);
+  const boxes = markStrikeouts(
+    view.image,
+    groupPhrases(placedGlyphs, rules.vertical).map(createPhraseBox),
   );
   return {
     sheet: recoverSheet({ boxes, rules }, (rectangle) =>

@@ -1,4 +1,4 @@
-import { getCenterX, getLength, getMidpoint, getUnion, getWidth, type Interval } from "./geometry";
+import { getCenterX, getMidpoint, getUnion, getWidth, type Interval } from "./geometry";
 import { TEXT_HEIGHT, type TextBox } from "./layout";
 import { comparePositions, getBandIndex, type Separator } from "./separators";
 import { maxBy, sumBy } from "./statistics";
@@ -93,42 +93,4 @@ export function getCrossedSeparators(box: TextBox, separators: Separator[]): Sep
   return separators.filter(
     ({ position }) => position > box.left + margin && position < box.right - margin,
   );
-}
-
-function areAligned(first: TextBox, second: TextBox): boolean {
-  const offsets = [
-    first.left - second.left,
-    first.right - second.right,
-    getCenterX(first) - getCenterX(second),
-  ];
-  return offsets.some((offset) => Math.abs(offset) < 0.35 * TEXT_HEIGHT);
-}
-
-/** Splits the boxes that join the text of adjacent cells; a heading over several columns stays whole. */
-export function splitAcrossColumns(boxes: TextBox[], separators: Separator[]): TextBox[] {
-  const confinedBoxes = boxes.filter((box) => getCrossedSeparators(box, separators).length === 0);
-  return boxes.flatMap((box) => {
-    const crossed = getCrossedSeparators(box, separators);
-    if (crossed.length === 0) return [box];
-    const gaps = crossed.map(({ position }) =>
-      maxBy(
-        box.wordGaps.filter(
-          (gap) => Math.abs(getMidpoint(gap) - position) < getLength(gap) / 2 + 0.5 * TEXT_HEIGHT,
-        ),
-        getLength,
-      ),
-    );
-    const cuts = [
-      -Infinity,
-      ...crossed.map(({ position }, index) => (gaps[index] ? getMidpoint(gaps[index]) : position)),
-      Infinity,
-    ];
-    const parts = cuts
-      .slice(1)
-      .flatMap((end, index) => box.slice({ start: cuts[index]!, end }) ?? []);
-    const fitsColumn = (part: TextBox) => confinedBoxes.some((other) => areAligned(part, other));
-    const isTime = (part: TextBox) => /\d.*\d.*\d|\d.*-.*\d/.test(part.text);
-    const isSeparable = gaps.every(Boolean) || parts.slice(1).every(isTime);
-    return parts.length > 1 && isSeparable && parts.every(fitsColumn) ? parts : [box];
-  });
 }

@@ -1,6 +1,6 @@
 import type { PageRegion } from "@rotapin/core/schemas/roster";
 import type { Sheet, Table, TextLine } from "../sheet";
-import { findRuledBlocks, findUnruledBlocks, type Block } from "./blocks";
+import { getLevelFraction, removeAsides } from "./asides";
 import { createGridCells, getCellBounds, getPositionConfidence, type Axis } from "./cells";
 import {
   getCenterX,
@@ -13,12 +13,15 @@ import {
   type Interval,
   type Rectangle,
 } from "./geometry";
-import { addGutters, splitAcrossColumns } from "./gutters";
+import { findRuledBlocks, type Block } from "./grids";
+import { addGutters } from "./gutters";
 import { TEXT_HEIGHT, type Layout, type Rules, type TextBox } from "./layout";
 import { findRowSeparators } from "./rows";
 import { groupByBand, type Separator } from "./separators";
+import { splitAcrossColumns } from "./split";
 import { groupConsecutive, groupLinked } from "./statistics";
 import { groupTextRows } from "./text-rows";
+import { findUnruledBlocks } from "./unruled";
 
 type RegionLocator = (rectangle: Rectangle) => PageRegion;
 
@@ -119,21 +122,32 @@ function groupBySide(boxes: TextBox[], areas: Rectangle[]): TextBox[][] {
   );
 }
 
+/** Specks and scratches read as dashes; a printed dash is level with other text. */
+function removeStrayDashes(boxes: TextBox[]): TextBox[] {
+  const rows = groupTextRows(boxes.filter((box) => box.text !== "-"));
+  return boxes.filter(
+    (box) => box.text !== "-" || getLevelFraction([box], rows, 0.35 * TEXT_HEIGHT) > 0,
+  );
+}
+
 /** Recovers the tables of a page from its text boxes and rules. */
 export function recoverSheet(layout: Layout, getRegion: RegionLocator): Sheet {
-  const selectOutside = (blocks: Block[]) => {
+  const selectOutside = (boxes: TextBox[], blocks: Block[]) => {
     const members = new Set(blocks.flatMap((block) => block.boxes));
-    return layout.boxes.filter((box) => !members.has(box));
+    return boxes.filter((box) => !members.has(box));
   };
-  const ruledBlocks = findRuledBlocks(layout);
+  const { rules } = layout;
+  const pageBoxes = removeStrayDashes(layout.boxes);
+  const bodyBoxes = removeAsides({ boxes: pageBoxes, rules });
+  const ruledBlocks = findRuledBlocks({ boxes: bodyBoxes, rules });
   const unruledBlocks = groupBySide(
-    selectOutside(ruledBlocks),
+    selectOutside(bodyBoxes, ruledBlocks),
     ruledBlocks.map((block) => getUnion(block.boxes)),
   )
     .flatMap((boxes) => findUnruledBlocks(groupTextRows(boxes)))
     .filter(
       ({ boxes, columns }) =>
-        boxes.length > 0.3 * layout.boxes.length ||
+        boxes.length > 0.3 * bodyBoxes.length ||
         (columns.length > 0 && groupTextRows(boxes).length >= MIN_UNRULED_ROW_COUNT),
     );
   const blocks = [...ruledBlocks, ...unruledBlocks].sort(
@@ -141,7 +155,7 @@ export function recoverSheet(layout: Layout, getRegion: RegionLocator): Sheet {
   );
   return {
     name: null,
-    tables: blocks.map((block) => createTable(block, layout.rules, getRegion)),
-    captions: createLines(selectOutside(blocks), getRegion),
+    tables: blocks.map((block) => createTable(block, rules, getRegion)),
+    captions: createLines(selectOutside(pageBoxes, blocks), getRegion),
   };
 }

@@ -1,0 +1,100 @@
+import {
+  containsPoint,
+  getBounds,
+  getCenterX,
+  getWidth,
+  mergeIntervals,
+  padRectangle,
+  type Point,
+  type Rectangle,
+} from "../table/geometry";
+import { TEXT_HEIGHT, type Rule } from "../table/layout";
+import { getFraction, getMedian, getQuantile, sumBy } from "../table/statistics";
+import { STRIP_HEIGHT, type EdgePoint } from "./edges";
+
+/** The edges of one candidate vertical rule: both of its sides, in pieces. */
+export interface EdgeGroup extends Rule {
+  points: EdgePoint[];
+  strength: number;
+}
+
+/** The length that a rule and its continuations must run clear of text. */
+const MIN_CLEAR_LENGTH = 2.5 * TEXT_HEIGHT;
+const MIN_PEER_CLEAR_LENGTH = 6 * TEXT_HEIGHT;
+const MIN_PEER_COUNT = 4;
+const MAX_COLLINEAR_OFFSET = 4;
+const MAX_OVERSHOOT = 2.5 * TEXT_HEIGHT;
+
+export function getFractionInside(points: Point[], rectangles: Rectangle[]): number {
+  const bounds = getBounds(points);
+  const nearby = rectangles.filter(
+    ({ left, top, right, bottom }) =>
+      left <= bounds.right && right >= bounds.left && top <= bounds.bottom && bottom >= bounds.top,
+  );
+  return getFraction(points, (point) =>
+    nearby.some((rectangle) => containsPoint(rectangle, point)),
+  );
+}
+
+/**
+ * Drops the candidates that are not rules. Strokes of glyphs barely leave the text. Folds, shadow
+ * boundaries and moiré stripes run through text and are weaker or longer than the real rules.
+ */
+export function selectRules(groups: EdgeGroup[], textAreas: Rectangle[]): EdgeGroup[] {
+  const surroundings = textAreas.map((area) => padRectangle(area, 3));
+  const clearLengths = new Map(
+    groups.map((group) => [
+      group,
+      new Set(group.points.map(({ y }) => y)).size *
+        STRIP_HEIGHT *
+        (1 - getFractionInside(group.points, surroundings)),
+    ]),
+  );
+  const candidates = groups
+    .map((group) => {
+      const line = groups.filter(
+        (other) => Math.abs(other.position - group.position) <= MAX_COLLINEAR_OFFSET,
+      );
+      return {
+        group,
+        extent: mergeIntervals(line, Infinity)[0]!,
+        clearLength: sumBy(line, (member) => clearLengths.get(member)!),
+      };
+    })
+    .filter(({ clearLength }) => clearLength >= MIN_CLEAR_LENGTH);
+
+  const centers = textAreas.map(getCenterX);
+  const [textStart, textEnd] = [getQuantile(centers, 0.05), getQuantile(centers, 0.95)];
+  const peers = candidates.filter(
+    ({ group, clearLength }) =>
+      clearLength >= MIN_PEER_CLEAR_LENGTH &&
+      group.position > textStart &&
+      group.position < textEnd,
+  );
+  const typical = {
+    strength: getMedian(peers.map(({ group }) => group.strength)),
+    clearLength: getMedian(peers.map(({ clearLength }) => clearLength)),
+    start: getQuantile(
+      peers.map(({ extent }) => extent.start),
+      0.35,
+    ),
+    end: getQuantile(
+      peers.map(({ extent }) => extent.end),
+      0.6,
+    ),
+  };
+  const interiors = textAreas.map((area) =>
+    padRectangle(area, -Math.min(0.4 * TEXT_HEIGHT, 0.12 * getWidth(area)), 0),
+  );
+  return candidates
+    .filter(({ group, clearLength }) => {
+      if (getFractionInside(group.points, interiors) < 0.06) return true;
+      return (
+        peers.length >= MIN_PEER_COUNT &&
+        group.strength >= 0.4 * typical.strength &&
+        clearLength >= 0.3 * typical.clearLength &&
+        Math.max(typical.start - group.start, group.end - typical.end) < MAX_OVERSHOOT
+      );
+    })
+    .map(({ group }) => group);
+}
