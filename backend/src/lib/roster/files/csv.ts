@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 import { RosterFileError } from "../errors";
 import type { ExtractedDocument } from "../sheet";
-import { assertCellCount, createSheet, type SpreadsheetCell } from "./cells";
+import { createCellCounter, createSheet, type SpreadsheetCell } from "./cells";
 import { decodeText } from "./text";
 
 // The comma is last because it also occurs in names and decimals of files with other delimiters.
@@ -17,6 +17,7 @@ export function extractCsvDocument(bytes: Uint8Array): ExtractedDocument {
   }).meta;
 
   const cells: SpreadsheetCell[] = [];
+  const countCell = createCellCounter();
   let rowIndex = 0;
   Papa.parse<string[]>(content, {
     delimiter,
@@ -26,8 +27,9 @@ export function extractCsvDocument(bytes: Uint8Array): ExtractedDocument {
         throw new RosterFileError("CORRUPT_FILE", message);
       }
       data.forEach((text, columnIndex) => {
-        if (text.trim()) cells.push({ rowIndex, columnIndex, rowSpan: 1, columnSpan: 1, text });
-        assertCellCount(cells.length);
+        if (!text.trim()) return;
+        countCell(text);
+        cells.push({ rowIndex, columnIndex, rowSpan: 1, columnSpan: 1, text });
       });
       rowIndex += 1;
     },

@@ -3,7 +3,7 @@ import { format, getFormatDateInfo, isDateFormat } from "numfmt";
 import { RosterFileError } from "../errors";
 import { MAX_WORKBOOK_TABS } from "../limits";
 import type { ExtractedDocument } from "../sheet";
-import { assertCellCount, createSheet, type SpreadsheetCell } from "./cells";
+import { createCellCounter, createSheet, type SpreadsheetCell } from "./cells";
 import { repackWithinLimit } from "./zip";
 
 type Workbook = Awaited<ReturnType<typeof convertBinary>>;
@@ -81,11 +81,10 @@ export async function extractXlsxDocument(bytes: Uint8Array): Promise<ExtractedD
     const message = `This file has more than ${MAX_WORKBOOK_TABS} tabs. Keep only the weeks you need.`;
     throw new RosterFileError("FILE_TOO_LARGE", message);
   }
-  let cellCount = 0;
+  const countCell = createCellCounter();
   const sheets = worksheets.map((worksheet) => {
     const cells = readVisibleCells(worksheet, workbook);
-    cellCount += cells.length;
-    assertCellCount(cellCount);
+    for (const { text } of cells) countCell(text);
     return createSheet(worksheet.name, cells);
   });
   return { sheets, pageImages: [] };

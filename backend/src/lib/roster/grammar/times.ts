@@ -44,7 +44,7 @@ const SUFFIX = String.raw`(?: ?(?:[ap]\.? ?m\.?|noon|midnight|mn|uhr|hrs?|hs|h)|
 const NON_TIME = String.raw`\d+(?:-\d+){4}|\w+_\d+_\w+|\d{4}-\d\d-\d\dT?|\d{1,4}/\d{1,2}/\d{2,4}|\d{1,2}[.-]\d{1,2}[.-]20\d\d(?!\d)|\d\d\.\d\d\.\d\d(?![\d.])|\(?\d{3}[-). ]+\d{3}[-. ]\d{4}|[1-9]\d\d-0\d{3}|[$€£#] ?[\d.,]+|[\d.,]+ ?[%€]`;
 const ATOM_PATTERN = new RegExp(`(${NON_TIME})|(${DIGITS})(${SUFFIX})?|\\p{L}+|\\?+`, "giu");
 const CONNECTOR_PATTERN =
-  /^[\s.]*(?:-+>?|[~>→_=]|to|till?|until|thru|bis|[aà]|[aà]s|a las|alle|au|hasta|tot|do|до)[\s.]*$/iu;
+  /^[\s.]*(?:-+>?|[~>→_]|to|till?|until|thru|bis|[aà]|[aà]s|a las|alle|au|hasta|tot|do|до)[\s.]*$/iu;
 const OPEN_END_PATTERN =
   /^(?:\?+|c|cl|cls|clo|close[ds]?|closing|f|fin|finish|end|ende|late|l|tb[acd]|bd|cut|vol|cierre|fermeture|chiusura|schluss|sluit|fecho)$/;
 
@@ -169,8 +169,15 @@ export function scanTimes(line: string, timeWords?: TimeWords): TimeToken[] {
     const next = atoms[index + 1];
     // In "Till 2 - 9:00-17:00", the first number belongs to the text.
     if (clock.isBareNumber && hasWords && isLinked(index + 1) && !isLinked(index + 2)) return;
+    // In "2 - Close 4pm-11pm", "Close" is the name of the shift.
     const isOpenEnd =
-      next?.isEndWord && (isLinked(index) || (next.start === end && /^cl/i.test(next.text)));
+      next?.isEndWord &&
+      !(
+        clock.isBareNumber &&
+        isLinked(index + 2) &&
+        !/[,/;&]/.test(text.slice(next.end, atoms[index + 2]?.start))
+      ) &&
+      (isLinked(index) || (next.start === end && /^cl/i.test(next.text)));
     if (next && (isOpenEnd || (next.clock && isLinked(index)))) {
       const endWord = next.clock || next.text.startsWith("?") ? null : next.text;
       const range = { start: clock, end: next.clock, endWord };

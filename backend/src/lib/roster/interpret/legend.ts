@@ -10,13 +10,14 @@ import { getCodeKey, type Legend, type Lexicon } from "./lexicon";
 interface Definition {
   code: string;
   ranges: PrintedRange[];
-  /** True if the text has an equals sign, which only a legend uses. */
+  /** True for the forms that only a legend uses: "E = 7-15" and "E1 Early 7-15". */
   isExplicit: boolean;
 }
 
 const LEGEND_TITLE_PATTERN =
   /^(?:key|legend[ae]?|légende|leyenda|codes?|shifts?|shift (?:codes|times))\b\s*:?\s*/i;
 const MIN_LEGEND_CONFIDENCE = 0.45;
+const CODE_AND_NAME_PATTERN = /^\W*\p{Lu}\d?\W+\p{L}{3,}\W*$/u;
 const MAX_LABEL_WORDS = 4;
 const MAX_ENTRY_CELLS = 4;
 const MAX_SHORT_CODE_LENGTH = 3;
@@ -54,7 +55,8 @@ function parseDefinitions(text: string): Definition[] {
     // A range without its own label is the second part of a split shift.
     if (!/^[\s/+&,]*(?:y|et|und|and)?$/.test(label)) {
       ranges = [];
-      const isExplicit = label.includes("=");
+      const isExplicit =
+        label.includes("=") || (CODE_AND_NAME_PATTERN.test(label) && findDayPart(label) !== null);
       definitions.push(...listCodes(label).map((code) => ({ code, ranges, isExplicit })));
     }
     ranges.push({ ...token.range, dayPart: findDayPart(label) });

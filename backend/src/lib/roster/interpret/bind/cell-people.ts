@@ -87,6 +87,14 @@ function selectPeople(names: Entry[], block: Block, classifier: Classifier): Ent
     return [...fieldNames, ...names.filter(isInBand)];
   }
   const groups = groupByPosition(names, block, classifier);
+  const memberColumnCount = countDistinct(names.filter(isMemberName), ({ cell }) => cell.row);
+  // With members in several columns, the columns are stations, and any of them can hold people.
+  if (
+    block.isTransposed &&
+    memberColumnCount > 2 &&
+    countDistinct(groups, ([name]) => name?.cell.row) === groups.length
+  )
+    return names;
   if (names.some(isMemberName)) {
     return groups.flatMap((group) => (group.some(isMemberName) ? group : group.filter(isInBand)));
   }

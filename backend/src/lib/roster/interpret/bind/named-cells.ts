@@ -1,4 +1,4 @@
-import { countWhere, getShare, listGroups, listPairs } from "../collections";
+import { countDistinct, countWhere, getShare, listGroups, listPairs } from "../collections";
 import { type Classifier, isDefiniteTime, isMemberName } from "../fragments";
 import { type Block, getPageRow } from "../layout/block";
 import { hasDay, listDaySteps } from "../layout/day-labels";
@@ -173,7 +173,18 @@ export function bindNamedCells(
       : bodyItems.filter(({ rangeEntry }) => rangeEntry);
   const items = usesTitleName ? titledItems : bodyItems;
 
-  const { pairs, unpaired } = pairItems(items, block);
+  const { pairs, unpaired: unpairedItems } = pairItems(items, block);
+  // Where each time heads a row of names, a time without names is an empty band and not a shift.
+  const rowPairs = pairs.filter(
+    ({ name, rangeEntry }) =>
+      block.isTransposed &&
+      name.cell.column === rangeEntry.entry.cell.column &&
+      name.cell !== rangeEntry.entry.cell,
+  );
+  const hasBandRows = listGroups(rowPairs, ({ rangeEntry }) => rangeEntry).some(
+    (group) => countDistinct(group, ({ name }) => name.cell) > 1,
+  );
+  const unpaired = unpairedItems.filter(({ rangeEntry }) => !(hasBandRows && rangeEntry));
   const allPairs = [...pairs, ...pairWithPrevious(items, pairs, unpaired, block)];
   const pairedEntries = new Set(
     allPairs.flatMap(({ name, rangeEntry }) => [name, rangeEntry.entry]),

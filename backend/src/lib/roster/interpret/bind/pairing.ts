@@ -21,6 +21,8 @@ interface Run {
   values: Item[];
 }
 
+const MAX_SHARED_RANGES = 3;
+
 const isName = ({ entry, rangeEntry }: Item) =>
   !rangeEntry && (entry.kind === "name" || entry.kind === "unassigned");
 
@@ -34,7 +36,11 @@ function listRuns(items: Item[], isNameFirst: boolean): Run[] {
     if (startsRun) runs.push({ names: [], values: [] });
     runs.at(-1)?.[isName(item) ? "names" : "values"].push(item);
   });
-  return runs.filter(({ names, values }) => names.length > 0 && values.length > 0);
+  // Many names beside many times do not say who works when.
+  return runs.filter(({ names, values }) => {
+    const shorterLength = Math.min(names.length, values.length);
+    return shorterLength > 0 && shorterLength <= MAX_SHARED_RANGES;
+  });
 }
 
 /** True if most sequences put a name before its time. Members outweigh text that resembles a name. */

@@ -60,6 +60,17 @@ export function bindPersonRows(
       ),
     ),
   );
+  // One full row without a name, on a sheet of one row each, more likely lost its name than continues another.
+  const labeledRows = new Set(labels.flatMap(listRows));
+  const extraRows = groupBy(
+    entries.filter(({ kind, cell }) => kind === "range" && !labeledRows.has(cell.row)),
+    ({ cell }) => cell.row,
+  );
+  for (const [row, ranges] of extraRows) {
+    const owner = owners.get(row);
+    if (owner && ranges.length > 2 && extraRows.size < labels.length / 3)
+      owners.set(row, { ...owner, isCertain: false });
+  }
   const totalCells = findTotalCells(block, classifier);
   const printsSeparateTimes =
     countWhere(entries, ({ kind }) => kind === "time") >

@@ -45,7 +45,11 @@ function resemblesShift({ clock: start }: TimeEntry, { clock: end }: TimeEntry):
 function pairByField(entries: Entry[]): [TimeEntry, Entry?][] {
   const pairs: [TimeEntry, Entry?][] = [];
   let openPairs: [TimeEntry, Entry?][] = [];
-  for (const entry of entries) {
+  const fields = entries
+    .map(({ heading }) => heading.field)
+    .filter((field) => field === "start" || field === "end");
+  const isEndFirst = fields[0] === "end" && fields.at(-1) === "start";
+  for (const entry of isEndFirst ? entries.toReversed() : entries) {
     if (entry.heading.field === "start" && isTime(entry)) {
       const pair: [TimeEntry, Entry?] = [entry];
       pairs.push(pair);
@@ -151,8 +155,7 @@ const isCode = ({ entry }: RangeEntry) => entry.kind === "range" && entry.isCode
 /** A printed range takes precedence over a lone start beside it, and both over a code. */
 export function preferPrintedRanges(ranges: RangeEntry[]): RangeEntry[] {
   const printed = ranges.filter(
-    (range) =>
-      !isCode(range) && (range.range.end || range.entry.kind === "range" || range.range.endWord),
+    (range) => !isCode(range) && (range.entry.kind === "range" || range.range.fragments.length > 1),
   );
   return (
     [printed, ranges.filter((range) => !isCode(range))].find((group) => group.length > 0) ?? ranges

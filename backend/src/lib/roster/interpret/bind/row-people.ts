@@ -125,6 +125,14 @@ function arePeople(
   body: Fragment[],
   classifier: Classifier,
 ): boolean {
+  const nameRows = new Set(body.filter(({ kind }) => kind === "name").map(({ cell }) => cell.row));
+  const hasNameColumn =
+    block.isTransposed &&
+    block.labelCells.some(
+      ({ text, row }) =>
+        nameRows.has(row) && classifier.findField(text) === "name" && !/\d/.test(text),
+    );
+  if (hasNameColumn) return false;
   const names = labels.flatMap(({ person }) => person?.text ?? []);
   const memberCount = countDistinct(names.filter(classifier.isMember), (name) => name);
   const bodyMemberCount = countDistinct(body.filter(isMemberName), ({ text }) => text);

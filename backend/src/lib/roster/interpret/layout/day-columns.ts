@@ -1,5 +1,6 @@
 import { findMonths } from "../../grammar/calendar-names";
 import { parseLeadingDate } from "../../grammar/dates";
+import { parsePeriod } from "../../grammar/periods";
 import { type Field, findDayPart } from "../../grammar/vocabulary";
 import {
   countDistinct,
@@ -251,5 +252,19 @@ export function findDayColumns(
     .filter((candidate) => candidate === primary || isParallel(candidate))
     .sort((first, second) => first.column - second.column)
     .slice(0, 12)
-    .map((candidate) => createDayColumn(candidate, candidates, columns));
+    .flatMap((candidate) => {
+      const dayColumn = createDayColumn(candidate, candidates, columns);
+      // Numbers alone count the rows, unless they have a date heading or run through one month.
+      const countsPastMonth = columns.get(candidate.column)?.some(({ text }) => text === "32");
+      const hasDateHeading =
+        candidate.field === "date" ||
+        columns
+          .get(candidate.column)
+          ?.slice(0, MAX_HEADING_DEPTH)
+          .some(({ text }) => parsePeriod(text)?.kind === "month");
+      const isMonth = hasDateHeading || (candidate.labels.length >= 28 && !countsPastMonth);
+      return isMonth || dayColumn.labels.some((label) => label.weekdayMask || hasMonth(label))
+        ? dayColumn
+        : [];
+    });
 }
