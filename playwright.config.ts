@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import { findChromium } from "./test/support/chromium";
+import { getLaunchOptions } from "./test/support/chromium";
 
 export default defineConfig({
   testDir: "test/e2e",
@@ -17,6 +17,6 @@ export default defineConfig({
     timezoneId: "Europe/London",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu", "--disable-quic"] },
+    launchOptions: getLaunchOptions(),
   },
 });
