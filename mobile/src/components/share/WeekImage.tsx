@@ -24,14 +24,14 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: palette.line,
   },
-  labelCell: { width: 130, justifyContent: "center" },
+  labelCell: { width: 150, justifyContent: "center" },
   dayCell: { flex: 1, gap: 4, justifyContent: "center" },
   shift: { paddingHorizontal: 8, paddingVertical: 5, borderRadius: 8 },
   footer: { paddingTop: 12 },
 });
 
 export function getWeekImageWidth({ personName }: WeekSummary): number {
-  return personName ? 420 : 1320;
+  return personName ? 420 : 1440;
 }
 
 function DayCell({ shifts, display }: { shifts: Shift[]; display: TimeDisplay }) {

@@ -15,8 +15,12 @@ import { matchesSearch } from "@/lib/search";
 import { requestConfirmation } from "@/lib/state/confirmation-store";
 import type { RootScreenProps } from "@/navigation/types";
 
+const SORTED_TIME_ZONES = [...timeZones].sort((first, second) =>
+  formatTimeZone(first.name) < formatTimeZone(second.name) ? -1 : 1,
+);
+
 function findTimeZones(searchText: string) {
-  return timeZones.filter(({ group, mainCities, countryName, alternativeName }) => {
+  return SORTED_TIME_ZONES.filter(({ group, mainCities, countryName, alternativeName }) => {
     const names = [...group.map(formatTimeZone), ...mainCities, countryName, alternativeName];
     return matchesSearch(names.join("\n"), searchText);
   });
