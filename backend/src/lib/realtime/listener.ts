@@ -1,4 +1,4 @@
-import { setTimeout } from "node:timers/promises";
+import { setTimeout as sleep } from "node:timers/promises";
 import { Client } from "pg";
 import type { ServerContext } from "../../context";
 
@@ -40,9 +40,10 @@ export async function startListener(
       .then(() => client.query(statements.join(";")))
       .catch(handleFailure);
     // A connection that only receives would never notice a silent network failure.
-    const checkHealth = () => client.query("SELECT 1").catch(handleFailure);
-    const healthCheck = setInterval(checkHealth, HEALTH_CHECK_INTERVAL_MS);
-    return { client, ended: ended.then(() => clearInterval(healthCheck)) };
+    const healthCheck = setTimeout(() => {
+      client.query("SELECT 1").then(() => healthCheck.refresh(), handleFailure);
+    }, HEALTH_CHECK_INTERVAL_MS);
+    return { client, ended: ended.then(() => clearTimeout(healthCheck)) };
   }
 
   let connection = await connect();
@@ -50,7 +51,7 @@ export async function startListener(
   async function reconnectUntilStopped() {
     while (!isStopped) {
       await connection.ended;
-      await setTimeout(RECONNECT_DELAY_MS, undefined, { ref: false });
+      await sleep(RECONNECT_DELAY_MS, undefined, { ref: false });
       if (isStopped) return;
       connection = await connect();
       onNotificationsMissed();
