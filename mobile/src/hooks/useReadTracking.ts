@@ -9,12 +9,13 @@ import { useAppState } from "./useAppState";
 const MARK_READ_INTERVAL_MS = 3000;
 
 /** Marks the conversation as visible, and its messages as read, while the user can see it. */
-export function useReadTracking({ id, teamId }: Conversation): void {
+export function useReadTracking({ id, teamId }: Conversation, isLoaded: boolean): void {
   const isFocused = useIsFocused();
   const isAppActive = useAppState() === "active";
+  const isVisible = isLoaded && isFocused && isAppActive;
 
   useEffect(() => {
-    if (!isFocused || !isAppActive) return;
+    if (!isVisible) return;
     const markRead = () => markConversationRead(teamId, id);
     useRealtimeStore.setState({ visibleConversationId: id });
     markRead();
@@ -25,5 +26,5 @@ export function useReadTracking({ id, teamId }: Conversation): void {
       if (useRealtimeStore.getState().visibleConversationId !== id) return;
       useRealtimeStore.setState({ visibleConversationId: null });
     };
-  }, [isFocused, isAppActive, teamId, id]);
+  }, [isVisible, teamId, id]);
 }

@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from "react";
 import { Platform } from "react-native";
+import { startMessageNotifications } from "@/lib/chat/message-notifications";
 import { restoreOutbox } from "@/lib/chat/outbox";
 import { createSessionClient } from "@/lib/realtime/session-client";
 import { useRealtimeStore } from "@/lib/state/realtime-store";
@@ -21,6 +22,7 @@ export function useRealtimeConnection(): void {
   const isOnline = useIsOnline();
 
   useEffect(() => void restoreOutbox(userId), [userId]);
+  useEffect(() => startMessageNotifications(userId), [userId]);
 
   useEffect(() => {
     if (!client || isSuspended || !isOnline) return;

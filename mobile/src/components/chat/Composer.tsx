@@ -10,7 +10,6 @@ import { mergeClasses } from "@/lib/class-names";
 import { formatCount, getFirstName } from "@/lib/format";
 import { updateDraft, useDraft } from "@/lib/state/chat-store";
 import { useRealtimeStore } from "@/lib/state/realtime-store";
-import { useColors } from "@/theme/colors";
 import { fontStyle } from "@/theme/font";
 import { AttachButton } from "./AttachButton";
 import { DraftAttachment } from "./DraftAttachment";
@@ -41,7 +40,6 @@ function LengthCounter({ remainingLength }: { remainingLength: number }) {
 }
 
 export function Composer({ conversation: { id, peer } }: { conversation: Conversation }) {
-  const colors = useColors();
   const draft = useDraft(id);
   const isOnline = useIsOnline();
   const isOffline = useRealtimeStore((state) => state.status === "offline") || !isOnline;
@@ -69,7 +67,6 @@ export function Composer({ conversation: { id, peer } }: { conversation: Convers
           multiline
           aria-label={label}
           placeholder={label}
-          placeholderTextColor={colors.muted}
           value={draft.body}
           onChangeText={(body) => updateDraft(id, { body })}
           onKeyPress={handleKeyPress}
@@ -79,7 +76,7 @@ export function Composer({ conversation: { id, peer } }: { conversation: Convers
           numberOfLines={IS_WEB ? 1 : undefined}
           style={fontStyle}
           className={mergeClasses(
-            "max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] border border-control px-4 py-2.5 text-md text-ink focus:border-primary web:outline-none web:[field-sizing:content]",
+            "max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] border border-control px-4 py-2.5 text-md text-ink placeholder:text-muted focus:border-primary web:outline-none web:[field-sizing:content]",
             isOffline ? "bg-subtle" : "bg-surface",
           )}
         />

@@ -5,6 +5,7 @@ import { ScrollView, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { Button, EmptyState, QueryState, Text } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
+import { useReadTracking } from "@/hooks/useReadTracking";
 import { buildMessageRows } from "@/lib/chat/message-rows";
 import { removeFromOutbox } from "@/lib/chat/outbox";
 import { getFirstName } from "@/lib/format";
@@ -35,6 +36,7 @@ export function ConversationView({ conversation }: { conversation: Conversation 
   const { timezone } = useCurrentTeam();
   const query = useMessages(conversation);
   const messages = query.data;
+  useReadTracking(conversation, messages !== undefined);
   const outgoingMessages = useChatStore(
     useShallow(({ outbox }) =>
       outbox.filter((message) => message.conversationId === conversation.id),

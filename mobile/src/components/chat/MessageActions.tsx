@@ -8,10 +8,10 @@ import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useNow } from "@/hooks/useNow";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
+import { copyText } from "@/lib/device/clipboard";
 import { formatTimestamp } from "@/lib/format";
 import { useDeleteMessage } from "@/lib/queries/moderation";
 import { requestConfirmation } from "@/lib/state/confirmation-store";
-import { copyMessageText } from "./copy-message-text";
 import { ReportSheet } from "./ReportSheet";
 
 interface MessageActionsProps {
@@ -42,7 +42,7 @@ export function MessageActions({ conversation, message, onClose }: MessageAction
   function listActions({ id, body }: Message): SheetAction[] {
     const actions: SheetAction[] = [];
     if (body)
-      actions.push({ label: "Copy text", icon: Copy, onPress: () => copyMessageText(body) });
+      actions.push({ label: "Copy text", icon: Copy, onPress: () => copyText(body, "Message") });
     if (!isOwn) {
       actions.push({
         label: "Report to admins",

@@ -4,7 +4,6 @@ import ArrowDown from "lucide-react-native/icons/arrow-down";
 import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
 import { Platform, View, type NativeScrollEvent } from "react-native";
 import { IconButton } from "@/components/ui";
-import { useReadTracking } from "@/hooks/useReadTracking";
 import type { MessageRow } from "@/lib/chat/message-rows";
 import { MessageActions } from "./MessageActions";
 import { StoredMessage } from "./StoredMessage";
@@ -35,7 +34,6 @@ export function MessageList({ conversation, rows, header, onStartReached }: Mess
   const listRef = useRef<FlashListRef<MessageRow>>(null);
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
   const [isScrolledUp, setScrolledUp] = useState(false);
-  useReadTracking(conversation);
 
   const scrollToEnd = () => listRef.current?.scrollToEnd({ animated: false });
   const lastRow = rows.at(-1);

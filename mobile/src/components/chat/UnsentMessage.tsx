@@ -2,9 +2,9 @@ import { Image } from "expo-image";
 import { View } from "react-native";
 import { Button, Text } from "@/components/ui";
 import { removeFromOutbox, sendOutgoingMessage } from "@/lib/chat/outbox";
+import { copyText } from "@/lib/device/clipboard";
 import type { OutgoingMessage } from "@/lib/state/chat-store";
 import { requestConfirmation } from "@/lib/state/confirmation-store";
-import { copyMessageText } from "./copy-message-text";
 import { MessageBubble } from "./MessageBubble";
 
 const PHOTO_STYLE = { width: 200, height: 150, borderRadius: 16 };
@@ -23,7 +23,7 @@ async function confirmDiscard(messageId: string) {
 export function UnsentMessage({ message }: { message: OutgoingMessage }) {
   const { id, body, shiftId, photo, failureReason } = message;
   return (
-    <View testID="unsent-message" className="items-end gap-1 pl-11 pt-1">
+    <View testID="unsent-message" className="items-end gap-1 pl-11 pt-2.5">
       {photo && <Image source={photo.uri} accessibilityLabel="Your photo" style={PHOTO_STYLE} />}
       <MessageBubble isOwn body={body} shiftId={shiftId} />
       {failureReason === null ? (
@@ -36,7 +36,7 @@ export function UnsentMessage({ message }: { message: OutgoingMessage }) {
           <View className="flex-row flex-wrap justify-end gap-1 pt-1">
             <Button variant="ghost" label="Discard" onPress={() => confirmDiscard(id)} />
             {!!body && (
-              <Button variant="ghost" label="Copy" onPress={() => copyMessageText(body)} />
+              <Button variant="ghost" label="Copy" onPress={() => copyText(body, "Message")} />
             )}
             <Button variant="soft" label="Retry" onPress={() => sendOutgoingMessage(message)} />
           </View>

@@ -16,7 +16,7 @@ const BASE_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 15_000;
 
 /** "connecting" lasts only for the first attempt; retries after a failure are "offline". */
-export type ConnectionStatus = "connecting" | "connected" | "offline";
+export type ConnectionStatus = "connecting" | "connected" | "offline" | "stopped";
 
 interface RealtimeClientOptions {
   openSocket(path: string, handlers: SocketHandlers): ChatSocket;
@@ -51,7 +51,7 @@ export class RealtimeClient {
     this.socket = null;
     this.isSubscribed = false;
     socket?.close();
-    this.options.onStatusChange("offline");
+    this.options.onStatusChange("stopped");
   }
 
   /** Does nothing without a connection; the caller sends again once it is "connected". */
@@ -90,6 +90,7 @@ export class RealtimeClient {
 
   private handleFailure(closeCode?: number) {
     this.stop();
+    this.options.onStatusChange("offline");
     if (closeCode === CloseCode.unauthorized) return this.options.onUnauthorized();
     const delayMs =
       closeCode === CloseCode.rateLimited

@@ -1,0 +1,42 @@
+import type { Message } from "@rotapin/core/schemas/chat";
+import type { Team } from "@rotapin/core/schemas/teams";
+import { joinDetails } from "@/lib/format";
+import { findCachedConversation } from "@/lib/queries/chat-cache";
+import { TEAMS_KEY } from "@/lib/queries/keys";
+import { preferencesOptions } from "@/lib/queries/preferences";
+import { queryClient } from "@/lib/queries/query-client";
+import { subscribeToTeamEvents } from "@/lib/realtime/team-events";
+import { getServices } from "@/lib/services";
+import { useRealtimeStore } from "@/lib/state/realtime-store";
+import { formatMessagePreview } from "./message-preview";
+
+async function showMessageNotification(userId: string, teamId: string, message: Message) {
+  const { notifier } = getServices();
+  const { notifyChat } = await queryClient.ensureQueryData(preferencesOptions);
+  if (!notifyChat || (await notifier.getPermission()) !== "granted") return;
+
+  const { id, conversationId, authorName } = message;
+  const isDirect = findCachedConversation(queryClient, teamId, conversationId)?.kind === "direct";
+  const team = queryClient.getQueryData<Team[]>(TEAMS_KEY)?.find((cached) => cached.id === teamId);
+  await notifier.alert(userId, {
+    id,
+    kind: "message",
+    title: joinDetails(authorName, !isDirect && team?.name),
+    body: formatMessagePreview(message),
+    teamId,
+    target: { screen: "conversation", conversationId },
+  });
+}
+
+/**
+ * Notifies the user of messages outside the visible conversation. Replayed messages only count as
+ * unread, so that opening the app does not set off a burst. Returns the function that stops it.
+ */
+export function startMessageNotifications(userId: string): () => void {
+  return subscribeToTeamEvents((event, { isReplayed }) => {
+    if (event.type !== "message" || isReplayed || event.authorId === userId) return;
+    if (event.conversationId === useRealtimeStore.getState().visibleConversationId) return;
+    // If the notification fails, the unread count still shows the message.
+    showMessageNotification(userId, event.teamId, event).catch(() => undefined);
+  });
+}
