@@ -14,10 +14,10 @@ function toPredicate(pattern) {
  * Opens `/chat` as `user` and collects every frame in `frames`. `after` maps team ids to the
  * sequences to resume from.
  */
-export async function openSocket(server, user, { after, protocols } = {}) {
+export async function openSocket(server, user, { after, protocols, autoPong = true } = {}) {
   const query = after ? `?after=${encodeURIComponent(JSON.stringify(after))}` : "";
   const headers = user ? { Authorization: `Bearer ${user.token}` } : {};
-  const webSocket = new WebSocket(`${server.url}/chat${query}`, protocols, { headers });
+  const webSocket = new WebSocket(`${server.url}/chat${query}`, protocols, { headers, autoPong });
   const frames = [];
   webSocket.on("message", (data) => frames.push(JSON.parse(data)));
   // A close event follows every error.

@@ -9,7 +9,7 @@ import {
   sendMessage,
 } from "../../support/socket-client";
 import { setUpTestServer } from "../../support/test-server";
-import { createChatTeam, getReceivedBodies, listMessages } from "./chat-fixture";
+import { createChatTeam, getReceivedBodies, listMessages } from "../../support/chat";
 
 const server = setUpTestServer();
 let team, admin, theo, priya, channel, direct;

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 import { createUser } from "../../support/factories";
 import { openSocket, sendMessage } from "../../support/socket-client";
 import { setUpTestServer } from "../../support/test-server";
-import { createChatTeam, listMessages } from "./chat-fixture";
+import { createChatTeam, listMessages } from "../../support/chat";
 
 const server = setUpTestServer();
 let team, admin, theo, priya, channel, direct;

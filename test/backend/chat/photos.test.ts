@@ -4,7 +4,7 @@ import { beforeEach, expect, test } from "vitest";
 import { createUser } from "../../support/factories";
 import { openSocket } from "../../support/socket-client";
 import { setUpTestServer } from "../../support/test-server";
-import { createChatTeam, listMessages } from "./chat-fixture";
+import { createChatTeam, listMessages } from "../../support/chat";
 
 const server = setUpTestServer();
 let admin, theo, priya, channel, direct;

@@ -4,7 +4,7 @@ import { CloseCode } from "@rotapin/core/schemas/frames";
 import { beforeEach, describe, expect, test } from "vitest";
 import { openSocket } from "../../support/socket-client";
 import { setUpTestServer, startTestServer } from "../../support/test-server";
-import { createChatTeam } from "../chat/chat-fixture";
+import { createChatTeam } from "../../support/chat";
 
 const server = setUpTestServer();
 let team, theo, priya, channel;

@@ -7,7 +7,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 import { createShift, createUser } from "../../support/factories";
 import { openSocket, sendMessage } from "../../support/socket-client";
 import { setUpTestServer } from "../../support/test-server";
-import { createChatTeam, getReceivedBodies } from "../chat/chat-fixture";
+import { createChatTeam, getReceivedBodies } from "../../support/chat";
 
 const server = setUpTestServer();
 let team, admin, theo, priya, channel, direct;

@@ -1,5 +1,5 @@
-import { createTeam } from "../../support/factories";
-import { getTeamChannel, openDirectConversation } from "../../support/socket-client";
+import { createTeam } from "./factories";
+import { getTeamChannel, openDirectConversation } from "./socket-client";
 
 /** A team of three with its channel, and a direct conversation between Theo and Priya. */
 export async function createChatTeam(server) {
