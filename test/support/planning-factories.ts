@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { listDates } from "@rotapin/core/time/calendar";
+import { Client } from "pg";
 import { buildInterval, getTeamDate } from "./factories";
 
 /** Requests time off as `user`. By default it is the single day a week from today. */
@@ -9,17 +10,28 @@ export function createTimeOff(user, team, options = {}) {
 }
 
 /** Inserts shifts without history, spread over a week and `assigneeIds`, faster than the API can. */
-export function insertWeekShifts(server, team, { weekStart, shiftCount, assigneeIds = [null] }) {
+export async function insertWeekShifts(
+  server,
+  team,
+  { weekStart, shiftCount, assigneeIds = [null] },
+) {
   const intervals = listDates(weekStart, 7).map((date) =>
     buildInterval(team, date, "09:00", "17:00"),
   );
-  return server.db.shift.createMany({
-    data: Array.from({ length: shiftCount }, (_, index) => ({
-      id: randomUUID(),
-      teamId: team.id,
-      assigneeId: assigneeIds[index % assigneeIds.length],
-      ...intervals[index % intervals.length],
-      updatedAt: new Date(),
-    })),
-  });
+  const rows = Array.from({ length: shiftCount }, (_, index) => ({
+    id: randomUUID(),
+    teamId: team.id,
+    assigneeId: assigneeIds[index % assigneeIds.length],
+    ...intervals[index % intervals.length],
+    source: "manual",
+    version: 1,
+    updatedAt: new Date(),
+  }));
+  const client = new Client(server.database.url);
+  await client.connect();
+  await client
+    .query('INSERT INTO "Shift" SELECT * FROM json_populate_recordset(NULL::"Shift", $1)', [
+      JSON.stringify(rows),
+    ])
+    .finally(() => client.end());
 }

@@ -1,7 +1,8 @@
 import { MAX_SHIFTS_PER_BATCH } from "@rotapin/core/limits";
 import { beforeEach, describe, expect, test } from "vitest";
-import { createShift, createTeam, listShifts } from "../../support/factories";
+import { createShift, createTeam, getTeamDate, listShifts } from "../../support/factories";
 import { insertWeekShifts } from "../../support/planning-factories";
+import { countShiftWriteQueries } from "../../support/query-count";
 import { setUpTestServer } from "../../support/test-server";
 
 const server = setUpTestServer();
@@ -21,6 +22,8 @@ const listCopies = () => listShifts(admin, team, WEEKS.targetWeekStart);
 describe("copying a week", () => {
   const copyWeek = (fields?, user = admin) =>
     user.request("POST", `/teams/${team.id}/copy-week`, { ...WEEKS, ...fields });
+  const insertMemberShifts = (weekStart, shiftCount) =>
+    insertWeekShifts(server, team, { weekStart, shiftCount, assigneeIds: [admin.id, member.id] });
 
   test("London 08:30 stays 08:30 across a clock change", async () => {
     const source = await addShift({ start: "08:30" });
@@ -72,6 +75,25 @@ describe("copying a week", () => {
     const { data } = await copyWeek({ sourceWeekStart: "2020-01-06" });
     expect(data.unassignedCount).toBe(1);
     expect(await listCopies()).toMatchObject([{ assigneeId: null, printedName: null }]);
+  });
+
+  test("sends each person one alert", async () => {
+    const sourceWeekStart = getTeamDate(team);
+    await insertMemberShifts(sourceWeekStart, 10);
+    await copyWeek({ sourceWeekStart, targetWeekStart: getTeamDate(team, 7) });
+    expect(await member.get("/alerts")).toMatchObject([{ title: "You have 5 new shifts" }]);
+  });
+
+  test("copies 2,000 shifts in as many queries as 200", async () => {
+    async function countCopyQueries(dayOffset, shiftCount) {
+      const sourceWeekStart = getTeamDate(team, dayOffset);
+      const targetWeekStart = getTeamDate(team, dayOffset + 7);
+      await insertMemberShifts(sourceWeekStart, shiftCount);
+      return countShiftWriteQueries(() => copyWeek({ sourceWeekStart, targetWeekStart }));
+    }
+    const queryCount = await countCopyQueries(7, 200);
+    expect(queryCount).toBeGreaterThan(5);
+    expect(await countCopyQueries(28, 2000)).toBe(queryCount);
   });
 
   test("is refused to a member", async () => {

@@ -9,7 +9,6 @@ import { View } from "react-native";
 import { Banner, Button, Text } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
-import { useToday } from "@/hooks/useNow";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
 import { describeWarning, WARNING_TITLES } from "@/lib/planning/warning-text";
 import { useShiftsOfWeeks, useTimeOffOfWeeks } from "@/lib/queries/planning";
@@ -21,7 +20,6 @@ const LINES_PER_PAGE = 20;
 function WarningBanner({ warnings }: { warnings: ScheduleWarning[] }) {
   const user = useCurrentUser();
   const display = useTimeDisplay();
-  const today = useToday();
   const members = useMembers().data;
   const [lineCount, setLineCount] = useState(INITIAL_LINE_COUNT);
 
@@ -29,7 +27,7 @@ function WarningBanner({ warnings }: { warnings: ScheduleWarning[] }) {
     const member = members?.find(({ userId }) => userId === warning.assigneeId);
     const assigneeName =
       warning.assigneeId === user.id ? null : (member?.displayName ?? "This person");
-    return describeWarning(warning, { assigneeName, display, today });
+    return describeWarning(warning, { assigneeName, display });
   });
 
   const onlyWarning = warnings.length === 1 && warnings[0];

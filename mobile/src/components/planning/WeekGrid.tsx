@@ -3,7 +3,7 @@ import type { Member } from "@rotapin/core/schemas/teams";
 import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { View } from "react-native";
-import { Divider, FAB_CLEARANCE, QueryState } from "@/components/ui";
+import { FAB_CLEARANCE, QueryState } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
@@ -43,16 +43,13 @@ function GridTable({ weekStart, shifts, members }: WeekGridProps & { members: Me
   }, [days, members, timeOff, isMineOnly, userId, role]);
 
   return (
-    <View
-      testID="week-grid"
-      className="mx-4 mt-1 flex-1 overflow-hidden rounded-t-2xl border-x border-t border-line bg-surface"
-    >
+    <View testID="week-grid" className="mx-4 mt-1 flex-1">
       <GridHeader days={days} />
       <FlashList
         data={lines}
         renderItem={renderLine}
         keyExtractor={(line) => line.key}
-        ListFooterComponent={Divider}
+        ListFooterComponent={<View className="h-3 rounded-b-2xl border border-line bg-subtle" />}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
         // A scroll bar would narrow the rows and misalign them with the header.

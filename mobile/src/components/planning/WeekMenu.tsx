@@ -48,7 +48,7 @@ export function WeekMenu({ weekStart, children }: { weekStart: string; children:
         role="button"
         aria-label={`${weekRange}, planning menu`}
         onPress={() => setIsOpen(true)}
-        className="min-h-11 max-w-full flex-row items-center gap-1 pl-2 pr-1 active:opacity-70"
+        className="min-h-11 max-w-full flex-row items-center gap-1 active:opacity-70"
       >
         {children}
         <Icon icon={ChevronDown} size={16} strokeWidth={2.4} />

@@ -1,4 +1,3 @@
-import { formatDateRange } from "@rotapin/core/planning/date-ranges";
 import type { ScheduleWarning } from "@rotapin/core/planning/warnings";
 import {
   formatDate,
@@ -18,12 +17,11 @@ interface WarningTextOptions {
   /** Null when the warning is about the reader. */
   assigneeName: string | null;
   display: TimeDisplay;
-  today: string;
 }
 
 export function describeWarning(
   warning: ScheduleWarning,
-  { assigneeName, display, today }: WarningTextOptions,
+  { assigneeName, display }: WarningTextOptions,
 ): string {
   const hasClause = assigneeName === null ? "You have" : `${assigneeName} has`;
   switch (warning.kind) {
@@ -34,7 +32,7 @@ export function describeWarning(
     }
     case "timeOff": {
       const phrase = warning.timeOff.status === "pending" ? "asked for time off" : "time off";
-      return `${hasClause} ${phrase} ${formatDateRange(warning.timeOff, today)}.`;
+      return `${hasClause} ${phrase} during ${formatDateAndTimeRange(warning.shift, display)}.`;
     }
     case "shortRest": {
       const amount = warning.restMs === 0 ? "no" : `only ${formatDuration(warning.restMs)} of`;

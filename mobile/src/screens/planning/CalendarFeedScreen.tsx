@@ -1,5 +1,4 @@
 import { useMutation } from "@tanstack/react-query";
-import { setStringAsync } from "expo-clipboard";
 import { openURL } from "expo-linking";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import CalendarSync from "lucide-react-native/icons/calendar-sync";
@@ -19,6 +18,7 @@ import {
   SectionLabel,
   Text,
 } from "@/components/ui";
+import { copyText } from "@/lib/device/clipboard";
 import { useCalendarFeed, useCalendarFeedAction } from "@/lib/queries/planning";
 import { requestConfirmation } from "@/lib/state/confirmation-store";
 import { showToast } from "@/lib/state/toast-store";
@@ -42,11 +42,6 @@ function FeedDetails({ url }: { url: string }) {
     mutationFn: () => openURL(url.replace(/^https?:/, "webcal:")),
     onError: () => showToast("No app here can subscribe. Copy the link instead.", "info"),
   });
-
-  async function copyLink() {
-    if (await setStringAsync(url)) showToast("Link copied", "success");
-    else showToast("Couldn’t copy. Select the link and copy it yourself.", "error");
-  }
 
   async function revokeLink() {
     const isConfirmed = await requestConfirmation({
@@ -79,7 +74,7 @@ function FeedDetails({ url }: { url: string }) {
             variant="soft"
             icon={Copy}
             label="Copy link"
-            onPress={copyLink}
+            onPress={() => copyText(url, "Link")}
             className="grow"
           />
           <Button

@@ -38,7 +38,7 @@ export function GridHeader({ days }: { days: ScheduleDay[] }) {
   const today = useToday();
   const shifts = days.flatMap((day) => day.shifts);
   return (
-    <View className="flex-row bg-subtle">
+    <View className="z-10 -mb-px flex-row rounded-t-2xl border border-line bg-subtle">
       <View className={`justify-center ${NAME_COLUMN_CLASSES}`}>
         <Text weight="bold">{formatDuration(sumDurationsMs(shifts))}</Text>
         <Text variant="small">{formatCount(shifts.length, "shift")} this week</Text>

@@ -41,7 +41,12 @@ function PersonHeading({ week }: { week: PersonWeek }) {
 export function GridRow({ line: { week, lineIndex } }: { line: GridLine }) {
   const isFirstLine = lineIndex === 0;
   return (
-    <View className={mergeClasses("min-h-14 flex-row border-line", isFirstLine && "border-t")}>
+    <View
+      className={mergeClasses(
+        "min-h-14 flex-row border-x border-line bg-surface",
+        isFirstLine && "border-t",
+      )}
+    >
       <View className={`flex-row items-center gap-2.5 py-1 ${NAME_COLUMN_CLASSES}`}>
         {isFirstLine && <PersonHeading week={week} />}
       </View>

@@ -6,7 +6,7 @@ import { Pressable, View } from "react-native";
 import { Banner, Button, Icon, Text } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
-import { formatCount, joinDetails } from "@/lib/format";
+import { formatCount } from "@/lib/format";
 import { useTeamShifts } from "@/lib/queries/shifts";
 import { useRootNavigation } from "@/navigation/stack";
 
@@ -27,7 +27,7 @@ export function AffectedShifts({ userId, range }: { userId: string; range: DateR
     <Banner
       tone="warning"
       title={`Still on ${formatCount(shifts.length, "shift")}`}
-      message="Time off doesn’t take anyone off a shift."
+      message="Time off doesn’t reassign shifts."
       className="gap-0 rounded-xl pb-0"
     >
       <View className="pl-7">
@@ -39,7 +39,7 @@ export function AffectedShifts({ userId, range }: { userId: string; range: DateR
             className="min-h-11 flex-row items-center gap-1 active:opacity-70"
           >
             <Text variant="caption" color="ink" weight="semibold" className="flex-1">
-              {joinDetails(formatDateAndTimeRange(shift, display), shift.roleLabel)}
+              {formatDateAndTimeRange(shift, display)}
             </Text>
             <Icon icon={ChevronRight} color="warning" size={16} />
           </Pressable>

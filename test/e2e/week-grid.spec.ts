@@ -1,0 +1,117 @@
+import { PDFiumLibrary } from "@hyzyla/pdfium";
+import { createShift, createTeam, listShifts } from "../support/factories";
+import { createTimeOff, insertWeekShifts } from "../support/planning-factories";
+import { getButton, openApp } from "./support/app";
+import { expect, expectNoAccessibilityViolations, test } from "./support/fixtures";
+
+const MONDAY = "2038-03-15";
+const WEEK_PATH = `/app/schedule?date=${MONDAY}`;
+
+test.use({ viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false });
+
+async function createCafeWeek(server) {
+  const { team, admin, members } = await createTeam(server, { memberNames: ["Theo Brask"] });
+  const [theo] = members;
+  const shift = await createShift(theo, team, { date: MONDAY, roleLabel: "Bar" });
+  await createShift(admin, team, { date: MONDAY, assignee: null });
+  await createTimeOff(admin, team, { userId: theo.id, startDate: "2038-03-19" });
+  return { team, admin, theo, shift };
+}
+
+/** Prints the week on screen to PDF, and returns the text with white space collapsed. */
+async function printWeek(page) {
+  // Chromium refuses to make a PDF while its own print dialog is open.
+  await page.evaluate(() => {
+    window.print = () => void (window.isPrintRequested = true);
+  });
+  await page.getByRole("button", { name: /planning menu$/ }).click();
+  await getButton(page, "Print this week").click();
+  await expect.poll(() => page.evaluate(() => window.isPrintRequested)).toBe(true);
+  const pdf = await page.pdf({ preferCSSPageSize: true });
+  const library = await PDFiumLibrary.init();
+  const pdfDocument = await library.loadDocument(pdf);
+  const text = Array.from(pdfDocument.pages(), (pdfPage) => pdfPage.getText()).join(" ");
+  return text.replace(/\s+/g, " ");
+}
+
+test("shows hours, time off and an unassigned row", async ({ page, server }) => {
+  const { admin } = await createCafeWeek(server);
+  await openApp(page, admin, WEEK_PATH);
+
+  await expect(page.getByTestId("week-grid")).toHaveText(
+    /Unassigned8 h9 AM – 5 PM.*Maya Okoro0 h.*Theo Brask8 h9 AM – 5 PMBarTime off$/,
+  );
+  await expectNoAccessibilityViolations(page);
+});
+
+test("an empty cell adds a shift for its person and day", async ({ page, server }) => {
+  const { team, admin, theo } = await createCafeWeek(server);
+  await openApp(page, admin, WEEK_PATH);
+
+  await getButton(page, "New shift for Theo Brask · Wed 17 Mar").click();
+  await getButton(page, "Save shift").click();
+
+  await expect
+    .poll(() => listShifts(admin, team, "2038-03-16"))
+    .toMatchObject([{ assigneeId: theo.id, start: expect.stringContaining("2038-03-17") }]);
+});
+
+test("a shift opens its details", async ({ page, server }) => {
+  const { theo, shift } = await createCafeWeek(server);
+  await openApp(page, theo, WEEK_PATH);
+
+  await page.getByTestId("grid-shift").filter({ hasText: "Bar" }).click();
+
+  await expect(page).toHaveURL(`/app/shifts/${shift.id}`);
+});
+
+test("a member can add only to their own row", async ({ page, server }) => {
+  const { theo } = await createCafeWeek(server);
+  await openApp(page, theo, WEEK_PATH);
+
+  await expect(page.getByRole("button", { name: /^New shift for Theo/ })).toHaveCount(6);
+  await expect(page.getByRole("button", { name: /^New .*shift/ })).toHaveCount(6);
+});
+
+test("My shifts only leaves one row", async ({ page, server }) => {
+  const { theo } = await createCafeWeek(server);
+  await openApp(page, theo, WEEK_PATH);
+
+  await page.getByRole("switch", { name: "My shifts only" }).click();
+
+  await expect(page.getByTestId("grid-shift")).toHaveCount(1);
+  await expect(page.getByTestId("week-grid")).not.toContainText(/Maya|Unassigned/);
+});
+
+test("renders only the visible part of a 2,000-shift row", async ({ page, server }) => {
+  const { team, admin } = await createTeam(server);
+  await insertWeekShifts(server, team, { weekStart: MONDAY, shiftCount: 2000 });
+  await openApp(page, admin, WEEK_PATH);
+
+  await expect(page.getByTestId("grid-shift").first()).toBeVisible();
+  expect(await page.getByTestId("grid-shift").count()).toBeLessThan(200);
+});
+
+test("prints all of a 30-person week", async ({ page, server }) => {
+  const memberNames = Array.from({ length: 29 }, (_, index) => `Nurse ${index + 10}`);
+  const { team, admin, members } = await createTeam(server, { memberNames });
+  const assigneeIds = [admin, ...members].map(({ id }) => id);
+  await insertWeekShifts(server, team, { weekStart: MONDAY, shiftCount: 420, assigneeIds });
+  await openApp(page, admin, WEEK_PATH);
+
+  const text = await printWeek(page);
+
+  expect(text.match(/Nurse \d+/g)).toEqual(memberNames);
+  expect(text.match(/9:00 AM – 5:00 PM/g)).toHaveLength(420);
+});
+
+test("prints users' text as text", async ({ page, server }) => {
+  const { team, admin } = await createTeam(server, {
+    name: "<b>A & E</b>",
+    adminName: "<img src=x>",
+  });
+  await createShift(admin, team, { date: MONDAY, roleLabel: "</table>" });
+  await openApp(page, admin, WEEK_PATH);
+
+  expect(await printWeek(page)).toMatch(/^<b>A & E<\/b>.*<img src=x>.*<\/table>/);
+});
