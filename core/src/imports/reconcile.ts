@@ -1,5 +1,5 @@
 import type { Comparison, Outcome, OutcomeCounts, WallShift } from "../schemas/imports";
-import { applyRow, isSameShift, mergeShift } from "./merge";
+import { applyRow, hasSameTimes, isSameShift, mergeShift } from "./merge";
 import { pairRows } from "./pairing";
 import { createPersonKeyGetter } from "./people";
 import type { Sheet, SheetRow, StoredShift } from "./types";
@@ -17,6 +17,7 @@ function compareRow(row: SheetRow, shift: StoredShift | undefined): Comparison {
       shift: null,
       result: values,
       keepsAppEdit: false,
+      canKeepBoth: false,
       resolution: null,
     };
   }
@@ -26,7 +27,10 @@ function compareRow(row: SheetRow, shift: StoredShift | undefined): Comparison {
   const isChanged = result && (shift.isDeleted || !isSameShift(result, shift.current));
   const outcomeWithoutWrite = keepsAppEdit ? "kept" : "unchanged";
   const outcome = isChanged ? "changed" : outcomeWithoutWrite;
-  return { outcome, rowId, result, keepsAppEdit, ...describeShift(shift) };
+  const canKeepBoth = ![shift.current, shift.baseline].some(
+    (state) => state && hasSameTimes(state, row),
+  );
+  return { outcome, rowId, result, keepsAppEdit, canKeepBoth, ...describeShift(shift) };
 }
 
 function compareUnlistedShift(shift: StoredShift): Comparison {
@@ -38,6 +42,7 @@ function compareUnlistedShift(shift: StoredShift): Comparison {
     rowId: null,
     result: isKept ? current : null,
     keepsAppEdit: isKept,
+    canKeepBoth: false,
     ...describeShift(shift),
   };
 }

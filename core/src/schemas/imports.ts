@@ -97,6 +97,8 @@ const comparisonSchema = z.object({
   result: wallShiftSchema.nullable(),
   /** True if `result` differs from the sheet because the app's version takes precedence. */
   keepsAppEdit: z.boolean(),
+  /** True if the row was paired by person and date only, so it may be a separate shift. */
+  canKeepBoth: z.boolean(),
   resolution: resolutionSchema.nullable(),
 });
 export type Comparison = z.infer<typeof comparisonSchema>;

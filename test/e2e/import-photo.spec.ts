@@ -1,0 +1,112 @@
+import { readFileSync } from "node:fs";
+import { createBlankImage } from "../support/canned-roster-reader";
+import { createTeam, getTeamDate, listShifts } from "../support/factories";
+import { getButton, getVisibleText, openApp } from "./support/app";
+import { expect, expectNoAccessibilityViolations, test } from "./support/fixtures";
+import { pickFile, READING_TIMEOUT, renderWeekPhoto } from "./support/imports";
+
+const SAMPLE_PHOTO_PATH = "dev/samples/week-schedule.jpg";
+const SAMPLE = JSON.parse(readFileSync("dev/samples/week-schedule.json", "utf8"));
+
+function createSampleTeam(server) {
+  const [adminName, ...memberNames] = SAMPLE.members;
+  return createTeam(server, { adminName, memberNames });
+}
+
+test("a clear photo is reviewed and published as a matching number of shifts", async ({
+  page,
+  server,
+}) => {
+  const { team, admin } = await createSampleTeam(server);
+  await openApp(page, admin);
+  await getButton(page, "Import a schedule").click();
+  await expectNoAccessibilityViolations(page);
+
+  await pickFile(page, "Choose from library", SAMPLE_PHOTO_PATH);
+
+  const uncertainRow = page.getByTestId("uncertain-row");
+  await expect(uncertainRow).toContainText(/Sam K.*[0-6]\d%.*am or pm\?/, READING_TIMEOUT);
+  await expect(uncertainRow.getByRole("img", { name: "6-11" })).toBeVisible();
+  await expect(page.getByTestId("added-row").first()).toContainText(/([7-9]\d|100)%/);
+  await expectNoAccessibilityViolations(page);
+
+  await getButton(page, "View the photo").click();
+  await getButton(page, "Zoom in").click();
+  const photo = page.getByRole("dialog").getByRole("img");
+  await expect
+    .poll(async () => (await photo.boundingBox()).width)
+    .toBeCloseTo(2 * page.viewportSize().width);
+  await getButton(page, "Close photo").click();
+
+  await getButton(page, "Leave unassigned").click();
+  await expect(page.getByText("Who is “Sam K”?")).toBeHidden();
+  await getButton(uncertainRow, "PM").click();
+  await expect(uncertainRow).toBeHidden();
+  await getButton(page, `Publish ${SAMPLE.shifts.length} shifts`).click();
+
+  await expect(getVisibleText(page, `Published ${SAMPLE.shifts.length} shifts`)).toBeVisible();
+  expect(await listShifts(admin, team)).toHaveLength(SAMPLE.shifts.length);
+});
+
+test("a blank photo offers Retake and Add manually", async ({ page, server }) => {
+  const { admin } = await createTeam(server);
+  await openApp(page, admin, "/app/import");
+  // The server takes no WebP, so this also covers the conversion to JPEG.
+  const buffer = await createBlankImage().webp().toBuffer();
+
+  await pickFile(page, "Take a photo", { name: "blank.webp", mimeType: "image/webp", buffer });
+
+  await expect(page.getByText("Couldn't read this photo")).toBeVisible(READING_TIMEOUT);
+  await expect(page.getByText("No shifts were found")).toBeVisible();
+  await expect(getButton(page, "Retake")).toBeVisible();
+  await expectNoAccessibilityViolations(page);
+  await getButton(page, "Add manually").click();
+  await expect(page.getByLabel("Start time")).toBeVisible();
+});
+
+test("a clean 40-shift photo is published in five taps or fewer", async ({ page, server }) => {
+  const { team, admin } = await createSampleTeam(server);
+  const week = ["08:00-16:00", "09:00-17:00", "", "10:00-18:00", "12:00-20:00", "", "07:00-15:00"];
+  const cellsByName = Object.fromEntries(
+    SAMPLE.members.map((name, index) => [name, week.map((_, day) => week[(day + index) % 7])]),
+  );
+  const photo = await renderWeekPhoto(page, getTeamDate(team, 7), cellsByName);
+  await openApp(page, admin);
+  await page.evaluate(() => {
+    window.tapCount = 0;
+    window.addEventListener("pointerdown", () => window.tapCount++, { capture: true });
+  });
+
+  await getButton(page, "Add").click();
+  await page.getByRole("button", { name: "Import photo" }).click();
+  await pickFile(page, "Take a photo", photo);
+  await getButton(page, "Publish 40 shifts").click(READING_TIMEOUT);
+
+  await expect(getVisibleText(page, "Published 40 shifts")).toBeVisible();
+  expect(await page.evaluate(() => window.tapCount)).toBe(4);
+  expect(await listShifts(admin, team)).toHaveLength(40);
+});
+
+test("a file that is not a schedule is refused with the reason", async ({ page, server }) => {
+  const { admin } = await createTeam(server);
+  await openApp(page, admin, "/app/import");
+
+  await pickFile(page, "Choose a file", {
+    name: "week.pdf",
+    mimeType: "application/pdf",
+    buffer: Buffer.alloc(64),
+  });
+
+  await expect(page.getByRole("alert")).toContainText("Choose a photo (JPEG or PNG)");
+});
+
+test("importing is disabled while offline", async ({ page, server }) => {
+  const { admin } = await createTeam(server);
+  await openApp(page, admin, "/app/import");
+  await expect(getButton(page, "Take a photo")).toBeEnabled();
+
+  await page.context().setOffline(true);
+
+  await expect(getVisibleText(page, "You're offline").first()).toBeVisible();
+  await expect(getButton(page, "Take a photo")).toBeDisabled();
+});
