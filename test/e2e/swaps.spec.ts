@@ -128,6 +128,19 @@ test("approval warns of a clash for either person without blocking", async ({ pa
   await expect(getButton(page, "Approve")).toBeEnabled();
 });
 
+test("a completed cover shows the new time when its shift is moved", async ({ page, server }) => {
+  const { team, admin, jonas, sana, jonasShift } = await createSwapFixture(server);
+  const date = getTeamDate(team, 1);
+  const part = buildInterval(team, date, "13:00", "17:00");
+  const { data } = await sendAction(sana, await requestCover(jonas, jonasShift, { part }), "offer");
+  await openApp(page, sana, "/app/swaps?tab=mine");
+  await expect(getRequestCards(page)).toContainText("You took part of the shift");
+
+  const interval = buildInterval(team, date, "12:00", "16:00");
+  await admin.patch(`/shifts/${data.partShiftId}`, { version: 1, ...interval });
+  await expect(getRequestCards(page)).toContainText(/Since then.*12:00\sPM\s–\s4:00\sPM/);
+});
+
 test("an offer can be withdrawn before approval", async ({ page, server }) => {
   const { jonas, sana, jonasShift } = await createSwapFixture(server, { requireApproval: true });
   await sendAction(sana, await requestCover(jonas, jonasShift), "offer");

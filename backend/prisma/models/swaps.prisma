@@ -31,6 +31,8 @@ model SwapRequest {
   /// Set for a cover of the first or last part of the shift.
   partStart           DateTime?         @db.Timestamptz(3)
   partEnd             DateTime?         @db.Timestamptz(3)
+  /// The shift that was created for the part on completion.
+  partShiftId         String?           @db.Uuid
   requesterId         String            @db.Uuid
   targetShiftId       String?           @db.Uuid
   targetShiftSnapshot Json?

@@ -34,6 +34,8 @@ export const swapRequestSchema = z.object({
   shift: shiftSnapshotSchema,
   /** The first or last part of the shift that a cover is limited to; null for the whole shift. */
   part: shiftStateSchema.pick({ start: true, end: true }).nullable(),
+  /** The shift that was created for `part` on completion. */
+  partShiftId: idSchema.nullable(),
   targetShiftId: idSchema.nullable(),
   targetShift: shiftSnapshotSchema.nullable(),
   requesterId: idSchema,

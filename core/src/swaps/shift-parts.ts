@@ -10,7 +10,7 @@ export function getRemainder(shift: Interval, part: Interval): Interval {
 
 /** Returns the user-facing reason why `part` of `shift` cannot be covered, or null if it can. */
 export function getShiftPartError(shift: Interval, part: Interval): string | null {
-  if ((part.start === shift.start) === (part.end === shift.end)) {
+  if (part.start !== shift.start && part.end !== shift.end) {
     return "Choose the first or the last part of the shift";
   }
   const shortestMs = Math.min(getDurationMs(part), getDurationMs(getRemainder(shift, part)));

@@ -10,7 +10,7 @@ const shift = buildInterval(0, 480);
 test.each([
   [0, 15, null],
   [465, 480, null],
-  [0, 480, "Choose the first or the last part of the shift"],
+  [0, 480, "Choose a time during the shift"],
   [60, 120, "Choose the first or the last part of the shift"],
   [0, 600, "Choose a time during the shift"],
   [-60, 480, "Choose a time during the shift"],

@@ -8,7 +8,7 @@ import {
 } from "@rotapin/core/swaps/state-machine";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { ACTORS, buildRequest, NOW } from "./requests";
+import { ACTORS, buildRequest, NOW } from "../../support/request-records";
 
 const actors = Object.values(ACTORS);
 const OFFERED = { status: "offered", takerId: "teammate" };

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import type { RequestAction, SwapRequest } from "@rotapin/core/schemas/swaps";
 import {
   applyAction,
@@ -66,9 +67,10 @@ export async function performRequestAction(
       action,
       { userId, now, requireApproval: team.requireApproval },
     );
+    const partShiftId = completedAt && previousRequest.part ? randomUUID() : null;
     const record = await db.swapRequest.update({
       where: { id },
-      data: { status, takerId, closedAt, closedById, completedAt },
+      data: { status, takerId, closedAt, closedById, completedAt, partShiftId },
     });
     const request = await toRequest(db, record);
     await queueActionNotices(transaction, request, action);

@@ -14,7 +14,7 @@ async function planWrites(
   transaction: MemberTransaction,
   request: SwapRequest,
 ): Promise<ShiftWrite[]> {
-  const { targetShiftId, part, takerId } = request;
+  const { targetShiftId, part, partShiftId, takerId } = request;
   const shift = await getTeamShift(transaction, request.shiftId);
   if (targetShiftId) {
     const targetShift = await getTeamShift(transaction, targetShiftId);
@@ -23,12 +23,12 @@ async function planWrites(
       buildUpdate(targetShift, { assigneeId: request.requesterId }),
     ];
   }
-  if (!part) return [buildUpdate(shift, { assigneeId: takerId })];
+  if (!part || !partShiftId) return [buildUpdate(shift, { assigneeId: takerId })];
 
   const { roleLabel, notes } = shift;
   return [
     buildUpdate(shift, getRemainder(shift, part)),
-    { type: "create", state: { ...part, assigneeId: takerId, roleLabel, notes } },
+    { type: "create", id: partShiftId, state: { ...part, assigneeId: takerId, roleLabel, notes } },
   ];
 }
 

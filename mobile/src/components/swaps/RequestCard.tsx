@@ -19,6 +19,7 @@ import { RequestActionButton } from "./RequestActionButton";
 import { RequestShifts } from "./RequestShifts";
 import { RequestStatusBadge } from "./RequestStatusBadge";
 import { RequestWarnings } from "./RequestWarnings";
+import { ShiftUpdateWarning } from "./ShiftUpdateWarning";
 
 const BUTTON_CLASSES = "grow basis-[140px]";
 
@@ -73,6 +74,7 @@ export function RequestCard({ request, onNavigate }: RequestCardProps) {
       {request.note && !request.closedAt && <Text>{request.note}</Text>}
       <RequestWarnings request={request} actions={controls.actions} />
       {outcome && <Text variant="caption">{outcome}</Text>}
+      <ShiftUpdateWarning request={request} />
       {!request.closedAt && (
         <View className="flex-row flex-wrap gap-2">
           {otherPartyId && buttonActions.length < 2 && (

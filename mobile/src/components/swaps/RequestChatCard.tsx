@@ -12,6 +12,7 @@ import { RequestActionButton } from "./RequestActionButton";
 import { RequestStatusBadge } from "./RequestStatusBadge";
 import { RequestWarnings } from "./RequestWarnings";
 import { RoleCaption } from "./ShiftPanels";
+import { ShiftUpdateWarning } from "./ShiftUpdateWarning";
 
 const CHAT_ACTIONS: RequestAction[] = ["offer", "withdraw", "approve"];
 
@@ -21,7 +22,8 @@ function RequestSummary({ request }: { request: SwapRequest }) {
   const display = useTimeDisplay();
   const controls = useRequestControls(request);
   const actions = controls.actions.filter((action) => CHAT_ACTIONS.includes(action));
-  const { shiftId, shift, part } = request;
+  const { shift, part } = request;
+  const shiftId = request.partShiftId ?? request.shiftId;
   const { date, times } = formatShiftLabels(part ?? shift, display);
   const outcome = formatRequestOutcome(request, viewerId);
 
@@ -48,6 +50,7 @@ function RequestSummary({ request }: { request: SwapRequest }) {
           {outcome && <Text variant="caption">{outcome}</Text>}
         </View>
       )}
+      <ShiftUpdateWarning request={request} />
       <RequestWarnings request={request} actions={actions} />
       {actions.map((action) => (
         <RequestActionButton key={action} action={action} controls={controls} />

@@ -20,7 +20,13 @@ export function RequestShifts({ request, onOpenShift }: RequestShiftsProps) {
   const viewerId = useCurrentUser().id;
   const { shiftId, shift, targetShiftId, targetShift } = request;
   if (!targetShiftId || !targetShift) {
-    return <ShiftPanel shift={shift} part={request.part} onPress={() => onOpenShift(shiftId)} />;
+    return (
+      <ShiftPanel
+        shift={shift}
+        part={request.part}
+        onPress={() => onOpenShift(request.partShiftId ?? shiftId)}
+      />
+    );
   }
 
   const isParty = listPartyIds(request).includes(viewerId);

@@ -28,6 +28,7 @@ export function buildRequest(type, overrides = {}) {
     shiftId: "shift",
     shift,
     part: null,
+    partShiftId: null,
     targetShiftId: isSwap ? "targetShift" : null,
     targetShift: isSwap ? targetShift : null,
     requesterId: type === "openShift" ? "admin" : "requester",

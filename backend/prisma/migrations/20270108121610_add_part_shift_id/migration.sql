@@ -1,0 +1,2 @@
+-- AlterTable
+ALTER TABLE "SwapRequest" ADD COLUMN     "partShiftId" UUID;
