@@ -55,7 +55,9 @@ function useAlertPresentation(): void {
 
   useEffect(
     () =>
-      subscribeToTeamEvents((event) => {
+      subscribeToTeamEvents((event, { isReplayed }) => {
+        // A replayed alert may be outdated too; the refetch that it triggers presents it.
+        if (isReplayed) return;
         if (event.type === "alerts.changed" && event.alert) void presentAlerts([event.alert]);
       }),
     [],

@@ -72,7 +72,7 @@ export function AlertCard({ alert, isNew, showTeamName, now }: AlertCardProps) {
         </Text>
       )}
       {isUnconfirmed && (
-        <View className="px-3 pb-3">
+        <View className="items-end px-3 pb-3">
           <AcknowledgeButton key={alert.id} teamId={teamId} changeIds={unconfirmedChangeIds} />
         </View>
       )}

@@ -24,7 +24,7 @@ export function AlertItemText({ item }: { item: AlertItem }) {
         </Text>
       )}
       {!!previous && (
-        <Text variant={current ? "caption" : "body"} color="muted">
+        <Text variant="caption">
           Was <Text className="line-through">{previous}</Text>
         </Text>
       )}

@@ -3,8 +3,9 @@ import type { Alert } from "@rotapin/core/schemas/alerts";
 import { FlashList } from "@shopify/flash-list";
 import Bell from "lucide-react-native/icons/bell";
 import { useEffect, useState, type ReactElement } from "react";
-import { AppState, View } from "react-native";
+import { View } from "react-native";
 import { EmptyState } from "@/components/ui";
+import { useAppState } from "@/hooks/useAppState";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useNow } from "@/hooks/useNow";
 import { listUnreadIds, markAlerts } from "@/lib/queries/alerts";
@@ -14,6 +15,7 @@ import { AlertCard } from "./AlertCard";
 /** Marks `alerts` as read while it is on screen. They keep their "New" badge until it closes. */
 export function AlertList({ alerts, header }: { alerts: Alert[]; header: ReactElement }) {
   const isFocused = useIsFocused();
+  const isForeground = useAppState() === "active";
   const now = useNow();
   const paddingBottom = useBottomInset();
   const hasSeveralTeams = (useTeams().data?.length ?? 0) > 1;
@@ -22,10 +24,8 @@ export function AlertList({ alerts, header }: { alerts: Alert[]; header: ReactEl
   );
 
   useEffect(() => {
-    if (isFocused && AppState.currentState === "active") {
-      void markAlerts("read", listUnreadIds(alerts));
-    }
-  }, [alerts, isFocused]);
+    if (isFocused && isForeground) void markAlerts("read", listUnreadIds(alerts));
+  }, [alerts, isFocused, isForeground]);
 
   return (
     <FlashList

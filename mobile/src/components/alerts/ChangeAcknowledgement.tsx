@@ -28,21 +28,21 @@ function AcknowledgementStatus({ userId, displayName, acknowledgedAt }: Acknowle
   );
 }
 
-/** "Got it" on a history entry that awaits the user's confirmation, and everyone else's status. */
+/** Who has confirmed a history entry, and "Got it" on the newest one that awaits the user. */
 export function ChangeAcknowledgement({ shift, change }: { shift: Shift; change: ShiftChange }) {
   const user = useCurrentUser();
-  const { data = [] } = useShiftAcknowledgements(shift);
-  const acknowledgements = data.filter(({ changeId }) => changeId === change.id);
-  const ownPending = acknowledgements.find(
-    ({ userId, acknowledgedAt }) => userId === user.id && acknowledgedAt === null,
-  );
+  const { data: acknowledgements = [] } = useShiftAcknowledgements(shift);
+  const isOwnPending = ({ userId, acknowledgedAt }: Acknowledgement) =>
+    userId === user.id && acknowledgedAt === null;
   return (
     <>
-      {ownPending && <AcknowledgeButton teamId={shift.teamId} changeIds={[change.id]} />}
+      {acknowledgements.find(isOwnPending)?.changeId === change.id && (
+        <AcknowledgeButton teamId={shift.teamId} changeIds={[change.id]} />
+      )}
       {acknowledgements
-        .filter((acknowledgement) => acknowledgement !== ownPending)
-        .map((acknowledgement) => (
-          <AcknowledgementStatus key={acknowledgement.userId} {...acknowledgement} />
+        .filter((entry) => entry.changeId === change.id && !isOwnPending(entry))
+        .map((entry) => (
+          <AcknowledgementStatus key={entry.userId} {...entry} />
         ))}
     </>
   );

@@ -36,7 +36,7 @@ function LeadTimePicker({ preferences }: { preferences: Preferences }) {
       <View
         role="radiogroup"
         aria-label="Reminder lead time"
-        className="flex-row flex-wrap gap-1.5 px-3"
+        className="flex-row flex-wrap gap-1 px-3"
       >
         {[...REMINDER_LEAD_MINUTES, null].map((minutes) => (
           <Chip
@@ -45,7 +45,7 @@ function LeadTimePicker({ preferences }: { preferences: Preferences }) {
             label={minutes ? formatDuration(minutes * MINUTE_MS) : "Off"}
             isSelected={minutes === value}
             onPress={() => onChange(minutes)}
-            className="grow px-2"
+            className="grow px-1"
           />
         ))}
       </View>

@@ -20,6 +20,10 @@ function openTarget(teamId: string, target: NotificationLink["target"]) {
       return openSchedule(target.date);
     case "swaps":
       return openSwaps({ tab: target.tab });
+    case "timeOff":
+      return navigateWhenReady("TimeOff", undefined);
+    case "messageReports":
+      return navigateWhenReady("MessageReports", undefined);
     case "conversation":
       return openConversation(teamId, target.conversationId);
   }

@@ -14,12 +14,16 @@ export async function syncNotifications(): Promise<boolean> {
     if (!getSession()) await restoreAccount();
     const token = getSession()?.token;
     if (!token) return true;
-    const [reminders, alerts] = await Promise.all([fetchReminders(), fetchAlerts()]);
-    if (token === getSession()?.token) {
-      await Promise.all([reconcileReminders(reminders), presentAlerts(alerts)]);
-    }
-    return true;
+    const isSameSession = () => token === getSession()?.token;
+    const results = await Promise.allSettled([
+      fetchReminders().then((reminders) =>
+        isSameSession() ? reconcileReminders(reminders) : null,
+      ),
+      fetchAlerts().then((alerts) => (isSameSession() ? presentAlerts(alerts) : null)),
+    ]);
+    return results.every(({ status }) => status === "fulfilled");
   } catch {
+    // The keychain cannot be read until the phone has been unlocked once.
     return false;
   }
 }

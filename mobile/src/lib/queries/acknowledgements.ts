@@ -18,6 +18,7 @@ function invalidateAcknowledgements(teamId: string): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: getTeamKey(teamId, RESOURCE) });
 }
 
+/** Newest change first. */
 export function useShiftAcknowledgements(shift: Shift) {
   return useQuery({
     queryKey: getTeamKey(shift.teamId, RESOURCE, shift.id),
