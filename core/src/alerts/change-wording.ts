@@ -16,7 +16,7 @@ export interface AlertItem {
   shiftId: string | null;
 }
 
-export interface ChangeReader {
+interface ChangeReader {
   userId: string;
   /** How the reader's own shift is referred to, such as "Your shift". */
   ownSubject: string;

@@ -6,7 +6,7 @@ import { getLeadingNotice, getNoticeShiftId } from "./target";
 type AlertSource = Pick<Alert, "userId" | "teamTimeZone" | "content" | "names" | "updatedShifts">;
 
 /** An alert in words. The inbox lays out `items` and `footer`; `body` is the same as plain text. */
-export interface AlertText {
+interface AlertText {
   title: string;
   items: AlertItem[];
   footer: string | null;

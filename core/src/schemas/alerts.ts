@@ -11,10 +11,9 @@ export const alertTargetSchema = z.discriminatedUnion("screen", [
   z.object({ screen: z.literal("schedule"), date: localDateSchema.optional() }),
   z.object({ screen: z.enum(["timeOff", "messageReports"]) }),
 ]);
-export type AlertTarget = z.infer<typeof alertTargetSchema>;
 
 /** An alert that is not a shift change. Times are data, so each reader gets their clock format. */
-export const noticeSchema = z.object({
+const noticeSchema = z.object({
   title: z.string(),
   detail: z.string().optional(),
   interval: z.object({ start: instantSchema, end: instantSchema }).optional(),

@@ -21,7 +21,7 @@ export function parseDeviceReminders(storedData: unknown[]): DeviceReminder[] {
   return storedData.flatMap((data) => deviceReminderSchema.safeParse(data).data ?? []);
 }
 
-export interface NotificationContent extends NotificationLink {
+interface NotificationContent extends NotificationLink {
   title: string;
   body: string;
 }
