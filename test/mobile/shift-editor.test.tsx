@@ -20,12 +20,11 @@ const pressSave = () => act(async () => fireEvent.press(screen.getByLabelText("S
 /** Opens the platform's time picker and answers with `time`, which the picker holds in UTC. */
 async function pickTime(label, time) {
   const pickerDate = new Date(`2000-01-01T${time}:00Z`);
-  const openDialog = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation(() => {});
   fireEvent.press(screen.getByLabelText(label));
   const { onValueChange } =
     Platform.OS === "ios"
       ? screen.UNSAFE_getByType(DateTimePicker).props
-      : openDialog.mock.lastCall[0];
+      : DateTimePickerAndroid.open.mock.lastCall[0];
   await act(async () => onValueChange({}, pickerDate));
   if (Platform.OS === "ios") fireEvent.press(screen.getByLabelText("Done"));
 }

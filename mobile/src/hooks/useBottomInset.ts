@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 export const TAB_BAR_HEIGHT = 60;
 const TAB_BAR_MARGIN = 12;
 
-export function useIsInsideTabs(): boolean {
+function useIsInsideTabs(): boolean {
   return useContext(BottomTabBarHeightContext) !== undefined;
 }
 

@@ -10,7 +10,7 @@ export interface TokenStore {
 }
 
 /** The dependencies that the entry point hands to the app. Tests hand in stand-ins. */
-export interface Services {
+interface Services {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
   httpClient: AxiosInstance;

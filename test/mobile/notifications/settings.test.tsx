@@ -1,4 +1,3 @@
-import "./android-modules";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { startActivityAsync } from "expo-intent-launcher";
 import { Platform } from "react-native";

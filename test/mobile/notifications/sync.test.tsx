@@ -1,4 +1,3 @@
-import "./android-modules";
 import { randomUUID } from "node:crypto";
 import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { App } from "@/App";

@@ -30,6 +30,17 @@ jest.mock("expo-localization", () => ({
   getLocales: jest.fn(() => [{ languageTag: "en-GB", regionCode: "GB" }]),
 }));
 
+// jest-expo's Android preset lacks the native modules that these two packages load on import.
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock("expo-intent-launcher", () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: "android.settings.REQUEST_SCHEDULE_EXACT_ALARM" },
+  startActivityAsync: jest.fn(),
+}));
+
 // FlashList 2.0.2's own jestSetup.js mocks these functions, but also replaces FlashList with an
 // export that does not exist.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {

@@ -22,7 +22,7 @@ const WEIGHT_CLASSES = {
   bold: "font-bold",
 };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   /** Defaults to "body". Nested text without a variant inherits its parent's style. */
   variant?: keyof typeof VARIANT_CLASSES;
   color?: ColorName;

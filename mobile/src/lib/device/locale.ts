@@ -2,7 +2,7 @@ import { getCalendars, getLocales } from "expo-localization";
 
 const MONDAY = 1;
 
-export interface ClockSettings {
+interface ClockSettings {
   uses24HourClock: boolean;
   timeZone: string;
 }

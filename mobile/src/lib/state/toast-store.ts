@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-export type ToastTone = "success" | "error" | "info";
+type ToastTone = "success" | "error" | "info";
 
 interface ToastState {
   toast: { message: string; tone: ToastTone } | null;

@@ -1,11 +1,10 @@
 import { Picker, type PickerProps } from "@react-native-picker/picker";
-import type { Ref } from "react";
 import type { OptionPickerProps } from "./types";
 
 const PLACEHOLDER_KEY = "placeholder";
 
 type OptionListProps<Value> = Omit<OptionPickerProps<Value>, "children"> &
-  Pick<PickerProps, "style" | "itemStyle"> & { ref?: Ref<Picker<string>> };
+  Pick<PickerProps, "style" | "itemStyle">;
 
 /** The platform's picker. Items are keyed by index, so option values may be of any type. */
 export function OptionList<Value>({
@@ -23,7 +22,7 @@ export function OptionList<Value>({
 
   return (
     <Picker<string>
-      aria-label={label}
+      accessibilityLabel={label}
       prompt={label}
       enabled={!disabled}
       selectedValue={selectedIndex < 0 ? PLACEHOLDER_KEY : String(selectedIndex)}

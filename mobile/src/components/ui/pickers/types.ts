@@ -8,7 +8,7 @@ export interface DateTimeFieldProps extends FieldProps {
   onChange: (value: string) => void;
 }
 
-export interface PickerOption<Value> {
+interface PickerOption<Value> {
   value: Value;
   label: string;
 }
