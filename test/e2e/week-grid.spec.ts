@@ -98,7 +98,7 @@ test("prints all of a 30-person week", async ({ page, server }) => {
   const text = await printWeek(page);
 
   expect(text.match(/Nurse \d+/g)).toEqual(memberNames);
-  expect(text.match(/9:00 AM – 5:00 PM/g)).toHaveLength(420);
+  expect(text.match(/9 AM – 5 PM/g)).toHaveLength(420);
 });
 
 test("prints users' text as text", async ({ page, server }) => {

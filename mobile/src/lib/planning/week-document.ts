@@ -11,6 +11,7 @@ import { htmlEscape } from "escape-goat";
 import type { PrintableDocument } from "@/lib/device/print";
 import { formatTimeZone, joinDetails } from "@/lib/format";
 import { isOvernight } from "@/lib/schedule/days";
+import { formatCompactTime } from "@/lib/schedule/time-axis";
 import { getHue } from "@/theme/colors";
 import { colors } from "@/theme/tokens";
 import type { PersonDay, PersonWeek } from "./person-weeks";
@@ -20,8 +21,9 @@ const palette = colors.light;
 // Printers omit backgrounds by default, so only borders and text carry meaning.
 const CSS = `
   @page { size: landscape; margin: 10mm; }
-  article { font: 8.5pt/1.3 system-ui, sans-serif; color: ${palette.ink}; }
-  h1 { display: flex; justify-content: space-between; gap: 12pt; margin: 0; font-size: 15pt; }
+  article { font: 8.5pt/1.3 Helvetica, Arial, sans-serif; color: ${palette.ink}; }
+  h1 { display: flex; justify-content: space-between; gap: 12pt; margin: 0; }
+  h1 span { font-size: 15pt; font-weight: bold; }
   p { margin: 2pt 0 8pt; }
   p, i { color: ${palette.muted}; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; font: inherit; }
@@ -51,7 +53,7 @@ function renderShift(shift: Shift, display: TimeDisplay): string {
   const detail = joinDetails(shift.roleLabel, isOvernight(shift, display.timeZone) && "overnight");
   return htmlEscape`
     <div style="border-color: ${color}">
-      <b><span>${formatTime(shift.start, display)} –</span> <span>${formatTime(shift.end, display)}</span></b>
+      <b><span>${formatCompactTime(shift.start, display)} –</span> <span>${formatCompactTime(shift.end, display)}</span></b>
       ${detail}
     </div>`;
 }
