@@ -78,7 +78,7 @@ test("a time zone change is previewed, and an open app keeps showing the same cl
   await expect(getVisibleText(memberPage, "9:00 AM – 5:00 PM").first()).toBeVisible();
 
   await openApp(page, admin, "/app/team/time-zone");
-  await page.getByLabel("Find a city or country").fill("seattle");
+  await page.getByLabel("Find a city or country").fill("san diego");
   await page.getByRole("button", { name: "Los Angeles" }).click();
   await expect(page.getByRole("dialog")).toContainText(
     "1 coming shift will keep the same clock times",
