@@ -10,9 +10,9 @@ import {
   type PointTransform,
   type Rectangle,
 } from "../table/geometry";
-import { getFraction, maxBy, sumBy } from "../table/statistics";
+import { getFraction, sumBy } from "../table/statistics";
 import { STRIP_HEIGHT, traceVerticalEdges } from "./edges";
-import { PARALLEL_PENCIL, type Guide, type Pencil } from "./perspective";
+import type { Guide } from "./perspective";
 import {
   createImage,
   cropImage,
@@ -129,80 +129,3 @@ function extendAlongGrid(
 }
 
 export const isReliableEdge = (guide: Guide) => guide.deviation <= 1.6 * EDGE_DEVIATION;
-
-function getMiddle({ from, to }: Guide): Point {
-  return { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
-}
-
-/** Guides from each text line to the next one on its right that is level with it under `getY`. */
-export function linkRowNeighbors(lines: Guide[], getY: (point: Point) => number): Guide[] {
-  const nodes = lines.map(getMiddle).map((point) => ({ point, y: getY(point) }));
-  return nodes.flatMap(({ point, y }) => {
-    const candidates = nodes.filter(
-      (other) => other.point.x > point.x + 1 && Math.abs(other.y - y) < 0.5,
-    );
-    const nearest = maxBy(candidates, (other) => -other.point.x);
-    return nearest ? [{ from: point, to: nearest.point, deviation: TEXT_DEVIATION }] : [];
-  });
-}
-
-const ALIGNMENT_BIN_WIDTH = 0.4;
-const ALIGNMENT_BIN_COUNT = 2048;
-
-/** The number of pairs of `points` that lie on a common line of the column pencil. */
-function countAlignedPairs(
-  points: Point[],
-  { slope, convergence }: Pencil,
-  histogram: Float32Array,
-): number {
-  histogram.fill(0);
-  let pairCount = 0;
-  for (const { x, y } of points) {
-    const intercept = (x - slope * y) / (1 - convergence * y);
-    const position = intercept / ALIGNMENT_BIN_WIDTH + ALIGNMENT_BIN_COUNT / 2;
-    const bin = Math.floor(position);
-    if (!(bin >= 1 && bin < ALIGNMENT_BIN_COUNT - 2)) continue;
-    const weight = position - bin;
-    pairCount += histogram[bin]! * (1 - weight) + histogram[bin + 1]! * weight;
-    histogram[bin - 1]! += (1 - weight) / 2;
-    histogram[bin]! += 1 - weight / 2;
-    histogram[bin + 1]! += (1 + weight) / 2;
-    histogram[bin + 2]! += weight / 2;
-  }
-  return pairCount;
-}
-
-/** For sheets without vertical rules: the pencil that best aligns the starts, middles or ends of `lines`. */
-export function findAlignmentPencil(lines: Guide[]): Pencil {
-  const anchorSets = [
-    lines.map((line) => line.from),
-    lines.map(getMiddle),
-    lines.map((line) => line.to),
-  ];
-  const bounds = getBounds(anchorSets.flat());
-  const extent = Math.max(getWidth(bounds), getHeight(bounds), 1);
-  const histogram = new Float32Array(ALIGNMENT_BIN_COUNT);
-  const scorePencil = (pencil: Pencil) => {
-    const prior = 1 - 0.3 * Math.abs(pencil.slope) - 0.15 * Math.abs(pencil.convergence * extent);
-    return (
-      prior *
-      anchorSets.reduce((sum, points) => sum + countAlignedPairs(points, pencil, histogram), 1)
-    );
-  };
-  let best = PARALLEL_PENCIL;
-  for (const { step, radius } of [
-    { step: 0.02, radius: 15 },
-    { step: 0.004, radius: 5 },
-  ]) {
-    const offsets = Array.from({ length: 2 * radius + 1 }, (_, index) => (index - radius) * step);
-    const { slope, convergence } = best;
-    const candidates = offsets.flatMap((slopeOffset) =>
-      offsets.map((offset) => ({
-        slope: slope + slopeOffset,
-        convergence: convergence + (1.5 * offset) / extent,
-      })),
-    );
-    best = maxBy(candidates, scorePencil) ?? best;
-  }
-  return best;
-}

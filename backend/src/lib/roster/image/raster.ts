@@ -31,13 +31,16 @@ export function getLevel({ width, pixels }: GrayImage, { x, y }: Point): number 
   return pixels[Math.floor(y) * width + Math.floor(x)] ?? 0;
 }
 
+/** Mixes luma with the brightest channel, which lightens highlighter and dark colored fills. */
 export function convertToGray(image: ColorImage): GrayImage {
   const { pixels, channels } = image;
   const gray = createImage(image);
   const output = gray.pixels;
   for (let index = 0, offset = 0; index < output.length; index++, offset += channels) {
-    output[index] =
-      (77 * pixels[offset]! + 150 * pixels[offset + 1]! + 29 * pixels[offset + 2]!) >> 8;
+    const red = pixels[offset]!;
+    const green = pixels[offset + 1]!;
+    const blue = pixels[offset + 2]!;
+    output[index] = (48 * red + 94 * green + 18 * blue + 96 * Math.max(red, green, blue)) >> 8;
   }
   return gray;
 }
@@ -145,6 +148,27 @@ export function cropImage(image: GrayImage, rectangle: Rectangle): GrayImage {
     crop.pixels.set(image.pixels.subarray(offset, offset + crop.width), y * crop.width);
   }
   return crop;
+}
+
+export function drawImage(
+  target: GrayImage,
+  { width, height, pixels }: GrayImage,
+  origin: Point,
+): void {
+  for (let y = 0; y < height; y++) {
+    target.pixels.set(
+      pixels.subarray(y * width, (y + 1) * width),
+      (origin.y + y) * target.width + origin.x,
+    );
+  }
+}
+
+/** Places two images of equal height side by side. */
+export function joinImages(left: GrayImage, right: GrayImage): GrayImage {
+  const joined = createImage({ width: left.width + right.width, height: left.height });
+  drawImage(joined, left, { x: 0, y: 0 });
+  drawImage(joined, right, { x: left.width, y: 0 });
+  return joined;
 }
 
 export function fillRectangle(image: GrayImage, rectangle: Rectangle, level: number): void {

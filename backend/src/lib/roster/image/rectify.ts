@@ -10,13 +10,8 @@ import {
   type PointTransform,
 } from "../table/geometry";
 import { getFraction, getMedian, getQuantile } from "../table/statistics";
-import {
-  findAlignmentPencil,
-  isReliableEdge,
-  linkRowNeighbors,
-  TEXT_DEVIATION,
-  traceEdgeGuides,
-} from "./guides";
+import { findColumnPencil, findRowPencil, linkRowNeighbors } from "./alignment";
+import { isReliableEdge, TEXT_DEVIATION, traceEdgeGuides } from "./guides";
 import { fitDisplacement } from "./mesh";
 import {
   createHomography,
@@ -33,6 +28,8 @@ import { getSheetScale, renderView, type View } from "./view";
 // Lengths are in text heights.
 const TRACING_MARGIN = { x: 100, y: 10 };
 const SHEET_MARGIN = 4;
+/** A survey with fewer lines may have found only the headings. */
+const MIN_BODY_LINE_COUNT = 20;
 const MIN_DIRECTED_LINE_LENGTH = 3;
 /** In radians. Screenshots and scans within this of a right angle are not resampled at a slant. */
 const SNAP_ANGLE = 0.01;
@@ -123,9 +120,12 @@ function fitSheetTransform(
   ) {
     return { toSheet: (point) => point, toImage: (point) => point };
   }
+  const rowPencil = fitPencil([...edges.horizontal, ...lines.filter(isDirected)]);
+  const isUnruledCodeGrid =
+    getFraction(lines, isDirected) < 0.3 && !determinesPencil(edges.horizontal);
   const homography = createHomography(
-    fitPencil([...edges.horizontal, ...lines.filter(isDirected)]),
-    determinesPencil(edges.vertical) ? fitPencil(edges.vertical) : findAlignmentPencil(lines),
+    isUnruledCodeGrid ? findRowPencil(lines, rowPencil) : rowPencil,
+    determinesPencil(edges.vertical) ? fitPencil(edges.vertical) : findColumnPencil(lines),
   );
   const toTransposedSheet: PointTransform = (point) =>
     transposePoint(homography.toSheet(transposePoint(point)));
@@ -158,9 +158,14 @@ export async function rectifySheet(source: GrayImage, survey: TextSurvey): Promi
     ...getEndpoints(edges.vertical.filter(isReliableEdge)).map(transposePoint),
   ];
   // A sparse survey may have found only the names of a grid of single letters.
-  const margin = lines.length < MIN_COMPLETE_LINE_COUNT ? TRACING_MARGIN.x : SHEET_MARGIN;
+  const margin =
+    lines.length < MIN_COMPLETE_LINE_COUNT ? TRACING_MARGIN : { x: SHEET_MARGIN, y: SHEET_MARGIN };
   const area = getIntersection(
-    padRectangle(getBounds(content.map(toSheet)), margin),
+    padRectangle(
+      getBounds(content.map(toSheet)),
+      margin.x,
+      lines.length < MIN_BODY_LINE_COUNT ? margin.x : margin.y,
+    ),
     getBounds([...corners, ...content].map(toSheet)),
   );
   return renderView(source, (point) => deskew.toImage(toImage(point)), area, getSheetScale(area));

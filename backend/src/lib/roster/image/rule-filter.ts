@@ -2,6 +2,7 @@ import {
   containsPoint,
   getBounds,
   getCenterX,
+  getHeight,
   getWidth,
   mergeIntervals,
   padRectangle,
@@ -83,17 +84,24 @@ export function selectRules(groups: EdgeGroup[], textAreas: Rectangle[]): EdgeGr
       0.6,
     ),
   };
-  const interiors = textAreas.map((area) =>
-    padRectangle(area, -Math.min(0.4 * TEXT_HEIGHT, 0.12 * getWidth(area)), 0),
-  );
+  const interiors = textAreas
+    .filter((area) => Math.max(getWidth(area), getHeight(area)) > 2 * TEXT_HEIGHT)
+    .map((area) => padRectangle(area, -Math.min(0.4 * TEXT_HEIGHT, 0.12 * getWidth(area)), 0));
   return candidates
     .filter(({ group, clearLength }) => {
-      if (getFractionInside(group.points, interiors) < 0.06) return true;
+      const textFraction = getFractionInside(group.points, interiors);
+      const overshoots = [typical.start - group.start, group.end - typical.end];
+      if (textFraction < 0.06)
+        return (
+          textFraction === 0 ||
+          peers.length < MIN_PEER_COUNT ||
+          Math.min(...overshoots) < MAX_OVERSHOOT
+        );
       return (
         peers.length >= MIN_PEER_COUNT &&
         group.strength >= 0.4 * typical.strength &&
         clearLength >= 0.3 * typical.clearLength &&
-        Math.max(typical.start - group.start, group.end - typical.end) < MAX_OVERSHOOT
+        Math.max(...overshoots) < MAX_OVERSHOOT
       );
     })
     .map(({ group }) => group);

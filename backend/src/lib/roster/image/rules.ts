@@ -1,7 +1,7 @@
-import { getBounds, getWidth, padRectangle, type Rectangle } from "../table/geometry";
-import { TEXT_HEIGHT, type Rules } from "../table/layout";
+import { getBounds, getHeight, getWidth, padRectangle, type Rectangle } from "../table/geometry";
+import { TEXT_HEIGHT, type Rule, type Rules } from "../table/layout";
 import { getFraction, getMedian, groupLinked } from "../table/statistics";
-import { STRIP_HEIGHT, traceVerticalEdges, type Edge } from "./edges";
+import { STRIP_HEIGHT, traceVerticalEdges, type Edge, type EdgePoint } from "./edges";
 import { createImage, fillRectangle, transposeImage, type GrayImage } from "./raster";
 import { getFractionInside, selectRules, type EdgeGroup } from "./rule-filter";
 
@@ -24,7 +24,16 @@ const transposeRectangle = ({ left, top, right, bottom }: Rectangle): Rectangle 
   bottom: right,
 });
 
-const getStrength = (points: Edge) => getMedian(points.map((point) => Math.abs(point.gradient)));
+function createEdgeGroup(unsortedPoints: EdgePoint[]): EdgeGroup {
+  const points = unsortedPoints.toSorted((a, b) => a.y - b.y);
+  return {
+    points,
+    position: getMedian(points.map((point) => point.x)),
+    start: points[0]!.y - STRIP_HEIGHT / 2,
+    end: points.at(-1)!.y + STRIP_HEIGHT / 2,
+    strength: getMedian(points.map((point) => Math.abs(point.gradient))),
+  };
+}
 
 /** False for the strokes of stacked glyphs, whose contrast fades between the lines of text. */
 function hasSteadyContrast(edge: Edge): boolean {
@@ -64,17 +73,40 @@ function findVerticalRules(image: GrayImage, textAreas: Rectangle[]): EdgeGroup[
       hasSteadyContrast(edge) &&
       (1 - getFractionInside(edge, paddedAreas)) * edge.length >= Math.max(1.5, 0.15 * edge.length),
   );
-  const groups = groupLinked(edges, belongToOneRule).map((group) => {
-    const points = group.flat().sort((a, b) => a.y - b.y);
-    return {
-      points,
-      position: getMedian(points.map((point) => point.x)),
-      start: points[0]!.y - STRIP_HEIGHT / 2,
-      end: points.at(-1)!.y + STRIP_HEIGHT / 2,
-      strength: getStrength(points),
-    };
-  });
-  return selectRules(groups, textAreas);
+  return selectRules(
+    groupLinked(edges, belongToOneRule).map((group) => createEdgeGroup(group.flat())),
+    textAreas,
+  );
+}
+
+/** Removes a tall letter above or below a table that lines up with a column rule and so prolongs it. */
+function trimOverhangs(
+  group: EdgeGroup,
+  horizontalRules: Rule[],
+  textAreas: Rectangle[],
+): EdgeGroup {
+  const crossings = horizontalRules
+    .filter(
+      ({ start, end, position }) =>
+        start < group.position &&
+        group.position < end &&
+        position > group.start - MAX_RULE_THICKNESS &&
+        position < group.end + MAX_RULE_THICKNESS,
+    )
+    .map((rule) => rule.position);
+  const [top, bottom] = [Math.min(...crossings), Math.max(...crossings)];
+  const strays = [
+    group.points.filter(({ y }) => y < top),
+    group.points.filter(({ y }) => y > bottom),
+  ]
+    .filter(
+      (points) =>
+        getHeight(getBounds(points)) < 3 * TEXT_HEIGHT &&
+        getFractionInside(points, textAreas) > 0.4,
+    )
+    .flat();
+  const points = group.points.filter((point) => !strays.includes(point));
+  return points.length > 0 ? createEdgeGroup(points) : group;
 }
 
 function drawMask(
@@ -101,7 +133,9 @@ export function findRules(sheet: GrayImage, textAreas: Rectangle[]): Rules & Rul
   const horizontal = findVerticalRules(transposeImage(sheet), transposedAreas).filter(
     (group) => getFractionInside(group.points, middleBands) < 0.2,
   );
-  const vertical = findVerticalRules(sheet, textAreas);
+  const vertical = findVerticalRules(sheet, textAreas).map((group) =>
+    trimOverhangs(group, horizontal, textAreas),
+  );
   return {
     horizontal,
     vertical,

@@ -13,9 +13,9 @@ import {
   type Interval,
   type Rectangle,
 } from "../table/geometry";
-import { TEXT_HEIGHT } from "../table/layout";
-import { getMedian, groupLinked } from "../table/statistics";
-import { findComponents } from "./components";
+import { checkTextCount, TEXT_HEIGHT } from "../table/layout";
+import { getMedian, groupLinked, maxBy } from "../table/statistics";
+import { findComponents, type Component } from "./components";
 import { findRuns, findTextBand } from "./profiles";
 import { cropImage, fillRectangle, getLevelQuantile, snapToPixels, type GrayImage } from "./raster";
 import type { RuleMasks } from "./rules";
@@ -27,6 +27,8 @@ export interface Segment extends Rectangle {
   inkRuns: Interval[];
   /** False for ink that the text detector did not mark. */
   isDetected: boolean;
+  /** The slant that remains after rectification, in radians clockwise. */
+  angle: number;
 }
 
 const MIN_STROKE_LEVEL = 7;
@@ -97,7 +99,11 @@ function findLineRanges(
 }
 
 /** Fits segments to the ink around a text core. */
-function refineCore(strokes: GrayImage, core: Rectangle, masks: RuleMasks): Segment[] {
+function refineCore(
+  strokes: GrayImage,
+  { bounds: core, angle }: Component,
+  masks: RuleMasks,
+): Segment[] {
   const peak = getLevelQuantile(cropImage(strokes, core), 0.95);
   if (peak < MIN_STROKE_LEVEL) return [];
   const threshold = STROKE_THRESHOLD * peak;
@@ -119,6 +125,7 @@ function refineCore(strokes: GrayImage, core: Rectangle, masks: RuleMasks): Segm
       bottom,
       inkRuns: inkRuns.filter((run) => getOverlap(run, range) > 0),
       isDetected: true,
+      angle,
     }));
   });
 }
@@ -152,7 +159,7 @@ function findUndetectedSegments(
       const peak = measurePeak(remainder, bounds);
       return peak > 0.3 * typicalPeak && getLevelQuantile(surroundings, 0.4) < 0.1 * peak;
     })
-    .map((bounds) => ({ ...bounds, inkRuns: [getXRange(bounds)], isDetected: false }));
+    .map((bounds) => ({ ...bounds, inkRuns: [getXRange(bounds)], isDetected: false, angle: 0 }));
 }
 
 /** True for overlapping segments and for a fragment, such as a dash, next to the rest of its line. */
@@ -180,9 +187,7 @@ export function findSegments(sheet: GrayImage, textMap: GrayImage, masks: RuleMa
     for (let index = 0; index < pixels.length; index++)
       if (pixels[index] !== 0) cutMap.pixels[index] = 0;
   }
-  const candidates = findTextCores(cutMap).flatMap(({ bounds }) =>
-    refineCore(strokes, bounds, masks),
-  );
+  const candidates = findTextCores(cutMap).flatMap((core) => refineCore(strokes, core, masks));
   const peaks = candidates.map((segment) => measurePeak(strokes, segment));
   const typicalPeak = getMedian(peaks);
   // Cutting leaves slivers of a core beside a rule, which hold only noise.
@@ -193,11 +198,13 @@ export function findSegments(sheet: GrayImage, textMap: GrayImage, masks: RuleMa
       (getWidth(segment) > TEXT_HEIGHT || peaks[index]! > 0.25 * typicalPeak),
   );
   const segments = [...detected, ...findUndetectedSegments(strokes, detected, typicalPeak)];
+  checkTextCount(segments.length);
   return groupLinked(segments, (first, second) => belongToOneSegment(first, second, masks)).map(
     (group) => ({
       ...getUnion(group),
       inkRuns: mergeIntervals(group.flatMap((segment) => segment.inkRuns)),
       isDetected: group.some((segment) => segment.isDetected),
+      angle: maxBy(group, getWidth)?.angle ?? 0,
     }),
   );
 }

@@ -1,42 +1,57 @@
-import { measureContrast } from "../ocr/crop";
 import {
-  getGaps,
+  getFrame,
   getHeight,
   getLength,
   getWidth,
   padRectangle,
+  type Interval,
   type Rectangle,
 } from "../table/geometry";
 import { TEXT_HEIGHT, type TextBox } from "../table/layout";
-import { cropImage, type GrayImage } from "./raster";
+import { getQuantile } from "../table/statistics";
+import { INK_LEVEL, normalizeInk } from "./ink";
+import { cropImage, getLevelQuantile, type GrayImage } from "./raster";
 
-const MIN_ASPECT_RATIO = 1.6;
-const MIN_WORD_ASPECT_RATIO = 3;
-const MIN_COVERAGE = 0.97;
 /** Relative to the contrast of the text; the gaps between glyphs stay below it even when blurred. */
 const INK_THRESHOLD = 0.55;
+// Lengths are in line heights.
+const MIN_STROKE_LENGTH = 1.5;
+/** Bold glyphs and a hyphen can form an unbroken line of up to this length. */
+const MAX_ACCIDENTAL_LENGTH = 2.6;
+const MIN_PARTIAL_STROKE_LENGTH = 3.5;
+const MAX_END_GAP = 0.2;
+const MIN_INTACT_LENGTH = 1.5;
 
-/** The largest share of ink on any straight line from end to end through the middle of the text. */
-function measureStrikeCoverage(sheet: GrayImage, bounds: Rectangle): number {
-  if (getWidth(bounds) < MIN_ASPECT_RATIO * getHeight(bounds)) return 0;
-  const { background, contrast } = measureContrast(cropImage(sheet, padRectangle(bounds, 2)));
-  const { width, height, pixels } = cropImage(sheet, bounds);
-  const ink = pixels.map((level) => Number((level - background) / contrast > INK_THRESHOLD));
-  let fewestMisses = Math.ceil(0.4 * width);
+/** The x range of the longest unbroken, straight line of ink through the middle of the text. */
+function findLongestStroke(sheet: GrayImage, bounds: Rectangle): Interval {
+  const patch = normalizeInk(cropImage(sheet, padRectangle(bounds, 0, 2)));
+  const { width, height, pixels } = cropImage(patch, padRectangle(getFrame(patch), 0, -2));
+  // A highlighter tints the middle of the line, and it is that tint which a stroke must exceed.
+  const tint = getLevelQuantile(
+    cropImage(patch, padRectangle(getFrame(patch), 0, -0.25 * patch.height)),
+    0.8,
+  );
+  const threshold = tint + INK_THRESHOLD * (INK_LEVEL - tint);
+  const ink = new Uint8Array(pixels.length);
+  for (let index = 0; index + width < ink.length; index++) {
+    // Two rows count as one, because a stroke drawn by hand wavers.
+    ink[index] = Number(Math.min(pixels[index]!, pixels[index + width]!) < threshold);
+  }
+
+  let longest = { start: 0, end: 0 };
   for (let leftY = 0; leftY < height - 1; leftY++) {
-    for (let rightY = 0; rightY < height - 1; rightY++) {
-      const middle = (leftY + rightY + 2) / 2 / height;
-      if (middle < 0.3 || middle > 0.66) continue;
+    for (let rightY = leftY % 2; rightY < height - 1; rightY += 2) {
+      const middleY = (leftY + rightY + 2) / 2 / height;
+      if (middleY < 0.3 || middleY > 0.66) continue;
       const slope = (rightY - leftY) / width;
-      let missCount = 0;
-      for (let x = 2; x < width - 2 && missCount < fewestMisses; x++) {
-        const index = Math.round(leftY + slope * x) * width + x;
-        if (ink[index] === 0 && ink[index + width] === 0) missCount++;
+      let start = 0;
+      for (let x = 0; x < width; x++) {
+        if (ink[((leftY + 0.5 + slope * x) | 0) * width + x] === 0) start = x + 1;
+        else if (x + 1 - start > longest.end - longest.start) longest = { start, end: x + 1 };
       }
-      fewestMisses = Math.min(fewestMisses, missCount);
     }
   }
-  return 1 - fewestMisses / width;
+  return { start: bounds.left + longest.start, end: bounds.left + longest.end };
 }
 
 function markStruckOut(box: TextBox): TextBox {
@@ -50,31 +65,40 @@ function markStruckOut(box: TextBox): TextBox {
   };
 }
 
+function applyStroke(box: TextBox, stroke: Interval): TextBox[] {
+  const height = getHeight(box);
+  const length = getLength(stroke) / height;
+  const remainders = [
+    { start: box.left, end: stroke.start },
+    { start: stroke.end, end: box.right },
+  ];
+  if (remainders.every((range) => getLength(range) <= MAX_END_GAP * height)) {
+    const isStruckOut =
+      length > (box.confidence < 0.95 ? MIN_STROKE_LENGTH : MAX_ACCIDENTAL_LENGTH);
+    return [isStruckOut ? markStruckOut(box) : box];
+  }
+  if (length < MIN_PARTIAL_STROKE_LENGTH) return [box];
+  const intact = remainders.filter((range) => getLength(range) >= MIN_INTACT_LENGTH * height);
+  if (intact.length === 0) return [markStruckOut(box)];
+  return [markStruckOut(box).slice(stroke), ...intact.map(box.slice)].filter(
+    (part) => part !== null,
+  );
+}
+
 /** Marks the text that is struck out. A box with struck and intact words is split between them. */
 export function markStrikeouts(sheet: GrayImage, boxes: TextBox[]): TextBox[] {
+  const strokes = new Map(
+    boxes
+      .filter(
+        (box) =>
+          getHeight(box) >= 0.6 * TEXT_HEIGHT && getWidth(box) > MIN_STROKE_LENGTH * getHeight(box),
+      )
+      .map((box) => [box, findLongestStroke(sheet, box)]),
+  );
+  // In a blurred picture glyphs run together, so a stroke must be much longer than is typical.
+  const typicalLength = getQuantile([...strokes.values()].map(getLength), 0.4);
   return boxes.flatMap((box) => {
-    if (getHeight(box) < 0.6 * TEXT_HEIGHT) return [box];
-    if (measureStrikeCoverage(sheet, box) >= MIN_COVERAGE) return [markStruckOut(box)];
-    // The stroke closes the gaps that it crosses, so struck words form one long word.
-    const words = getGaps([
-      { start: -Infinity, end: box.left },
-      ...box.wordGaps,
-      { start: box.right, end: Infinity },
-    ]);
-    const struck = words.filter(
-      (word) =>
-        getLength(word) >= MIN_WORD_ASPECT_RATIO * getHeight(box) &&
-        words.length > 1 &&
-        measureStrikeCoverage(sheet, { ...box, left: word.start, right: word.end }) >= MIN_COVERAGE,
-    );
-    if (struck.length === 0) return [box];
-    const intact = getGaps([
-      { start: -Infinity, end: box.left },
-      ...struck,
-      { start: box.right, end: Infinity },
-    ]);
-    return [...struck.map(markStruckOut(box).slice), ...intact.map(box.slice)].filter(
-      (part) => part !== null,
-    );
+    const stroke = strokes.get(box);
+    return stroke && getLength(stroke) > 1.8 * typicalLength ? applyStroke(box, stroke) : [box];
   });
 }

@@ -1,7 +1,5 @@
-import { cropLine, type CropStyle, type LineCrop } from "../ocr/crop";
 import { decodeBestPath, type Frame } from "../ocr/ctc";
-import { decodeReading, type Lexicon, type Reading } from "../ocr/reading";
-import { recognizeCrops } from "../ocr/recognize";
+import type { Lexicon } from "../ocr/lexicon";
 import {
   containsPoint,
   getCenterY,
@@ -17,27 +15,13 @@ import {
 } from "../table/geometry";
 import { TEXT_HEIGHT, type TextBox } from "../table/layout";
 import { maxBy } from "../table/statistics";
-import type { GrayImage } from "./raster";
-import type { RuleMasks } from "./rules";
-import { isDash, type Segment } from "./segments";
-import { padUpToRules } from "./strokes";
-import type { View } from "./view";
+import { decodePasses, recognizeSegments, type Pass, type SheetPixels } from "./passes";
+import type { Segment } from "./segments";
 
-/** The frames of one recognition pass, each with its x coordinate on the sheet. */
-type Pass = { x: number; frame: Frame }[];
-
-/** The first style is narrow, for speed. The others apply to segments that remain doubtful. */
-const CROP_STYLES: CropStyle[] = [
-  { inkHeight: 32, stretch: 0.85 },
-  { inkHeight: 30, stretch: 1.35 },
-];
-const RETRY_CONFIDENCE = 0.93;
-const CLIP_PADDING = { x: 4, y: 3 };
 /** In line heights. */
 const MIN_WORD_GAP = 0.25;
 const TRUNCATED_CONFIDENCE = 0.5;
 
-const DASH_FRAME: Frame = new Map([["-", 1]]);
 const SPACE_FRAME: Frame = new Map([[" ", 1]]);
 
 function getWordGaps(segment: Segment): Interval[] {
@@ -74,13 +58,6 @@ function insertSpaces(pass: Pass, segment: Segment): Pass {
     return isSpace ? [maxBy(between, ({ frame }) => frame.get("") ?? 0)] : [];
   });
   return pass.map((step) => (spaces.includes(step) ? { x: step.x, frame: SPACE_FRAME } : step));
-}
-
-function decodePasses(passes: Pass[], lexicon: Lexicon): Reading {
-  return decodeReading(
-    passes.map((pass) => pass.map(({ frame }) => frame)),
-    lexicon,
-  );
 }
 
 interface RecognizedSegment {
@@ -126,10 +103,10 @@ function createTextBox(recognized: RecognizedSegment, lexicon: Lexicon): TextBox
 }
 
 /** True if the boundary of the picture may have cut characters off either end of `segment`. */
-function touchesFrame(segment: Segment, source: GrayImage, sheet: View): boolean {
+function touchesFrame(segment: Segment, { source, view }: SheetPixels): boolean {
   const y = getCenterY(segment);
   return [segment.left - 1.5, segment.right + 4].some(
-    (x) => !containsPoint(getFrame(source), sheet.toSource({ x, y })),
+    (x) => !containsPoint(getFrame(source), view.toSource({ x, y })),
   );
 }
 
@@ -144,44 +121,21 @@ function isNoise(box: TextBox, segment: Segment): boolean {
   );
 }
 
-/** Recognizes `segments` of the rectified `sheet` from the pixels of `source`. */
+/** Reads the text of `segments`. Ink that is not legible becomes a box with empty text. */
 export async function readSegments(
-  source: GrayImage,
-  sheet: View,
-  masks: RuleMasks,
+  pixels: SheetPixels,
   segments: Segment[],
   lexicon: Lexicon,
 ): Promise<TextBox[]> {
-  const entries = segments.map((segment): RecognizedSegment => ({
-    segment,
-    passes: isDash(segment) ? [[{ x: segment.left, frame: DASH_FRAME }]] : [],
-
-    maxConfidence: touchesFrame(segment, source, sheet) ? TRUNCATED_CONFIDENCE : 1,
-  }));
-
-  let pending = entries;
-  for (const style of CROP_STYLES) {
-    pending = pending.filter(
-      ({ passes }) => decodePasses(passes, lexicon).confidence < RETRY_CONFIDENCE,
+  return (await recognizeSegments(pixels, segments, lexicon)).flatMap(({ segment, passes }) => {
+    const box = createTextBox(
+      {
+        segment,
+        passes: passes.map((pass) => insertSpaces(pass, segment)),
+        maxConfidence: touchesFrame(segment, pixels) ? TRUNCATED_CONFIDENCE : 1,
+      },
+      lexicon,
     );
-    const crops = pending.map(({ segment }): LineCrop =>
-      cropLine(
-        source,
-        sheet.toSource,
-        { bounds: segment, clip: padUpToRules(segment, CLIP_PADDING, masks, 2) },
-        style,
-      ),
-    );
-    const results = await recognizeCrops(crops.map((crop) => crop.image));
-    pending.forEach(({ segment, passes }, index) => {
-      const pass = results[index]!.map((frame, frameIndex) => ({
-        x: crops[index]!.getFrameX(frameIndex),
-        frame,
-      }));
-      passes.push(insertSpaces(pass, segment));
-    });
-  }
-  return entries
-    .map((entry) => createTextBox(entry, lexicon))
-    .filter((box, index) => !isNoise(box, segments[index]!));
+    return isNoise(box, segment) ? [] : [box];
+  });
 }

@@ -1,4 +1,5 @@
-import { createImage, getLevelQuantile, warpImage, type GrayImage } from "../image/raster";
+import { normalizeInk, PAPER_LEVEL } from "../image/ink";
+import { createImage, drawImage, warpImage, type GrayImage } from "../image/raster";
 import {
   getCenterY,
   getHeight,
@@ -6,7 +7,6 @@ import {
   type PointTransform,
   type Rectangle,
 } from "../table/geometry";
-import { clamp } from "../table/statistics";
 import { CROP_HEIGHT, FRAME_WIDTH } from "./recognize";
 
 export interface CropArea {
@@ -31,26 +31,6 @@ export interface LineCrop {
 
 const SIDE_MARGIN = 8;
 const MAX_CROP_WIDTH = 1600;
-const BACKGROUND_LEVEL = 235;
-const INK_LEVEL = 20;
-const MIN_CONTRAST = 20;
-
-/** The background level and the signed difference from it to the ink level. */
-export function measureContrast(patch: GrayImage): { background: number; contrast: number } {
-  const { width, height, pixels } = patch;
-  const border = createImage({ width, height: 2 });
-  border.pixels.set(pixels.subarray(0, width));
-  border.pixels.set(pixels.subarray((height - 1) * width), width);
-  const darkest = getLevelQuantile(patch, 0.02);
-  const lightest = getLevelQuantile(patch, 0.98);
-  const typicalLevel = (getLevelQuantile(border, 0.5) + getLevelQuantile(patch, 0.5)) / 2;
-  const isDarkInk = typicalLevel - darkest >= lightest - typicalLevel;
-  const background = getLevelQuantile(patch, isDarkInk ? 0.7 : 0.3);
-  const contrast = isDarkInk
-    ? Math.min(-MIN_CONTRAST, darkest - background)
-    : Math.max(MIN_CONTRAST, lightest - background);
-  return { background, contrast };
-}
 
 /** Renders one text line for the recognizer as dark ink on a light background. */
 export function cropLine(
@@ -73,16 +53,9 @@ export function cropLine(
     toSource({ x: originX + (left + x) / scaleX, y: originY + (top + y) / scaleY }),
   );
 
-  const { background, contrast } = measureContrast(patch);
-  const gain = (INK_LEVEL - BACKGROUND_LEVEL) / contrast;
   const image = createImage({ width, height: CROP_HEIGHT });
-  image.pixels.fill(BACKGROUND_LEVEL);
-  for (let y = 0; y < patch.height; y++) {
-    for (let x = 0; x < patch.width; x++) {
-      const level = BACKGROUND_LEVEL + (patch.pixels[y * patch.width + x]! - background) * gain;
-      image.pixels[(top + y) * width + left + x] = clamp(level, 0, 255);
-    }
-  }
+  image.pixels.fill(PAPER_LEVEL);
+  drawImage(image, normalizeInk(patch), { x: left, y: top });
   return {
     image,
     getFrameX: (frameIndex) => originX + ((frameIndex + 0.5) * FRAME_WIDTH) / scaleX,

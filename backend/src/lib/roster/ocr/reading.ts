@@ -1,44 +1,30 @@
-import type { ExtractionHints, TextLine } from "../sheet";
+import type { TextLine } from "../sheet";
 import { sumBy } from "../table/statistics";
 import { searchBeam, type Frame, type Hypothesis } from "./ctc";
+import { getComparisonKey, type Lexicon } from "./lexicon";
 
 export type Reading = Pick<TextLine, "text" | "confidence" | "alternatives">;
 
-/** The comparison keys of expected names, name parts and codes. */
-export type Lexicon = Set<string>;
-
-/** The prior odds of a text in the lexicon against any other text. */
-const LEXICON_PRIOR = 8;
 const MAX_ALTERNATIVES = 4;
 const MIN_ALTERNATIVE_CONFIDENCE = 0.01;
 
-/** Equal for texts that differ only in case, accents, spacing, minor punctuation or homoglyphs. */
-function getComparisonKey(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\p{M}\s.,:;'"|]/gu, "")
-    .replace(/[Il]/g, "1")
-    .toLowerCase()
-    .replaceAll("i", "1")
-    .replaceAll("o", "0");
+/** A vertical bar is the remnant of a rule or, beside a digit, just as likely a plain "1". */
+function resolveBars({ text, probability }: Hypothesis): Hypothesis[] {
+  const readings = new Set(
+    [text.replace(/\|(?=\d)|(?<=\d)\|/g, "1"), text].map((reading) => reading.replaceAll("|", " ")),
+  );
+  return [...readings].map((reading) => ({
+    text: reading,
+    probability: probability / readings.size,
+  }));
 }
 
-/** Removes what rules and specks add to a line: bars, and punctuation around a short code. */
+/** Normalizes spacing, and removes the punctuation that specks add around a short code. */
 function cleanText(text: string): string {
   return text
-    .replace(/[\s|]+/g, " ")
+    .replace(/\s+|(?<=[,;])(?=\p{L})/gu, " ")
     .replace(/^[\s.,:;'"]*(\p{Lu}\d?)[\s.,:;'"]*$/u, "$1")
     .trim();
-}
-
-export function createLexicon({ names, codes }: ExtractionHints): Lexicon {
-  const nameForms = names.flatMap((name) => {
-    const words = name.split(/\s+/);
-    return [name, words.toReversed().join(" "), ...words.filter((word) => word.length > 2)];
-  });
-  return new Set(
-    [...nameForms, ...codes].flatMap((text) => [text, text.toUpperCase()]).map(getComparisonKey),
-  );
 }
 
 /** The least probability that any frame gives to the Latin alphabet: low for icons and scribbles. */
@@ -48,7 +34,12 @@ function getLegibility(frames: Frame[]): number {
 
 /** The posterior over distinct readings, averaged over `passes`, most probable first. */
 function rankHypotheses(passes: Frame[][], lexicon: Lexicon): (Hypothesis & { key: string })[] {
-  const hypotheses = passes.flatMap((frames) => normalizeProbabilities(searchBeam(frames)));
+  const hypotheses = passes.flatMap((frames, passIndex) =>
+    // A later pass reads a wider crop and is the more reliable.
+    normalizeProbabilities(searchBeam(frames).flatMap(resolveBars)).map(
+      ({ text, probability }) => ({ text, probability: probability * (passIndex + 1) }),
+    ),
+  );
   const groups = new Map<string, Hypothesis & { key: string }>();
   for (const { text, probability } of hypotheses.sort((a, b) => b.probability - a.probability)) {
     const key = getComparisonKey(text);
@@ -57,7 +48,7 @@ function rankHypotheses(passes: Frame[][], lexicon: Lexicon): (Hypothesis & { ke
       text: cleanText(text),
       probability: 0,
     };
-    group.probability += probability * (lexicon.has(key) ? LEXICON_PRIOR : 1);
+    group.probability += probability * lexicon.getPrior(text);
     groups.set(key, group);
   }
   return normalizeProbabilities([...groups.values()]).sort((a, b) => b.probability - a.probability);
@@ -80,15 +71,19 @@ function getCommonPrefixLength(first: string, second: string): number {
  * replaces, omits or inserts.
  */
 export function decodeReading(passes: Frame[][], lexicon: Lexicon): Reading {
-  const [best, ...others] = rankHypotheses(passes, lexicon);
-  if (!best || best.text === "") return { text: "", confidence: 0, alternatives: [] };
+  const hypotheses = rankHypotheses(passes, lexicon);
+  // The line is known to hold ink, so an empty reading only lowers the confidence of the others.
+  const best = hypotheses.find(({ key }) => key !== "");
+  if (!best || best.probability < MIN_ALTERNATIVE_CONFIDENCE)
+    return { text: "", confidence: 0, alternatives: [] };
+  const others = hypotheses.filter((hypothesis) => hypothesis !== best);
   const errorProbabilities = new Array<number>(best.key.length + 1).fill(0);
   for (const { key, probability } of others) {
     errorProbabilities[getCommonPrefixLength(best.key, key)]! += probability;
   }
   const legibility = Math.max(...passes.map(getLegibility));
   return {
-    text: best.text,
+    text: lexicon.restoreSpelling(best.text),
     confidence: Math.min(1 - Math.max(...errorProbabilities), Math.sqrt(legibility)),
     alternatives: others
       .filter(({ text, probability }) => text !== "" && probability >= MIN_ALTERNATIVE_CONFIDENCE)

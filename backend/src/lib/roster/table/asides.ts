@@ -16,7 +16,7 @@ import { TEXT_HEIGHT, type Layout, type Rules, type TextBox } from "./layout";
 import { getFraction } from "./statistics";
 import { groupTextRows, type TextRow } from "./text-rows";
 
-const MIN_ASIDE_GAP = 1.5 * TEXT_HEIGHT;
+const MIN_ASIDE_GAP = TEXT_HEIGHT;
 const MAX_ASIDE_FRACTION = 0.3;
 
 /** The fraction of `boxes` that are level with a row of `rows`. */
@@ -35,7 +35,10 @@ function isAside(margin: TextBox[], body: TextBox[], gap: Interval, rules: Rules
   if (getCoverage(coveredRanges, getYRange(bodyBounds)) > 0.55) return false;
 
   const rowRules = rules.horizontal.filter(
-    (rule) => getOverlap(rule, getXRange(bodyBounds)) > 0.3 * getWidth(bodyBounds),
+    (rule) =>
+      rule.position > bodyBounds.top &&
+      rule.position < bodyBounds.bottom &&
+      getOverlap(rule, getXRange(bodyBounds)) > 0.3 * getWidth(bodyBounds),
   );
   const isReachedByRows = (x: number) =>
     rowRules.filter((rule) => rule.start - TEXT_HEIGHT / 2 < x && x < rule.end + TEXT_HEIGHT / 2)

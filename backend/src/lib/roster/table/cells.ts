@@ -5,6 +5,7 @@ import {
   getHeight,
   getLength,
   getMidpoint,
+  getOverlap,
   getUnion,
   getXRange,
   getYRange,
@@ -63,12 +64,36 @@ function findCoveredRange({ separators }: Axis, text: Interval): Interval {
   };
 }
 
+/** The first line of the paragraph of `box`, which lies in an earlier row if its cell is merged. */
+function findFirstLine(box: TextBox, boxes: TextBox[], axes: Axes): TextBox {
+  const { separators } = axes.rows;
+  const rowIndex = getBandIndex(separators, getCenterY(box));
+  const row = { start: rowIndex, end: rowIndex + 1 };
+  const open = findOpenRange(axes.rows, row, getXRange(box));
+  if (open.start === rowIndex) return box;
+  const extent = getBandExtent(axes.rows, open);
+  const maxPitch = Math.min(2.2 * TEXT_HEIGHT, (0.85 * getLength(extent)) / getLength(open));
+  const previous = boxes.find((other) => {
+    const pitch = getCenterY(box) - getCenterY(other);
+    return (
+      pitch > 0 &&
+      pitch < maxPitch &&
+      getCenterY(other) > extent.start &&
+      getOverlap(getXRange(box), getXRange(other)) > 0
+    );
+  });
+  return previous ? findFirstLine(previous, boxes, axes) : box;
+}
+
 /** Places each box in the cell that contains its center, then widens merged cells. */
 export function createGridCells(boxes: TextBox[], axes: Axes): GridCell[] {
   const columnCount = axes.columns.separators.length + 1;
   const occupants = new Map<number, GridCell>();
   for (const box of boxes) {
-    const rowIndex = getBandIndex(axes.rows.separators, getCenterY(box));
+    const rowIndex = getBandIndex(
+      axes.rows.separators,
+      getCenterY(findFirstLine(box, boxes, axes)),
+    );
     const columnIndex = getBandIndex(axes.columns.separators, getCenterX(box));
     const slot = rowIndex * columnCount + columnIndex;
     const cell = occupants.get(slot) ?? {

@@ -10,7 +10,7 @@ import {
   type Rectangle,
 } from "./geometry";
 import { addGutters, getCrossedSeparators } from "./gutters";
-import { TEXT_HEIGHT, type Layout, type Rules, type TextBox } from "./layout";
+import { TEXT_HEIGHT, type Layout, type Rule, type Rules, type TextBox } from "./layout";
 import {
   comparePositions,
   getBandIndex,
@@ -49,20 +49,25 @@ const getDistance = (first: Rectangle, second: Rectangle) =>
     second.top - first.bottom,
   );
 
-/** The bounds of each group of rules that touch each other. */
-function findRuleNetworks({ horizontal, vertical }: Rules): Rectangle[] {
+/** Groups the rules that touch each other. */
+function findRuleNetworks({
+  horizontal,
+  vertical,
+}: Rules): { area: Rectangle; vertical: Rule[] }[] {
   const lines = [
-    ...horizontal.map(({ start, end, position }) => ({
-      left: start,
-      right: end,
-      top: position,
-      bottom: position,
+    ...horizontal.map((rule) => ({
+      vertical: [],
+      left: rule.start,
+      right: rule.end,
+      top: rule.position,
+      bottom: rule.position,
     })),
-    ...vertical.map(({ start, end, position }) => ({
-      left: position,
-      right: position,
-      top: start,
-      bottom: end,
+    ...vertical.map((rule) => ({
+      vertical: [rule],
+      left: rule.position,
+      right: rule.position,
+      top: rule.start,
+      bottom: rule.end,
     })),
   ];
   // Column rules alone never touch, but they start and end together.
@@ -73,17 +78,17 @@ function findRuleNetworks({ horizontal, vertical }: Rules): Rectangle[] {
   return groupLinked(
     lines,
     (first, second) => getDistance(first, second) < MAX_JUNCTION_GAP || areSiblings(first, second),
-  ).map(getUnion);
+  ).map((group) => ({ area: getUnion(group), vertical: group.flatMap((line) => line.vertical) }));
 }
 
 /** Returns null unless vertical rules account for most of the columns of the text in `area`. */
-function createGrid(area: Rectangle, { boxes: allBoxes, rules }: Layout): Grid | null {
+function createGrid(area: Rectangle, allBoxes: TextBox[], verticalRules: Rule[]): Grid | null {
   const boxes = selectInside(allBoxes, area);
   if (boxes.length < 3) return null;
   const text = getUnion(boxes);
   const rows = groupTextRows(boxes);
   const bodyRows = rows.filter((row) => row.boxes.length > 1);
-  const columnRules = rules.vertical.filter(
+  const columnRules = verticalRules.filter(
     (rule) =>
       rule.position >= area.left &&
       rule.position <= area.right &&
@@ -140,7 +145,7 @@ function includeAdjacentColumns(grid: Grid, boxes: TextBox[]): Grid {
 }
 
 /** Extends `grid` over the rows above and below its rules that fill its columns, such as headings. */
-function includeAdjacentRows(grid: Grid, boxes: TextBox[]): Grid {
+function includeAdjacentRows(grid: Grid, boxes: TextBox[], gridBoxCount: number): Grid {
   const above = groupTextRows(
     selectInside(boxes, { ...grid, top: -Infinity, bottom: grid.top }),
   ).reverse();
@@ -148,9 +153,7 @@ function includeAdjacentRows(grid: Grid, boxes: TextBox[]): Grid {
   const isConfined = (box: TextBox) => getCrossedSeparators(box, grid.columns).length === 0;
   const belowBoxes = below.flatMap((row) => row.boxes);
   const isHeaderOnly =
-    belowBoxes.length > 2 * selectInside(boxes, grid).length &&
-    getHeight(grid) < 7 * TEXT_HEIGHT &&
-    getFraction(belowBoxes, isConfined) > 0.8;
+    belowBoxes.length > 1.5 * gridBoxCount && getFraction(belowBoxes, isConfined) > 0.8;
   let area = getUnion(isHeaderOnly ? [grid, ...belowBoxes] : [grid]);
   for (const rows of [above, below]) {
     for (const row of rows) {
@@ -179,18 +182,27 @@ function addOuterGutters(boxes: TextBox[], columns: Separator[]): Separator[] {
 }
 
 /** The tables whose columns are ruled. */
-export function findRuledBlocks(layout: Layout): Block[] {
-  const { boxes, rules } = layout;
-  const sections = findRuleNetworks(rules)
-    .flatMap((area) => createGrid(area, layout) ?? [])
-    .map((grid) => includeAdjacentRows(includeAdjacentColumns(grid, boxes), boxes));
+export function findRuledBlocks({ boxes, rules }: Layout): Block[] {
+  const grids = findRuleNetworks(rules).flatMap(
+    ({ area, vertical }) => createGrid(area, boxes, vertical) ?? [],
+  );
+  const looseBoxes = boxes.filter(
+    (box) => !grids.some((grid) => containsPoint(grid, getCenter(box))),
+  );
+  const sections = grids.map((grid) =>
+    includeAdjacentRows(
+      includeAdjacentColumns(grid, boxes),
+      looseBoxes,
+      selectInside(boxes, grid).length,
+    ),
+  );
   const areas = groupLinked(sections, areSections).map(getUnion);
   let remaining = boxes;
   return areas
     .sort((a, b) => selectInside(boxes, b).length - selectInside(boxes, a).length)
     .flatMap((area) => {
       const members = selectInside(remaining, area);
-      const grid = createGrid(area, { boxes: members, rules });
+      const grid = createGrid(area, members, rules.vertical);
       if (!grid || groupTextRows(members).length < 2) return [];
       remaining = remaining.filter((box) => !members.includes(box));
       return [{ boxes: members, columns: addOuterGutters(members, grid.columns), isRuled: true }];

@@ -1,8 +1,17 @@
-import { getCenterX, getMidpoint, getUnion, getWidth, type Interval } from "./geometry";
+import {
+  getCenterX,
+  getGaps,
+  getMidpoint,
+  getUnion,
+  getWidth,
+  getXRange,
+  mergeIntervals,
+  type Interval,
+} from "./geometry";
 import { TEXT_HEIGHT, type TextBox } from "./layout";
-import { comparePositions, getBandIndex, type Separator } from "./separators";
-import { maxBy, sumBy } from "./statistics";
-import type { TextRow } from "./text-rows";
+import { comparePositions, getBandIndex, groupByBand, type Separator } from "./separators";
+import { getMedian, maxBy, sumBy } from "./statistics";
+import { groupTextRows, type TextRow } from "./text-rows";
 
 // A gutter is a column boundary that only white space marks.
 
@@ -92,5 +101,38 @@ export function getCrossedSeparators(box: TextBox, separators: Separator[]): Sep
   const margin = Math.min(0.6 * TEXT_HEIGHT, 0.3 * getWidth(box));
   return separators.filter(
     ({ position }) => position > box.left + margin && position < box.right - margin,
+  );
+}
+
+/** Adds the gaps that run through a whole column, where the text on both sides is never level. */
+export function addClearGutters(boxes: TextBox[], known: Separator[]): Separator[] {
+  const confined = boxes.filter((box) => getCrossedSeparators(box, known).length === 0);
+  const gutters = groupByBand(confined, known, getCenterX).flatMap((band) =>
+    getGaps(mergeIntervals(band.map(getXRange), 0.7 * TEXT_HEIGHT))
+      .filter((gap) => {
+        const leftCount = band.filter((box) => box.right <= gap.start).length;
+        return Math.min(leftCount, band.length - leftCount) >= 3;
+      })
+      .map((gap) => ({ position: getMidpoint(gap), rules: [] })),
+  );
+  return [...known, ...gutters].sort(comparePositions);
+}
+
+/** Adds the boundaries that have no rule to the `ruled` columns. `rows` holds the boxes of each row. */
+export function addUnruledColumns(rows: TextBox[][], ruled: Separator[]): Separator[] {
+  const boxes = rows.flat();
+  const widths = groupByBand(boxes, ruled, getCenterX).map((band) =>
+    Math.max(0, getWidth(getUnion(band))),
+  );
+  const typicalWidth = getMedian(widths.filter((width) => width > 0));
+  const wideColumnBoxes = boxes.filter(
+    (box) => widths[getBandIndex(ruled, getCenterX(box))]! > 1.7 * typicalWidth,
+  );
+  // Gaps inside multi-line cells, as between a name and a time in a calendar, are not columns.
+  const lineGroups = rows.map(groupTextRows).filter((lines) => lines.length > 0);
+  const singleLines = lineGroups.filter((lines) => lines.length === 1).flat();
+  return addClearGutters(
+    wideColumnBoxes,
+    addGutters(singleLines, ruled, Math.max(3, 0.4 * lineGroups.length)),
   );
 }

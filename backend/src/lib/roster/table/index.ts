@@ -3,10 +3,13 @@ import type { Sheet, Table, TextLine } from "../sheet";
 import { getLevelFraction, removeAsides } from "./asides";
 import { createGridCells, getCellBounds, getPositionConfidence, type Axis } from "./cells";
 import {
+  containsPoint,
+  getCenter,
   getCenterX,
   getCenterY,
   getHeight,
   getUnion,
+  getWidth,
   getXRange,
   getYRange,
   padRectangle,
@@ -14,10 +17,11 @@ import {
   type Rectangle,
 } from "./geometry";
 import { findRuledBlocks, type Block } from "./grids";
-import { addGutters } from "./gutters";
+import { addUnruledColumns } from "./gutters";
 import { TEXT_HEIGHT, type Layout, type Rules, type TextBox } from "./layout";
 import { findRowSeparators } from "./rows";
 import { groupByBand, type Separator } from "./separators";
+import { splitSideBySide } from "./side-by-side";
 import { splitAcrossColumns } from "./split";
 import { groupConsecutive, groupLinked } from "./statistics";
 import { groupTextRows } from "./text-rows";
@@ -72,18 +76,9 @@ function createAxis(separators: Separator[], centers: number[], text: Interval):
 
 function createTable(block: Block, rules: Rules, getRegion: RegionLocator): Table {
   const rows = findRowSeparators(block.boxes, block.columns, rules.horizontal, block.isRuled);
-  let { columns } = block;
-  if (block.isRuled) {
-    // Gaps inside multi-line cells, as between a name and a time in a calendar, are not columns.
-    const bands = groupByBand(block.boxes, rows, getCenterY)
-      .map(groupTextRows)
-      .filter((lines) => lines.length > 0);
-    columns = addGutters(
-      bands.filter((lines) => lines.length === 1).flat(),
-      columns,
-      Math.max(3, 0.4 * bands.length),
-    );
-  }
+  const columns = block.isRuled
+    ? addUnruledColumns(groupByBand(block.boxes, rows, getCenterY), block.columns)
+    : block.columns;
   const boxes = splitAcrossColumns(block.boxes, columns);
   const text = padRectangle(getUnion(boxes), TEXT_HEIGHT / 4);
   const axes = {
@@ -122,11 +117,15 @@ function groupBySide(boxes: TextBox[], areas: Rectangle[]): TextBox[][] {
   );
 }
 
-/** Specks and scratches read as dashes; a printed dash is level with other text. */
-function removeStrayDashes(boxes: TextBox[]): TextBox[] {
-  const rows = groupTextRows(boxes.filter((box) => box.text !== "-"));
+/** Specks and scratches read as punctuation; a printed dash or a scrawl is level with other text. */
+function removeStrayMarks(boxes: TextBox[]): TextBox[] {
+  const isText = (box: TextBox) => /[\p{L}\d]/u.test(box.text);
+  const rows = groupTextRows(boxes.filter(isText));
+  const bounds = getUnion(boxes.filter(isText));
+  const isScrawl = (box: TextBox) =>
+    getWidth(box) > 2 * TEXT_HEIGHT && containsPoint(bounds, getCenter(box));
   return boxes.filter(
-    (box) => box.text !== "-" || getLevelFraction([box], rows, 0.35 * TEXT_HEIGHT) > 0,
+    (box) => isText(box) || isScrawl(box) || getLevelFraction([box], rows, 0.4 * TEXT_HEIGHT) > 0,
   );
 }
 
@@ -137,7 +136,7 @@ export function recoverSheet(layout: Layout, getRegion: RegionLocator): Sheet {
     return boxes.filter((box) => !members.has(box));
   };
   const { rules } = layout;
-  const pageBoxes = removeStrayDashes(layout.boxes);
+  const pageBoxes = removeStrayMarks(layout.boxes);
   const bodyBoxes = removeAsides({ boxes: pageBoxes, rules });
   const ruledBlocks = findRuledBlocks({ boxes: bodyBoxes, rules });
   const unruledBlocks = groupBySide(
@@ -155,7 +154,9 @@ export function recoverSheet(layout: Layout, getRegion: RegionLocator): Sheet {
   );
   return {
     name: null,
-    tables: blocks.map((block) => createTable(block, rules, getRegion)),
+    tables: blocks
+      .flatMap((block) => splitSideBySide(block, rules.horizontal))
+      .map((block) => createTable(block, rules, getRegion)),
     captions: createLines(selectOutside(pageBoxes, blocks), getRegion),
   };
 }

@@ -51,7 +51,11 @@ function splitBox(box: TextBox, crossed: Separator[], confinedBoxes: TextBox[]):
   const bordersOnTimes = parts
     .slice(1)
     .every((part, index) => isTime(part) || (hasGaps && isTime(parts[index]!)));
-  return hasWideGaps || bordersOnTimes || (hasGaps && repeatsPattern) ? parts : [box];
+  return hasWideGaps ||
+    bordersOnTimes ||
+    (repeatsPattern && (hasGaps || /a9|9a/.test(getPattern(box))))
+    ? parts
+    : [box];
 }
 
 /** Splits the boxes that join the text of adjacent cells; a heading over several columns stays whole. */

@@ -1,6 +1,6 @@
 import { getCenterX } from "./geometry";
 import type { Block } from "./grids";
-import { addGutters, findGutterRange, getCrossedSeparators } from "./gutters";
+import { addClearGutters, addGutters, findGutterRange, getCrossedSeparators } from "./gutters";
 import { getBandIndex, type Separator } from "./separators";
 import type { TextRow } from "./text-rows";
 
@@ -19,7 +19,11 @@ export function findUnruledBlocks(rows: TextRow[]): Block[] {
   let { start, end } = findGutterRange(rows);
   if (end - start < 2)
     return [{ boxes: rows.flatMap((row) => row.boxes), columns: [], isRuled: false }];
-  const columns = addGutters(rows.slice(start, end), [], 1);
+  const body = rows.slice(start, end);
+  const columns = addClearGutters(
+    body.flatMap((row) => row.boxes),
+    addGutters(body, [], 1),
+  );
   while (
     start > 0 &&
     (fitsColumns(rows[start - 1]!, columns) ||

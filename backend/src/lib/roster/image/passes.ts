@@ -1,0 +1,127 @@
+import { cropLine, type LineCrop } from "../ocr/crop";
+import type { Frame } from "../ocr/ctc";
+import type { Lexicon } from "../ocr/lexicon";
+import { decodeReading, type Reading } from "../ocr/reading";
+import { FRAME_WIDTH, recognizeCrops } from "../ocr/recognize";
+import { getHeight, getWidth, padRectangle } from "../table/geometry";
+import { TEXT_HEIGHT } from "../table/layout";
+import { clamp, getFraction, maxBy } from "../table/statistics";
+import { normalizeInk } from "./ink";
+import { findRuns } from "./profiles";
+import { cropImage, joinImages, type GrayImage } from "./raster";
+import type { RuleMasks } from "./rules";
+import { isDash, type Segment } from "./segments";
+import { padUpToRules } from "./strokes";
+import type { View } from "./view";
+
+/** The frames of one recognition of a segment, each with its x coordinate on the sheet. */
+export type Pass = { x: number; frame: Frame }[];
+
+/** The rectified sheet, its rules and the picture that it was rendered from. */
+export interface SheetPixels {
+  source: GrayImage;
+  view: View;
+  masks: RuleMasks;
+}
+
+const INK_HEIGHT = 32;
+/** The crop width for each vertical stroke. With less, narrow letters vanish; more is slower. */
+const PIXELS_PER_STROKE = 10.5;
+const RETRY_CONFIDENCE = 0.9;
+const RETRY_STRETCH = 1.5;
+/** On a sheet where this fraction of the text is doubtful, confident readings are checked too. */
+const DIFFICULT_FRACTION = 0.25;
+const DIFFICULT_RETRY_CONFIDENCE = 0.99;
+const MAX_SHORT_WIDTH = 2.2 * TEXT_HEIGHT;
+const MAX_CONTEXT_WIDTH = 5 * TEXT_HEIGHT;
+const CLIP_PADDING = { x: 4, y: 3 };
+const DASH_FRAME: Frame = new Map([["-", 1]]);
+
+export function decodePasses(passes: Pass[], lexicon: Lexicon): Reading {
+  return decodeReading(
+    passes.map((pass) => pass.map(({ frame }) => frame)),
+    lexicon,
+  );
+}
+
+/** Widens condensed writing and narrows wide type, by the density of its vertical strokes. */
+function chooseStretch(sheet: GrayImage, segment: Segment): number {
+  const { width, height, pixels } = normalizeInk(cropImage(sheet, padRectangle(segment, 2)));
+  const strokeCounts = [0.4, 0.5, 0.6].map((fraction) => {
+    const offset = Math.floor(fraction * height) * width;
+    const darkness = pixels.subarray(offset, offset + width).map((level) => 255 - level);
+    return findRuns(darkness, 0.45 * 255).length;
+  });
+  const naturalWidth = (INK_HEIGHT * getWidth(segment)) / getHeight(segment);
+  return clamp((PIXELS_PER_STROKE * Math.max(...strokeCounts)) / naturalWidth, 0.8, 1.9);
+}
+
+function cropSegment(
+  { source, view, masks }: SheetPixels,
+  segment: Segment,
+  extraStretch: number,
+): LineCrop {
+  const area = { bounds: segment, clip: padUpToRules(segment, CLIP_PADDING, masks, 2) };
+  return cropLine(source, view.toSource, area, {
+    inkHeight: INK_HEIGHT,
+    stretch: extraStretch * chooseStretch(view.image, segment),
+  });
+}
+
+/** Short segments are read after `context`, which tells the model that the script is Latin. */
+async function recognizeOnce(
+  pixels: SheetPixels,
+  segments: Segment[],
+  stretch: number,
+  context?: GrayImage,
+): Promise<Pass[]> {
+  const crops = segments.map((segment) => cropSegment(pixels, segment, stretch));
+  const images = crops.map(({ image }, index) =>
+    context && getWidth(segments[index]!) < MAX_SHORT_WIDTH ? joinImages(context, image) : image,
+  );
+  const results = await recognizeCrops(images);
+  return crops.map((crop, index) =>
+    results[index]!.slice((images[index]!.width - crop.image.width) / FRAME_WIDTH).map(
+      (frame, frameIndex) => ({ x: crop.getFrameX(frameIndex), frame }),
+    ),
+  );
+}
+
+/** Recognizes every segment once, and the doubtful ones again from a wider crop. */
+export async function recognizeSegments(
+  pixels: SheetPixels,
+  segments: Segment[],
+  lexicon: Lexicon,
+): Promise<{ segment: Segment; passes: Pass[] }[]> {
+  const textSegments = segments.filter((segment) => !isDash(segment));
+  const entries = (await recognizeOnce(pixels, textSegments, 1)).map((pass, index) => ({
+    segment: textSegments[index]!,
+    passes: [pass],
+    ...decodePasses([pass], lexicon),
+  }));
+
+  const isDifficult =
+    getFraction(entries, ({ confidence }) => confidence < RETRY_CONFIDENCE) > DIFFICULT_FRACTION;
+  const doubtful = entries.filter(
+    ({ confidence }) => confidence < (isDifficult ? DIFFICULT_RETRY_CONFIDENCE : RETRY_CONFIDENCE),
+  );
+  const example = maxBy(
+    entries.filter(
+      ({ segment, confidence }) =>
+        confidence >= RETRY_CONFIDENCE && getWidth(segment) < MAX_CONTEXT_WIDTH,
+    ),
+    ({ text }) => text.replace(/\D/g, "").length,
+  );
+  const retries = await recognizeOnce(
+    pixels,
+    doubtful.map(({ segment }) => segment),
+    RETRY_STRETCH,
+    isDifficult && example ? cropSegment(pixels, example.segment, 1).image : undefined,
+  );
+  doubtful.forEach(({ passes }, index) => passes.push(retries[index]!));
+
+  const dashes = segments
+    .filter(isDash)
+    .map((segment) => ({ segment, passes: [[{ x: segment.left, frame: DASH_FRAME }]] }));
+  return [...entries, ...dashes];
+}
