@@ -66,7 +66,10 @@ function readVisibleCells(worksheet: Worksheet, workbook: Workbook): Spreadsheet
 
 async function loadWorkbook(bytes: Uint8Array): Promise<Workbook> {
   try {
-    return await convertBinary(repackWithinLimit(bytes), "roster.xlsx", { cellFormulas: true });
+    return await convertBinary(repackWithinLimit(bytes), "roster.xlsx", {
+      cellFormulas: true,
+      skipStyledEmptyCells: true,
+    });
   } catch (cause) {
     if (cause instanceof RosterFileError) throw cause;
     const message = "This Excel file is damaged. Open it, save it again and retry.";

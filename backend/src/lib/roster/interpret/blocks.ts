@@ -48,6 +48,16 @@ function scoreBlocks(blocks: BoundBlock[], classifier: Classifier): number {
   );
 }
 
+/** A grid that names the same people again is another week, even if its dates were not found. */
+function repeatsPeople({ blocks }: BoundTable, cells: Cell[]): boolean {
+  const last = blocks.at(-1);
+  const labels = new Set(
+    last?.block.isTransposed ? [] : last?.block.labelCells.map(({ text }) => text),
+  );
+  const texts = new Set(cells.map(({ text }) => text));
+  return getShare(last?.people ?? [], ({ text }) => labels.has(text) && texts.has(text)) > 0.5;
+}
+
 /** Reads each table in the layout that explains most, alone or as a continuation of the last one. */
 function readTables(pages: Page[], classifier: Classifier): BoundTable[] {
   const readLabels = createLabelReader();
@@ -111,6 +121,7 @@ function readTables(pages: Page[], classifier: Classifier): BoundTable[] {
       const previous = tables.at(-1);
       const joinedCells =
         previous &&
+        !repeatsPeople(previous, cells) &&
         rejoinedCellCount < MAX_REJOINED_CELLS &&
         appendContinuation(previous.cells, cells);
       const joined = joinedCells && readTable(previous.page, joinedCells);
@@ -133,17 +144,23 @@ export function readBlocks(pages: Page[], classifier: Classifier): TitledBlock[]
   const bestScore = maxBy(tables, ({ score }) => score)?.score ?? 0;
   // Beside a roster, other tables are opening hours, statistics or settings.
   const isRosterTable = ({ blocks, score }: BoundTable) => {
+    const hasMembers = blocks.some(({ people }) =>
+      people.some(({ text }) => classifier.isMember(text)),
+    );
     const hasShifts = blocks.some(({ shifts }) =>
-      shifts.some(({ person, day }) => day.label && (person ?? !namesPeople)),
+      shifts.some(({ person, day }) => (day.label ?? hasMembers) && (person ?? !namesPeople)),
     );
-    const codeDays = new Set(
-      blocks.flatMap(({ unread }) =>
-        unread
-          .filter(({ kind, text }) => kind === "unknownCode" && /\p{L}/u.test(text))
-          .map(({ day }) => day),
-      ),
+    const codes = blocks
+      .flatMap(({ unread }) => unread)
+      .filter(({ kind, text }) => kind === "unknownCode" && /\p{L}/u.test(text));
+    const hasCodes =
+      countDistinct(codes, ({ day }) => day) >= MIN_WEEK_LENGTH &&
+      countDistinct(codes, ({ text }) => text) <= codes.length / 3;
+    return (
+      score === bestScore ||
+      hasCodes ||
+      (hasShifts && (hasMembers || score >= Math.min(MIN_WEEK_LENGTH, bestScore / 20)))
     );
-    return hasShifts || score === bestScore || codeDays.size >= MIN_WEEK_LENGTH;
   };
   const { listPeriods } = createTitleReader(classifier);
   const hasContent = ({ shifts, unread, people }: BoundBlock) =>

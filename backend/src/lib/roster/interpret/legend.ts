@@ -1,4 +1,5 @@
 import { splitWords } from "@rotapin/core/names/normalize";
+import { findMonths } from "../grammar/calendar-names";
 import { parseLeadingDate } from "../grammar/dates";
 import { type PrintedRange, repairDigits, scanTimes } from "../grammar/times";
 import { BREAK, DAY_OFF, findDayPart, isLeave, ROLE } from "../grammar/vocabulary";
@@ -129,7 +130,9 @@ export function readLegend(captions: Cell[], tables: Cell[][], lexicon: Lexicon)
   const isCode = ({ code, isExplicit }: Definition) => {
     const words = splitWords(code);
     if (isLeave(words) || BREAK.occursIn(words)) return false;
-    const isWord = code.length > 1 && (DAY_OFF.equals(words) || lexicon.isMember(code));
+    const isWord =
+      code.length > 1 &&
+      (DAY_OFF.equals(words) || findMonths(code).length > 0 || lexicon.isMember(code));
     return isExplicit || !(isWord || (code.length > 2 && parseLeadingDate(code)?.rest === ""));
   };
   const definitions = [

@@ -28,7 +28,10 @@ export function listCaptionsAbove({ captions }: Page, block: Block): Cell[] {
   return captions.filter(({ source }) => (source.region?.top ?? 0) < top + 0.01).slice(-MAX_TITLES);
 }
 
-/** Joins each label to its value, because a form prints "Week ending" and its date separately. */
+/**
+ * Lists titles with the most relevant last: the lowest row, and in it the leftmost cell. A label is
+ * joined to its value, because a form prints "Week ending" and its date separately.
+ */
 function listTitleTexts(cells: Cell[]): string[] {
   return listGroups(cells, ({ row }) => row).flatMap((row) => {
     const texts = row.map(({ text }) => text);
@@ -36,10 +39,12 @@ function listTitleTexts(cells: Cell[]): string[] {
     if (row.length <= 3 && row.some(({ lines }) => lines.some(isRecognized)))
       return texts.join(" ");
     const isLabel = (text = "") => /^\D{2,24}$/.test(text);
-    return texts.flatMap((text, index) => {
-      if (isLabel(text) && /\d/.test(texts[index + 1] ?? "")) return [];
-      return isLabel(texts[index - 1]) && /\d/.test(text) ? `${texts[index - 1]} ${text}` : text;
-    });
+    return texts
+      .flatMap((text, index) => {
+        if (isLabel(text) && /\d/.test(texts[index + 1] ?? "")) return [];
+        return isLabel(texts[index - 1]) && /\d/.test(text) ? `${texts[index - 1]} ${text}` : text;
+      })
+      .reverse();
   });
 }
 

@@ -29,7 +29,7 @@ const MAX_MEAL_MINUTES = 90;
 const MAX_SEGMENTED_WORDS = 8;
 const PIECE_SEPARATOR_PATTERN = /[/&+;|()[\]:=·•@]| - | (?:and|und|y|et|en|och|og) /;
 const NAME_PATTERN = /^\p{L}[\p{L}\p{M}'’.,_ -]*[\p{L}\p{M}.](?:[ _-]?\d{1,4})?$/u;
-const SURNAME_FIRST_PATTERN = /^[\p{Lu}'’ -]{2,}, ?\p{Lu}\p{Ll}[^,]*$/u;
+const SURNAME_FIRST_PATTERN = /^[\p{Lu}'’ -]{2,}, ?\p{L}*\p{Ll}[^,]*$/u;
 // One lower-case word beside a capitalized name, other than a particle such as "van".
 const REMARK_PATTERN = /^(\p{Ll}{4,} )?(\p{Lu}\S*(?: \p{Lu}\S*)*)( \p{Ll}{3,})?$/u;
 const SURNAME_ROLE_PATTERN =
@@ -38,7 +38,9 @@ export const FULL_NAME_PATTERN = /^\p{Lu}\S+ \p{Lu}\S*$/u;
 export const CHECK_MARK_PATTERN = /^[✓✔√☑✅●•■█]+$/u;
 
 const namesWeekday = (words: string[]) =>
-  words.some((word) => word.length > 4 && findWeekdays(word));
+  words.some((word) =>
+    word.length > 4 ? findWeekdays(word) : /^(?:mon|tue|wed|fri|sat)$/.test(word),
+  );
 const trimPunctuation = (text: string) => text.replace(/^[\s,.'"*-]+|[\s,'"*-]+$/g, "");
 
 function readCode(text: string, lexicon: Lexicon): Token[] | undefined {

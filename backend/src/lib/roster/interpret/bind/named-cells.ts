@@ -119,7 +119,7 @@ function pairWithPrevious(items: Item[], pairs: Pair[], unpaired: Item[], block:
 }
 
 /** Reports a person who has no time, with the text that may stand for one. */
-function toUnread(entry: Entry, neighbors: Entry[]): UnreadDraft[] {
+function toUnread(entry: Entry, neighbors: Entry[], isWorkingDay: boolean): UnreadDraft[] {
   const { day, cell, heading } = entry;
   const person = toPerson(entry);
   const others = neighbors.filter(
@@ -132,10 +132,12 @@ function toUnread(entry: Entry, neighbors: Entry[]): UnreadDraft[] {
   const title = heading.field === null || heading.dayPart ? heading.title : null;
   const code =
     others.find((other) => other.heading.field === "time") ??
-    (unparsed ? null : (title ?? others[0]));
+    (unparsed
+      ? null
+      : (title ?? (isMemberName(entry) ? others.find(({ kind }) => kind !== "name") : null)));
   if (code && code !== unparsed)
     return [{ kind: "unknownCode", person, day, text: code.text, cell }];
-  return unparsed || isMemberName(entry)
+  return unparsed || (isMemberName(entry) && isWorkingDay)
     ? [
         {
           kind: "illegible",
@@ -205,8 +207,11 @@ export function bindNamedCells(
       draft.conflict = "unclearTime";
     return { ...draft, isPersonCertain: isCertain };
   });
+  const workingDays = new Set(namedShifts.map(({ day }) => day));
   const unread = leftovers.flatMap(({ entry }) =>
-    entry.kind === "name" && entry !== titleName ? toUnread(entry, getNeighbors(entry)) : [],
+    entry.kind === "name" && entry !== titleName
+      ? toUnread(entry, getNeighbors(entry), workingDays.size === 0 || workingDays.has(entry.day))
+      : [],
   );
   // Many shifts on one day belong to several people, whose names were not found.
   const hasOneShiftPerDay = listGroups(

@@ -6,7 +6,7 @@ import { type Cell, isRecognized, listRows } from "../grid";
 import { type Block, getPageRow } from "../layout/block";
 import { assignRows } from "../layout/ownership";
 import { FULL_NAME_PATTERN } from "../tokens";
-import type { BoundBlock, Entry, UnreadDraft } from "./draft";
+import type { BoundBlock, Entry, PrintedName, UnreadDraft } from "./draft";
 import { assembleRanges, pairTimes, preferPrintedRanges } from "./ranges";
 import type { NameLabel } from "./row-people";
 import { createDraft, isLeaveRange, isShiftContent } from "./shift-details";
@@ -189,5 +189,13 @@ export function bindPersonRows(
       );
     }
   }
-  return result;
+  // A row of nothing but numbers, under a label that is no member, is a head count.
+  const workers = new Set(
+    [...result.shifts, ...result.unread.filter(({ text }) => !/^[-+]?[\d.,]+$/.test(text))].map(
+      ({ person }) => person,
+    ),
+  );
+  const isPerson = (person: PrintedName | null) =>
+    result.shifts.length === 0 || workers.has(person) || classifier.isMember(person?.text ?? "");
+  return { ...result, unread: result.unread.filter(({ person }) => isPerson(person)) };
 }

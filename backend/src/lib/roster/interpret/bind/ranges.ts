@@ -91,6 +91,7 @@ function pairByPosition(entries: Entry[], block: Block, spansCells: boolean): [T
         const [start, end] = [times[index], times[index + 1]];
         // After the first pair, "0:30" is the length of a break.
         if (!start || !end || !isTime(start) || (index > 0 && start.clock.hour === 0)) break;
+        if (isAmount(start) && /\p{L}/u.test(start.line.text)) break;
         if (
           start.cell !== end.cell &&
           isAmount(start) &&

@@ -125,12 +125,17 @@ function arePeople(
   body: Fragment[],
   classifier: Classifier,
 ): boolean {
-  const nameRows = new Set(body.filter(({ kind }) => kind === "name").map(({ cell }) => cell.row));
+  const namesByRow = groupBy(
+    body.filter(({ kind }) => kind === "name"),
+    ({ cell }) => cell.row,
+  );
   const hasNameColumn =
     block.isTransposed &&
     block.labelCells.some(
       ({ text, row }) =>
-        nameRows.has(row) && classifier.findField(text) === "name" && !/\d/.test(text),
+        (namesByRow.get(row)?.length ?? 0) >= block.days.length / 2 &&
+        classifier.findField(text) === "name" &&
+        !/\d/.test(text),
     );
   if (hasNameColumn) return false;
   const names = labels.flatMap(({ person }) => person?.text ?? []);

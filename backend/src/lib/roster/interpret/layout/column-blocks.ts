@@ -2,134 +2,21 @@ import { parsePeriod } from "../../grammar/periods";
 import { getMedian, getShare, groupBy, listGroups, listPairs } from "../collections";
 import { type Classifier, isDefiniteTime } from "../fragments";
 import { type Cell, isRecognized, listRows, transposeCell } from "../grid";
-import { type Block, type Day, type DayLabel, UNREAD_LABEL } from "./block";
-import { getDayStep, hasDay, type LabeledCell, type LabelReader } from "./day-labels";
+import type { Block, Day } from "./block";
+import { hasDay, type LabelReader } from "./day-labels";
 import { type DayRow, findDayRows } from "./day-rows";
-
-/** The columns of one day; `end` is exclusive. */
-interface DayColumns {
-  label: DayLabel;
-  start: number;
-  end: number;
-}
+import {
+  alignToContent,
+  type DayColumns,
+  extendSegment,
+  includeLeadingColumns,
+  listHeadedColumns,
+  listSegments,
+  MAX_DAY_WIDTH,
+} from "./day-widths";
 
 const MAX_TITLE_ROWS = 8;
 const MAX_PERIOD_ROWS = 60;
-const MAX_DAY_WIDTH = 64;
-
-/** Joins headings that repeat one day, as in "Mon In | Mon Out". */
-function listHeadedColumns(labels: LabeledCell[]): DayColumns[] {
-  const days: DayColumns[] = [];
-  for (const label of labels) {
-    const previous = days.at(-1);
-    const isRepeat =
-      previous &&
-      getDayStep(previous.label, label) === 0 &&
-      previous.label.weekdayMask === label.weekdayMask;
-    if (isRepeat && (label.remainder || label.confidence === 1))
-      previous.end = label.cell.columnEnd;
-    else days.push({ label, start: label.cell.column, end: label.cell.columnEnd });
-  }
-  return days;
-}
-
-/** A heading that is centered over several columns starts to the right of its day's first column. */
-function alignToContent(
-  days: DayColumns[],
-  width: number,
-  body: Cell[],
-  classifier: Classifier,
-): void {
-  const cellsByColumn = groupBy(body, ({ column }) => column);
-  const hasStartHeading = (column: number) =>
-    cellsByColumn
-      .get(column)
-      ?.slice(0, 2)
-      .some(({ text }) => classifier.findField(text) === "start");
-  const hasTimes = (column: number) =>
-    getShare(cellsByColumn.get(column) ?? [], (cell) =>
-      classifier
-        .readCell(cell)
-        .some((fragment) => fragment.kind === "time" && isDefiniteTime(fragment)),
-    ) > 0.4;
-  let offset = 0;
-  while (offset < width - 1 && hasTimes((days[0]?.start ?? 0) - offset - 1)) offset += 1;
-
-  days.forEach((day, index) => {
-    const minStart = Math.max((days[index - 1]?.start ?? -1) + 1, day.end - width);
-    let start = day.start;
-    while (start >= minStart && !hasStartHeading(start)) start -= 1;
-    day.start =
-      start >= minStart ? start : Math.min(day.start, Math.max(minStart, day.start - offset));
-  });
-}
-
-/** Extends each day over the unheaded columns before it, such as a column of tasks before "Start". */
-function includeLeadingColumns(
-  days: DayColumns[],
-  width: number,
-  cellsByColumn: Map<number, Cell[]>,
-): void {
-  const listWords = (column: number) =>
-    (cellsByColumn.get(column) ?? [])
-      .map(({ text }) => text)
-      .filter((text) => /\p{L}{2}/u.test(text));
-  const [first, ...others] = days;
-  const repeatsDaily = (offset: number) => {
-    const otherWords = new Set(others.flatMap(({ start }) => listWords(start - offset)));
-    return getShare(listWords((first?.start ?? 0) - offset), (word) => otherWords.has(word)) > 0.4;
-  };
-  let offset = 0;
-  while (offset < width - 1 && repeatsDaily(offset + 1)) offset += 1;
-  for (const day of days) day.start -= offset;
-}
-
-/** Splits the days into tables that stand side by side, and restores days whose heading is missing. */
-function listSegments(
-  days: DayColumns[],
-  width: number,
-  hasNames: (column: number) => boolean,
-): DayColumns[][] {
-  const segments: DayColumns[][] = [[]];
-  days.forEach((day, index) => {
-    const next = days[index + 1];
-    const segment = segments.at(-1) ?? [];
-    const ownEnd = Math.max(day.end, day.start + width);
-    if (!next) return void segment.push({ ...day, end: ownEnd });
-    const gapWidth = next.start - ownEnd;
-    const missingCount = Math.round(gapWidth / width);
-    if (missingCount > 0 && getDayStep(day.label, next.label) === missingCount + 1) {
-      segment.push({ ...day, end: ownEnd });
-      for (let start = ownEnd; start < ownEnd + missingCount * width; start += width) {
-        segment.push({ label: UNREAD_LABEL, start, end: Math.min(start + width, next.start) });
-      }
-    } else if (
-      gapWidth > MAX_DAY_WIDTH ||
-      Array.from({ length: gapWidth }, (_, offset) => ownEnd + offset).some(hasNames)
-    ) {
-      segment.push({ ...day, end: ownEnd });
-      segments.push([]);
-    } else {
-      segment.push({ ...day, end: next.start });
-    }
-  });
-  return segments;
-}
-
-/** Adds a first or last day that has shifts under a heading which OCR could not read. */
-function extendSegment(
-  segment: DayColumns[],
-  width: number,
-  isUnreadDay: (column: number) => boolean,
-): void {
-  const [first, last] = [segment[0], segment.at(-1)];
-  if (!first || !last || (segment.length % 7 === 0 && segment.length < 28)) return;
-  const start = first.start - width;
-  if (start > 0 && isUnreadDay(start))
-    segment.unshift({ label: UNREAD_LABEL, start, end: first.start });
-  if (isUnreadDay(last.end))
-    segment.push({ label: UNREAD_LABEL, start: last.end, end: last.end + width });
-}
 
 /** Under weekday names alone, each dated row is one week; under day numbers, each month's row is. */
 function splitPeriodRows(block: Block): Block[] {

@@ -54,7 +54,7 @@ function getDurationCost(minutes: number): number {
 function getDayPartCost(dayPart: DayPart, startHour: number): number {
   if (dayPart === "morning") return startHour >= 15 ? 5 : 0;
   // A late shift can start before noon.
-  return startHour >= 1 && startHour < (dayPart === "night" ? 13 : 10) ? 6 : 0;
+  return startHour >= 1 && startHour < (dayPart === "night" ? 12 : 10) ? 6 : 0;
 }
 
 function listReadings(
@@ -134,7 +134,7 @@ export function createMeridiemResolver(
     end?.notation === "plain" && start.hour <= 12 && end.hour > 0 && end.hour < start.hour;
   const uses24HourClock =
     getShare(unmarkedRanges, is12Hour) < 0.05 &&
-    getShare(unmarkedRanges, (range) => listClocks(range).some(isUnambiguous)) >= 0.3;
+    getShare(unmarkedRanges, (range) => listClocks(range).some(isUnambiguous)) >= 0.15;
   const pastTimes = pastShifts.map(({ start, end, memberId }) => ({
     start: toMinutes(createResolvedClock(start)),
     end: toMinutes(createResolvedClock(end)),

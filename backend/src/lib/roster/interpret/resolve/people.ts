@@ -19,6 +19,7 @@ const NOBODY: ResolvedPerson = {
 // At this confidence, a near miss is a different name, as Ana is from Anna.
 const CONFIDENT_SPELLING = 0.85;
 const MIN_UNMATCHED_CONFIDENCE = 0.7;
+const MIN_NEAR_MISS_CONFIDENCE = 0.95;
 const MIN_MATCHED_CONFIDENCE = 0.3;
 const MIN_LONG_NAME_LENGTH = 10;
 const MAX_RAW_NAME_LENGTH = 100;
@@ -41,7 +42,10 @@ function repairName(text: string, endsWithInitial: boolean, lexicon: Lexicon): s
     .replace(/(?<=\p{L}{2}) ?[l1]\.?$/u, " I")
     .replace(/(?<=\p{L}{2}) ?0\.?$/u, " O")
     .replace(/(?<=^\p{L}{3,})[cksuvwxzop]\.?$/u, (letter) => ` ${letter.toUpperCase()}`);
-  // The OCR model has no ß or Ł.
+  // The OCR model has no ß or Ł, and it reads a small i as l.
+  const withLetterI = [...repaired.matchAll(/(?<=\p{L})l/gu)].map(
+    ({ index }) => `${repaired.slice(0, index)}i${repaired.slice(index + 1)}`,
+  );
   const variants = [
     text,
     repaired,
@@ -50,7 +54,7 @@ function repairName(text: string, endsWithInitial: boolean, lexicon: Lexicon): s
   ];
   return endsWithInitial && withInitial !== repaired
     ? withInitial
-    : (variants.find(lexicon.isMember) ?? repaired);
+    : ([...variants, ...withLetterI].find(lexicon.isMember) ?? repaired);
 }
 
 /** Matches the printed names of a document to members, treating OCR variants as one person. */
@@ -122,7 +126,13 @@ export function resolvePeople(names: PrintedName[], context: RosterContext, lexi
   const resolvedByKey = new Map(
     corrected.map(({ key, text, rawName, confidence }): [string, ResolvedPerson] => {
       const match = people.get(rawName) ?? NOBODY.match;
-      const minConfidence = match.memberId ? MIN_MATCHED_CONFIDENCE : MIN_UNMATCHED_CONFIDENCE;
+      const resemblesOtherName = () =>
+        spellings.some((other) => other.key !== key && distance(other.key, key) === 1);
+      const unmatchedThreshold =
+        confidence < MIN_NEAR_MISS_CONFIDENCE && resemblesOtherName()
+          ? MIN_NEAR_MISS_CONFIDENCE
+          : MIN_UNMATCHED_CONFIDENCE;
+      const minConfidence = match.memberId ? MIN_MATCHED_CONFIDENCE : unmatchedThreshold;
       const isLongMatch = match.memberId !== null && key.length >= MIN_LONG_NAME_LENGTH;
       return [
         key,

@@ -28,6 +28,13 @@ export const getShiftMinutes = ({ start, end }: ShiftTimes) =>
   end === null ? 0 : getDurationMinutes(start, end);
 const getEnd = ({ times }: Shift) => times.start + getShiftMinutes(times);
 
+function isAdjacent(first: Shift, second: Shift): boolean {
+  const [firstRow = 0, secondRow = 0] = [first, second].map(
+    ({ draft }) => draft.sources[0]?.cell.source.rowIndex,
+  );
+  return Math.abs(firstRow - secondRow) <= 2;
+}
+
 /** Removes repeats and unlabeled breaks from one person's day, and joins consecutive time slots. */
 function mergeShifts(shifts: Shift[]): Shift[] {
   const isSlot = ({ draft, times }: Shift) =>
@@ -51,6 +58,7 @@ function mergeShifts(shifts: Shift[]): Shift[] {
     } else {
       const isBreak =
         shift.draft.day === previous.draft.day &&
+        isAdjacent(shift, previous) &&
         getEnd(shift) < getEnd(previous) &&
         shift.times.start > previous.times.start &&
         getShiftMinutes(shift.times) <= MAX_BREAK_MINUTES;
