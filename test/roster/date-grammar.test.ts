@@ -118,6 +118,11 @@ describe("the dates of a sheet", () => {
     },
   );
 
+  it("come from the day of a title whose month is misread", () => {
+    const table = "Week of Jan 15, 2027{0.3}\n|Mon|Tue|Wed\nAnna|9-5";
+    expect(readPhotoTable(table).rows[0].date).toBe("2027-03-15");
+  });
+
   it("flag the rows under a list heading that is illegible", () => {
     const table = "Monday 8 March\nAnna 9-5\nTvcsbav 9{0.3}\nBen 9-5\nWednesday 10 March\nCara 9-5";
     expect(formatRows(readPhotoTable(table))).toContain("Ben 03-09 09:00-17:00 unclearDate");

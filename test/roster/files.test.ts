@@ -151,6 +151,18 @@ describe("an XLSX file", () => {
     ).toEqual([]);
   });
 
+  it("reports a struck-out shift instead of reading it", async () => {
+    const rows = [
+      ["Name", "Mon 8", "Tue 9", "Wed 10"],
+      ["Anna", { value: 1, format: "struckOut" }, 1],
+    ];
+    const legend = { 1: { start: "09:00", end: "17:00" } };
+    expect(await readFile(createWorkbook([{ name: "Bar", rows }]), { legend })).toMatchObject({
+      rows: [{ date: "2027-03-09" }],
+      unreadCells: [{ kind: "struckOut", date: "2027-03-08" }],
+    });
+  });
+
   it("with too many tabs is refused", async () => {
     const tabs = Array.from({ length: MAX_WORKBOOK_TABS + 1 }, (_, index) =>
       createListTab(`Tab ${index}`, "Anna"),

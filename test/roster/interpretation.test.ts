@@ -171,6 +171,44 @@ describe("a sheet", () => {
     ]);
   });
 
+  it("reads marks along a timeline of hours", () => {
+    const table = "Monday 8 March 2027\nStaff|8|9|10|11|12|13\nAnna||x|x|x\nBen||||x|x|x";
+    expect(formatRows(readTable(table))).toEqual([
+      "Anna 03-08 09:00-12:00",
+      "Ben 03-08 11:00-14:00",
+    ]);
+  });
+
+  it("does not give an event above the first row to the first person", () => {
+    expect(formatRows(readTable(`${HEADER}\n||7-9pm\nAnna|9-5\nBen|OFF`))).toEqual([
+      "Anna 03-08 09:00-17:00",
+    ]);
+  });
+
+  it("reads one row for each week", () => {
+    const table = "Week|Mon|Tue|Wed\n08/03/2027|9-5\n15/03/2027|off|9-5";
+    expect(formatRows(readTable(table))).toEqual(["03-08 09:00-17:00", "03-16 09:00-17:00"]);
+  });
+
+  it("continues a grid on a page that has no header", () => {
+    const pages = [`${HEADER}\nAnna|9-5`, "Ben|||2-10"].map((text, pageIndex) => {
+      const sheet = parseSheet(text);
+      for (const cell of sheet.tables[0].cells)
+        cell.region = {
+          pageIndex,
+          left: cell.columnIndex / 4,
+          top: cell.rowIndex / 10,
+          width: 0.25,
+          height: 0.1,
+        };
+      return sheet;
+    });
+    expect(formatRows(readSheets(pages))).toEqual([
+      "Anna 03-08 09:00-17:00",
+      "Ben 03-10 14:00-22:00",
+    ]);
+  });
+
   it("expands a range of weekdays", () => {
     expect(readTable("Anna: Mon-Wed 9-5, Sat 10-2").rows.map(({ date }) => date.slice(8))).toEqual([
       "08",

@@ -57,6 +57,29 @@ export const GRID_LAYOUTS = {
     środa|10|14|22|8|0|0|0
     czwartek|11|||0|||0
     Suma||||16|||16`,
+  "a name in each start and end heading": `
+    Date|Anna Berg Start|Anna Berg End|Ben Cole Start|Ben Cole End
+    2027-03-08|9:00|17:00|14:00|22:00
+    2027-03-09|||9:00|17:00
+    2027-03-10|14:00|22:00`,
+  "time bands with start and end columns": `
+    Shift|Start|End|Mon 8|Tue 9|Wed 10
+    A|9|17|Anna Berg|Ben Cole
+    B|14|22|Ben Cole||Anna Berg`,
+  "an id under each name": `
+    Employee|Mon 8|Tue 9|Wed 10|Total
+    Anna Berg|CASHIER||FRONT END|16.00
+    #123456|09:00 AM||02:00 PM
+    |05:00 PM||10:00 PM
+    Ben Cole|STOCK|STOCK||16.00
+    #654321|02:00 PM|09:00 AM
+    |10:00 PM|05:00 PM`,
+  "a legend with codes over times": `
+    Name|Mon 8|Tue 9|Wed 10
+    Anna Berg|M||T
+    Ben Cole|T|M
+    M|T
+    9-17|14-22`,
   "names centered between time rows": `
     |Mon 8|Tue 9|Wed 10
     |9:00 AM||2:00 PM

@@ -24,6 +24,11 @@ export const LIST_LAYOUTS = {
     Ben Cole|08/03/2027|2:00 PM|08/03/2027|10:00 PM|False
     Ben Cole|09/03/2027|9:00 AM|09/03/2027|5:00 PM|False
     Anna Berg|10/03/2027|2:00 PM|10/03/2027|10:00 PM|False`,
+  "two shifts a row": `
+    Date|Name|Time|Name|Time
+    8/3|Anna Berg|9-5|Ben Cole|2-10
+    9/3|Ben Cole|9-5
+    10/3|||Anna Berg|2-10`,
   "dates that are not repeated": `
     Date|Who|Shift
     Mon 8 Mar|Anna Berg|9-5

@@ -3,7 +3,7 @@ import { strToU8, zipSync } from "fflate";
 const MAIN = "http://schemas.openxmlformats.org/spreadsheetml/2006/main";
 const OFFICE = "http://schemas.openxmlformats.org/officeDocument/2006/relationships";
 const PACKAGE = "http://schemas.openxmlformats.org/package/2006";
-const NUMBER_FORMAT_IDS = { general: 0, date: 14, time: 20, dateTime: 22 };
+const NUMBER_FORMAT_IDS = { general: 0, date: 14, time: 20, struckOut: 0 };
 
 function formatCell(cell, reference) {
   if (typeof cell === "string")
@@ -38,8 +38,9 @@ export function createWorkbook(tabs, extraFiles = {}) {
     ({ name, isHidden }, index) =>
       `<sheet name="${name}" sheetId="${index + 1}" state="${isHidden ? "hidden" : "visible"}" r:id="rId${index}"/>`,
   );
-  const styleElements = Object.values(NUMBER_FORMAT_IDS).map(
-    (id) => `<xf numFmtId="${id}" applyNumberFormat="1"/>`,
+  const styleElements = Object.entries(NUMBER_FORMAT_IDS).map(
+    ([format, id]) =>
+      `<xf numFmtId="${id}" fontId="${Number(format === "struckOut")}" applyNumberFormat="1"/>`,
   );
   const files = {
     "[Content_Types].xml": `<Types xmlns="${PACKAGE}/content-types"><Override PartName="/xl/workbook.xml" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.sheet.main+xml"/></Types>`,
@@ -49,7 +50,7 @@ export function createWorkbook(tabs, extraFiles = {}) {
       ...tabs.map((_, index) => ["worksheet", `worksheets/sheet${index}.xml`]),
       ["styles", "styles.xml"],
     ]),
-    "xl/styles.xml": `<styleSheet xmlns="${MAIN}"><cellXfs>${styleElements.join("")}</cellXfs></styleSheet>`,
+    "xl/styles.xml": `<styleSheet xmlns="${MAIN}"><fonts><font/><font><strike/></font></fonts><cellXfs>${styleElements.join("")}</cellXfs></styleSheet>`,
     ...Object.fromEntries(
       tabs.map((tab, index) => [`xl/worksheets/sheet${index}.xml`, formatWorksheet(tab)]),
     ),

@@ -7,6 +7,7 @@ export interface SpreadsheetCell extends Pick<
   "rowIndex" | "columnIndex" | "rowSpan" | "columnSpan"
 > {
   text: string;
+  isStruckOut?: boolean;
 }
 
 /** Returns a function to call with each cell's text, which throws past `MAX_FILE_CELLS`. */
@@ -45,13 +46,13 @@ export function createSheet(name: string | null, cells: SpreadsheetCell[]): Shee
     rowCount: cells.reduce((count, cell) => Math.max(count, cell.rowIndex + 1), 0),
     columnCount: cells.reduce((count, cell) => Math.max(count, cell.columnIndex + 1), 0),
     hasInferredRows: false,
-    cells: cells.map(({ text, ...position }) => {
+    cells: cells.map(({ text, isStruckOut = false, ...position }) => {
       const cellReference = `${referencePrefix}${formatColumn(position.columnIndex)}${position.rowIndex + 1}`;
       const lines = splitLines(text, cellReference).map((lineText) => ({
         text: lineText,
         confidence: 1,
         alternatives: [],
-        isStruckOut: false,
+        isStruckOut,
         region: null,
       }));
       return { ...position, lines, positionConfidence: 1, region: null, cellReference };

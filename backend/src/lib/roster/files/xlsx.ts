@@ -1,12 +1,14 @@
 import { convertBinary } from "@borgar/xlsx-convert";
+import { zipSync } from "fflate";
 import { format, getFormatDateInfo, isDateFormat } from "numfmt";
 import { RosterFileError } from "../errors";
 import { MAX_WORKBOOK_TABS } from "../limits";
 import type { ExtractedDocument } from "../sheet";
 import { createCellCounter, createSheet, type SpreadsheetCell } from "./cells";
-import { repackWithinLimit } from "./zip";
+import { listStruckOutStyles } from "./strikethrough";
+import { unzipWithinLimit } from "./zip";
 
-type Workbook = Awaited<ReturnType<typeof convertBinary>>;
+type Workbook = Awaited<ReturnType<typeof convertBinary>> & { struckOutStyles: boolean[] };
 type Worksheet = Workbook["sheets"][number];
 
 const EPOCH_1904_OFFSET_DAYS = 1462;
@@ -60,16 +62,28 @@ function readVisibleCells(worksheet: Worksheet, workbook: Workbook): Spreadsheet
     if (!isRowVisible(rowIndex) || !isColumnVisible(columnIndex)) return [];
     const end = parseReference(mergeEnds.get(reference) ?? reference);
     const rowSpan = end.rowIndex - rowIndex + 1;
-    return { rowIndex, columnIndex, rowSpan, columnSpan: end.columnIndex - columnIndex + 1, text };
+    const columnSpan = end.columnIndex - columnIndex + 1;
+    return {
+      rowIndex,
+      columnIndex,
+      rowSpan,
+      columnSpan,
+      text,
+      isStruckOut: workbook.struckOutStyles[cell.s ?? 0],
+    };
   });
 }
 
 async function loadWorkbook(bytes: Uint8Array): Promise<Workbook> {
   try {
-    return await convertBinary(repackWithinLimit(bytes), "roster.xlsx", {
+    const entries = unzipWithinLimit(bytes);
+    // The converter gets the checked entries, so that it never inflates the upload itself.
+    const archive = Buffer.from(zipSync(entries, { level: 0 }));
+    const workbook = await convertBinary(archive, "roster.xlsx", {
       cellFormulas: true,
       skipStyledEmptyCells: true,
     });
+    return { ...workbook, struckOutStyles: listStruckOutStyles(entries["xl/styles.xml"]) };
   } catch (cause) {
     if (cause instanceof RosterFileError) throw cause;
     const message = "This Excel file is damaged. Open it, save it again and retry.";

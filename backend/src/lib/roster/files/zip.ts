@@ -1,14 +1,14 @@
-import { unzipSync, zipSync } from "fflate";
+import { type Unzipped, unzipSync } from "fflate";
 import { RosterFileError } from "../errors";
 import { MAX_UNPACKED_BYTES } from "../limits";
 
 /**
- * Returns the archive without compression, or throws if it exceeds `MAX_UNPACKED_BYTES`. Each entry
+ * Returns the entries of an archive, or throws if they exceed `MAX_UNPACKED_BYTES`. Each entry
  * is inflated into a buffer of its declared size, so an understated size cannot evade the limit.
  */
-export function repackWithinLimit(archive: Uint8Array): Buffer {
+export function unzipWithinLimit(archive: Uint8Array): Unzipped {
   let unpackedBytes = 0;
-  const entries = unzipSync(archive, {
+  return unzipSync(archive, {
     filter: ({ size, originalSize }) => {
       unpackedBytes += Math.max(size, originalSize);
       if (unpackedBytes <= MAX_UNPACKED_BYTES) return true;
@@ -18,5 +18,4 @@ export function repackWithinLimit(archive: Uint8Array): Buffer {
       );
     },
   });
-  return Buffer.from(zipSync(entries, { level: 0 }));
 }

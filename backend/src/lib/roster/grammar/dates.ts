@@ -25,7 +25,8 @@ export interface PrintedDate {
 
 const EXCEL_SERIAL_OF_UNIX_EPOCH = 25_569;
 const SEPARATOR_PATTERN = /^[\s,.()[\]'"/:|*_·-]+/;
-const FILLER_PATTERN = /^(?:de|del|of|the|le|el|den|dia|day|date|datum|fecha|feira|dé|dydd)$/i;
+const FILLER_PATTERN =
+  /^(?:de|del|of|the|le|el|den|dia|day|today|tomorrow|date|datum|fecha|feira|dé|dydd)$/i;
 const ORDINAL = String.raw`(?:(?:st|nd|rd|th|er|o|°)(?!\p{Ll}))?`;
 const NOT_A_TIME = String.raw`(?!\d|[:.,h/]\d|h\b|\s?[ap]\.?m\b|[ap]\b|\s?(?:-|to)\s?\d)`;
 const DAY_PATTERN = new RegExp(

@@ -215,9 +215,10 @@ export function repairDigits(text: string): string {
   return text
     .replace(/(?<=[\dm] ?)t0(?= ?\d)/g, "to")
     .replace(/(\d[:.]\d) (?=\d(?!\d))/g, "$1")
+    .replace(/(?<=^\d\d?) (?=[03]0 ?-)|(?<=- ?\d\d?) (?=[03]0$)/g, ":")
     .replace(/(?<=^|\d\d|[^\d:.])0(?=[ck]t|ut|ff)/gi, "O")
     .replace(/(?<![\p{L}\d])[\dOolI][\dOolI:.-]*(?=$|[^\p{L}]|[ap]m?\b|[AP]M\b|h)/gu, (run) =>
-      /\d/.test(run) ? toDigits(run) : run,
+      /\d/.test(run) && !/^O\d$/.test(run) ? toDigits(run) : run,
     );
 }
 

@@ -1,6 +1,6 @@
 import { bindBlock } from "./bind";
 import type { BoundBlock } from "./bind/draft";
-import { countDistinct, countWhere, listGroups, maxBy, sumBy } from "./collections";
+import { countDistinct, countWhere, getShare, listGroups, maxBy, sumBy } from "./collections";
 import type { Classifier } from "./fragments";
 import type { Cell } from "./grid";
 import { type Block, UNREAD_LABEL } from "./layout/block";

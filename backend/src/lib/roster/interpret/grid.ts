@@ -1,6 +1,8 @@
+import { addDays } from "@rotapin/core/time/calendar";
 import { toWallTime } from "@rotapin/core/time/zones";
 import { findMonths } from "../grammar/calendar-names";
 import type { TableCell, TextLine } from "../sheet";
+import type { RosterContext } from "../types";
 
 /** A non-empty cell with normalized text. `rowEnd` and `columnEnd` are exclusive. */
 export interface Cell {
@@ -15,6 +17,7 @@ export interface Cell {
 
 // Bounds the work for one merged cell; a spreadsheet can merge a million rows.
 const MAX_SPAN = 64;
+const RELATIVE_DAY_CONFIDENCE = 0.3;
 const MAX_SPECK_CONFIDENCE = 0.35;
 const INSTANT_PATTERN =
   /\d{4}-\d\d-\d\d[T ]\d\d:\d\d(?::\d\d(?:\.\d+)?(?: ?UTC|[+-](?:0\d|1[0-4]):?\d\d(?!:))|(?::[\d.]+)?Z)$/;
@@ -34,6 +37,19 @@ export function normalizeText(text: string): string {
     .replace(/\p{Cf}/gu, "")
     .replace(/[\s\p{Cc}]+/gu, " ")
     .trim();
+}
+
+/** Dates "Today" and "Tomorrow" with low confidence, because a screenshot can be older than its upload. */
+function resolveRelativeDay(line: TextLine, today: string): TextLine {
+  const offset = ["today", "tomorrow"].indexOf(line.text.trim().toLowerCase());
+  return offset < 0
+    ? line
+    : {
+        ...line,
+        text: addDays(today, offset),
+        confidence: RELATIVE_DAY_CONFIDENCE,
+        alternatives: [],
+      };
 }
 
 function localizeInstant(text: string, timezone: string): string {
@@ -99,7 +115,13 @@ export function sortCells(cells: Cell[]): Cell[] {
 }
 
 /** The table's non-empty cells in reading order. */
-export function listCells(tableCells: TableCell[], timezone: string): Cell[] {
+export function listCells(tableCells: TableCell[], { today, timezone }: RosterContext): Cell[] {
+  // In a wider table, "Today" is a calendar's button.
+  const isAgenda =
+    tableCells.every(({ columnIndex }) => columnIndex < 4) &&
+    tableCells.some(({ lines }) =>
+      lines.some(({ text }) => /\d:\d\d.*\d:\d\d/.test(text.slice(0, 40))),
+    );
   // OCR reads the initials I and O as digits, but "1." can also start a numbered list.
   const isNumberedList = tableCells.some(({ lines }) =>
     lines.some(({ text }) => /^[2-9]\. ?\p{Lu}/u.test(text)),
@@ -119,7 +141,14 @@ export function listCells(tableCells: TableCell[], timezone: string): Cell[] {
     };
     return replaceLines(
       { ...position, source },
-      removeSpecks(normalizeLines(source.lines.map(repairInitial), timezone)),
+      removeSpecks(
+        normalizeLines(
+          source.lines.map((line) =>
+            repairInitial(isAgenda ? resolveRelativeDay(line, today) : line),
+          ),
+          timezone,
+        ),
+      ),
     );
   });
   return sortCells(cells.filter(({ lines }) => lines.length > 0));

@@ -22,7 +22,7 @@ const TITLE_CELL_COUNT = 12;
 const MAX_APPOINTMENT_MINUTES = 100;
 const CLOSED_PATTERN = /^(?:closed|geschlossen|ruhetag|cerrado|ferm[eé]|chiuso|gesloten|fechado)$/i;
 
-function toPage({ name, tables, captions }: Sheet, timezone: string): Page {
+function toPage({ name, tables, captions }: Sheet, context: RosterContext): Page {
   const captionCells = captions.map((line, rowIndex) => ({
     rowIndex,
     columnIndex: 0,
@@ -35,8 +35,8 @@ function toPage({ name, tables, captions }: Sheet, timezone: string): Page {
   }));
   return {
     name,
-    tables: tables.map((table) => listCells(table.cells, timezone)),
-    captions: listCells(captionCells, timezone),
+    tables: tables.map((table) => listCells(table.cells, context)),
+    captions: listCells(captionCells, context),
   };
 }
 
@@ -75,7 +75,7 @@ export function interpretDocument(
   context: RosterContext,
 ): RosterResult {
   const { pageImages } = document;
-  const sourcePages = document.sheets.map((sheet) => toPage(sheet, context.timezone));
+  const sourcePages = document.sheets.map((sheet) => toPage(sheet, context));
   const { legend, legendCells } = readLegend(
     sourcePages.flatMap(({ captions }) => captions),
     sourcePages.flatMap(({ tables }) => tables),

@@ -4,7 +4,7 @@ import { parseLeadingDate } from "../grammar/dates";
 import { type PrintedRange, repairDigits, scanTimes } from "../grammar/times";
 import { BREAK, DAY_OFF, findDayPart, isLeave, ROLE } from "../grammar/vocabulary";
 import { MAX_PARSED_LINE_LENGTH } from "../limits";
-import { countDistinct, groupBy, listGroups, memoize } from "./collections";
+import { countDistinct, groupBy, listGroups, listPairs, memoize } from "./collections";
 import { type Cell, getConfidence } from "./grid";
 import { getCodeKey, type Legend, type Lexicon } from "./lexicon";
 
@@ -86,6 +86,21 @@ function listRuns(row: Cell[]): Cell[][] {
   });
 }
 
+/** Pairs each cell with the one below it where a row of distinct codes lies over a row of times. */
+function listStackedRuns(rows: Cell[][]): Cell[][] {
+  const hasRange = ({ text }: Cell) => /\d.{0,4}-.?\d/.test(text);
+  return listPairs(rows)
+    .filter(
+      ([codes, times]) =>
+        codes.length > 1 &&
+        codes.length === times.length &&
+        times.every(hasRange) &&
+        !codes.some(hasRange),
+    )
+    .filter(([codes]) => countDistinct(codes, ({ text }) => text) === codes.length)
+    .flatMap((pair) => listGroups(pair.flat(), ({ column }) => column));
+}
+
 /**
  * Finds the legend entries inside a table. A short run of cells such as "E | Early | 7-15" is an
  * entry only if other cells use its code, because a person's row has the same form.
@@ -102,24 +117,26 @@ function findTableEntries(cells: Cell[], usesByCode: Map<string, Cell[]>) {
       use.column !== (run.find(({ text }) => text === code) ?? run[0])?.column;
     return resemblesCode && /\p{L}/u.test(code) && uses.slice(0, 50).some(isOutsideRun);
   };
-  return listGroups(cells, ({ row }) => row)
-    .flatMap((row) => (row.length <= 2 ? [row] : listRuns(row)))
-    .flatMap((run) => {
-      const text = run
-        .map((cell) => cell.text)
-        .join(" ")
-        .replace(/(\d:\d\d(?: ?[ap]m)?) (?=\d\d?:\d\d)/gi, "$1-");
-      const definitions = parseRun(text).filter(
-        ({ code, isExplicit }) => isExplicit || isUsedAsCode(code, run),
-      );
-      const entryCount = countDistinct(definitions, ({ ranges }) => ranges);
-      const startsWithEntry =
-        definitions[0]?.ranges === parseRun(text)[0]?.ranges ||
-        definitions.some(({ isExplicit }) => isExplicit);
-      return startsWithEntry && run.length <= MAX_ENTRY_CELLS * entryCount
-        ? { run, definitions }
-        : [];
-    });
+  const rows = listGroups(cells, ({ row }) => row);
+  return [
+    ...rows.flatMap((row) => (row.length <= 2 ? [row] : listRuns(row))),
+    ...listStackedRuns(rows),
+  ].flatMap((run) => {
+    const text = run
+      .map((cell) => cell.text)
+      .join(" ")
+      .replace(/(\d:\d\d(?: ?[ap]m)?) (?=\d\d?:\d\d)/gi, "$1-");
+    const definitions = parseRun(text).filter(
+      ({ code, isExplicit }) => isExplicit || isUsedAsCode(code, run),
+    );
+    const entryCount = countDistinct(definitions, ({ ranges }) => ranges);
+    const startsWithEntry =
+      definitions[0]?.ranges === parseRun(text)[0]?.ranges ||
+      definitions.some(({ isExplicit }) => isExplicit);
+    return startsWithEntry && run.length <= MAX_ENTRY_CELLS * entryCount
+      ? { run, definitions }
+      : [];
+  });
 }
 
 /** Collects the printed legend of a document, and the table cells that it occupies. */
@@ -129,7 +146,8 @@ export function readLegend(captions: Cell[], tables: Cell[][], lexicon: Lexicon)
   const entries = tables.flatMap((cells) => findTableEntries(cells, usesByCode));
   const isCode = ({ code, isExplicit }: Definition) => {
     const words = splitWords(code);
-    if (isLeave(words) || BREAK.occursIn(words)) return false;
+    if (/^\d+(?:[:.]\d\d| ?[ap]m)/i.test(code) || isLeave(words) || BREAK.occursIn(words))
+      return false;
     const isWord =
       code.length > 1 &&
       (DAY_OFF.equals(words) || findMonths(code).length > 0 || lexicon.isMember(code));

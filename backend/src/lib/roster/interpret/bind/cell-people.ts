@@ -1,5 +1,14 @@
 import { splitWords } from "@rotapin/core/names/normalize";
-import { countDistinct, countWhere, getShare, groupBy, listGroups, maxBy } from "../collections";
+import { ROLE } from "../../grammar/vocabulary";
+import {
+  countDistinct,
+  countWhere,
+  getShare,
+  groupBy,
+  listGroups,
+  maxBy,
+  sumBy,
+} from "../collections";
 import { type Classifier, isDefiniteTime, isMemberName } from "../fragments";
 import { replaceLines } from "../grid";
 import { type Block, getPageRow } from "../layout/block";
@@ -14,9 +23,21 @@ const startsTimedLine = ({ line, text }: Entry) =>
 function readNameFields(entries: Entry[], block: Block, classifier: Classifier): Entry[] {
   const isNameField = (entry: Entry) =>
     entry.heading.field === "name" && entry.kind !== "struckOut" && entry.kind !== "unassigned";
+  // "Staff 1" and "Staff 2" are two people, whereas "First name" and "Last name" are one.
+  const titles = [
+    ...new Set(entries.filter(isNameField).map(({ heading }) => heading.title?.cell)),
+  ];
+  const timeColumnCount = countDistinct(
+    entries.filter(({ kind, heading }) => kind === "range" && heading.field === "time"),
+    ({ cell }) => cell.row,
+  );
+  const hasRepeatedHeading =
+    (block.isTransposed && timeColumnCount > 1 && timeColumnCount === titles.length) ||
+    countDistinct(titles, (cell) => cell?.text.replace(/\d|\b\p{Lu}$/gu, "").trim()) <
+      titles.length;
   const names = new Map<Entry, Entry[]>();
   const records = listGroups(entries.filter(isNameField), ({ day }) => day).flatMap((group) =>
-    listGroups(group, ({ cell }) => getPageRow(block, cell)),
+    listGroups(group, ({ cell }) => (hasRepeatedHeading ? cell : getPageRow(block, cell))),
   );
   // One comma in nearly every cell means "Surname, First"; otherwise commas separate people.
   const isSurnameFirst =
@@ -109,7 +130,39 @@ function selectPeople(names: Entry[], block: Block, classifier: Classifier): Ent
   if (bestTexts.size === 1 && names.length > 2 && !names.some(startsTimedLine))
     return names.filter(isInBand);
   return groups.flatMap((group) =>
-    group.some(({ text }) => bestTexts.has(text)) ? group : group.filter(isInBand),
+    group.some(
+      ({ text, heading }) => bestTexts.has(text) || (heading.role && best?.[0]?.heading.role),
+    )
+      ? group
+      : group.filter(isInBand),
+  );
+}
+
+/** True if the text that resembles names is the places, tasks and remarks of one person's shifts. */
+function isPersonalSchedule(
+  entries: Entry[],
+  allNames: Entry[],
+  block: Block,
+  hasTitleName: boolean,
+): boolean {
+  const isPerson = (name: Entry) =>
+    isMemberName(name) ||
+    name.heading.field === "name" ||
+    name.heading.bands.length > 0 ||
+    (!name.day.label && name.day !== block.days.at(-1));
+  if (allNames.some(isPerson)) return false;
+  const names = allNames.filter(({ day }) => day.label);
+  const times = entries.filter(isDefiniteTime);
+  const shiftCount = sumBy(times, ({ kind }) => (kind === "range" ? 1 : 0.5));
+  const dayCount = countDistinct(times, ({ day }) => day);
+  if (names.length <= shiftCount / 2 && names.every(({ text }) => /^\p{Ll}/u.test(text)))
+    return true;
+  if (shiftCount > (hasTitleName ? 2 : 1.3) * dayCount || getShare(names, startsTimedLine) > 0.5)
+    return false;
+  return (
+    countDistinct(names, ({ day }) => day) < 0.8 * dayCount ||
+    countWhere(names, ({ text }) => ROLE.occursIn(splitWords(text))) > shiftCount / 2 ||
+    (hasTitleName && countDistinct(names, ({ text }) => text) === 1)
   );
 }
 
@@ -136,26 +189,8 @@ export function markPeople(
       entry.line.text.includes(`(${entry.text}`)) ||
       (/\S\/.+\/\S/.test(entry.line.text) &&
         classifier.tokenize(entry.line.text).some(({ kind }) => kind === "role")));
-  // A few remarks on a personal schedule are not people.
-  const timeCount =
-    countWhere(entries, ({ kind }) => kind === "range") +
-    countWhere(entries, (entry) => entry.kind === "time" && isDefiniteTime(entry)) / 2;
-  const isRemark = (entry: Entry) =>
-    !isMemberName(entry) &&
-    entry.heading.field !== "name" &&
-    entry.heading.bands.length === 0 &&
-    entry.day.label &&
-    ((hasTitleName && !startsTimedLine(entry)) || /^\p{Ll}/u.test(entry.text));
-  const hasOnlyRemarks =
-    (names.length <= timeCount * (hasTitleName ? 0.7 : 0.5) ||
-      (hasTitleName && countDistinct(names, ({ text }) => text) === 1)) &&
-    names.every(
-      (name) =>
-        isRemark(name) ||
-        (!isMemberName(name) && !name.day.label && name.day === block.days.at(-1)),
-    );
   const people = new Set(
-    hasOnlyRemarks
+    isPersonalSchedule(entries, names, block, hasTitleName)
       ? []
       : selectPeople(
           names.filter((entry) => !isAnnotation(entry)),

@@ -24,7 +24,9 @@ const MAX_SUBHEADER_ROWS = 3;
 
 function readHeading(cells: Cell[], fieldCells: Cell[], classifier: Classifier): Heading {
   const fragments = cells.flatMap(classifier.readCell);
-  const ranges = fragments.filter((fragment) => fragment.kind === "range");
+  const ranges = fragments
+    .filter((fragment) => fragment.kind === "range")
+    .filter(({ isInSentence }) => !isInSentence);
   const printedRanges = ranges.filter(({ isCode }) => !isCode);
   const [start, end] = fragments
     .filter((fragment) => fragment.kind === "time")

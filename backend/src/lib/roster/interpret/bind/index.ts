@@ -17,8 +17,10 @@ const TITLE_NAME_PATTERN =
 /** Turns a mark under a time band into that band. "X" means off if the sheet has another mark. */
 function expandMarks(entries: Entry[]): Entry[] {
   const bandEntries = entries.filter(({ heading }) => heading.bands.length > 0);
-  const isWorkMark = ({ text, cell }: Entry) =>
-    text === cell.text && (CHECK_MARK_PATTERN.test(text) || WORK_MARK_PATTERN.test(text));
+  const isWorkMark = ({ text, cell, heading }: Entry) =>
+    text === cell.text &&
+    !heading.field &&
+    (CHECK_MARK_PATTERN.test(text) || WORK_MARK_PATTERN.test(text));
   const isCross = ({ cell }: Entry) => /^x$/i.test(cell.text);
   const isTask = ({ kind, text, cell }: Entry) => kind === "role" && text === cell.text;
   const isMark = [isWorkMark, isTask, isCross].find(
@@ -113,10 +115,7 @@ export function bindBlock(block: Block, captionCells: Cell[], classifier: Classi
   const datedFragments = cells.flatMap(({ day, cell }) =>
     day.label ? classifier.readCell(cell) : [],
   );
-  // Rows labeled "In" and "Out" in the column of names belong to the person above them.
-  const nameLabels = findNameLabels(body, datedFragments, classifier)?.filter(
-    ({ person, text }) => person ?? !/start|end|time|role/.test(classifier.findField(text) ?? ""),
-  );
+  const nameLabels = findNameLabels(body, datedFragments, classifier);
   const nameCells = nameLabels?.filter(({ person }) => person) ?? null;
   const rowHeadings = readRowHeadings(
     body.labelCells,

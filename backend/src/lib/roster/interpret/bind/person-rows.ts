@@ -56,7 +56,9 @@ export function bindPersonRows(
     labels,
     listSortedRows(
       entries.filter(
-        (entry) => entry.cell.row >= firstRow || (isDefiniteTime(entry) && isShiftContent(entry)),
+        (entry) =>
+          entry.cell.row >= firstRow ||
+          (isDefiniteTime(entry) && entry.text === entry.line.text && isShiftContent(entry)),
       ),
     ),
   );

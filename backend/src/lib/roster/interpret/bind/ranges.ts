@@ -29,7 +29,8 @@ export function pairTimes(start: FragmentOf<"time">, end?: Fragment): LocatedRan
 const isTime = (entry: Entry): entry is TimeEntry => entry.kind === "time";
 const isMidnight = (entry?: Entry) =>
   entry?.kind === "time" && entry.clock.hour === 0 && entry.clock.minute === 0;
-const isOpenEnd = (entry: Entry) => entry.kind !== "range" && isOpenEndWord(entry.text);
+const isOpenEnd = (entry: Entry) =>
+  entry.kind !== "range" && isOpenEndWord(entry.text) && !/\d/.test(entry.line.text);
 
 /** Without headings, two plain numbers are more often counts than the hours of a shift. */
 function resemblesShift({ clock: start }: TimeEntry, { clock: end }: TimeEntry): boolean {
@@ -85,7 +86,13 @@ function pairByPosition(entries: Entry[], block: Block, spansCells: boolean): [T
         group.filter(({ text }) => /\d{3}|[.,]\d\d|\p{L}/u.test(text)),
         group,
       ];
-      const times = candidates.find((candidate) => candidate.length > 1) ?? [];
+      const isOneCell =
+        group.length % 2 === 0 &&
+        group.every(({ cell }) => cell === group[0]?.cell) &&
+        (candidates[0]?.length ?? 0) % 4 !== 2;
+      const times = isOneCell
+        ? group
+        : (candidates.find((candidate) => candidate.length > 1) ?? []);
       const pairs: [TimeEntry, Entry][] = [];
       for (let index = 0; index + 1 < times.length; index += 2) {
         const [start, end] = [times[index], times[index + 1]];

@@ -1,7 +1,7 @@
 import { splitWords } from "@rotapin/core/names/normalize";
-import { ROLE } from "../../grammar/vocabulary";
+import { ROLE, UNASSIGNED } from "../../grammar/vocabulary";
 import { countDistinct, countWhere, getShare, groupBy, maxBy } from "../collections";
-import { type Classifier, type Fragment, isMemberName } from "../fragments";
+import { type Classifier, type Fragment, isDefiniteTime, isMemberName } from "../fragments";
 import { type Cell, getConfidence, replaceText } from "../grid";
 import type { Block } from "../layout/block";
 import type { PrintedName } from "./draft";
@@ -171,6 +171,37 @@ function arePeople(
   );
 }
 
+/**
+ * Removes the labels that belong to the name above them: "In" and "Out", and ids or job titles
+ * where most people have one on a row of their shifts.
+ */
+function removeSubLabels(
+  labels: NameLabel[],
+  body: Fragment[],
+  classifier: Classifier,
+): NameLabel[] {
+  const timedRows = new Set(body.filter(isDefiniteTime).map(({ cell }) => cell.row));
+  const details = labels.filter(
+    ({ person, row, text }, index) =>
+      !person &&
+      timedRows.has(row) &&
+      labels[index - 1]?.person &&
+      !UNASSIGNED.occursIn(splitWords(text)),
+  );
+  const isConvention =
+    details.length >= Math.max(2, countWhere(labels, ({ person }) => person) / 2);
+  const subLabels = new Set(isConvention ? details : []);
+  return labels.filter(
+    (label) =>
+      label.person ??
+      !(
+        subLabels.has(label) ||
+        /^(?:\p{L} )?[-."]+$/u.test(label.text) ||
+        /start|end|time|role/.test(classifier.findField(label.text) ?? "")
+      ),
+  );
+}
+
 /** Finds the label column that names the person of each row; null if rows are not people. */
 export function findNameLabels(
   block: Block,
@@ -218,5 +249,7 @@ export function findNameLabels(
     ...cell,
     person: readPersonName(cell, classifier),
   }));
-  return arePeople(labels, hasNameHeading(column), block, body, classifier) ? labels : null;
+  return arePeople(labels, hasNameHeading(column), block, body, classifier)
+    ? removeSubLabels(labels, body, classifier)
+    : null;
 }

@@ -76,14 +76,14 @@ export function joinSplitDates(cells: Cell[]): Cell[] {
   const joined: Cell[] = [];
   for (const cell of cells) {
     const previous = joined.at(-1);
-    const text = `${previous?.text} ${cell.text}`;
+    const firstLine = cell.lines[0]?.text ?? "";
+    const text = `${previous?.text} ${firstLine}`;
     // A bare number before a weekday can be a row number.
     const isCandidate =
       previous?.columnEnd === cell.column &&
       text.length <= 30 &&
       /^\p{L}{2}|^\d+\D+[\p{L}\d]/u.test(previous.text) &&
-      !/^\p{L}\d/u.test(cell.text) &&
-      /^[\p{L}\d][^:]*$/u.test(cell.text);
+      /^(?!\p{L}\d)[\p{L}\d][^:]*$/u.test(firstLine);
     const date = isCandidate ? parseLeadingDate(text) : null;
     if (previous && date?.weekdays && !date.rest) {
       joined[joined.length - 1] = replaceLines({ ...previous, columnEnd: cell.columnEnd }, [
@@ -143,7 +143,9 @@ function toLabels(entries: ReturnType<ReturnType<typeof createCellParser>>): Lab
     const label = { weekdayMask, readings, confidence };
     if (!weekdayMask && date.weekdays && !hasMonth(label)) return [];
     const isDistinctive =
-      hasMonth(label) || (weekdayMask > 0 && (hasDay(label) || date.weekdayWord.length > 2));
+      hasMonth(label) ||
+      /^\d+(?:st|nd|rd|th)$/.test(cell.text) ||
+      (weekdayMask > 0 && (hasDay(label) || date.weekdayWord.length > 2));
     return {
       ...label,
       cell,

@@ -26,7 +26,7 @@ export function assignRows<Label extends { row: number; rowEnd: number }>(
   const liesBetweenRows = ({ row, rowEnd }: Label) =>
     !allRows.has(row) && freeRows.has(row - 1) && freeRows.has(rowEnd);
   const isTopAligned =
-    !freeRows.has(firstLabel.row - 1) &&
+    !(freeRows.has(firstLabel.row - 1) && freeRows.size > Math.min(1, labels.length - 1)) &&
     !(allRows.has(firstLabel.row) && labels.filter(liesBetweenRows).length > 1);
   const isCentered =
     unlabeledRows.some((row) => row >= lastLabel.rowEnd) || unlabeledRows.length >= labels.length;

@@ -139,7 +139,10 @@ function listDatedRows(
         ({ kind, text, line }) =>
           isRecognized(line) && (kind === "illegible" || /\p{L}{3}.*\d$/u.test(text)),
       ) &&
-      !fragments.some((fragment) => isDefiniteTime(fragment) || isMemberName(fragment))
+      !fragments.some(
+        (fragment) =>
+          isDefiniteTime(fragment) || isMemberName(fragment) || fragment.kind === "struckOut",
+      )
     );
   };
   const replacements = new Map<DayLabel, DayLabel>();

@@ -1,5 +1,5 @@
 import { type DateOrder, getDateParts } from "../../grammar/dates";
-import { listPairs, sumBy } from "../collections";
+import { getMedian, listPairs, sumBy } from "../collections";
 import type { DayLabel } from "../layout/block";
 import { getDayStep, hasDay } from "../layout/day-labels";
 import { createStartPrior, type DateEvidence, expandReading, filterByOrder } from "./date-prior";
@@ -29,6 +29,7 @@ const ORDER_MISMATCH_COST = 6;
 /** A reading whose cost is within this margin of the best one is an open alternative. */
 export const AMBIGUITY_MARGIN = 1;
 const MAX_UNPRINTED_YEAR_DISTANCE_DAYS = 200;
+const MIN_OUTLIER_DAYS = 14;
 const MIN_LABEL_CONFIDENCE = 0.5;
 
 function compareLabel(label: DayLabel, date: number, order: DateOrder) {
@@ -150,6 +151,12 @@ export function resolveSequence(
   const agreementShare =
     sumBy([...labels.keys()], (index) => Number(agrees(index))) / labels.length;
 
+  const medianDate = getMedian(dates);
+  const maxDistance = Math.max(
+    MIN_OUTLIER_DAYS,
+    3 * getMedian(dates.map((date) => Math.abs(date - medianDate))),
+  );
+
   const days = labels.map((label, index): ResolvedDay => {
     const date = dates[index] ?? start;
     const gaps = [dates[index - 1], dates[index + 1]].flatMap((other) =>
@@ -162,7 +169,7 @@ export function resolveSequence(
         ((agrees(index) && hasDay(label) && label.confidence > 0.3) ||
           gaps.every((gap) => gap === 0))
       : label.confidence < 1 && agreementShare >= 0.7 && gaps.every((gap) => gap === 1);
-    const isOutlier = label.confidence < 1 && gaps.length > 0 && gaps.every((gap) => gap > 27);
+    const isOutlier = label.confidence < 1 && Math.abs(date - medianDate) > maxDistance;
     const isLegible = agrees(index) && label.confidence >= MIN_LABEL_CONFIDENCE && !isOutlier;
     const rivalDates = rivals
       .flatMap((rival) => rival[index] ?? [])

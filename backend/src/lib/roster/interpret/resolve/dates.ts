@@ -30,6 +30,8 @@ const MONTH_FIRST_ZONE_PATTERN =
 const FOREIGN_ORDER_COST = 2.5;
 // With weekday names alone, a later start can equally mean the week in progress.
 const MAX_CERTAIN_LEAD_DAYS = 3;
+// A title that is further from the upload date is probably misread, or left over in a template.
+const MAX_CERTAIN_TITLE_DISTANCE_DAYS = 90;
 const WEEKDAYS = [1, 0, 2, 3, 4, 5, 6];
 
 function listRuns(blocks: TitledBlock[]): Run[] {
@@ -94,9 +96,11 @@ function resolveWeekdays(
   const hasUnusedTitle = run.periods.some(({ period }) => period.kind !== "week");
   const isImminent =
     !hasUnusedTitle && start >= evidence.today && start - evidence.today <= MAX_CERTAIN_LEAD_DAYS;
-  const isCertain = evidence.expectedStarts.includes(start)
-    ? isPreviousCertain
-    : isSupported || isImminent;
+  const isCertain =
+    evidence.expectedStarts.includes(start) && !prior.periodStarts.includes(start)
+      ? isPreviousCertain
+      : (isSupported && Math.abs(start - evidence.today) <= MAX_CERTAIN_TITLE_DISTANCE_DAYS) ||
+        isImminent;
   const days = offsets.map((offset) => ({
     date: start + offset,
     isCertain,
@@ -121,9 +125,12 @@ function resolveRuns(runs: Run[], today: number, order: DateOrder) {
         first.date + Math.ceil((last.date - first.date + 1) / 7) * 7,
       ];
       // The same people again mean the next week; other people mean another department.
-      const previousPersonDays = new Set(listPersonDays(previous.run));
-      const repeatsPeople =
-        getShare(listPersonDays(run), (key) => previousPersonDays.has(key)) > 0.3;
+      const listKeys = (other: Run) =>
+        run.isList
+          ? listPersonDays(other)
+          : other.shifts.map(({ person }) => getNameKey(person?.text ?? ""));
+      const previousKeys = new Set(listKeys(previous.run));
+      const repeatsPeople = getShare(listKeys(run), (key) => previousKeys.has(key)) > 0.3;
       evidence.expectedStarts = isDated
         ? [first.date, ...nextStarts]
         : repeatsPeople
