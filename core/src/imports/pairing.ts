@@ -4,7 +4,7 @@ import { isSameShift } from "./merge";
 import type { GetPersonKey } from "./people";
 import type { SheetRow, StoredShift } from "./types";
 
-export type ShiftSide = "baseline" | "current";
+type ShiftSide = "baseline" | "current";
 
 interface Candidate {
   shift: StoredShift;

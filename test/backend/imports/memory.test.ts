@@ -57,6 +57,13 @@ test("suggests a member who joined after their name was left unassigned", async 
   expect(await importNames("Sam K")).toMatchObject([{ status: "suggested", memberId: sam.id }]);
 });
 
+test("asks again when a new member has exactly a remembered name", async () => {
+  await mapName("Theo", theo.id);
+  await addMember(server, cafe.team, "Theo");
+
+  expect(await importNames("Theo")).toMatchObject([{ status: "unknown", memberId: null }]);
+});
+
 test("asks about every sheet that prints no name", async () => {
   const { rows } = await mapName("", theo.id);
 

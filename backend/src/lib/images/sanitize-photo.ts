@@ -9,7 +9,7 @@ const MAX_JPEG_EDGE_PIXELS = 65_500;
 // Full-resolution chroma keeps small coloured text legible.
 const JPEG_OPTIONS = { quality: 92, chromaSubsampling: "4:4:4" };
 
-export interface SanitizedPhoto {
+interface SanitizedPhoto {
   bytes: Uint8Array<ArrayBuffer>;
   contentType: "image/jpeg" | "image/png";
   width: number;

@@ -3,14 +3,13 @@ import sharp from "sharp";
 import type { UserContext } from "../../context";
 import { NotFoundError } from "../errors";
 import { requireImportAdmin } from "./access";
+import { findPage } from "./file-store";
 
 const MAX_CROP_EDGE_PIXELS = 480;
 
 export async function getImportPage(context: UserContext, jobId: string, pageIndex: number) {
   await requireImportAdmin(context, jobId);
-  const page = await context.db.importPage.findUnique({
-    where: { jobId_pageIndex: { jobId, pageIndex } },
-  });
+  const page = await findPage(context.pool, jobId, pageIndex);
   if (!page) throw new NotFoundError("page");
   return page;
 }

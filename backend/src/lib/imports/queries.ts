@@ -3,14 +3,28 @@ import {
   type ImportJob,
   type ImportSummary,
 } from "@rotapin/core/schemas/imports";
+import { createZoneConverter } from "@rotapin/core/shifts/zone-converter";
 import type { UserContext } from "../../context";
+import type { DatabaseClient } from "../database/client";
 import { assertAdmin, requireMember } from "../teams/access";
-import { getImportRecord, requireImportAdmin } from "./access";
-import { draftSchema } from "./draft";
+import { getImportRecord, requireImportAdmin, type ImportRecord } from "./access";
+import { draftSchema, type Draft } from "./draft";
+import { loadTeamMemory } from "./memory/queries";
 import { failOverdueImports } from "./reading/queue";
 import { buildReview } from "./review/build-review";
+import { resolveDraft } from "./review/resolve-draft";
 
 const MAX_LISTED_IMPORTS = 20;
+
+/** Only an import under review is compared with the schedule. */
+async function loadRows(db: DatabaseClient, { teamId, status }: ImportRecord, draft: Draft | null) {
+  if (!draft) return { rows: [], review: null };
+  const team = await db.team.findUniqueOrThrow({ where: { id: teamId } });
+  if (status === "ready") return buildReview({ db, team }, draft);
+  const memory = await loadTeamMemory(db, teamId);
+  const { rows } = resolveDraft(draft, memory, createZoneConverter(team.timezone));
+  return { rows, review: null };
+}
 
 export async function getImport(context: UserContext, id: string): Promise<ImportJob> {
   const { db } = context;
@@ -18,9 +32,8 @@ export async function getImport(context: UserContext, id: string): Promise<Impor
   // The time limit holds for a polling client even if no job runner is working.
   await failOverdueImports(context);
   const record = await getImportRecord(db, id);
-  const team = await db.team.findUniqueOrThrow({ where: { id: teamId } });
   const draft = draftSchema.nullable().parse(record.draft);
-  const plan = draft && (await buildReview({ db, team }, draft));
+  const { rows, review } = await loadRows(db, record, draft);
 
   return {
     id,
@@ -37,8 +50,8 @@ export async function getImport(context: UserContext, id: string): Promise<Impor
       select: { width: true, height: true },
       orderBy: { pageIndex: "asc" },
     }),
-    rows: plan?.rows.map((row) => ({ ...row, jobId: id })) ?? [],
-    review: plan && record.status === "ready" ? plan.review : null,
+    rows: rows.map((row) => ({ ...row, jobId: id })),
+    review,
     publishedCounts: outcomeCountsSchema.nullable().parse(record.publishedCounts),
   };
 }
@@ -46,6 +59,7 @@ export async function getImport(context: UserContext, id: string): Promise<Impor
 /** The team's latest imports that did not fail, newest first. */
 export async function listImports(context: UserContext, teamId: string): Promise<ImportSummary[]> {
   assertAdmin(await requireMember(context, teamId));
+  await failOverdueImports(context);
   const records = await context.db.$queryRaw<
     (Omit<ImportSummary, "createdAt"> & { createdAt: Date })[]
   >`

@@ -7,6 +7,7 @@ import { detectRosterFileType } from "../roster/files/file-type";
 import { assertAdmin, requireMember } from "../teams/access";
 import { runAdminTransaction } from "../teams/transaction";
 import { emitImportsChanged } from "./access";
+import { saveUpload } from "./file-store";
 import { UPLOADS_PER_USER } from "./limits";
 import { enqueueReading } from "./reading/queue";
 import { toStorableText } from "./storable-text";
@@ -28,7 +29,7 @@ async function validateUpload({ bytes, fileName = "", mediaType = "" }: Upload) 
     throw new ApiError(error.code === "UNSUPPORTED_FILE" ? 415 : 422, error.code, error.message);
   });
   if (fileType === "jpeg" || fileType === "png") {
-    return { upload: (await sanitizePhoto(bytes)).bytes, fileName: null };
+    return { bytes: (await sanitizePhoto(bytes)).bytes, fileName: null };
   }
   // Any text is a valid CSV file, so only its label reveals a damaged file of another type.
   const isLabelledBinary =
@@ -38,7 +39,7 @@ async function validateUpload({ bytes, fileName = "", mediaType = "" }: Upload) 
     throw new ApiError(415, "UNSUPPORTED_FILE", message);
   }
   return {
-    upload: new Uint8Array(bytes),
+    bytes,
     fileName: toStorableText(fileName) || `schedule.${fileType}`,
   };
 }
@@ -49,18 +50,18 @@ export async function createImport(context: UserContext, upload: Upload): Promis
   // Decoding an image is expensive, so it follows authorization and the rate limit.
   assertAdmin(await requireMember(context, teamId));
   await context.rateLimiter.consume(UPLOADS_PER_USER, context.userId);
-  const file = await validateUpload(upload);
+  const { bytes, fileName } = await validateUpload(upload);
 
-  return runAdminTransaction(context, teamId, async (transaction) => {
+  const { id, createdAt } = await runAdminTransaction(context, teamId, async (transaction) => {
     const { db, actor, now } = transaction;
-    const record = await db.importJob.create({
-      data: { ...file, teamId, uploaderId: actor.userId, createdAt: now },
-      select: { id: true },
-    });
-    await enqueueReading(db, now);
     await emitImportsChanged(transaction);
-    return record;
+    return db.importJob.create({
+      data: { teamId, fileName, uploaderId: actor.userId, createdAt: now },
+    });
   });
+  await saveUpload(context.pool, id, bytes);
+  await enqueueReading(context.db, createdAt);
+  return { id };
 }
 
 export async function createImportFromMessage(context: UserContext, messageId: string) {

@@ -1,9 +1,10 @@
 import { matchNames, type NameMatch } from "@rotapin/core/names/match";
 import { getNameKey } from "@rotapin/core/names/normalize";
 import type { ImportName } from "@rotapin/core/schemas/imports";
+import { groupBy } from "../../roster/interpret/collections";
 import type { TeamMemory } from "./queries";
 
-export type ResolvedName = Omit<ImportName, "rowCount">;
+type ResolvedName = Omit<ImportName, "rowCount">;
 
 export function getMemberAliases(aliases: TeamMemory["aliases"]): Record<string, string> {
   return Object.fromEntries(
@@ -20,6 +21,7 @@ export function resolveNames(
   { members, aliases }: TeamMemory,
 ): Map<string, ResolvedName> {
   const membersById = new Map(members.map((member) => [member.id, member]));
+  const membersByNameKey = groupBy(members, ({ displayName }) => getNameKey(displayName));
   const aliasesByKey = new Map(aliases.map((alias) => [alias.key, alias]));
   const rawNames = people.map(({ rawName }) => rawName).filter(Boolean);
   const matches = matchNames(rawNames, members, getMemberAliases(aliases));
@@ -31,11 +33,15 @@ export function resolveNames(
     const match = !textMatch?.memberId && isReaderMatchUsable ? readerMatch : textMatch;
     const member = membersById.get(match?.memberId ?? "");
     const alias = aliasesByKey.get(getNameKey(rawName));
+    const isNewMember = ({ joinedAt }: { joinedAt: string }) =>
+      alias !== undefined && joinedAt > alias.answeredAt.toISOString();
+    // A remembered name fits two members once someone with exactly that name joins.
+    const isContested = alias?.userId && membersByNameKey.get(alias.key)?.some(isNewMember);
 
-    if (alias?.userId === null && !(member && member.joinedAt > alias.answeredAt.toISOString())) {
+    if (alias?.userId === null && !(member && isNewMember(member))) {
       return { rawName, memberId: null, status: "unassigned" };
     }
-    if (!member) return { rawName, memberId: null, status: "unknown" };
+    if (!member || isContested) return { rawName, memberId: null, status: "unknown" };
     return {
       rawName,
       memberId: member.id,

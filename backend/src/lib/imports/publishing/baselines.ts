@@ -1,8 +1,11 @@
-import { isSameShift } from "@rotapin/core/imports/merge";
 import { createScopeTest } from "@rotapin/core/imports/reconcile";
 import type { WallShift } from "@rotapin/core/schemas/imports";
+import { Prisma } from "../../../generated/prisma/client";
 import type { TeamTransaction } from "../../teams/transaction";
 import type { Publication } from "./publication";
+
+const RECORD_COLUMNS = Prisma.sql`
+  "shiftId", "isListed", "memberId", name, date, start, "end", "roleLabel"`;
 
 type SheetRecord = WallShift & { shiftId: string; isListed: boolean };
 
@@ -10,14 +13,9 @@ type SheetRecord = WallShift & { shiftId: string; isListed: boolean };
 function listListedRecords({ draft, plan, comparisons }: Publication): SheetRecord[] {
   const readEntryIds = new Set(draft.entries.filter(({ reading }) => reading).map(({ id }) => id));
   const shiftIdsByRowId = new Map(comparisons.map(({ rowId, shiftId }) => [rowId, shiftId]));
-  const baselines = new Map(
-    plan.storedShifts.filter(({ isManual }) => !isManual).map(({ id, baseline }) => [id, baseline]),
-  );
   return plan.sheet.rows.flatMap(({ id, printedName, ...values }) => {
     const shiftId = shiftIdsByRowId.get(id);
     if (!shiftId || !readEntryIds.has(id)) return [];
-    const baseline = baselines.get(shiftId);
-    if (baseline && isSameShift(baseline, values)) return [];
     return { ...values, name: printedName || values.name, shiftId, isListed: true };
   });
 }
@@ -44,10 +42,16 @@ export async function saveBaselines(
   publication: Publication,
 ): Promise<void> {
   const records = [...listListedRecords(publication), ...listUnlistedRecords(publication)];
+  const shiftIds = records.map(({ shiftId }) => shiftId);
+  // A record that repeats the shift's latest one is skipped, so re-importing stores nothing.
   await db.$executeRaw`
-    INSERT INTO "ImportedShift"
-      ("jobId", "teamId", "shiftId", "isListed", "memberId", name, date, start, "end", "roleLabel")
-    SELECT ${publication.jobId}::uuid, ${team.id}::uuid,
-      "shiftId", "isListed", "memberId", name, date, start, "end", "roleLabel"
-    FROM jsonb_populate_recordset(NULL::"ImportedShift", ${JSON.stringify(records)}::jsonb)`;
+    INSERT INTO "ImportedShift" ("jobId", "teamId", ${RECORD_COLUMNS})
+    SELECT ${publication.jobId}::uuid, ${team.id}::uuid, * FROM (
+      SELECT ${RECORD_COLUMNS}
+      FROM jsonb_populate_recordset(NULL::"ImportedShift", ${JSON.stringify(records)}::jsonb)
+      EXCEPT (
+        SELECT DISTINCT ON ("shiftId") ${RECORD_COLUMNS} FROM "ImportedShift"
+        WHERE "shiftId" = ANY(${shiftIds}::uuid[]) ORDER BY "shiftId", id DESC
+      )
+    ) record`;
 }

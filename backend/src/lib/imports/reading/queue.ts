@@ -42,7 +42,8 @@ export async function claimNextImport({
       "leaseExpiresAt" = ${leaseExpiresAt}::timestamptz
     WHERE id = (
       SELECT id FROM "ImportJob"
-      WHERE status = 'uploaded' OR (status = 'processing' AND "leaseExpiresAt" <= ${now}::timestamptz)
+      WHERE (status = 'uploaded' AND upload IS NOT NULL)
+        OR (status = 'processing' AND "leaseExpiresAt" <= ${now}::timestamptz)
       ORDER BY "teamId" IN (
         SELECT "teamId" FROM "ImportJob"
         WHERE status = 'processing' AND "leaseExpiresAt" > ${now}::timestamptz

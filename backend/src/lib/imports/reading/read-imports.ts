@@ -3,6 +3,7 @@ import { RosterFileError } from "../../roster/errors";
 import type { RosterResult } from "../../roster/types";
 import { runTeamTransaction } from "../../teams/transaction";
 import { emitImportsChanged } from "../access";
+import { findUpload, savePages } from "../file-store";
 import { IMPORT_TIMEOUT_MS } from "../limits";
 import { createDraft } from "./create-draft";
 import { applyEarlierCorrections } from "./earlier-corrections";
@@ -29,23 +30,14 @@ async function saveResult(
   result: RosterResult,
 ) {
   const draft = await applyEarlierCorrections(context.db, teamId, createDraft(result));
+  await savePages(context.pool, id, result.pageImages);
   await runTeamTransaction(context, teamId, async (transaction) => {
     const { count } = await transaction.db.importJob.updateMany({
       where: { id, status: { in: UNREAD_STATUSES } },
       data: { status: "ready", draft, upload: null },
     });
-    // The import was discarded or timed out during the read.
-    if (count === 0) return;
-    await transaction.db.importPage.createMany({
-      data: result.pageImages.map(({ jpeg, width, height }, pageIndex) => ({
-        jobId: id,
-        pageIndex,
-        jpeg: new Uint8Array(jpeg),
-        width,
-        height,
-      })),
-    });
-    await emitImportsChanged(transaction);
+    // The count is zero if the import was discarded or timed out during the read.
+    if (count > 0) await emitImportsChanged(transaction);
   });
 }
 
@@ -66,12 +58,7 @@ async function readImport(
   }, LEASE_DURATION_MS / 3);
 
   try {
-    // The driver returns the bytes as they are; Prisma would convert megabytes on the event loop.
-    const { rows } = await pool.query<{ upload: Buffer | null }>(
-      `SELECT upload FROM "ImportJob" WHERE id = $1`,
-      [id],
-    );
-    const bytes = rows[0]?.upload;
+    const bytes = await findUpload(pool, id);
     if (!bytes) return;
     const request = { bytes, context: await loadRosterContext(db, claimed.teamId, createdAt) };
     const result = await slot.read(request, AbortSignal.any([timeoutSignal, shutdownSignal]));
