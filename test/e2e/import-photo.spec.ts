@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { createBlankImage } from "../support/canned-roster-reader";
 import { createTeam, getTeamDate, listShifts } from "../support/factories";
+import { getTeamChannel } from "../support/socket-client";
 import { getButton, getVisibleText, openApp } from "./support/app";
 import { expect, expectNoAccessibilityViolations, test } from "./support/fixtures";
 import { pickFile, READING_TIMEOUT, renderWeekPhoto } from "./support/imports";
@@ -11,6 +12,11 @@ const SAMPLE = JSON.parse(readFileSync("dev/samples/week-schedule.json", "utf8")
 function createSampleTeam(server) {
   const [adminName, ...memberNames] = SAMPLE.members;
   return createTeam(server, { adminName, memberNames });
+}
+
+async function getPhotoScale(page) {
+  const { width } = await page.getByRole("dialog").getByRole("img").boundingBox();
+  return width / page.viewportSize().width;
 }
 
 test("a clear photo is reviewed and published as a matching number of shifts", async ({
@@ -32,10 +38,7 @@ test("a clear photo is reviewed and published as a matching number of shifts", a
 
   await getButton(page, "View the photo").click();
   await getButton(page, "Zoom in").click();
-  const photo = page.getByRole("dialog").getByRole("img");
-  await expect
-    .poll(async () => (await photo.boundingBox()).width)
-    .toBeCloseTo(2 * page.viewportSize().width);
+  await expect.poll(() => getPhotoScale(page)).toBeCloseTo(2);
   await getButton(page, "Close photo").click();
 
   await getButton(page, "Leave unassigned").click();
@@ -85,6 +88,21 @@ test("a clean 40-shift photo is published in five taps or fewer", async ({ page,
   await expect(getVisibleText(page, "Published 40 shifts")).toBeVisible();
   expect(await page.evaluate(() => window.tapCount)).toBe(4);
   expect(await listShifts(admin, team)).toHaveLength(40);
+});
+
+test("a chat photo is imported, and zooms on a double tap", async ({ page, server }) => {
+  const { team, admin } = await createTeam(server);
+  const form = new FormData();
+  form.append("file", new Blob([readFileSync(SAMPLE_PHOTO_PATH)]), "wall.jpg");
+  const channel = await getTeamChannel(admin, team);
+  const message = await admin.post(`/conversations/${channel.id}/photos`, form);
+
+  await openApp(page, admin, `/app/import?messageId=${message.id}`);
+  await getButton(page, "View the photo").click(READING_TIMEOUT);
+  await expect.poll(() => getPhotoScale(page)).toBeCloseTo(1);
+  await page.mouse.dblclick(200, 400);
+
+  await expect.poll(() => getPhotoScale(page)).toBeCloseTo(3);
 });
 
 test("a file that is not a schedule is refused with the reason", async ({ page, server }) => {

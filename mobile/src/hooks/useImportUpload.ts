@@ -1,3 +1,4 @@
+import { MAX_UPLOAD_BYTES } from "@rotapin/core/limits";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { getErrorMessage } from "@/lib/api/errors";
@@ -13,6 +14,14 @@ export type ImportSource = PhotoSource | "file";
 type ImportInput = { file: LocalFile } | { messageId: string };
 
 export const getImportPhotoPurpose = (teamId: string) => `import:${teamId}`;
+
+async function pickDocument(): Promise<LocalFile | null> {
+  const result = await pickScheduleFile();
+  if (result.status === "tooLarge") {
+    showToast(`Choose a file of ${MAX_UPLOAD_BYTES / 1024 / 1024} MB or less`, "error");
+  }
+  return result.status === "picked" ? result.file : null;
+}
 
 /** Picks a schedule and sends it to the server. `onCreated` receives the new import's id. */
 export function useImportUpload(onCreated: (importId: string) => void) {
@@ -34,7 +43,7 @@ export function useImportUpload(onCreated: (importId: string) => void) {
   }
 
   async function pickFile(source: ImportSource): Promise<LocalFile | null> {
-    if (source === "file") return pickScheduleFile();
+    if (source === "file") return pickDocument();
     const result = await pickPhoto(source, getImportPhotoPurpose(teamId));
     if (result.status === "cameraDenied") setIsCameraDenied(true);
     if (result.status === "failed") showToast("Couldn't open that photo. Try another.", "error");

@@ -4,8 +4,7 @@ import { useEffect, useState } from "react";
 import { OfflineBanner } from "@/components/offline/OfflineBanner";
 import { QueryState } from "@/components/ui";
 import type { ImportSource } from "@/hooks/useImportUpload";
-import { hasErrorStatus } from "@/lib/api/errors";
-import { isBeingRead, undoImport, useImport } from "@/lib/queries/imports";
+import { isBeingRead, isImportUnavailable, undoImport, useImport } from "@/lib/queries/imports";
 import { setPublishedImport } from "@/lib/state/published-import-store";
 import { selectTeam } from "@/lib/state/team-store";
 import { showToast } from "@/lib/state/toast-store";
@@ -24,8 +23,7 @@ interface ImportJobViewProps {
 /** Shows an uploaded import according to its status. */
 export function ImportJobView({ importId, onStartImport }: ImportJobViewProps) {
   const { data, error, refetch } = useImport(importId);
-  // Another admin may have discarded the import, or the user may no longer be an admin.
-  const job = hasErrorStatus(error, 403, 404) ? undefined : data;
+  const job = isImportUnavailable(error) ? undefined : data;
   const [skippedShifts, setSkippedShifts] = useState<Shift[]>([]);
   const undo = useMutation({
     mutationFn: undoImport,

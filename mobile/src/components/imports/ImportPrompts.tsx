@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@rotapin/core/time/intervals";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import ScanText from "lucide-react-native/icons/scan-text";
 import X from "lucide-react-native/icons/x";
@@ -7,7 +8,7 @@ import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { getImportPhotoPurpose } from "@/hooks/useImportUpload";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { useToday } from "@/hooks/useNow";
+import { useNow, useToday } from "@/hooks/useNow";
 import { recoverPendingPhoto } from "@/lib/device/photo-picker";
 import { formatSheetDates } from "@/lib/imports/format";
 import { useRecentImports } from "@/lib/queries/imports";
@@ -15,34 +16,40 @@ import { setPublishedImport, usePublishedImportStore } from "@/lib/state/publish
 import { navigateWhenReady } from "@/navigation/actions";
 import { NameLinkPrompt } from "./NameLinkPrompt";
 
+const UNDO_PROMPT_DURATION_MS = 10 * MINUTE_MS;
+
 const openImport = (importId: string) => navigateWhenReady("ImportPhoto", { importId });
 
-function LatestImportPrompt() {
+function UndoPrompt() {
   const team = useCurrentTeam();
+  const now = useNow();
+  const publishedImport = usePublishedImportStore((state) => state.publishedImport);
+  if (publishedImport?.teamId !== team.id) return null;
+  if (now.getTime() - publishedImport.publishedAtMs > UNDO_PROMPT_DURATION_MS) return null;
+  return (
+    <Card tone="success" className="flex-row items-center gap-2.5 py-0 pr-0">
+      <Icon icon={CircleCheck} color="success" size={18} />
+      <Text role="status" variant="strong" color="success" className="flex-1 py-2">
+        {publishedImport.summary}
+      </Text>
+      <Button
+        variant="ghost"
+        label="Undo"
+        onPress={() => openImport(publishedImport.id)}
+        className="-mr-3"
+      />
+      <IconButton icon={X} label="Dismiss" onPress={() => setPublishedImport(null)} />
+    </Card>
+  );
+}
+
+function ResumePrompt() {
   const user = useCurrentUser();
   const today = useToday();
-  const publishedImport = usePublishedImportStore((state) => state.publishedImport);
   // An older unfinished import was replaced by a retake; the import screen still lists it.
   const latest = useRecentImports().data?.find(({ uploaderId }) => uploaderId === user.id);
-
-  if (publishedImport?.teamId === team.id) {
-    return (
-      <Card tone="success" className="flex-row items-center gap-2.5 py-0 pr-0">
-        <Icon icon={CircleCheck} color="success" size={18} />
-        <Text role="status" variant="strong" color="success" className="flex-1 py-2">
-          {publishedImport.summary}
-        </Text>
-        <Button
-          variant="ghost"
-          label="Undo"
-          onPress={() => openImport(publishedImport.id)}
-          className="-mr-3"
-        />
-        <IconButton icon={X} label="Dismiss" onPress={() => setPublishedImport(null)} />
-      </Card>
-    );
-  }
-  if (!latest || latest.status === "published") return null;
+  const publishedId = usePublishedImportStore((state) => state.publishedImport?.id);
+  if (!latest || latest.status === "published" || latest.id === publishedId) return null;
   return (
     <Card className="p-0">
       <ListRow
@@ -69,7 +76,8 @@ export function ImportPrompts() {
   if (!isOnline) return null;
   return (
     <>
-      <LatestImportPrompt />
+      <UndoPrompt />
+      <ResumePrompt />
       <NameLinkPrompt />
     </>
   );

@@ -18,8 +18,8 @@ export function NameLinkPrompt() {
   return (
     <QuestionCard
       leading={<Avatar userId={member.userId} name={member.displayName} size={36} />}
-      title={`Is ${member.displayName} “${printedName}”?`}
-      detail={`${formatCount(shiftCount, "upcoming shift")} under this name`}
+      title={`Are these ${member.displayName}’s shifts?`}
+      detail={`${formatCount(shiftCount, "upcoming shift")} printed as “${printedName}”`}
     >
       <Button
         variant="outline"

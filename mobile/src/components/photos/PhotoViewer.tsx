@@ -1,82 +1,28 @@
-import X from "lucide-react-native/icons/x";
-import ZoomIn from "lucide-react-native/icons/zoom-in";
-import ZoomOut from "lucide-react-native/icons/zoom-out";
-import type { ReactNode } from "react";
-import { Modal, useWindowDimensions, View } from "react-native";
-import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import Animated from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { AuthenticatedImage, IconButton } from "@/components/ui";
-import { colors } from "@/theme/tokens";
-import { useZoomGesture } from "./useZoomGesture";
+import { lazy, Suspense } from "react";
+import { Modal, Pressable } from "react-native";
+import { LoadingState } from "@/components/ui";
+import type { Photo, ZoomablePhotoProps } from "./ZoomablePhoto";
 
-const BUTTON_ZOOM_FACTOR = 2;
+// Loaded on demand, to keep the gesture and animation libraries out of the browser's first load.
+const ZoomablePhoto = lazy(() => import("./ZoomablePhoto"));
 
-interface Photo {
-  /** The image's API path. */
-  path: string;
-  label: string;
-  width: number;
-  height: number;
-}
-
-interface PhotoViewerProps {
+interface PhotoViewerProps extends Omit<ZoomablePhotoProps, "photo"> {
   /** Null while the viewer is closed. */
   photo: Photo | null;
-  onClose: () => void;
-  /** Further controls, shown between the zoom buttons. */
-  children?: ReactNode;
-}
-
-function ZoomablePhoto({ photo, onClose, children }: PhotoViewerProps & { photo: Photo }) {
-  const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const fitScale = Math.min(width / photo.width, height / photo.height);
-  const size = { width: photo.width * fitScale, height: photo.height * fitScale };
-  const { gesture, style, zoomBy } = useZoomGesture({ width, height }, size);
-
-  return (
-    // On Android a modal is a separate window, which needs its own gesture root.
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.dark.canvas }}>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} className="flex-1 items-center justify-center overflow-hidden">
-          <Animated.View style={[{ pointerEvents: "none" }, style]}>
-            <AuthenticatedImage
-              path={photo.path}
-              label={photo.label}
-              allowDownscaling={false}
-              style={size}
-            />
-          </Animated.View>
-        </View>
-      </GestureDetector>
-      <View className="absolute left-3" style={{ top: insets.top + 12 }}>
-        <IconButton variant="primary" icon={X} label="Close photo" onPress={onClose} />
-      </View>
-      <View
-        className="absolute flex-row items-center gap-1 self-center rounded-full bg-primary px-1"
-        style={{ bottom: insets.bottom + 20 }}
-      >
-        <IconButton
-          variant="header"
-          icon={ZoomOut}
-          label="Zoom out"
-          onPress={() => zoomBy(1 / BUTTON_ZOOM_FACTOR)}
-        />
-        {children}
-        <IconButton
-          variant="header"
-          icon={ZoomIn}
-          label="Zoom in"
-          onPress={() => zoomBy(BUTTON_ZOOM_FACTOR)}
-        />
-      </View>
-    </GestureHandlerRootView>
-  );
 }
 
 /** A full-screen photo that zooms by pinch, double tap or buttons. */
 export function PhotoViewer({ photo, ...props }: PhotoViewerProps) {
+  const placeholder = (
+    <Pressable
+      role="button"
+      aria-label="Cancel"
+      onPress={props.onClose}
+      className="flex-1 bg-scrim"
+    >
+      <LoadingState />
+    </Pressable>
+  );
   return (
     <Modal
       transparent
@@ -86,7 +32,9 @@ export function PhotoViewer({ photo, ...props }: PhotoViewerProps) {
       visible={photo !== null}
       onRequestClose={props.onClose}
     >
-      {photo && <ZoomablePhoto key={photo.path} photo={photo} {...props} />}
+      <Suspense fallback={placeholder}>
+        {photo && <ZoomablePhoto key={photo.path} photo={photo} {...props} />}
+      </Suspense>
     </Modal>
   );
 }

@@ -1,3 +1,4 @@
+import { MAX_UPLOAD_BYTES } from "@rotapin/core/limits";
 import { getDocumentAsync } from "expo-document-picker";
 import type { LocalFile } from "./local-file";
 
@@ -13,10 +14,13 @@ const SCHEDULE_MEDIA_TYPES = [
   "application/vnd.ms-excel",
 ];
 
-/** Resolves to null if the user cancels. */
-export async function pickScheduleFile(): Promise<LocalFile | null> {
+type FilePickResult = { status: "picked"; file: LocalFile } | { status: "cancelled" | "tooLarge" };
+
+export async function pickScheduleFile(): Promise<FilePickResult> {
   const { assets } = await getDocumentAsync({ type: SCHEDULE_MEDIA_TYPES, base64: false });
-  const asset = assets?.[0];
-  if (!asset) return null;
-  return { uri: asset.uri, name: asset.name, type: asset.mimeType || "application/octet-stream" };
+  if (!assets?.[0]) return { status: "cancelled" };
+  const { uri, name, mimeType, size = 0 } = assets[0];
+  // The server closes the connection on an oversized upload, which looks like being offline.
+  if (size > MAX_UPLOAD_BYTES) return { status: "tooLarge" };
+  return { status: "picked", file: { uri, name, type: mimeType || "application/octet-stream" } };
 }

@@ -18,7 +18,7 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ["images"],
 
 export type PhotoSource = "camera" | "library";
 
-export type PhotoPickResult =
+type PhotoPickResult =
   { status: "picked"; photo: LocalFile } | { status: "cancelled" | "cameraDenied" | "failed" };
 
 async function convertToJpeg({ uri }: ImagePicker.ImagePickerAsset): Promise<LocalFile> {

@@ -11,6 +11,7 @@ import { useIsMutating, useMutation, useQuery } from "@tanstack/react-query";
 import * as z from "zod";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { api, ignoredDataSchema } from "@/lib/api/client";
+import { hasErrorStatus } from "@/lib/api/errors";
 import { appendFormFile } from "@/lib/device/form-file";
 import type { LocalFile } from "@/lib/device/local-file";
 import { getTeamKey, SHIFTS_KEY } from "./keys";
@@ -30,12 +31,17 @@ export function isBeingRead({ status }: ImportSummary): boolean {
   return status === "uploaded" || status === "processing";
 }
 
+/** True if another admin discarded the import, or if the user is no longer an admin. */
+export function isImportUnavailable(error: unknown): boolean {
+  return hasErrorStatus(error, 403, 404);
+}
+
 export function useImport(id: string) {
   return useQuery({
     queryKey: getImportKey({ id, teamId: useCurrentTeam().id }),
     queryFn: () => api.get(`/imports/${encodeURIComponent(id)}`, importJobSchema),
-    refetchInterval: ({ state }) =>
-      state.data && isBeingRead(state.data) ? POLL_INTERVAL_MS : false,
+    refetchInterval: ({ state: { data, error } }) =>
+      data && isBeingRead(data) && !isImportUnavailable(error) ? POLL_INTERVAL_MS : false,
     // A review depends on the whole schedule, so a cached one is never shown again.
     gcTime: 0,
   });

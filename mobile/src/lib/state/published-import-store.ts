@@ -5,6 +5,7 @@ interface PublishedImport {
   id: string;
   teamId: string;
   summary: string;
+  publishedAtMs: number;
 }
 
 /** The import that was just published on this device, which the schedule offers to undo. */
@@ -12,7 +13,8 @@ export const usePublishedImportStore = create<{ publishedImport: PublishedImport
   publishedImport: null,
 }));
 
-export function setPublishedImport(publishedImport: PublishedImport | null): void {
+export function setPublishedImport(fields: Omit<PublishedImport, "publishedAtMs"> | null): void {
+  const publishedImport = fields && { ...fields, publishedAtMs: Date.now() };
   usePublishedImportStore.setState({ publishedImport });
 }
 

@@ -5,7 +5,7 @@ import { getCropPath } from "@/lib/imports/page-paths";
 import { useReview } from "./review-context";
 
 const VARIANTS = {
-  small: { margin: 0.06, size: { width: 84, height: 46 } },
+  small: { margin: 0, size: { width: 104, height: 44 } },
   // The editor has room for the neighbouring cells, which show whose row and day this is.
   large: { margin: 0.5, size: { width: "100%", height: 96 } },
 } as const;

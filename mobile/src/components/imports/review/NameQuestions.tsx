@@ -11,7 +11,6 @@ import { useReview } from "./review-context";
 
 // More cards than this would push the rows off the screen, so they are asked as one.
 const MAX_SEPARATE_CARDS = 2;
-const ANSWER_CLASSES = "min-w-[9.5rem] flex-1";
 
 /** One card for one or several names that have the same status. */
 function NameQuestion({ names }: { names: ImportName[] }) {
@@ -62,14 +61,14 @@ function NameQuestion({ names }: { names: ImportName[] }) {
           onChange={(memberId) =>
             applyEdit({ type: "mapNames", answers: [{ ...onlyName, memberId }] })
           }
-          className={ANSWER_CLASSES}
+          className="grow"
         />
       ) : (
         <Button
           variant="soft"
           label="Choose members"
           onPress={() => openSheet({ type: "names" })}
-          className={ANSWER_CLASSES}
+          className="grow"
         />
       )}
       <Button
@@ -77,7 +76,7 @@ function NameQuestion({ names }: { names: ImportName[] }) {
         icon={isSuggested ? Check : undefined}
         label={isSuggested ? "Yes" : "Leave unassigned"}
         onPress={() => applyEdit({ type: "mapNames", answers: names })}
-        className={ANSWER_CLASSES}
+        className="grow"
       />
     </QuestionCard>
   );

@@ -19,6 +19,8 @@ export function PublishButton() {
   const isSaving = useIsSavingReview(job);
   const publish = useMutation({
     mutationFn: (fingerprint: string) => publishImport(job, fingerprint),
+    // Set here because a team event can replace the review before the response arrives.
+    onSuccess: showSchedule,
   });
   const hasWrites = countWrites(review.counts) > 0;
   const writeCount = formatWriteCount(review.counts);
@@ -44,7 +46,7 @@ export function PublishButton() {
         isDestructive: hasRemovals,
       }));
     // The fingerprint is that of the review that was confirmed, even if a newer one has loaded.
-    if (isConfirmed) publish.mutate(review.fingerprint, { onSuccess: showSchedule });
+    if (isConfirmed) publish.mutate(review.fingerprint);
   }
 
   if (blockingRow) {

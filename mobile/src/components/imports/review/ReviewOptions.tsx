@@ -15,7 +15,10 @@ import { useReview } from "./review-context";
 export function ReviewOptions() {
   const { job, review, openSheet } = useReview();
   const navigation = useRootNavigation();
-  const discard = useMutation({ mutationFn: discardImport });
+  const discard = useMutation({
+    mutationFn: discardImport,
+    onSuccess: () => navigation.isFocused() && navigation.goBack(),
+  });
 
   function addRow() {
     const unnamedOwnerId = review.names.find(({ rawName }) => rawName === "")?.memberId ?? null;
@@ -33,7 +36,7 @@ export function ReviewOptions() {
       confirmLabel: "Discard",
       isDestructive: true,
     });
-    if (isConfirmed) discard.mutate(job, { onSuccess: () => navigation.goBack() });
+    if (isConfirmed) discard.mutate(job);
   }
 
   return (

@@ -53,9 +53,12 @@ export function RowSummary({ values, children }: { values: ShiftValues; children
             </Text>
           )}
         </Text>
-        <Text variant="caption">
-          {formatDate(values.date)} · {formatRowTimes(values, uses24HourClock)}
-        </Text>
+        <View className="flex-row flex-wrap">
+          <Text variant="caption">{formatDate(values.date)} · </Text>
+          <Text variant="caption" className="shrink">
+            {formatRowTimes(values, uses24HourClock)}
+          </Text>
+        </View>
       </View>
       {children}
     </View>

@@ -12,7 +12,7 @@ export function TermQuestion({ term }: { term: UnknownTerm }) {
     <QuestionCard
       leading={<CellCrop source={example} />}
       title={kind === "code" ? `What is “${text}”?` : `When is “${text}”?`}
-      detail={`Used ${formatCount(cellCount, "time")} · Asked only once`}
+      detail={`In ${formatCount(cellCount, "cell")} of this sheet`}
       className="mb-2"
     >
       <Button

@@ -16,7 +16,7 @@ function AnswerButton({ label, onPress }: { label: string; onPress: () => void }
       variant="outline"
       label={label}
       onPress={onPress}
-      className="min-w-[58px] border-warning-line px-2.5"
+      className="min-w-[54px] border-warning-line px-2.5"
     />
   );
 }
@@ -47,7 +47,7 @@ export function UncertainRowCard({ row, comparison }: UncertainRowCardProps) {
       {comparison && <ComparisonNotes comparison={comparison} row={row} />}
       <View className="mt-1.5 flex-row flex-wrap items-center gap-2">
         <CellCrop source={row} />
-        <Text variant="strong" color="warning" className="min-w-[5.5rem] flex-1">
+        <Text variant="strong" color="warning" className="min-w-20 flex-1">
           {prompt}
         </Text>
         <View className="ml-auto max-w-full flex-row flex-wrap justify-end gap-1.5">
