@@ -21,18 +21,20 @@ export function emitEvent(
 
 /**
  * Continues a WITH clause that defines `pending("teamId", position, payload, audience)`: events of
- * one locked team, with positions from 1. Numbers and stores them, and defines `stored`.
+ * locked teams, with positions from 1 in each. Numbers and stores them, and defines `stored`.
  */
 export function buildStoreEventsClauses(now: Date): Prisma.Sql {
+  // The ANY condition is redundant, but keeps the planner from scanning every team.
   return Prisma.sql`
     counter AS (
-      UPDATE "Team" SET "eventSequence" = "eventSequence" + (SELECT count(*) FROM pending)
-      WHERE id = (SELECT "teamId" FROM pending LIMIT 1)
-      RETURNING "eventSequence" - (SELECT count(*) FROM pending) AS previous
+      UPDATE "Team" SET "eventSequence" = "eventSequence" + increment
+      FROM (SELECT "teamId", max(position) AS increment FROM pending GROUP BY "teamId") total
+      WHERE id = "teamId" AND id = ANY(ARRAY(SELECT "teamId" FROM pending))
+      RETURNING "teamId", "eventSequence" - increment AS previous
     ), stored AS (
       INSERT INTO "TeamEvent" ("teamId", sequence, payload, audience, "createdAt")
       SELECT "teamId", previous + position, payload, audience, ${now.toISOString()}::timestamptz
-      FROM counter, pending
+      FROM counter JOIN pending USING ("teamId")
       RETURNING *
     )`;
 }

@@ -11,11 +11,13 @@ export const TEAM_EVENTS_CHANNEL = "team_events";
 const TEAM_ID_LENGTH = 36;
 const MAX_PAYLOAD_BYTES = 7999;
 
-/** A query that sends the notification for the message event in the `stored` clause. */
+/** A query that sends a notification for each message event in the `stored` clause. */
 export const NOTIFY_MESSAGE_QUERY = Prisma.raw(`
   SELECT pg_notify('${TEAM_EVENTS_CHANNEL}', "teamId" || CASE
     WHEN octet_length(json) <= ${MAX_PAYLOAD_BYTES - TEAM_ID_LENGTH} THEN json ELSE '' END)
-  FROM (SELECT "teamId", ${STORED_EVENT_JSON.text}::text AS json FROM stored) event`);
+  FROM (
+    SELECT "teamId", ${STORED_EVENT_JSON.text}::text AS json FROM stored ORDER BY sequence
+  ) event`);
 
 export function parseEventNotification(payload: string): { teamId: string; event?: StoredEvent } {
   const json = payload.slice(TEAM_ID_LENGTH);

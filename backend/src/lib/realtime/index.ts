@@ -4,6 +4,7 @@ import { CloseCode, SOCKET_PATH } from "@rotapin/core/schemas/frames";
 import { WebSocketServer, type WebSocket } from "ws";
 import type { ServerContext } from "../../context";
 import { SESSION_REVOKED_CHANNEL } from "../auth/sessions";
+import { createMessageSender } from "../chat/message-sender";
 import { USER_TEAMS_CHANNEL } from "../events/membership-signal";
 import { parseEventNotification, TEAM_EVENTS_CHANNEL } from "../events/notification";
 import { handleClientFrame } from "./client-frames";
@@ -34,6 +35,7 @@ export async function startRealtime(
   });
   const heartbeat = startHeartbeat(registry);
   const admitFrame = createFrameLimiter(context.clock);
+  const frameServices = { logger: context.logger, sendMessage: createMessageSender(context) };
   const server = new WebSocketServer({
     noServer: true,
     path: SOCKET_PATH,
@@ -50,7 +52,7 @@ export async function startRealtime(
       return connection.webSocket.close(CloseCode.rateLimited, "Too many frames");
     }
     connection.pendingFrames = connection.pendingFrames.then(() =>
-      handleClientFrame(context, connection, text),
+      handleClientFrame(frameServices, connection, text),
     );
   }
 

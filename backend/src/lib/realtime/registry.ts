@@ -1,6 +1,6 @@
 import { CloseCode, type TeamSequences } from "@rotapin/core/schemas/frames";
 import type { ServerContext } from "../../context";
-import { BatchQueue } from "./batch-queue";
+import { BatchQueue } from "../batch-queue";
 import type { Connection } from "./connection";
 import { readJoinSequence, readSessionTeams } from "./session-teams";
 import { TeamFeeds } from "./team-feeds";

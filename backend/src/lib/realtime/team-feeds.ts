@@ -1,8 +1,9 @@
 import type { ServerContext } from "../../context";
 import { readEventPages, type StoredEvent } from "../events/read";
-import { BatchQueue } from "./batch-queue";
+import { BatchQueue } from "../batch-queue";
 import type { Connection } from "./connection";
 import { encodeTextFrame } from "./encode-frame";
+import { createPacedTask } from "./paced-task";
 
 /** Returns a function that gives the bytes due to one subscriber, shared wherever they are equal. */
 function createBatchEncoder(events: StoredEvent[]) {
@@ -34,6 +35,8 @@ export class TeamFeeds {
   private readonly cursorsByTeam = new Map<string, Map<Connection, number>>();
   private readonly notifiedEventsByTeam = new Map<string, [StoredEvent, ...StoredEvent[]]>();
   private readonly readQueue: BatchQueue<string>;
+  // A socket write costs about the same for one message as for several.
+  private readonly scheduleDelivery = createPacedTask(() => this.deliverNotifiedEvents());
 
   constructor(
     private readonly context: ServerContext,
@@ -64,7 +67,7 @@ export class TeamFeeds {
     if (!this.cursorsByTeam.has(teamId)) return;
     if (!event) return this.readQueue.add(teamId);
 
-    if (this.notifiedEventsByTeam.size === 0) setImmediate(() => this.deliverNotifiedEvents());
+    this.scheduleDelivery();
     const events = this.notifiedEventsByTeam.get(teamId);
     if (!events) this.notifiedEventsByTeam.set(teamId, [event]);
     else if (event.sequence === events[0].sequence + events.length) events.push(event);

@@ -1,10 +1,19 @@
-import { setImmediate, setTimeout } from "node:timers/promises";
-import type { Logger } from "../logger";
+import { setImmediate, setTimeout as sleep } from "node:timers/promises";
+import type { Logger } from "./logger";
 
 const MAX_BATCH_SIZE = 500;
 const RETRY_DELAY_MS = 500;
+const BATCH_TIMEOUT_MS = 20_000;
 
-/** Processes distinct items one batch at a time, and retries a batch that fails. */
+/** A query on a connection that failed silently would otherwise stall the queue for minutes. */
+function limitDuration(batch: Promise<void>): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timeout = setTimeout(() => reject(new Error("Batch timed out")), BATCH_TIMEOUT_MS);
+    void batch.then(resolve, reject).finally(() => clearTimeout(timeout));
+  });
+}
+
+/** Processes distinct items one batch at a time, and retries a batch that fails or times out. */
 export class BatchQueue<Item> {
   private readonly items = new Set<Item>();
   private draining: Promise<void> | null = null;
@@ -31,11 +40,11 @@ export class BatchQueue<Item> {
       const batch = [...this.items].slice(0, MAX_BATCH_SIZE);
       for (const item of batch) this.items.delete(item);
       try {
-        await this.processBatch(batch);
+        await limitDuration(this.processBatch(batch));
       } catch (error) {
-        this.logger.warn({ err: error }, "Realtime batch failed and will be retried");
+        this.logger.warn({ err: error }, "Batch failed and will be retried");
         for (const item of batch) this.items.add(item);
-        await setTimeout(RETRY_DELAY_MS);
+        await sleep(RETRY_DELAY_MS);
       }
     }
     this.draining = null;
