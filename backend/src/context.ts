@@ -2,6 +2,7 @@ import type { Pool } from "pg";
 import type { ServerSettings } from "./env";
 import { createAuth, type Auth } from "./lib/auth/better-auth";
 import { createDatabase, type Database } from "./lib/database/client";
+import { LockQueue } from "./lib/database/lock-queue";
 import { createRateLimiter, type RateLimiter } from "./lib/rate-limiter";
 import type { Services } from "./services";
 
@@ -10,6 +11,7 @@ export interface ServerContext extends Services {
   db: Database;
   /** The pool behind `db`, for prepared statements on hot paths. */
   pool: Pool;
+  lockQueue: LockQueue;
   auth: Auth;
   rateLimiter: RateLimiter;
 }
@@ -23,5 +25,6 @@ export interface UserContext extends ServerContext {
 export function createServerContext(settings: ServerSettings, services: Services): ServerContext {
   const { db, pool } = createDatabase(settings.DATABASE_URL, services.logger);
   const auth = createAuth({ db, settings, clock: services.clock });
-  return { ...services, settings, db, pool, auth, rateLimiter: createRateLimiter(pool) };
+  const rateLimiter = createRateLimiter(pool);
+  return { ...services, settings, db, pool, lockQueue: new LockQueue(), auth, rateLimiter };
 }

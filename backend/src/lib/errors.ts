@@ -50,3 +50,9 @@ export class RateLimitError extends ApiError {
     super(429, "RATE_LIMITED", `Too many tries. Try again in ${delay}.`);
   }
 }
+
+export class UnavailableError extends ApiError {
+  constructor() {
+    super(503, "UNAVAILABLE", "Rotapin is busy right now. Try again in a moment.");
+  }
+}

@@ -1,8 +1,8 @@
 import type { Context } from "hono";
 import { HTTPException } from "hono/http-exception";
 import { routePath } from "hono/route";
-import { isConnectionError } from "../lib/database/connection-errors";
-import { ApiError, NotFoundError, RateLimitError } from "../lib/errors";
+import { isTransientDatabaseError } from "../lib/database/transient-errors";
+import { ApiError, NotFoundError, RateLimitError, UnavailableError } from "../lib/errors";
 import type { AppEnv } from "../lib/http/router";
 
 export function toApiError(error: unknown): ApiError {
@@ -11,9 +11,7 @@ export function toApiError(error: unknown): ApiError {
   if (error instanceof HTTPException && error.status < 500) {
     return new ApiError(error.status, "MALFORMED_REQUEST", error.message);
   }
-  if (isConnectionError(error)) {
-    return new ApiError(503, "UNAVAILABLE", "Rotapin is busy right now. Try again in a moment.");
-  }
+  if (isTransientDatabaseError(error)) return new UnavailableError();
   return new ApiError(500, "INTERNAL_ERROR", "Something went wrong on our side. Try again.");
 }
 

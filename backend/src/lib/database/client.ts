@@ -1,7 +1,7 @@
-import { PrismaPg } from "@prisma/adapter-pg";
 import { Pool, type QueryResultRow } from "pg";
 import { PrismaClient, type Prisma } from "../../generated/prisma/client";
 import type { Logger } from "../logger";
+import { ReleasingPgAdapter } from "./adapter";
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 15_000;
@@ -32,7 +32,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): { db: Datab
   pool.on("error", (error) => logger.debug({ err: error }, "Idle connection left the pool"));
 
   const db = new PrismaClient({
-    adapter: new PrismaPg(pool),
+    adapter: new ReleasingPgAdapter(pool),
     errorFormat: "minimal",
     transactionOptions: { maxWait: CONNECTION_TIMEOUT_MS, timeout: TRANSACTION_TIMEOUT_MS },
   });

@@ -49,11 +49,13 @@ export async function runWithTeamLock<Result>(
 }
 
 export function runTeamTransaction<Result>(
-  { db, clock }: ServerContext,
+  { db, clock, lockQueue }: ServerContext,
   teamId: string,
   operation: (transaction: TeamTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return db.$transaction((client) => runWithTeamLock({ db: client, clock }, teamId, operation));
+  return lockQueue.runExclusively(teamId, () =>
+    db.$transaction((client) => runWithTeamLock({ db: client, clock }, teamId, operation)),
+  );
 }
 
 /** Checks membership under the lock, so a removal or demotion takes effect immediately. */

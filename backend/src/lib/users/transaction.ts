@@ -12,13 +12,16 @@ export function runUserTransaction<Result>(
   context: UserContext,
   operation: (db: DatabaseClient) => Promise<Result>,
 ): Promise<Result> {
-  return context.db.$transaction(async (db) => {
+  async function runWithUserLock(db: DatabaseClient) {
     const rowCount = await db.$executeRaw`
       SELECT FROM "User" WHERE id = ${context.userId}::uuid AND "deletedAt" IS NULL
       FOR NO KEY UPDATE`;
     if (rowCount === 0) throw new UnauthorizedError();
     return operation(db);
-  });
+  }
+  return context.lockQueue.runExclusively(context.userId, () =>
+    context.db.$transaction(runWithUserLock),
+  );
 }
 
 /** Runs `operation` for each of the user's teams, inside the user transaction `db`. */
