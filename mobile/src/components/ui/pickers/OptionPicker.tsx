@@ -1,10 +1,10 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useColors } from "@/theme/colors";
 import { OptionList } from "./OptionList";
 import type { OptionPickerProps } from "./types";
 
-/** Not zero, because Android hides a fully transparent view from screen readers. */
-const OVERLAY_OPACITY = 0.01;
+/** Android hides a fully transparent view from screen readers. */
+const OVERLAY_OPACITY = Platform.OS === "android" ? 0.01 : 0;
 
 /** Lays the platform's own picker invisibly over the trigger, so that a press opens its menu. */
 export function OptionPicker<Value>({ children, ...listProps }: OptionPickerProps<Value>) {
