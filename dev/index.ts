@@ -1,4 +1,5 @@
 import path from "node:path";
+import { createServerContext } from "@rotapin/backend/context";
 import { migrateDatabase } from "@rotapin/backend/lib/database/migrate";
 import { startServer } from "@rotapin/backend/server";
 import { createServices } from "@rotapin/backend/services";
@@ -35,19 +36,20 @@ const inbox = await startInbox(await getPort({ port: 3001 }));
 const services = createServices({ mailer: inbox, smsSender: inbox });
 services.logger.level = "warn";
 await migrateDatabase(databaseUrl, services.logger);
-const server = await startServer(
-  {
-    DATABASE_URL: databaseUrl,
-    PORT: 0,
-    PUBLIC_URL: lanUrl,
-    AUTH_SECRET,
-    TRUSTED_PROXIES: ["loopback"],
-  },
-  services,
-  { host: "127.0.0.1" },
-);
-if ((await server.context.db.user.count()) === 0) await seedDemoTeam(server.context);
+const settings = {
+  DATABASE_URL: databaseUrl,
+  PORT: 0,
+  PUBLIC_URL: lanUrl,
+  AUTH_SECRET,
+  TRUSTED_PROXIES: ["loopback"],
+};
 
+// Seeding precedes the server, whose jobs would act on the backdated records at once.
+const seedContext = createServerContext(settings, services);
+if ((await seedContext.db.user.count()) === 0) await seedDemoTeam(seedContext);
+await seedContext.pool.end();
+
+const server = await startServer(settings, services, { host: "127.0.0.1" });
 const metro = startMetro({ port: metroPort, lanAddress, apiUrl: lanUrl });
 
 async function shutDown(exitCode: number) {

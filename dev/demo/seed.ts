@@ -2,7 +2,9 @@ import type { ServerContext, UserContext } from "@rotapin/backend/context";
 import { buildPlaceholderEmail } from "@rotapin/backend/lib/auth/contacts";
 import { createTeam, joinTeam } from "@rotapin/backend/lib/teams/enrollment";
 import { setMemberRole } from "@rotapin/backend/lib/teams/members";
+import { updateTeam } from "@rotapin/backend/lib/teams/settings";
 import { DAY_MS } from "@rotapin/core/time/intervals";
+import { seedRecentActivity, seedTimeOff } from "./activity";
 import { DEMO_PEOPLE, type DemoPersonKey } from "./people";
 import { seedSchedule } from "./schedule";
 
@@ -34,6 +36,12 @@ export async function seedDemoTeam(context: ServerContext): Promise<void> {
     await joinTeam({ ...founder, userId }, team.joinCode, "127.0.0.1");
   }
   await setMemberRole(founder, { teamId: team.id, userId: userIds.theo, role: "admin" });
+  await updateTeam(founder, team.id, { requireApproval: true });
 
-  await seedSchedule({ team, userIds, actAs });
+  const demo = { team, userIds, actAs };
+  const shifts = await seedSchedule(demo);
+  await seedTimeOff(demo);
+  await seedRecentActivity(demo, shifts);
+  // Otherwise the seeded alerts would be e-mailed, and bury the first sign-in code.
+  await context.db.alertFallback.deleteMany();
 }
