@@ -61,6 +61,9 @@ describe("a cell", () => {
     ["845-17015", "unclearTime"],
     ["9:00-17:30{0.3}", "unclearTime"],
     ["1500-2{0.99}", "unclearTime"],
+    ["9 or 10-5", "unclearTime"],
+    ["9-5 TBC", "unclearTime"],
+    ["9-5 (Ben)", "unclearName"],
     ["06:00-23:00", "unusualDuration"],
     ["~9-5⏎10-6", "struckOut"],
   ])("with %s is flagged as %s", (text, reason) => {

@@ -11,7 +11,7 @@ export const LEAVE_WORDS = `
   leave al sl pto rto uto loa lwop toil lieu vac vaca vacay vacation hol hols holiday holidays ph bh
   sick ill absent absence unavailable unavail not_available time_off req_off request_off
   requested_off ro maternity paternity bereavement jury cancelled canceled urlaub krank krankheit
-  abwesend abwesende feiertag freistellung elternzeit ferien zeitausgleich vacaciones baja permiso
+  abwesend abwesende feiertag freistellung elternzeit ferien zeitausgleich vacaciones baja incapacidad permiso
   festivo ausente conge conges cp rtt maladie malade ferie vacances malattia permesso assente ferias
   atestado verlof vakantie ziek urlop sjuk syg syk loma dovolena nemoc concediu отпуск больничный`;
 

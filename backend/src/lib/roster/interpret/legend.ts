@@ -142,7 +142,9 @@ function findTableEntries(cells: Cell[], usesByCode: Map<string, Cell[]>) {
 /** Collects the printed legend of a document, and the table cells that it occupies. */
 export function readLegend(captions: Cell[], tables: Cell[][], lexicon: Lexicon) {
   const getKey = memoize(getCodeKey);
-  const usesByCode = groupBy(tables.flat(), ({ text }) => getKey(text));
+  const usesByCode = groupBy(tables.flat(), ({ text, lines }) =>
+    getKey(/\d-|-\s?\d/.test(text) ? text : (lines[0]?.text ?? "")),
+  );
   const entries = tables.flatMap((cells) => findTableEntries(cells, usesByCode));
   const isCode = ({ code, isExplicit }: Definition) => {
     const words = splitWords(code);
@@ -151,7 +153,10 @@ export function readLegend(captions: Cell[], tables: Cell[][], lexicon: Lexicon)
     const isWord =
       code.length > 1 &&
       (DAY_OFF.equals(words) || findMonths(code).length > 0 || lexicon.isMember(code));
-    return isExplicit || !(isWord || (code.length > 2 && parseLeadingDate(code)?.rest === ""));
+    return (
+      isExplicit ||
+      !(isWord || (code.length > 2 && !ROLE.covers(words) && parseLeadingDate(code)?.rest === ""))
+    );
   };
   const definitions = [
     ...captions.flatMap((cell) => markSuspect(parseDefinitions(cell.text), [cell])),

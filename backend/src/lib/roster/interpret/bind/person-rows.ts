@@ -1,7 +1,7 @@
 import { splitWords } from "@rotapin/core/names/normalize";
 import { BREAK, NON_ROSTER, UNASSIGNED } from "../../grammar/vocabulary";
 import { countWhere, groupBy, listGroups } from "../collections";
-import { type Classifier, isDefiniteTime, isTimed } from "../fragments";
+import { type Classifier, isDefiniteTime, isMemberName, isTimed } from "../fragments";
 import { type Cell, isRecognized, listRows } from "../grid";
 import { type Block, getPageRow } from "../layout/block";
 import { assignRows } from "../layout/ownership";
@@ -119,7 +119,7 @@ export function bindPersonRows(
         isUnnamed &&
         (!range.end ||
           !isOwnRow(entry) ||
-          (entry.kind === "time" && entry.heading.field !== "start"))
+          (!isDefiniteTime(entry) && entry.heading.field !== "start"))
       )
         continue;
       if (isStruckOut) {
@@ -136,8 +136,19 @@ export function bindPersonRows(
       const spansPeople =
         isRecognized(entry.line) &&
         listRows(entry.cell).some((row) => (owners.get(row)?.label ?? label) !== label);
+      // Another member's name in the cell can mean a swap.
+      const ownIds = classifier.findMembers(person?.text ?? "").memberIds;
+      const namesOtherMember = neighbors.some(
+        (other) =>
+          other.cell === entry.cell &&
+          isMemberName(other) &&
+          !classifier.findMembers(other.text).memberIds.some((id) => ownIds.includes(id)),
+      );
       draft.isPersonCertain =
-        !isUnnamed && !spansPeople && owners.get(entry.cell.row)?.isCertain !== false;
+        !isUnnamed &&
+        !namesOtherMember &&
+        !spansPeople &&
+        owners.get(entry.cell.row)?.isCertain !== false;
       draft.totalCell ??= listRows(label).flatMap((row) => totalCells.get(row) ?? [])[0] ?? null;
       result.shifts.push(draft);
     }

@@ -165,7 +165,13 @@ export function preferPrintedRanges(ranges: RangeEntry[]): RangeEntry[] {
   const printed = ranges.filter(
     (range) => !isCode(range) && (range.entry.kind === "range" || range.range.fragments.length > 1),
   );
-  return (
-    [printed, ranges.filter((range) => !isCode(range))].find((group) => group.length > 0) ?? ranges
+  // "Early 5:30" only repeats the start of its code.
+  const codes = ranges.filter(isCode);
+  const codeStarts = new Set(
+    codes.map(({ range: { start } }) => (start.hour % 12) * 60 + start.minute),
   );
+  const starts = ranges.filter(
+    ({ range: { start } }) => !codeStarts.has((start.hour % 12) * 60 + start.minute),
+  );
+  return [printed, starts].find((group) => group.length > 0) ?? codes;
 }

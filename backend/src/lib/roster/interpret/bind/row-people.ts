@@ -238,9 +238,10 @@ export function findNameLabels(
     );
   };
   const [column, cells] = maxBy(columns, scoreColumn) ?? [0, []];
-  const endRows = new Set(
-    leadingCells.filter(({ text }) => classifier.findField(text) === "end").map(({ row }) => row),
-  );
+  const listFieldRows = (field: string) =>
+    leadingCells.filter(({ text }) => classifier.findField(text) === field).map(({ row }) => row);
+  const startRows = new Set(listFieldRows("start"));
+  const endRows = new Set(listFieldRows("end").filter((row) => startRows.has(row - 1)));
   const labels = joinWrappedNames(
     joinNameColumns(cells, columns, hasNameHeading, classifier),
     endRows,

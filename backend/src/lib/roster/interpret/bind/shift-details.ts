@@ -1,5 +1,5 @@
 import { findDayPart } from "../../grammar/vocabulary";
-import { isTimed } from "../fragments";
+import { isDefiniteTime, isTimed } from "../fragments";
 import { isRecognized } from "../grid";
 import type { Entry, PrintedName, ShiftDraft } from "./draft";
 import type { RangeEntry } from "./ranges";
@@ -15,6 +15,23 @@ function findConflict({ range, entry }: RangeEntry, neighbors: Entry[]): ShiftDr
   if (cellEntries.some(({ kind }) => kind === "struckOut")) return "struckOut";
   // Hours on a public holiday are either worked or only paid.
   if (cellEntries.some(({ text }) => PUBLIC_HOLIDAY_PATTERN.test(text))) return "unclearTime";
+  // "N till 3am", "9 or 10-5", "9-5/6" and "9-5 TBC" leave the times open.
+  const isCode = entry.kind === "range" && entry.isCode;
+  const changesRange = (other: Entry) =>
+    other.kind === "time"
+      ? other.clock.hour % 12 !== range.start.hour % 12 &&
+        (isCode || / or |\d\/\d/.test(entry.line.text))
+      : /^tb[acd]$|\d or$/i.test(other.text) && range.end !== null;
+  if (
+    cellEntries.some(
+      (other) =>
+        (other.line === entry.line || (isCode && isDefiniteTime(other))) &&
+        !range.fragments.includes(other) &&
+        entry.kind === "range" &&
+        changesRange(other),
+    )
+  )
+    return "unclearTime";
   // Times under "AM" and "PM" headings can be the starts of two shifts.
   const rangeEntries = neighbors.filter((other) => range.fragments.includes(other));
   if (
