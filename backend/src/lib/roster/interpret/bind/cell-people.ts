@@ -10,76 +10,13 @@ import {
   sumBy,
 } from "../collections";
 import { type Classifier, isDefiniteTime, isMemberName } from "../fragments";
-import { replaceLines } from "../grid";
-import { type Block, getPageRow } from "../layout/block";
+import type { Block } from "../layout/block";
 import type { Entry } from "./draft";
-import { readPersonName } from "./row-people";
+import { readNameFields } from "./name-fields";
 import { isShiftContent } from "./shift-details";
 
 const startsTimedLine = ({ line, text }: Entry) =>
   line.text.startsWith(text) && /\d/.test(line.text.slice(text.length));
-
-/** Replaces the entries under "Name" headings with one name for each cell or record. */
-function readNameFields(entries: Entry[], block: Block, classifier: Classifier): Entry[] {
-  const isNameField = (entry: Entry) =>
-    entry.heading.field === "name" && entry.kind !== "struckOut" && entry.kind !== "unassigned";
-  // "Staff 1" and "Staff 2" are two people, whereas "First name" and "Last name" are one.
-  const titles = [
-    ...new Set(entries.filter(isNameField).map(({ heading }) => heading.title?.cell)),
-  ];
-  const timeColumnCount = countDistinct(
-    entries.filter(({ kind, heading }) => kind === "range" && heading.field === "time"),
-    ({ cell }) => cell.row,
-  );
-  const hasRepeatedHeading =
-    (block.isTransposed && timeColumnCount > 1 && timeColumnCount === titles.length) ||
-    countDistinct(titles, (cell) => cell?.text.replace(/\d|\b\p{Lu}$/gu, "").trim()) <
-      titles.length;
-  const names = new Map<Entry, Entry[]>();
-  const records = listGroups(entries.filter(isNameField), ({ day }) => day).flatMap((group) =>
-    listGroups(group, ({ cell }) => (hasRepeatedHeading ? cell : getPageRow(block, cell))),
-  );
-  // One comma in nearly every cell means "Surname, First"; otherwise commas separate people.
-  const isSurnameFirst =
-    getShare(records, ([first]) => /^[^, ]+(?: \S+)?, ?[^,]+$/.test(first?.cell.text ?? "")) > 0.8;
-  for (const record of records) {
-    const [first] = record;
-    const cells = [...new Set(record.map(({ cell }) => cell))];
-    const people = record.filter(({ kind }) => kind === "name");
-    const isList =
-      cells.length === 1 &&
-      people.length > 1 &&
-      (people.some(({ text }) => classifier.findMembers(text).isExact && text.includes(" ")) ||
-        (countDistinct(people.filter(isMemberName), ({ text }) =>
-          classifier.findMembers(text).memberIds.join(),
-        ) > 1 &&
-          !classifier.isMember(cells[0]?.text ?? "") &&
-          !isSurnameFirst) ||
-        people.every(({ text }) => classifier.findMembers(text).isExact) ||
-        (!isSurnameFirst && /[,;&/+]/.test(first?.cell.text ?? "")));
-    if (!first || isList || record.some((entry) => entry.kind === "range" && !entry.isCode))
-      continue;
-
-    // Two name columns hold a first name and a surname, unless they repeat a word.
-    const [firstPart = "", secondPart = ""] = cells
-      .map(({ text }) => text)
-      .filter((text) => !/[\d@]/.test(text));
-    const isRepeat = splitWords(secondPart).some((word) => splitWords(firstPart).includes(word));
-    const joinedText = isRepeat ? firstPart : `${firstPart} ${secondPart}`.trim();
-    const joined = replaceLines(first.cell, [{ ...first.line, text: joinedText }]);
-    const candidates = cells.length > 1 && joinedText ? [joined, ...cells] : cells;
-    const cell =
-      candidates.find(({ text }) => classifier.findMembers(text).isExact) ??
-      candidates[0] ??
-      first.cell;
-    const isVerbatim = first.kind !== "dayOff" && classifier.findField(cell.text) !== "hours";
-    const text = readPersonName(cell, classifier)?.text ?? (isVerbatim ? cell.text : "");
-    for (const entry of record) names.set(entry, []);
-    if (text)
-      names.set(first, [{ ...first, kind: "name", text, isMember: classifier.isMember(text) }]);
-  }
-  return entries.flatMap((entry) => names.get(entry) ?? entry);
-}
 
 /** Groups names by position: the column of a list, and the line relative to the cell's time. */
 function groupByPosition(names: Entry[], block: Block, classifier: Classifier): Entry[][] {

@@ -3,10 +3,11 @@ import { type Classifier, isDefiniteTime, isMemberName } from "../fragments";
 import { type Block, getPageRow } from "../layout/block";
 import { hasDay, listDaySteps } from "../layout/day-labels";
 import { markPeople } from "./cell-people";
+import { isLeaveRange } from "./conflicts";
 import type { BoundBlock, Entry, PrintedName, UnreadDraft } from "./draft";
 import { type Item, type Pair, pairItems } from "./pairing";
 import { assembleRanges, pairTimes, preferPrintedRanges, type RangeEntry } from "./ranges";
-import { createDraft, isLeaveRange, isShiftContent } from "./shift-details";
+import { createDraft, isShiftContent } from "./shift-details";
 
 // More entries than this in one row of one day are not one record; the limit keeps the cost linear.
 const MAX_NEIGHBORS = 60;

@@ -57,6 +57,20 @@ function startsWithName(sequences: Item[][]): boolean {
   return getShare(firstItems, isName) >= 0.5;
 }
 
+/** Picks the people among the names of one run, on a sheet where a time usually has one person. */
+function selectPeople(names: Entry[], isWideScope: boolean, isNameFirst: boolean): Entry[] {
+  const members = names.filter(isMemberName);
+  // Of several lines above a time, only the nearest is its card's name.
+  const isCard = isWideScope && isNameFirst;
+  if (!isCard && members.length === 0) return names;
+  const nearest = (members.length > 0 ? members : names).at(isNameFirst ? -1 : 0);
+  const isListedWithNearest = ({ line }: Entry) =>
+    line === nearest?.line && /[,&+/]| and /.test(line.text);
+  return names.filter(
+    (name) => name === nearest || isListedWithNearest(name) || (!isCard && isMemberName(name)),
+  );
+}
+
 /**
  * Pairs names with ranges, trying the narrowest scope first: the line, the cell, the row, the day
  * and, for a list that is grouped by person, the whole block. Returns the items left over as well.
@@ -75,25 +89,17 @@ export function pairItems(items: Item[], block: Block): { pairs: Pair[]; unpaire
       getShare(runs, ({ names }) => countWhere(names, ({ entry }) => isMemberName(entry)) > 1) <
       0.1;
     for (const { names, values } of runs) {
-      const members = names.filter(({ entry }) => isMemberName(entry));
-      const candidates = hasOnePersonEach && members.length > 0 ? members : names;
-      const nearest = (isNameFirst ? candidates.at(-1) : candidates[0])?.entry;
-      const isSingleLine =
-        (isWideScope && isNameFirst && hasOnePersonEach) || candidates === members;
-      const isListed = ({ entry }: Item) =>
-        entry.line === nearest?.line && /[,&+/]| and /.test(entry.line.text);
-      const people = isSingleLine
-        ? names.filter(
-            (item) =>
-              item.entry === nearest ||
-              isListed(item) ||
-              (!(isWideScope && isNameFirst) && isMemberName(item.entry)),
+      const people = hasOnePersonEach
+        ? selectPeople(
+            names.map(({ entry }) => entry),
+            isWideScope,
+            isNameFirst,
           )
-        : names;
+        : names.map(({ entry }) => entry);
       for (const item of [...names, ...values]) unpaired.delete(item);
       for (const { rangeEntry } of values) {
-        if (rangeEntry)
-          pairs.push(...people.map(({ entry }) => ({ name: entry, rangeEntry, isCertain: true })));
+        if (!rangeEntry) continue;
+        for (const name of people) pairs.push({ name, rangeEntry, isCertain: true });
       }
     }
   };

@@ -1,39 +1,188 @@
 import { splitWords } from "@rotapin/core/names/normalize";
 import { BREAK, NON_ROSTER, UNASSIGNED } from "../../grammar/vocabulary";
-import { countWhere, groupBy, listGroups } from "../collections";
+import { countWhere, groupBy, listGroups, memoize } from "../collections";
 import { type Classifier, isDefiniteTime, isMemberName, isTimed } from "../fragments";
 import { type Cell, isRecognized, listRows } from "../grid";
 import { type Block, getPageRow } from "../layout/block";
-import { assignRows } from "../layout/ownership";
+import { assignRows, type Ownership } from "../layout/ownership";
 import { FULL_NAME_PATTERN } from "../tokens";
-import type { BoundBlock, Entry, PrintedName, UnreadDraft } from "./draft";
-import { assembleRanges, pairTimes, preferPrintedRanges } from "./ranges";
+import { isLeaveRange } from "./conflicts";
+import type { BoundBlock, Entry, PrintedName, ShiftDraft, UnreadDraft } from "./draft";
+import { assembleRanges, pairTimes, preferPrintedRanges, type RangeEntry } from "./ranges";
 import type { NameLabel } from "./row-people";
-import { createDraft, isLeaveRange, isShiftContent } from "./shift-details";
+import { createDraft, isShiftContent } from "./shift-details";
+
+/** The entries of one label's rows on one day. */
+interface PersonDay {
+  label: NameLabel;
+  /** Null for a row of open shifts. */
+  person: PrintedName | null;
+  /** True if the label is no name, such as "Chef" or "Total". */
+  isUnnamed: boolean;
+  entries: Entry[];
+}
+
+type Owners = Map<number, Ownership<NameLabel>>;
 
 const MIN_CODE_CONFIDENCE = 0.5;
 const MAX_CODE_LENGTH = 24;
-// More entries than this for one person and day are not a shift; the limit keeps the cost linear.
-const MAX_GROUP_ENTRIES = 60;
+// Further entries for one person and day are reported as unread, which keeps the cost linear.
+const MAX_DAY_ENTRIES = 60;
+const PARTIAL_RANGE_PATTERN = /\d ?-|- ?\d/;
 
-function getUnreadKind({ kind, cell, confidence }: Entry): UnreadDraft["kind"] {
-  if (kind === "struckOut") return "struckOut";
-  const resemblesCode =
-    cell.text.length <= MAX_CODE_LENGTH && !/\d.*\d.*\d|\d-|-\d/.test(cell.text);
-  return kind !== "illegible" && confidence >= MIN_CODE_CONFIDENCE && resemblesCode
-    ? "unknownCode"
-    : "illegible";
+const isInLabelRow = ({ cell }: Entry, label: Cell) =>
+  cell.row < label.rowEnd && cell.rowEnd > label.row;
+
+function findOwners(entries: Entry[], labels: NameLabel[]): Owners {
+  const firstRow = labels[0]?.row ?? 0;
+  const isPlainTime = (entry: Entry) =>
+    isDefiniteTime(entry) && entry.text === entry.line.text && isShiftContent(entry);
+  const rows = entries
+    .filter((entry) => entry.cell.row >= firstRow || isPlainTime(entry))
+    .map(({ cell }) => cell.row);
+  const owners = assignRows(
+    labels,
+    [...new Set(rows)].sort((first, second) => first - second),
+  );
+
+  // Where most people have one row, a full row without a name has probably lost its name.
+  const labeledRows = new Set(labels.flatMap(listRows));
+  const unlabeledRanges = entries.filter(
+    ({ kind, cell }) => kind === "range" && !labeledRows.has(cell.row),
+  );
+  const unlabeledRows = groupBy(unlabeledRanges, ({ cell }) => cell.row);
+  if (unlabeledRows.size >= labels.length / 3) return owners;
+  for (const [row, ranges] of unlabeledRows) {
+    const owner = owners.get(row);
+    if (owner && ranges.length > 2) owners.set(row, { ...owner, isCertain: false });
+  }
+  return owners;
+}
+
+function listPersonDays(entries: Entry[], owners: Owners): PersonDay[] {
+  const describeLabel = memoize((label: NameLabel) => {
+    if (UNASSIGNED.occursIn(splitWords(label.text)))
+      return { label, person: null, isUnnamed: false };
+    return {
+      label,
+      person: label.person ?? { text: label.text, confidence: 0 },
+      isUnnamed: !label.person,
+    };
+  });
+  return listGroups(entries, ({ day }) => day).flatMap((dayEntries) => {
+    const owned = dayEntries.flatMap((entry) => {
+      const labels = new Set(listRows(entry.cell).flatMap((row) => owners.get(row)?.label ?? []));
+      return [...labels].map((label) => ({ label, entry }));
+    });
+    return [...groupBy(owned, ({ label }) => label)].map(([label, group]) => ({
+      ...describeLabel(label),
+      entries: group.map(({ entry }) => entry),
+    }));
+  });
 }
 
 /** The cell of each row that lies under a heading such as "Hours". */
 function findTotalCells(block: Block, classifier: Classifier): Map<number, Cell> {
-  const columns = new Set(
-    block.cornerCells
-      .filter(({ text }) => classifier.findField(text) === "hours")
-      .map(({ column }) => column),
-  );
+  const headings = block.cornerCells.filter(({ text }) => classifier.findField(text) === "hours");
+  const columns = new Set(headings.map(({ column }) => column));
   const cells = [...block.labelCells, ...block.trailingCells.toReversed()];
   return new Map(cells.filter(({ column }) => columns.has(column)).map((cell) => [cell.row, cell]));
+}
+
+/** Returns the day's ranges, and the entries that are in none of them. */
+function readRanges({ label, entries }: PersonDay, block: Block, printsSeparateTimes: boolean) {
+  const isNote = (entry: Entry) =>
+    entry.kind === "range" && entry.isInSentence && !(label.person && isInLabelRow(entry, label));
+  const content = entries.filter((entry) => isShiftContent(entry) && !isNote(entry));
+  const hasPrintedRange = content.some((entry) => entry.kind === "range" && !entry.isCode);
+  const spansCells = !hasPrintedRange && (printsSeparateTimes || content.some(isDefiniteTime));
+  const { ranges, unusedTimes } = assembleRanges(content, block, spansCells);
+
+  const loneStart = unusedTimes
+    .filter((entry) => isDefiniteTime(entry) && entry.heading.field !== "end")
+    .find((entry) => printsSeparateTimes || isInLabelRow(entry, label));
+  if (ranges.length === 0 && loneStart)
+    ranges.push({ range: pairTimes(loneStart), entry: loneStart });
+  const isLeftOver = (entry: Entry) =>
+    isTimed(entry) ? unusedTimes.some((time) => time === entry) : entry.heading.field !== "hours";
+  return { ranges: preferPrintedRanges(ranges), leftovers: content.filter(isLeftOver) };
+}
+
+/** Under a label that is no name, only an unmistakable shift is kept for review. */
+function isUnmistakableShift({ range, entry }: RangeEntry, label: Cell): boolean {
+  return (
+    range.end !== null &&
+    isInLabelRow(entry, label) &&
+    (isDefiniteTime(entry) || entry.heading.field === "start")
+  );
+}
+
+/** False if the cell reaches into another person's row, or names another member as for a swap. */
+function isOwnerCertain(
+  entry: Entry,
+  { label, person, entries }: PersonDay,
+  owners: Owners,
+  classifier: Classifier,
+): boolean {
+  const spansPeople = listRows(entry.cell).some(
+    (row) => (owners.get(row)?.label ?? label) !== label,
+  );
+  if (spansPeople && isRecognized(entry.line)) return false;
+  const ownIds = classifier.findMembers(person?.text ?? "").memberIds;
+  const namesOnlyOwner = entries
+    .filter((other) => other.cell === entry.cell && isMemberName(other))
+    .every(({ text }) => classifier.findMembers(text).memberIds.some((id) => ownIds.includes(id)));
+  return namesOnlyOwner && owners.get(entry.cell.row)?.isCertain !== false;
+}
+
+function findUnreadEntry(
+  { label, isUnnamed, entries }: PersonDay,
+  leftovers: Entry[],
+  hasRanges: boolean,
+): Entry | undefined {
+  if (isUnnamed) {
+    // A name such as "Billie Holiday" is taken for a heading until that person is a member.
+    const words = splitWords(label.text);
+    if (!FULL_NAME_PATTERN.test(label.text) || NON_ROSTER.occursIn(words) || BREAK.occursIn(words))
+      return undefined;
+    return entries.find(
+      (entry) => !isShiftContent(entry) && entry.kind === "range" && entry.text === entry.cell.text,
+    );
+  }
+  // Beside a shift, a damaged range can be the other half of a split shift.
+  if (hasRanges)
+    return leftovers.find(
+      ({ text, line }) => text === line.text && PARTIAL_RANGE_PATTERN.test(text),
+    );
+  const isAbsent = leftovers.some(
+    ({ kind, text }) => kind === "leave" || (kind === "dayOff" && /\p{L}/u.test(text)),
+  );
+  const mayBeShift = (entry: Entry) =>
+    entry.kind !== "dayOff" &&
+    (isInLabelRow(entry, label) || PARTIAL_RANGE_PATTERN.test(entry.text));
+  return isAbsent ? undefined : leftovers.find(mayBeShift);
+}
+
+function getUnreadKind({ kind, cell, confidence }: Entry): UnreadDraft["kind"] {
+  if (kind === "struckOut" || kind === "illegible") return kind;
+  const resemblesTime =
+    /\d.*\d.*\d/.test(cell.text.slice(0, MAX_CODE_LENGTH)) || PARTIAL_RANGE_PATTERN.test(cell.text);
+  const resemblesCode = cell.text.length <= MAX_CODE_LENGTH && !resemblesTime;
+  return resemblesCode && confidence >= MIN_CODE_CONFIDENCE ? "unknownCode" : "illegible";
+}
+
+/** A row of nothing but numbers, under a label that is no member, is a head count. */
+function removeHeadCounts(
+  unread: UnreadDraft[],
+  shifts: ShiftDraft[],
+  classifier: Classifier,
+): UnreadDraft[] {
+  if (shifts.length === 0) return unread;
+  const nonNumeric = unread.filter(({ text }) => !/^[-+]?[\d.,]+$/.test(text));
+  const workers = new Set([...shifts, ...nonNumeric].map(({ person }) => person));
+  return unread.filter(
+    ({ person }) => workers.has(person) || classifier.isMember(person?.text ?? ""),
+  );
 }
 
 /** Binds the times of a block in which each row, or each group of rows, is one person. */
@@ -43,172 +192,46 @@ export function bindPersonRows(
   labels: NameLabel[],
   classifier: Classifier,
 ): BoundBlock {
-  const result: BoundBlock = {
-    block,
-    shifts: [],
-    unread: [],
-    people: labels.flatMap(({ person }) => person ?? []),
-  };
-  const listSortedRows = (items: Entry[]) =>
-    [...new Set(items.map(({ cell }) => cell.row))].sort((first, second) => first - second);
-  const firstRow = labels[0]?.row ?? 0;
-  const owners = assignRows(
-    labels,
-    listSortedRows(
-      entries.filter(
-        (entry) =>
-          entry.cell.row >= firstRow ||
-          (isDefiniteTime(entry) && entry.text === entry.line.text && isShiftContent(entry)),
-      ),
-    ),
-  );
-  // One full row without a name, on a sheet of one row each, more likely lost its name than continues another.
-  const labeledRows = new Set(labels.flatMap(listRows));
-  const extraRows = groupBy(
-    entries.filter(({ kind, cell }) => kind === "range" && !labeledRows.has(cell.row)),
-    ({ cell }) => cell.row,
-  );
-  for (const [row, ranges] of extraRows) {
-    const owner = owners.get(row);
-    if (owner && ranges.length > 2 && extraRows.size < labels.length / 3)
-      owners.set(row, { ...owner, isCertain: false });
-  }
+  const owners = findOwners(entries, labels);
   const totalCells = findTotalCells(block, classifier);
   const printsSeparateTimes =
     countWhere(entries, ({ kind }) => kind === "time") >
     4 * countWhere(entries, ({ kind }) => kind === "range");
+  const shifts: ShiftDraft[] = [];
+  const unread: UnreadDraft[] = [];
 
-  const bindGroup = (label: NameLabel, group: Entry[]) => {
-    const isOwnRow = ({ cell }: Entry) => cell.row < label.rowEnd && cell.rowEnd > label.row;
-    const content = group.filter(
-      (entry) =>
-        isShiftContent(entry) &&
-        !(entry.kind === "range" && entry.isInSentence && !(label.person && isOwnRow(entry))),
-    );
-    const assembled = assembleRanges(
-      content,
-      block,
-      content.every((entry) => entry.kind !== "range" || entry.isCode) &&
-        (printsSeparateTimes || content.some(isDefiniteTime)),
-    );
-    const ranges = preferPrintedRanges(assembled.ranges);
-    const start = assembled.unusedTimes.find(
-      (entry) =>
-        isDefiniteTime(entry) &&
-        entry.heading.field !== "end" &&
-        (printsSeparateTimes || isOwnRow(entry)),
-    );
-    if (ranges.length === 0 && start) ranges.push({ range: pairTimes(start), entry: start });
+  for (const personDay of listPersonDays(entries, owners)) {
+    const { label, person, isUnnamed } = personDay;
+    const reportUnread = (kind: UnreadDraft["kind"], { day, cell }: Entry) =>
+      unread.push({ kind, person, day, text: cell.text, cell });
+    const [excessEntry] = personDay.entries.splice(MAX_DAY_ENTRIES).filter(isDefiniteTime);
+    if (excessEntry) reportUnread("illegible", excessEntry);
 
-    const isOpenShift = UNASSIGNED.occursIn(splitWords(label.text));
-    // A row with shifts under a label that is no name, such as "Chef", is kept for review.
-    const isUnnamed = !label.person && !isOpenShift;
-    const person = isUnnamed
-      ? { text: label.text, confidence: 0 }
-      : isOpenShift
-        ? null
-        : label.person;
-    const isStruckOut =
-      label.lines[0]?.isStruckOut && label.lines.every((line) => line.isStruckOut);
-    const rows = groupBy(group, ({ cell }) => getPageRow(block, cell));
+    const { ranges, leftovers } = readRanges(personDay, block, printsSeparateTimes);
     for (const rangeEntry of ranges) {
-      const { entry, range } = rangeEntry;
-      const neighbors = ranges.length > 1 ? (rows.get(getPageRow(block, entry.cell)) ?? []) : group;
+      const { entry } = rangeEntry;
+      const neighbors = personDay.entries.filter(
+        ({ cell }) =>
+          ranges.length === 1 || getPageRow(block, cell) === getPageRow(block, entry.cell),
+      );
       if (isLeaveRange(rangeEntry, neighbors)) continue;
-      if (
-        isUnnamed &&
-        (!range.end ||
-          !isOwnRow(entry) ||
-          (!isDefiniteTime(entry) && entry.heading.field !== "start"))
-      )
-        continue;
-      if (isStruckOut) {
-        result.unread.push({
-          kind: "struckOut",
-          person,
-          day: entry.day,
-          text: entry.cell.text,
-          cell: entry.cell,
-        });
+      if (isUnnamed && !isUnmistakableShift(rangeEntry, label)) continue;
+      if (label.lines.every(({ isStruckOut }) => isStruckOut)) {
+        reportUnread("struckOut", entry);
         continue;
       }
       const draft = createDraft(rangeEntry, person, neighbors);
-      const spansPeople =
-        isRecognized(entry.line) &&
-        listRows(entry.cell).some((row) => (owners.get(row)?.label ?? label) !== label);
-      // Another member's name in the cell can mean a swap.
-      const ownIds = classifier.findMembers(person?.text ?? "").memberIds;
-      const namesOtherMember = neighbors.some(
-        (other) =>
-          other.cell === entry.cell &&
-          isMemberName(other) &&
-          !classifier.findMembers(other.text).memberIds.some((id) => ownIds.includes(id)),
-      );
-      draft.isPersonCertain =
-        !isUnnamed &&
-        !namesOtherMember &&
-        !spansPeople &&
-        owners.get(entry.cell.row)?.isCertain !== false;
+      draft.isPersonCertain = !isUnnamed && isOwnerCertain(entry, personDay, owners, classifier);
       draft.totalCell ??= listRows(label).flatMap((row) => totalCells.get(row) ?? [])[0] ?? null;
-      result.shifts.push(draft);
+      shifts.push(draft);
     }
-
-    // A name such as "Billie Holiday" is taken for a heading until that person is a member.
-    const skippedRanges =
-      isUnnamed &&
-      FULL_NAME_PATTERN.test(label.text) &&
-      !NON_ROSTER.occursIn(splitWords(label.text)) &&
-      !BREAK.occursIn(splitWords(label.text))
-        ? group.filter(
-            (entry) =>
-              !isShiftContent(entry) && entry.kind === "range" && entry.text === entry.cell.text,
-          )
-        : [];
-    for (const { day, cell } of skippedRanges)
-      result.unread.push({ kind: "illegible", person, day, text: cell.text, cell });
-
-    const isAbsent = content.some(
-      ({ kind, text }) => kind === "leave" || (kind === "dayOff" && /\p{L}/u.test(text)),
-    );
-    const unreadEntry = content.find(
-      (entry) =>
-        entry.kind !== "dayOff" &&
-        (isTimed(entry)
-          ? assembled.unusedTimes.some((time) => time === entry)
-          : entry.heading.field !== "hours"),
-    );
-    if (
-      ranges.length === 0 &&
-      !isAbsent &&
-      !isUnnamed &&
-      unreadEntry &&
-      (isOwnRow(unreadEntry) || /\d-|-\d/.test(unreadEntry.text))
-    ) {
-      const { day, cell } = unreadEntry;
-      result.unread.push({ kind: getUnreadKind(unreadEntry), person, day, text: cell.text, cell });
-    }
-  };
-
-  for (const dayEntries of listGroups(entries, ({ day }) => day)) {
-    const ownedEntries = dayEntries.flatMap((entry) =>
-      [...new Set(listRows(entry.cell).flatMap((row) => owners.get(row)?.label ?? []))].map(
-        (label) => ({ label, entry }),
-      ),
-    );
-    for (const [label, group] of groupBy(ownedEntries, (owned) => owned.label)) {
-      bindGroup(
-        label,
-        group.slice(0, MAX_GROUP_ENTRIES).map(({ entry }) => entry),
-      );
-    }
+    const unreadEntry = findUnreadEntry(personDay, leftovers, ranges.length > 0);
+    if (unreadEntry) reportUnread(getUnreadKind(unreadEntry), unreadEntry);
   }
-  // A row of nothing but numbers, under a label that is no member, is a head count.
-  const workers = new Set(
-    [...result.shifts, ...result.unread.filter(({ text }) => !/^[-+]?[\d.,]+$/.test(text))].map(
-      ({ person }) => person,
-    ),
-  );
-  const isPerson = (person: PrintedName | null) =>
-    result.shifts.length === 0 || workers.has(person) || classifier.isMember(person?.text ?? "");
-  return { ...result, unread: result.unread.filter(({ person }) => isPerson(person)) };
+  return {
+    block,
+    shifts,
+    unread: removeHeadCounts(unread, shifts, classifier),
+    people: labels.flatMap(({ person }) => person ?? []),
+  };
 }

@@ -45,7 +45,7 @@ function getIsoWeekStart(year: number, week: number): number {
 }
 
 /** The first days that `period` can mean for a run of `dayCount` days. */
-export function listPeriodStarts(
+function listPeriodStarts(
   period: Period,
   dayCount: number,
   { today, order }: DateEvidence,

@@ -1,15 +1,9 @@
-import { type DateOrder, getDateParts } from "../../grammar/dates";
-import { getMedian, listPairs, sumBy } from "../collections";
+import type { DateOrder } from "../../grammar/dates";
+import { listPairs, sumBy } from "../collections";
 import type { DayLabel } from "../layout/block";
 import { getDayStep, hasDay } from "../layout/day-labels";
+import { assessDates, compareLabel, type ResolvedDay } from "./date-certainty";
 import { createStartPrior, type DateEvidence, expandReading, filterByOrder } from "./date-prior";
-
-export interface ResolvedDay {
-  /** Days since 1970-01-01. */
-  date: number;
-  isCertain: boolean;
-  alternatives: number[];
-}
 
 export interface ResolvedSequence {
   days: ResolvedDay[];
@@ -29,22 +23,6 @@ const ORDER_MISMATCH_COST = 6;
 /** A reading whose cost is within this margin of the best one is an open alternative. */
 export const AMBIGUITY_MARGIN = 1;
 const MAX_UNPRINTED_YEAR_DISTANCE_DAYS = 200;
-const MIN_OUTLIER_DAYS = 14;
-const MIN_LABEL_CONFIDENCE = 0.5;
-
-function compareLabel(label: DayLabel, date: number, order: DateOrder) {
-  const { year, month, day, weekday } = getDateParts(date);
-  const mismatchCounts = filterByOrder(label.readings, order).map(
-    (reading) =>
-      Number(reading.day !== day) +
-      Number((reading.month ?? month) !== month) +
-      Number((reading.year ?? year) !== year),
-  );
-  return {
-    mismatchCount: hasDay(label) ? Math.min(...mismatchCounts) : 0,
-    hasWrongWeekday: label.weekdayMask !== 0 && (label.weekdayMask & (1 << weekday)) === 0,
-  };
-}
 
 function getLabelCost(label: DayLabel, date: number, order: DateOrder): number {
   const { mismatchCount, hasWrongWeekday } = compareLabel(label, date, order);
@@ -143,51 +121,5 @@ export function resolveSequence(
     !hasYear &&
     prior.getSupport(start) === 0 &&
     Math.abs(start - today) > MAX_UNPRINTED_YEAR_DISTANCE_DAYS;
-  const comparisons = labels.map((label, index) =>
-    compareLabel(label, dates[index] ?? start, order),
-  );
-  const agrees = (index: number) =>
-    comparisons[index]?.mismatchCount === 0 && !comparisons[index].hasWrongWeekday;
-  const agreementShare =
-    sumBy([...labels.keys()], (index) => Number(agrees(index))) / labels.length;
-
-  const medianDate = getMedian(dates);
-  const maxDistance = Math.max(
-    MIN_OUTLIER_DAYS,
-    3 * getMedian(dates.map((date) => Math.abs(date - medianDate))),
-  );
-
-  const days = labels.map((label, index): ResolvedDay => {
-    const date = dates[index] ?? start;
-    const gaps = [dates[index - 1], dates[index + 1]].flatMap((other) =>
-      other === undefined ? [] : Math.abs(other - date),
-    );
-    // In a grid, the position of a column confirms a label that OCR misread or missed.
-    const isConfirmed = isList
-      ? gaps.length === 2 &&
-        gaps.every((gap) => gap <= 1) &&
-        ((agrees(index) && hasDay(label) && label.confidence > 0.3) ||
-          gaps.every((gap) => gap === 0))
-      : label.confidence < 1 && agreementShare >= 0.7 && gaps.every((gap) => gap === 1);
-    const isOutlier = label.confidence < 1 && Math.abs(date - medianDate) > maxDistance;
-    const isLegible = agrees(index) && label.confidence >= MIN_LABEL_CONFIDENCE && !isOutlier;
-    const rivalDates = rivals
-      .flatMap((rival) => rival[index] ?? [])
-      .filter((other) => other !== date);
-    const isCertain =
-      (isLegible || (isConfirmed && label.confidence < 1)) && !isRemote && rivalDates.length === 0;
-    if (isCertain) return { date, isCertain, alternatives: [] };
-    const printedDates = filterByOrder(label.readings, order).flatMap((reading) =>
-      expandReading(reading, isRemote ? today : date),
-    );
-    const weekdayDates = [-3, -2, -1, 1, 2, 3]
-      .map((offset) => date + offset)
-      .filter((other) => label.weekdayMask === 1 << getDateParts(other).weekday);
-    const nearPrintedDates = printedDates.filter(
-      (other) =>
-        Math.abs(other - (isRemote ? today : date)) < (label.readings[0]?.month ? 183 : 16),
-    );
-    return { date, isCertain, alternatives: [...rivalDates, ...nearPrintedDates, ...weekdayDates] };
-  });
-  return { days, cost };
+  return { days: assessDates({ labels, dates, rivals, isList, isRemote }, evidence), cost };
 }

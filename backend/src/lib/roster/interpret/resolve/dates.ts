@@ -5,13 +5,9 @@ import type { BoundBlock } from "../bind/draft";
 import { countDistinct, getShare, listGroups, listPairs, maxBy, sumBy } from "../collections";
 import type { Day, DayLabel } from "../layout/block";
 import { getDayStep, hasDay, hasMonth } from "../layout/day-labels";
+import type { ResolvedDay } from "./date-certainty";
 import { createStartPrior, type DateEvidence } from "./date-prior";
-import {
-  AMBIGUITY_MARGIN,
-  type ResolvedDay,
-  type ResolvedSequence,
-  resolveSequence,
-} from "./date-sequence";
+import { AMBIGUITY_MARGIN, type ResolvedSequence, resolveSequence } from "./date-sequence";
 
 export interface TitledBlock extends BoundBlock {
   periods: DateEvidence["periods"];
@@ -33,6 +29,9 @@ const MAX_CERTAIN_LEAD_DAYS = 3;
 // A title that is further from the upload date is probably misread, or left over in a template.
 const MAX_CERTAIN_TITLE_DISTANCE_DAYS = 90;
 const WEEKDAYS = [1, 0, 2, 3, 4, 5, 6];
+
+/** The API accepts only the years 2000 to 2099. */
+const isSupportedDate = (date: number) => Math.floor(getDateParts(date).year / 100) === 20;
 
 function listRuns(blocks: TitledBlock[]): Run[] {
   const runs: Run[] = [];
@@ -141,7 +140,11 @@ function resolveRuns(runs: Run[], today: number, order: DateOrder) {
       ? resolveSequence(labels, run.isList, evidence)
       : resolveWeekdays(run, evidence, previous?.first.isCertain ?? false);
     cost += sequence.cost;
-    sequence.days.forEach((resolved, index) => dates.set(run.days[index] as Day, resolved));
+    run.days.forEach((day, index) => {
+      const resolved = sequence.days[index];
+      if (!resolved || !isSupportedDate(resolved.date)) return;
+      dates.set(day, { ...resolved, alternatives: resolved.alternatives.filter(isSupportedDate) });
+    });
     const [first, last] = [sequence.days[0], sequence.days.at(-1)];
     if (first && last && run.shifts.length > 0) previous = { run, first, last };
   }

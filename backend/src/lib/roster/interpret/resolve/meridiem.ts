@@ -14,7 +14,7 @@ export interface ResolvedTimes extends ShiftTimes {
   alternatives: ShiftTimes[];
 }
 
-export interface MeridiemHints {
+interface MeridiemHints {
   memberId?: string | null;
   dayPart?: DayPart | null;
   /** The start of the same person's previous shift on that day. */

@@ -2,7 +2,7 @@ import type { RosterContext } from "../../types";
 import type { PrintedName, ShiftDraft } from "../bind/draft";
 import { listGroups } from "../collections";
 import type { Day } from "../layout/block";
-import type { ResolvedDay } from "./date-sequence";
+import type { ResolvedDay } from "./date-certainty";
 import {
   createMeridiemResolver,
   getDurationMinutes,
