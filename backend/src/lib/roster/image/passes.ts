@@ -3,19 +3,33 @@ import type { Frame } from "../ocr/ctc";
 import type { Lexicon } from "../ocr/lexicon";
 import { decodeReading, type Reading } from "../ocr/reading";
 import { FRAME_WIDTH, recognizeCrops } from "../ocr/recognize";
-import { getHeight, getWidth, padRectangle } from "../table/geometry";
+import {
+  getBounds,
+  getCenter,
+  getCenterX,
+  getHeight,
+  getWidth,
+  padRectangle,
+  type PointTransform,
+} from "../table/geometry";
 import { TEXT_HEIGHT } from "../table/layout";
 import { clamp, getFraction, maxBy } from "../table/statistics";
+import { isProse } from "../table/text-kinds";
 import { normalizeInk } from "./ink";
 import { findRuns } from "./profiles";
 import { cropImage, joinImages, type GrayImage } from "./raster";
 import type { RuleMasks } from "./rules";
-import { isDash, type Segment } from "./segments";
+import { isDash, isSideways, type Segment } from "./segments";
 import { padUpToRules } from "./strokes";
 import type { View } from "./view";
 
 /** The frames of one recognition of a segment, each with its x coordinate on the sheet. */
 export type Pass = { x: number; frame: Frame }[];
+
+export interface SegmentPasses {
+  segment: Segment;
+  passes: Pass[];
+}
 
 /** The rectified sheet, its rules and the picture that it was rendered from. */
 export interface SheetPixels {
@@ -87,13 +101,51 @@ async function recognizeOnce(
   );
 }
 
+/** Reads each segment upward and downward, and keeps the more legible direction. */
+async function recognizeSideways(
+  { source, view }: SheetPixels,
+  segments: Segment[],
+  lexicon: Lexicon,
+): Promise<SegmentPasses[]> {
+  const images = segments.flatMap((segment) => {
+    const bounds = padRectangle(
+      getBounds([{ x: 0, y: 0 }]),
+      getHeight(segment) / 2,
+      getWidth(segment) / 2,
+    );
+    const center = getCenter(segment);
+    return [1, -1].map((sign) => {
+      const toSource: PointTransform = ({ x, y }) =>
+        view.toSource({ x: center.x + sign * y, y: center.y - sign * x });
+      return cropLine(
+        source,
+        toSource,
+        { bounds, clip: padRectangle(bounds, 2) },
+        { inkHeight: INK_HEIGHT, stretch: 1 },
+      ).image;
+    });
+  });
+  const results = await recognizeCrops(images);
+  return segments.map((segment, index) => {
+    const passes = results
+      .slice(2 * index, 2 * index + 2)
+      .map((frames) => frames.map((frame) => ({ x: getCenterX(segment), frame })));
+    // Spreadsheets turn text upward by default, and some digits are legible in both directions.
+    const best = maxBy(
+      passes,
+      (pass) => decodePasses([pass], lexicon).confidence * (pass === passes[0] ? 1.2 : 1),
+    );
+    return { segment, passes: best ? [best] : [] };
+  });
+}
+
 /** Recognizes every segment once, and the doubtful ones again from a wider crop. */
 export async function recognizeSegments(
   pixels: SheetPixels,
   segments: Segment[],
   lexicon: Lexicon,
-): Promise<{ segment: Segment; passes: Pass[] }[]> {
-  const textSegments = segments.filter((segment) => !isDash(segment));
+): Promise<SegmentPasses[]> {
+  const textSegments = segments.filter((segment) => !isDash(segment) && !isSideways(segment));
   const entries = (await recognizeOnce(pixels, textSegments, 1)).map((pass, index) => ({
     segment: textSegments[index]!,
     passes: [pass],
@@ -103,7 +155,9 @@ export async function recognizeSegments(
   const isDifficult =
     getFraction(entries, ({ confidence }) => confidence < RETRY_CONFIDENCE) > DIFFICULT_FRACTION;
   const doubtful = entries.filter(
-    ({ confidence }) => confidence < (isDifficult ? DIFFICULT_RETRY_CONFIDENCE : RETRY_CONFIDENCE),
+    (entry) =>
+      !isProse(entry) &&
+      entry.confidence < (isDifficult ? DIFFICULT_RETRY_CONFIDENCE : RETRY_CONFIDENCE),
   );
   const example = maxBy(
     entries.filter(
@@ -123,5 +177,9 @@ export async function recognizeSegments(
   const dashes = segments
     .filter(isDash)
     .map((segment) => ({ segment, passes: [[{ x: segment.left, frame: DASH_FRAME }]] }));
-  return [...entries, ...dashes];
+  return [
+    ...entries,
+    ...dashes,
+    ...(await recognizeSideways(pixels, segments.filter(isSideways), lexicon)),
+  ];
 }

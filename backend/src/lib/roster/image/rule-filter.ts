@@ -2,6 +2,7 @@ import {
   containsPoint,
   getBounds,
   getCenterX,
+  getCoverage,
   getHeight,
   getWidth,
   mergeIntervals,
@@ -24,6 +25,8 @@ const MIN_CLEAR_LENGTH = 2.5 * TEXT_HEIGHT;
 const MIN_PEER_CLEAR_LENGTH = 6 * TEXT_HEIGHT;
 const MIN_PEER_COUNT = 4;
 const MAX_COLLINEAR_OFFSET = 4;
+const MAX_RINGING_OFFSET = 1.2 * TEXT_HEIGHT;
+const MAX_RINGING_STRENGTH = 14;
 const MAX_OVERSHOOT = 2.5 * TEXT_HEIGHT;
 
 export function getFractionInside(points: Point[], rectangles: Rectangle[]): number {
@@ -35,6 +38,16 @@ export function getFractionInside(points: Point[], rectangles: Rectangle[]): num
   return getFraction(points, (point) =>
     nearby.some((rectangle) => containsPoint(rectangle, point)),
   );
+}
+
+/** JPEG compression echoes a strong line within its block, which is wide in a small picture. */
+function isRinging(group: EdgeGroup, groups: EdgeGroup[]): boolean {
+  const strongNeighbors = groups.filter(
+    (other) =>
+      Math.abs(other.position - group.position) < MAX_RINGING_OFFSET &&
+      other.strength > 2.5 * group.strength,
+  );
+  return group.strength < MAX_RINGING_STRENGTH && getCoverage(strongNeighbors, group) > 0.7;
 }
 
 /**
@@ -52,6 +65,7 @@ export function selectRules(groups: EdgeGroup[], textAreas: Rectangle[]): EdgeGr
     ]),
   );
   const candidates = groups
+    .filter((group) => !isRinging(group, groups))
     .map((group) => {
       const line = groups.filter(
         (other) => Math.abs(other.position - group.position) <= MAX_COLLINEAR_OFFSET,

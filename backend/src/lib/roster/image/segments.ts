@@ -1,6 +1,7 @@
 import { findTextCores } from "../ocr/detect";
 import {
   getCenterY,
+  getGaps,
   getHeight,
   getLength,
   getOverlap,
@@ -14,7 +15,7 @@ import {
   type Rectangle,
 } from "../table/geometry";
 import { checkTextCount, TEXT_HEIGHT } from "../table/layout";
-import { getMedian, groupLinked, maxBy } from "../table/statistics";
+import { clamp, getMedian, groupLinked, maxBy } from "../table/statistics";
 import { findComponents, type Component } from "./components";
 import { findRuns, findTextBand } from "./profiles";
 import { cropImage, fillRectangle, getLevelQuantile, snapToPixels, type GrayImage } from "./raster";
@@ -36,6 +37,11 @@ const MIN_STROKE_LEVEL = 7;
 const STROKE_THRESHOLD = 0.33;
 /** In line heights: wider than a space, also in a monospaced font. */
 const MAX_WORD_GAP = 1.3;
+const MIN_CELL_GAP = 0.85;
+
+/** True for the shape of a heading that is turned by a right angle to fit a narrow column. */
+export const isSideways = (bounds: Rectangle) =>
+  getHeight(bounds) > Math.max(2 * TEXT_HEIGHT, 1.8 * getWidth(bounds));
 
 /** The approximate ink of each detected line, for use before the rules are known. */
 export function estimateTextAreas(sheet: GrayImage, textMap: GrayImage): Rectangle[] {
@@ -85,7 +91,10 @@ function findLineRanges(
     masks,
   );
   const { rows } = projectStrokes(cropImage(strokes, window), threshold);
-  const ranges = findRuns(rows, 0.03 * Math.max(...rows))
+  const runs = findRuns(rows, 0.03 * Math.max(...rows));
+  // Letters of a rotated heading follow each other more closely than stacked lines do.
+  const isOneLine = isSideways(core) && getMedian(getGaps(runs).map(getLength)) < 0.3 * TEXT_HEIGHT;
+  const ranges = runs
     .flatMap((run) => splitAtValleys(rows, run))
     .map(({ start, end }) => ({ start: window.top + start, end: window.top + end }))
     .filter(
@@ -93,9 +102,19 @@ function findLineRanges(
         getOverlap(range, getYRange(core)) > 0.25 * Math.min(getLength(range), getHeight(core)),
     );
   const fullLines = ranges.filter((range) => getLength(range) >= 0.7 * TEXT_HEIGHT);
-  return fullLines.length >= 2 && getHeight(core) > 1.4 * TEXT_HEIGHT
+  return !isOneLine && fullLines.length >= 2 && getHeight(core) > 1.4 * TEXT_HEIGHT
     ? fullLines
     : mergeIntervals(ranges, Infinity);
+}
+
+/** Splits a line at the gaps that are wider than any space, or much wider than its own spaces. */
+function groupInkRuns(inkRuns: Interval[], lineHeight: number): Interval[] {
+  const spaces = getGaps(inkRuns)
+    .map((gap) => getLength(gap) / lineHeight)
+    .filter((width) => width > 0.25 && width < MIN_CELL_GAP);
+  const maxGap =
+    spaces.length > 0 ? clamp(1.8 * getMedian(spaces), MIN_CELL_GAP, MAX_WORD_GAP) : MAX_WORD_GAP;
+  return mergeIntervals(inkRuns, maxGap * lineHeight);
 }
 
 /** Fits segments to the ink around a text core. */
@@ -108,25 +127,24 @@ function refineCore(
   if (peak < MIN_STROKE_LEVEL) return [];
   const threshold = STROKE_THRESHOLD * peak;
   return findLineRanges(strokes, core, threshold, masks).flatMap(({ start: top, end: bottom }) => {
-    const height = Math.max(bottom - top, 0.8 * TEXT_HEIGHT);
+    const height = isSideways(core) ? TEXT_HEIGHT : Math.max(bottom - top, 0.8 * TEXT_HEIGHT);
     const window = padUpToRules({ ...core, top, bottom }, { x: height, y: 0 }, masks);
     const inkRuns = findRuns(projectStrokes(cropImage(strokes, window), threshold).columns, 0)
       .map(({ start, end }) => ({ start: window.left + start, end: window.left + end }))
       .filter(
         (run) => getOverlap(run, getXRange(core)) > (getLength(run) > 2 ? -0.15 * height : 0),
       );
-    return mergeIntervals(
-      inkRuns,
-      MAX_WORD_GAP * Math.min(height, Math.max(TEXT_HEIGHT, 0.8 * height)),
-    ).map((range) => ({
-      left: range.start,
-      right: range.end,
-      top,
-      bottom,
-      inkRuns: inkRuns.filter((run) => getOverlap(run, range) > 0),
-      isDetected: true,
-      angle,
-    }));
+    return groupInkRuns(inkRuns, Math.min(height, Math.max(TEXT_HEIGHT, 0.8 * height))).map(
+      (range) => ({
+        left: range.start,
+        right: range.end,
+        top,
+        bottom,
+        inkRuns: inkRuns.filter((run) => getOverlap(run, range) > 0),
+        isDetected: true,
+        angle,
+      }),
+    );
   });
 }
 

@@ -13,7 +13,7 @@ import { INK_LEVEL, normalizeInk } from "./ink";
 import { cropImage, getLevelQuantile, type GrayImage } from "./raster";
 
 /** Relative to the contrast of the text; the gaps between glyphs stay below it even when blurred. */
-const INK_THRESHOLD = 0.55;
+const INK_THRESHOLD = 0.45;
 // Lengths are in line heights.
 const MIN_STROKE_LENGTH = 1.5;
 /** Bold glyphs and a hyphen can form an unbroken line of up to this length. */

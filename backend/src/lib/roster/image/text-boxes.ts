@@ -15,7 +15,13 @@ import {
 } from "../table/geometry";
 import { TEXT_HEIGHT, type TextBox } from "../table/layout";
 import { maxBy } from "../table/statistics";
-import { decodePasses, recognizeSegments, type Pass, type SheetPixels } from "./passes";
+import {
+  decodePasses,
+  recognizeSegments,
+  type Pass,
+  type SegmentPasses,
+  type SheetPixels,
+} from "./passes";
 import type { Segment } from "./segments";
 
 /** In line heights. */
@@ -60,10 +66,7 @@ function insertSpaces(pass: Pass, segment: Segment): Pass {
   return pass.map((step) => (spaces.includes(step) ? { x: step.x, frame: SPACE_FRAME } : step));
 }
 
-interface RecognizedSegment {
-  segment: Segment;
-  passes: Pass[];
-
+interface RecognizedSegment extends SegmentPasses {
   maxConfidence: number;
 }
 

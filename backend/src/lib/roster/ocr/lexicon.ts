@@ -53,6 +53,7 @@ export function createLexicon({ names, codes }: ExtractionHints): Lexicon {
     ...new Set(names.flatMap((name) => name.normalize().match(/\p{L}{3,}/gu) ?? [])),
   ];
   const wordKeys = new Set(nameWords.map(getComparisonKey));
+  const isNameWord = (word: string) => wordKeys.has(getComparisonKey(word));
   const codeKeys = new Set(codes.map(getComparisonKey));
   const corrections = nameWords.flatMap((word) => {
     const pattern = createMisreadingPattern(word);
@@ -62,7 +63,7 @@ export function createLexicon({ names, codes }: ExtractionHints): Lexicon {
     getPrior(text) {
       if (codeKeys.has(getComparisonKey(text))) return SHORT_WORD_PRIOR;
       return (text.match(WORD) ?? [])
-        .filter((word) => wordKeys.has(getComparisonKey(word)))
+        .filter(isNameWord)
         .reduce(
           (odds, word) =>
             odds * (word.length >= MIN_LONG_WORD_LENGTH ? LONG_WORD_PRIOR : SHORT_WORD_PRIOR),
@@ -71,12 +72,15 @@ export function createLexicon({ names, codes }: ExtractionHints): Lexicon {
     },
     restoreSpelling: (text) =>
       corrections.reduce(
-        // A reading that is already some member's name stays as it is.
+        // A reading that is already some member's name keeps its letters.
         (result, { word, pattern }) =>
           result.replace(pattern, (match) =>
-            !match.includes(" ") && wordKeys.has(getComparisonKey(match)) ? match : word,
+            !match.includes(" ") && isNameWord(match) ? match : word,
           ),
-        text,
+        // Capitals such as "O" and "S" differ from their lowercase forms only in size.
+        text.replace(/^[cjopsuvwz]\p{Ll}+/u, (word) =>
+          isNameWord(word) ? word.charAt(0).toUpperCase() + word.slice(1) : word,
+        ),
       ),
   };
 }

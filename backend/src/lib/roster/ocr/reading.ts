@@ -5,6 +5,8 @@ import { getComparisonKey, type Lexicon } from "./lexicon";
 
 export type Reading = Pick<TextLine, "text" | "confidence" | "alternatives">;
 
+/** The model is overconfident on text that needed a second pass, so its odds are flattened. */
+const DOUBTFUL_EXPONENT = 0.75;
 const MAX_ALTERNATIVES = 4;
 const MIN_ALTERNATIVE_CONFIDENCE = 0.01;
 
@@ -19,11 +21,17 @@ function resolveBars({ text, probability }: Hypothesis): Hypothesis[] {
   }));
 }
 
-/** Normalizes spacing, and removes the punctuation that specks add around a short code. */
+/**
+ * Normalizes spacing, removes the punctuation that specks add around a short code, and reads the
+ * "b" and "q" in a handwritten number as 6 and 9.
+ */
 function cleanText(text: string): string {
   return text
     .replace(/\s+|(?<=[,;])(?=\p{L})/gu, " ")
     .replace(/^[\s.,:;'"]*(\p{Lu}\d?)[\s.,:;'"]*$/u, "$1")
+    .replace(/(?<![\p{L}\d])[\dbq]+(?: ?[-:./] ?[\dbq]+)*(?![\p{L}\d])/gu, (token) =>
+      /\d/.test(token) ? token.replaceAll("b", "6").replaceAll("q", "9") : token,
+    )
     .trim();
 }
 
@@ -34,24 +42,28 @@ function getLegibility(frames: Frame[]): number {
 
 /** The posterior over distinct readings, averaged over `passes`, most probable first. */
 function rankHypotheses(passes: Frame[][], lexicon: Lexicon): (Hypothesis & { key: string })[] {
+  const exponent = passes.length > 1 ? DOUBTFUL_EXPONENT : 1;
   const hypotheses = passes.flatMap((frames, passIndex) =>
     // A later pass reads a wider crop and is the more reliable.
     normalizeProbabilities(searchBeam(frames).flatMap(resolveBars)).map(
-      ({ text, probability }) => ({ text, probability: probability * (passIndex + 1) }),
+      ({ text, probability }) => ({
+        text: cleanText(text),
+        probability: probability * (passIndex + 1),
+      }),
     ),
   );
   const groups = new Map<string, Hypothesis & { key: string }>();
   for (const { text, probability } of hypotheses.sort((a, b) => b.probability - a.probability)) {
     const key = getComparisonKey(text);
-    const group = groups.get(key) ?? {
-      key,
-      text: cleanText(text),
-      probability: 0,
-    };
-    group.probability += probability * lexicon.getPrior(text);
+    const group = groups.get(key) ?? { key, text, probability: 0 };
+    group.probability += probability;
     groups.set(key, group);
   }
-  return normalizeProbabilities([...groups.values()]).sort((a, b) => b.probability - a.probability);
+  const posteriors = [...groups.values()].map((group) => ({
+    ...group,
+    probability: group.probability ** exponent * lexicon.getPrior(group.text),
+  }));
+  return normalizeProbabilities(posteriors).sort((a, b) => b.probability - a.probability);
 }
 
 function normalizeProbabilities<Item extends Hypothesis>(hypotheses: Item[]): Item[] {

@@ -14,6 +14,7 @@ import {
 } from "./geometry";
 import { TEXT_HEIGHT, type Layout, type Rules, type TextBox } from "./layout";
 import { getFraction } from "./statistics";
+import { isProse } from "./text-kinds";
 import { groupTextRows, type TextRow } from "./text-rows";
 
 const MIN_ASIDE_GAP = TEXT_HEIGHT;
@@ -31,8 +32,6 @@ function isAside(margin: TextBox[], body: TextBox[], gap: Interval, rules: Rules
   if (margin.length > MAX_ASIDE_FRACTION * body.length) return false;
   const bodyBounds = getUnion(body);
   const marginBounds = getUnion(margin);
-  const coveredRanges = mergeIntervals(margin.map(getYRange), 5 * TEXT_HEIGHT);
-  if (getCoverage(coveredRanges, getYRange(bodyBounds)) > 0.55) return false;
 
   const rowRules = rules.horizontal.filter(
     (rule) =>
@@ -44,6 +43,10 @@ function isAside(margin: TextBox[], body: TextBox[], gap: Interval, rules: Rules
     rowRules.filter((rule) => rule.start - TEXT_HEIGHT / 2 < x && x < rule.end + TEXT_HEIGHT / 2)
       .length >= 3;
   if (isReachedByRows(getCenterX(marginBounds))) return false;
+  if (getFraction(margin, isProse) >= (rowRules.length >= 3 ? 0.5 : 0.8)) return true;
+
+  const coveredRanges = mergeIntervals(margin.map(getYRange), 5 * TEXT_HEIGHT);
+  if (getCoverage(coveredRanges, getYRange(bodyBounds)) > 0.55) return false;
   const hasPaperEdge = rules.vertical.some(
     (rule) =>
       rule.position > gap.start &&

@@ -15,6 +15,7 @@ import {
 import { TEXT_HEIGHT, type TextBox } from "./layout";
 import { getBandIndex, type Separator } from "./separators";
 import { clamp } from "./statistics";
+import { isTime } from "./text-kinds";
 
 /** The boxes of one cell. `rows` and `columns` are ranges of band indices. */
 export interface GridCell {
@@ -143,7 +144,9 @@ function listCandidateSpans(cell: GridCell, axes: Axes, direction: keyof Axes): 
     Math.abs(getMidpoint(getBandExtent(axis, open)) - getMidpoint(text)) < 0.6 * TEXT_HEIGHT;
   const isHeading =
     cell[crossDirection].start < HEADING_BAND_COUNT && open.start === cell[direction].start;
-  const isMerged = getLength(open) > 1 && (isCentered || isHeading);
+  // A wrong span would copy a shift to other days or people.
+  const isShift = cell[crossDirection].start >= HEADING_BAND_COUNT && cell.boxes.some(isTime);
+  const isMerged = getLength(open) > 1 && !isShift && (isCentered || isHeading);
   const covered = findCoveredRange(axis, text);
   const isUnruled = axis.separators
     .slice(covered.start, covered.end - 1)

@@ -1,3 +1,4 @@
+import { splitStacked } from "./adjoining";
 import { getLevelFraction } from "./asides";
 import {
   containsPoint,
@@ -127,7 +128,7 @@ function areSections(first: Grid, second: Grid): boolean {
 }
 
 /** Extends `grid` over columns that stand outside its rules, such as names without borders. */
-function includeAdjacentColumns(grid: Grid, boxes: TextBox[]): Grid {
+function includeAdjacentColumns<Area extends Rectangle>(grid: Area, boxes: TextBox[]): Area {
   const rows = groupTextRows(selectInside(boxes, grid));
   const sides = [
     { ...grid, left: -Infinity, right: grid.left },
@@ -137,7 +138,7 @@ function includeAdjacentColumns(grid: Grid, boxes: TextBox[]): Grid {
     .map((side) => selectInside(boxes, side))
     .filter(
       (side) =>
-        side.length >= Math.max(2, 0.2 * rows.length) &&
+        side.length >= Math.max(2, 0.12 * rows.length) &&
         getLevelFraction(side, rows, 0.9 * TEXT_HEIGHT) >= 0.75 &&
         getFraction(side, (box) => box.text.length <= MAX_ENTRY_LENGTH) >= 0.75,
     );
@@ -151,10 +152,14 @@ function includeAdjacentRows(grid: Grid, boxes: TextBox[], gridBoxCount: number)
   ).reverse();
   const below = groupTextRows(selectInside(boxes, { ...grid, top: grid.bottom, bottom: Infinity }));
   const isConfined = (box: TextBox) => getCrossedSeparators(box, grid.columns).length === 0;
-  const belowBoxes = below.flatMap((row) => row.boxes);
-  const isHeaderOnly =
-    belowBoxes.length > 1.5 * gridBoxCount && getFraction(belowBoxes, isConfined) > 0.8;
-  let area = getUnion(isHeaderOnly ? [grid, ...belowBoxes] : [grid]);
+  // Rules around only a header or one section leave the rest of the table outside the grid.
+  const continuations = [above, below]
+    .map((rows) => rows.flatMap((row) => row.boxes))
+    .filter(
+      (side) =>
+        side.length > Math.max(8, 0.7 * gridBoxCount) && getFraction(side, isConfined) > 0.8,
+    );
+  let area = getUnion([grid, ...continuations.flat()]);
   for (const rows of [above, below]) {
     for (const row of rows) {
       const filledCount = groupByBand(
@@ -183,8 +188,10 @@ function addOuterGutters(boxes: TextBox[], columns: Separator[]): Separator[] {
 
 /** The tables whose columns are ruled. */
 export function findRuledBlocks({ boxes, rules }: Layout): Block[] {
-  const grids = findRuleNetworks(rules).flatMap(
-    ({ area, vertical }) => createGrid(area, boxes, vertical) ?? [],
+  const grids = findRuleNetworks(rules).flatMap(({ area, vertical }) =>
+    selectInside(boxes, area).length < 3
+      ? []
+      : splitStacked(area, vertical).flatMap((part) => createGrid(part, boxes, vertical) ?? []),
   );
   const looseBoxes = boxes.filter(
     (box) => !grids.some((grid) => containsPoint(grid, getCenter(box))),
@@ -196,7 +203,9 @@ export function findRuledBlocks({ boxes, rules }: Layout): Block[] {
       selectInside(boxes, grid).length,
     ),
   );
-  const areas = groupLinked(sections, areSections).map(getUnion);
+  const areas = groupLinked(sections, areSections).map((group) =>
+    includeAdjacentColumns(getUnion(group), looseBoxes),
+  );
   let remaining = boxes;
   return areas
     .sort((a, b) => selectInside(boxes, b).length - selectInside(boxes, a).length)

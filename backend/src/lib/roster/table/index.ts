@@ -1,5 +1,6 @@
 import type { PageRegion } from "@rotapin/core/schemas/roster";
 import type { Sheet, Table, TextLine } from "../sheet";
+import { splitSideBySide } from "./adjoining";
 import { getLevelFraction, removeAsides } from "./asides";
 import { createGridCells, getCellBounds, getPositionConfidence, type Axis } from "./cells";
 import {
@@ -20,8 +21,7 @@ import { findRuledBlocks, type Block } from "./grids";
 import { addUnruledColumns } from "./gutters";
 import { TEXT_HEIGHT, type Layout, type Rules, type TextBox } from "./layout";
 import { findRowSeparators } from "./rows";
-import { groupByBand, type Separator } from "./separators";
-import { splitSideBySide } from "./side-by-side";
+import { dropEmptyMargins, groupByBand, type Separator } from "./separators";
 import { splitAcrossColumns } from "./split";
 import { groupConsecutive, groupLinked } from "./statistics";
 import { groupTextRows } from "./text-rows";
@@ -77,7 +77,10 @@ function createAxis(separators: Separator[], centers: number[], text: Interval):
 function createTable(block: Block, rules: Rules, getRegion: RegionLocator): Table {
   const rows = findRowSeparators(block.boxes, block.columns, rules.horizontal, block.isRuled);
   const columns = block.isRuled
-    ? addUnruledColumns(groupByBand(block.boxes, rows, getCenterY), block.columns)
+    ? addUnruledColumns(
+        groupByBand(block.boxes, rows, getCenterY),
+        dropEmptyMargins(block.columns, block.boxes.map(getCenterX)),
+      )
     : block.columns;
   const boxes = splitAcrossColumns(block.boxes, columns);
   const text = padRectangle(getUnion(boxes), TEXT_HEIGHT / 4);

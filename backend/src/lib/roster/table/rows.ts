@@ -1,25 +1,23 @@
-import { getCenterX, getCenterY, getCoverage, getUnion, getXRange } from "./geometry";
+import { getCenterX, getCenterY, getUnion, getXRange } from "./geometry";
 import { TEXT_HEIGHT, type Rule, type TextBox } from "./layout";
 import {
   comparePositions,
+  dropEmptyMargins,
   getBandIndex,
   groupByBand,
   groupRules,
   type Separator,
 } from "./separators";
 import { getFraction, getMedian, groupConsecutive } from "./statistics";
+import { isDayNumber, isLabel, isValue } from "./text-kinds";
 import { groupTextRows, type TextRow } from "./text-rows";
 
 const MIN_ROW_COVERAGE = 0.35;
-const MAX_MARGIN = 1.5 * TEXT_HEIGHT;
+
 const MAX_BORDER_DISTANCE = 8 * TEXT_HEIGHT;
 /** Lines closer than this overlap vertically, as a centered name does with a two-line cell. */
 const MAX_INTERLOCK_DISTANCE = 1.05 * TEXT_HEIGHT;
 const MAX_INTERLOCKED_LINES = 7;
-
-export const isLabel = (box: TextBox) => /\p{L}{2}/u.test(box.text) && !/\d/.test(box.text);
-const isValue = (box: TextBox) => /\d/.test(box.text) || box.text.length <= 3;
-const isDayNumber = (box: TextBox) => /^\d{1,2}$/.test(box.text);
 
 /** Groups the lines that overlap vertically but occupy different columns. */
 function groupInterlockedLines(lines: TextRow[], columns: Separator[]): TextRow[][] {
@@ -73,23 +71,6 @@ function holdsSeveralRecords(
   });
 }
 
-/** Drops underlines and the edges of cards: short rules with no text between them and a longer one. */
-function dropPartialRules(separators: Separator[], boxes: TextBox[]): Separator[] {
-  const bands = groupByBand(boxes, separators, getCenterY);
-  const extent = getXRange(getUnion(boxes));
-  const coverages = separators.map(({ rules }) => getCoverage(rules, extent));
-  return separators.filter(({ position }, index) =>
-    [index - 1, index + 1].every((neighborIndex) => {
-      const neighbor = separators[neighborIndex];
-      const isAdjacent =
-        neighbor &&
-        Math.abs(neighbor.position - position) < MAX_MARGIN &&
-        bands[Math.max(index, neighborIndex)]!.length === 0;
-      return !isAdjacent || coverages[index]! >= 0.9 * coverages[neighborIndex]!;
-    }),
-  );
-}
-
 /** The row boundaries of a table: its rules, and the gaps between lines where rules are missing. */
 export function findRowSeparators(
   boxes: TextBox[],
@@ -105,7 +86,10 @@ export function findRowSeparators(
       rule.end > text.left &&
       rule.start < text.right,
   );
-  const ruled = dropPartialRules(groupRules(nearbyRules, getXRange(text), MIN_ROW_COVERAGE), boxes);
+  const ruled = dropEmptyMargins(
+    groupRules(nearbyRules, getXRange(text), MIN_ROW_COVERAGE),
+    boxes.map(getCenterY),
+  );
   const bands = groupByBand(boxes, ruled, getCenterY);
   const typicalHeight = getMedian(
     ruled

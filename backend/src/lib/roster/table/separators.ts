@@ -1,5 +1,6 @@
-import { getCoverage, getLength, type Interval } from "./geometry";
+import { getCoverage, getLength, mergeIntervals, type Interval } from "./geometry";
 import { TEXT_HEIGHT, type Rule } from "./layout";
+import { groupConsecutive, maxBy, sumBy } from "./statistics";
 
 /** The boundary between two rows or two columns. */
 export interface Separator {
@@ -10,6 +11,9 @@ export interface Separator {
 
 /** Parallel rules closer than this are one boundary: a double rule or the gutter between cards. */
 const MAX_RULE_OFFSET = 0.7 * TEXT_HEIGHT;
+
+/** The largest margin between a rule and an underline or the edge of a card. */
+const MAX_MARGIN = 1.3 * TEXT_HEIGHT;
 
 export const comparePositions = (first: Separator, second: Separator) =>
   first.position - second.position;
@@ -44,4 +48,14 @@ export function groupByBand<Item>(
   const bands = Array.from({ length: separators.length + 1 }, (): Item[] => []);
   for (const item of items) bands[getBandIndex(separators, getPosition(item))]!.push(item);
   return bands;
+}
+
+/** Of two close boundaries with no text between them, keeps the one with the longer rules. */
+export function dropEmptyMargins(separators: Separator[], textCenters: number[]): Separator[] {
+  return groupConsecutive(
+    separators,
+    (previous, { position }) =>
+      position - previous.position < MAX_MARGIN &&
+      !textCenters.some((center) => center >= previous.position && center < position),
+  ).flatMap((group) => maxBy(group, ({ rules }) => sumBy(mergeIntervals(rules), getLength)) ?? []);
 }

@@ -3,6 +3,7 @@ import { getCrossedSeparators } from "./gutters";
 import { TEXT_HEIGHT, type TextBox } from "./layout";
 import type { Separator } from "./separators";
 import { maxBy } from "./statistics";
+import { isTime } from "./text-kinds";
 
 /** A gap of this width is more than a space between two words. */
 const MIN_CELL_GAP = 0.7 * TEXT_HEIGHT;
@@ -16,9 +17,6 @@ function areAligned(first: TextBox, second: TextBox): boolean {
   ];
   return offsets.some((offset) => Math.abs(offset) < ALIGNMENT_TOLERANCE);
 }
-
-const isTime = ({ text }: TextBox) =>
-  /\d[:h]\d\d|\d\S*\s*[-–]\s*\d|\d ?[ap]\.?m?\b|^[012]?\d[0-5][05]$/i.test(text);
 
 /** Equal for texts such as "Mon 3" and "Tue 14". */
 const getPattern = ({ text }: TextBox) =>
@@ -39,7 +37,8 @@ function splitBox(box: TextBox, crossed: Separator[], confinedBoxes: TextBox[]):
     .slice(1)
     .flatMap((end, index) => box.slice({ start: cuts[index]!, end }) ?? []);
   const fitsColumn = (part: TextBox) => confinedBoxes.some((other) => areAligned(part, other));
-  if (parts.length < 2 || !parts.every(fitsColumn)) return [box];
+  const isFragment = ({ text }: TextBox) => /^[.:]|^- ?\d|\d ?[-:]$/.test(text);
+  if (parts.length < 2 || parts.some(isFragment) || !parts.every(fitsColumn)) return [box];
 
   const hasGaps = gaps.every((gap) => getLength(gap) > 0);
   const hasWideGaps = gaps.every(

@@ -1,0 +1,183 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+import {
+  COLUMN_WIDTH,
+  createBox,
+  createCellBox,
+  createCellBoxes,
+  createGridRules,
+  findCell,
+  getCellTexts,
+  recoverLayout,
+  ROW_HEIGHT,
+} from "./support/layouts";
+
+const PROPERTY_OPTIONS = { seed: 11, numRuns: 40 };
+const WEEK = [
+  ["Name", "Mon", "Tue", "Wed"],
+  ["Anna Berg", "9:00-17:00", "OFF", "9:00-17:00"],
+  ["Ben Cole", "", "14:00-22:00", "6:00-14:00"],
+  ["Cara Diaz", "6:00-14:00", "6:00-14:00", ""],
+  ["Dev Rao", "OFF", "9:00-17:00", "14:00-22:00"],
+];
+
+const weekArbitrary = fc
+  .integer({ min: 3, max: 7 })
+  .chain((dayCount) =>
+    fc
+      .array(
+        fc.array(fc.constantFrom("", "X", "9-5", "14:00-22:00"), {
+          minLength: dayCount,
+          maxLength: dayCount,
+        }),
+        { minLength: 3, maxLength: 10 },
+      )
+      .map((rows) => [
+        ["Name", ...["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"].slice(0, dayCount)],
+        ...rows.map((row, index) => [WEEK[1 + (index % 4)][0], ...row]),
+      ]),
+  );
+
+/** `WEEK` without the cells at the given [row, column] positions. */
+function createWeekBoxes(...omitted) {
+  const rows = structuredClone(WEEK);
+  for (const [rowIndex, columnIndex] of omitted) rows[rowIndex][columnIndex] = "";
+  return createCellBoxes(rows);
+}
+
+describe("recoverSheet", () => {
+  it.each([
+    ["all rules", {}],
+    ["row rules only", { vertical: [] }],
+    ["column rules only", { horizontal: [] }],
+    ["no rules", { horizontal: [], vertical: [] }],
+  ])("recovers any week grid with %s", (_, omittedRules) => {
+    fc.assert(
+      fc.property(weekArbitrary, (rows) => {
+        const rules = { ...createGridRules(rows.length, rows[0].length), ...omittedRules };
+        expect(recoverLayout(createCellBoxes(rows), rules).tables.map(getCellTexts)).toEqual([
+          rows,
+        ]);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it("outputs each word of any layout exactly once", () => {
+    const coordinate = fc.integer({ min: 0, max: 600 });
+    const rules = fc.array(
+      fc
+        .tuple(coordinate, coordinate, coordinate)
+        .map(([position, start, length]) => ({ position, start, end: start + length + 1 })),
+    );
+    fc.assert(
+      fc.property(
+        fc.array(fc.tuple(coordinate, coordinate), { maxLength: 60, size: "max" }),
+        rules,
+        rules,
+        (positions, horizontal, vertical) => {
+          const boxes = positions.map(([x, y], index) => createBox(`${index}`, x, y));
+          const { tables, captions } = recoverLayout(boxes, { horizontal, vertical });
+          const lines = [
+            ...captions,
+            ...tables.flatMap(({ cells }) => cells.flatMap((cell) => cell.lines)),
+          ];
+          expect(lines.flatMap(({ text }) => text.split(" ")).sort()).toEqual(
+            boxes.map(({ text }) => text).sort(),
+          );
+        },
+      ),
+      { ...PROPERTY_OPTIONS, numRuns: 150 },
+    );
+  });
+
+  it("keeps a title above a ruled table as a caption", () => {
+    const sheet = recoverLayout(
+      [createCellBox("Week of 8 March", -1, 1), ...createWeekBoxes()],
+      createGridRules(5, 4),
+    );
+    expect(sheet.captions.map(({ text }) => text)).toEqual(["Week of 8 March"]);
+  });
+
+  it("spans a heading over the columns of its merged cell", () => {
+    const rules = createGridRules(5, 4);
+    rules.vertical[2].start = ROW_HEIGHT;
+    const [table] = recoverLayout(
+      [createCellBox("Mon 15", 0, 1.5), ...createWeekBoxes([0, 1], [0, 2])],
+      rules,
+    ).tables;
+    expect(findCell(table, "Mon 15")).toMatchObject({ columnIndex: 1, columnSpan: 2 });
+  });
+
+  it("keeps a wrapped name in one cell that spans two rows", () => {
+    const rules = createGridRules(5, 4);
+    rules.horizontal[2].start = COLUMN_WIDTH;
+    const name = [createCellBox("Anna", 1.3, 0), createCellBox("Berg", 1.7, 0)];
+    const [table] = recoverLayout([...name, ...createWeekBoxes([1, 0], [2, 0])], rules).tables;
+    expect(findCell(table, "Anna")).toMatchObject({
+      rowIndex: 1,
+      rowSpan: 2,
+      lines: [{ text: "Anna" }, { text: "Berg" }],
+    });
+  });
+
+  it("does not spread a shift into the next day where glare hides a rule", () => {
+    const rules = createGridRules(5, 4);
+    rules.vertical[3].end = 3 * ROW_HEIGHT;
+    const [table] = recoverLayout(createWeekBoxes(), rules).tables;
+    expect(table.cells.filter((cell) => cell.columnSpan > 1)).toEqual([]);
+  });
+
+  it("includes names and headings that stand outside the rules", () => {
+    const { horizontal, vertical } = createGridRules(5, 4);
+    const rules = {
+      horizontal: horizontal.slice(1).map((rule) => ({ ...rule, start: COLUMN_WIDTH })),
+      vertical: vertical.slice(1).map((rule) => ({ ...rule, start: ROW_HEIGHT })),
+    };
+    expect(recoverLayout(createWeekBoxes(), rules).tables.map(getCellTexts)).toEqual([WEEK]);
+  });
+
+  it("splits two times that fill their cells and were detected as one line", () => {
+    const joined = createCellBox("10:00am-06:00pm 11:00am-07:00pm", 1, 1.5);
+    const [table] = recoverLayout([joined, ...createWeekBoxes([1, 1], [1, 2])]).tables;
+    expect(getCellTexts(table)[1]).toEqual([
+      "Anna Berg",
+      "10:00am-06:00pm",
+      "11:00am-07:00pm",
+      "9:00-17:00",
+    ]);
+  });
+
+  it("keeps a notice beyond the edge of the paper out of the table", () => {
+    const notice = [createCellBox("Deliveries", 1.2, 4.5), createCellBox("Tue 7-9", 1.7, 4.5)];
+    const paperEdge = { position: 4.2 * COLUMN_WIDTH, start: -100, end: 500 };
+    expect(
+      recoverLayout([...createWeekBoxes(), ...notice], { vertical: [paperEdge] }).tables.map(
+        getCellTexts,
+      ),
+    ).toEqual([WEEK]);
+  });
+
+  it("separates two ruled tables that stand side by side", () => {
+    const { horizontal } = createGridRules(5, 4);
+    const rules = {
+      horizontal: [
+        ...horizontal,
+        ...horizontal.map((rule) => ({ ...rule, start: 5 * COLUMN_WIDTH, end: 9 * COLUMN_WIDTH })),
+      ],
+      vertical: createGridRules(5, 9).vertical,
+    };
+    const boxes = createCellBoxes(WEEK.map((row) => [...row, "", ...row]));
+    expect(recoverLayout(boxes, rules).tables.map(getCellTexts)).toEqual([WEEK, WEEK]);
+  });
+
+  it("gives low position confidence to a time written across a row rule", () => {
+    const [table] = recoverLayout(
+      [createCellBox("7-3", 2.48, 1), ...createWeekBoxes()],
+      createGridRules(5, 4),
+    ).tables;
+    expect(table.cells.filter((cell) => cell.positionConfidence < 0.7)).toEqual([
+      findCell(table, "7-3"),
+    ]);
+  });
+});
