@@ -14,6 +14,9 @@ declare module "@tanstack/react-query" {
 
 const STALE_TIME_MS = 10_000;
 const MAX_RETRY_COUNT = 1;
+const SERVER_FAULT_REFETCH_MS = 5_000;
+
+const isServerFault = (error: unknown) => hasErrorStatus(error, 500, 503);
 
 function detectLostMembership(error: Error): void {
   if (error instanceof ApiError && error.code === "NOT_A_MEMBER") {
@@ -30,7 +33,9 @@ export const queryClient: QueryClient = new QueryClient({
       staleTime: STALE_TIME_MS,
       // A garbage-collected query would also disappear from the offline cache.
       gcTime: Infinity,
-      retry: (retryCount, error) => retryCount < MAX_RETRY_COUNT && hasErrorStatus(error, 500, 503),
+      retry: (retryCount, error) => retryCount < MAX_RETRY_COUNT && isServerFault(error),
+      // An event triggers only one refetch, so a server fault would otherwise leave stale data.
+      refetchInterval: ({ state }) => isServerFault(state.error) && SERVER_FAULT_REFETCH_MS,
     },
     mutations: { networkMode: "always" },
   },
