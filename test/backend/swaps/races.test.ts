@@ -6,10 +6,12 @@ import {
   requestSwap,
   sendAction,
 } from "../../support/swap-factories";
+import { setUpSecondServer } from "../../support/second-server";
 import { setUpTestServer } from "../../support/test-server";
 
 const ROUND_COUNT = 8;
 const server = setUpTestServer();
+const getSecondClient = setUpSecondServer(server);
 
 /** Runs both operations concurrently. `round` alternates which one starts first. */
 async function raceOperations(round, first, second) {
@@ -26,7 +28,9 @@ test.each([false, true])(
     const request = await requestCover(admin, shift);
 
     const responses = await Promise.all(
-      members.map((member) => sendAction(member, request, "offer")),
+      members.map((member, index) =>
+        sendAction(index % 2 === 0 ? member : getSecondClient(member), request, "offer"),
+      ),
     );
     const statuses = responses.map(({ status }) => status);
     expect(statuses.toSorted()).toEqual([200, ...Array(19).fill(409)]);
@@ -51,7 +55,11 @@ test("of an approval and an edit, exactly one takes effect", async () => {
     const [approval, edit] = await raceOperations(
       round,
       () => sendAction(admin, request, "approve"),
-      () => admin.request("PATCH", `/shifts/${targetShift.id}`, { version: 1, roleLabel: "Floor" }),
+      () =>
+        getSecondClient(admin).request("PATCH", `/shifts/${targetShift.id}`, {
+          version: 1,
+          roleLabel: "Floor",
+        }),
     );
     expect([
       [200, 409, "approved", priya.id, jonas.id],
@@ -80,7 +88,7 @@ test("of two crossing swaps, exactly one is created", async () => {
     const responses = await raceOperations(
       round,
       () => postSwap(jonas, jonasShift, priyaShift),
-      () => postSwap(priya, priyaShift, jonasShift),
+      () => postSwap(getSecondClient(priya), priyaShift, jonasShift),
     );
     expect(responses.map(({ status }) => status).toSorted()).toEqual([200, 409]);
   }
@@ -93,7 +101,7 @@ test.each([0, 1])(
     const request = await requestCover(jonas, jonasShift);
     const [offer] = await raceOperations(
       round,
-      () => sendAction(sana, request, "offer"),
+      () => sendAction(getSecondClient(sana), request, "offer"),
       () => admin.delete(`/teams/${team.id}/members/${sana.id}`),
     );
     expect([

@@ -7,9 +7,11 @@ import {
   getTeamDate,
   listShifts,
 } from "../../support/factories";
+import { setUpSecondServer } from "../../support/second-server";
 import { setUpTestServer } from "../../support/test-server";
 
 const server = setUpTestServer();
+const getSecondClient = setUpSecondServer(server);
 let team, teamPath, admin, member;
 
 beforeEach(async () => {
@@ -94,7 +96,7 @@ describe("the last admin", () => {
   test("remains when two admins leave concurrently", async () => {
     await setRole(admin, member, "admin");
     const responses = await Promise.all(
-      [admin, member].map((user) => user.request("POST", `${teamPath}/leave`)),
+      [admin, getSecondClient(member)].map((user) => user.request("POST", `${teamPath}/leave`)),
     );
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
@@ -103,7 +105,7 @@ describe("the last admin", () => {
     await setRole(admin, member, "admin");
     const responses = await Promise.all([
       setRole(admin, member, "member"),
-      setRole(member, admin, "member"),
+      setRole(getSecondClient(member), admin, "member"),
     ]);
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 403]);
   });
