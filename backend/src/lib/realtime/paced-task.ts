@@ -1,4 +1,4 @@
-const PAUSE_TO_WORK_RATIO = 9;
+const PAUSE_TO_WORK_RATIO = 4;
 const MAX_PAUSE_MS = 100;
 
 /**
