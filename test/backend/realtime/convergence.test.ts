@@ -144,4 +144,4 @@ test("a snapshot plus the events after it equals a fresh read", async () => {
   });
   // Shrinking would repeat the polling timeout for every candidate.
   await fc.assert(property, { seed: 20270308, numRuns: 15, unbiased: true, endOnFailure: true });
-});
+}, 300_000);

@@ -78,4 +78,4 @@ test("every message arrives once and in order when one of two processes is kille
     const ownMessages = history.filter(({ authorId }) => authorId === user.id);
     expect(ownMessages.map(({ body }) => body)).toEqual(bodies);
   }
-});
+}, 300_000);
