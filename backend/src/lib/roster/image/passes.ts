@@ -48,6 +48,8 @@ const DIFFICULT_FRACTION = 0.25;
 const DIFFICULT_RETRY_CONFIDENCE = 0.99;
 const MAX_SHORT_WIDTH = 2.2 * TEXT_HEIGHT;
 const MAX_CONTEXT_WIDTH = 5 * TEXT_HEIGHT;
+/** Upward, downward and upright. Spreadsheets turn text upward by default. */
+const DIRECTION_PRIORS = [1.2, 1, 1];
 const CLIP_PADDING = { x: 4, y: 3 };
 const DASH_FRAME: Frame = new Map([["-", 1]]);
 
@@ -76,10 +78,15 @@ function cropSegment(
   extraStretch: number,
 ): LineCrop {
   const area = { bounds: segment, clip: padUpToRules(segment, CLIP_PADDING, masks, 2) };
-  return cropLine(source, view.toSource, area, {
-    inkHeight: INK_HEIGHT,
-    stretch: extraStretch * chooseStretch(view.image, segment),
-  });
+  // Long ascenders and descenders leave the other letters small, so a retry enlarges such a line.
+  const zoom =
+    extraStretch > 1 &&
+    getHeight(segment) > 1.3 * TEXT_HEIGHT &&
+    getWidth(segment) > 3 * getHeight(segment)
+      ? 1.25
+      : 1;
+  const stretch = (extraStretch * chooseStretch(view.image, segment)) / zoom;
+  return cropLine(source, view.toSource, area, { inkHeight: zoom * INK_HEIGHT, stretch });
 }
 
 /** Short segments are read after `context`, which tells the model that the script is Latin. */
@@ -101,9 +108,9 @@ async function recognizeOnce(
   );
 }
 
-/** Reads each segment upward and downward, and keeps the more legible direction. */
+/** Reads each segment upward, downward and, as it may be one large digit, upright; keeps the best. */
 async function recognizeSideways(
-  { source, view }: SheetPixels,
+  pixels: SheetPixels,
   segments: Segment[],
   lexicon: Lexicon,
 ): Promise<SegmentPasses[]> {
@@ -113,28 +120,24 @@ async function recognizeSideways(
       getHeight(segment) / 2,
       getWidth(segment) / 2,
     );
+    const area = { bounds, clip: padRectangle(bounds, 2) };
     const center = getCenter(segment);
-    return [1, -1].map((sign) => {
+    const turned = [1, -1].map((sign) => {
       const toSource: PointTransform = ({ x, y }) =>
-        view.toSource({ x: center.x + sign * y, y: center.y - sign * x });
-      return cropLine(
-        source,
-        toSource,
-        { bounds, clip: padRectangle(bounds, 2) },
-        { inkHeight: INK_HEIGHT, stretch: 1 },
-      ).image;
+        pixels.view.toSource({ x: center.x + sign * y, y: center.y - sign * x });
+      return cropLine(pixels.source, toSource, area, { inkHeight: INK_HEIGHT, stretch: 1 });
     });
+    return [...turned, cropSegment(pixels, segment, 1)].map((crop) => crop.image);
   });
   const results = await recognizeCrops(images);
-  return segments.map((segment, index) => {
+  return segments.map((segment) => {
     const passes = results
-      .slice(2 * index, 2 * index + 2)
+      .splice(0, DIRECTION_PRIORS.length)
       .map((frames) => frames.map((frame) => ({ x: getCenterX(segment), frame })));
-    // Spreadsheets turn text upward by default, and some digits are legible in both directions.
-    const best = maxBy(
-      passes,
-      (pass) => decodePasses([pass], lexicon).confidence * (pass === passes[0] ? 1.2 : 1),
-    );
+    const best = maxBy(passes, (pass) => {
+      const { text, confidence } = decodePasses([pass], lexicon);
+      return /[\p{L}\d]/u.test(text) ? confidence * DIRECTION_PRIORS[passes.indexOf(pass)]! : 0;
+    });
     return { segment, passes: best ? [best] : [] };
   });
 }

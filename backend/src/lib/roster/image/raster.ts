@@ -23,6 +23,9 @@ export interface ColorImage extends Size {
 const WARP_BLOCK_SIZE = 16;
 const OUTSIDE_LEVEL = 160;
 
+// No image is processed twice, so the cache would only retain memory.
+sharp.cache(false);
+
 export function createImage({ width, height }: Size): GrayImage {
   return { width, height, pixels: new Uint8Array(width * height) };
 }

@@ -1,4 +1,11 @@
-import { getBounds, getHeight, getWidth, padRectangle, type Rectangle } from "../table/geometry";
+import {
+  getBounds,
+  getHeight,
+  getWidth,
+  getXRange,
+  padRectangle,
+  type Rectangle,
+} from "../table/geometry";
 import { TEXT_HEIGHT, type Rule, type Rules } from "../table/layout";
 import { getFraction, getMedian, groupLinked } from "../table/statistics";
 import { STRIP_HEIGHT, traceVerticalEdges, type Edge, type EdgePoint } from "./edges";
@@ -74,7 +81,9 @@ function findVerticalRules(image: GrayImage, textAreas: Rectangle[]): EdgeGroup[
       (1 - getFractionInside(edge, paddedAreas)) * edge.length >= Math.max(1.5, 0.15 * edge.length),
   );
   return selectRules(
-    groupLinked(edges, belongToOneRule).map((group) => createEdgeGroup(group.flat())),
+    groupLinked(edges, belongToOneRule, (edge) =>
+      getXRange(padRectangle(getBounds(edge), MAX_RULE_THICKNESS / 2)),
+    ).map((group) => createEdgeGroup(group.flat())),
     textAreas,
   );
 }

@@ -1,9 +1,7 @@
 import { findTextCores } from "../ocr/detect";
 import {
   getCenterY,
-  getGaps,
   getHeight,
-  getLength,
   getOverlap,
   getUnion,
   getWidth,
@@ -15,12 +13,13 @@ import {
   type Rectangle,
 } from "../table/geometry";
 import { checkTextCount, TEXT_HEIGHT } from "../table/layout";
-import { clamp, getMedian, groupLinked, maxBy } from "../table/statistics";
-import { findComponents, type Component } from "./components";
-import { findRuns, findTextBand } from "./profiles";
+import { getMedian, groupLinked, maxBy } from "../table/statistics";
+import { findComponents } from "./components";
+import { findTextBand } from "./profiles";
 import { cropImage, fillRectangle, getLevelQuantile, snapToPixels, type GrayImage } from "./raster";
+import { MAX_GLYPH_HEIGHT, MIN_STROKE_LEVEL, refineCore } from "./refine-core";
 import type { RuleMasks } from "./rules";
-import { computeStrokeMap, padUpToRules, projectStrokes } from "./strokes";
+import { computeStrokeMap, padUpToRules } from "./strokes";
 
 /** The ink of a run of text that crosses no rule and has no wide gap. */
 export interface Segment extends Rectangle {
@@ -31,13 +30,6 @@ export interface Segment extends Rectangle {
   /** The slant that remains after rectification, in radians clockwise. */
   angle: number;
 }
-
-const MIN_STROKE_LEVEL = 7;
-/** Relative to the strongest strokes of the same line. */
-const STROKE_THRESHOLD = 0.33;
-/** In line heights: wider than a space, also in a monospaced font. */
-const MAX_WORD_GAP = 1.3;
-const MIN_CELL_GAP = 0.85;
 
 /** True for the shape of a heading that is turned by a right angle to fit a narrow column. */
 export const isSideways = (bounds: Rectangle) =>
@@ -56,95 +48,6 @@ export function estimateTextAreas(sheet: GrayImage, textMap: GrayImage): Rectang
       top: Math.min(bounds.top, window.top + band.start),
       bottom: Math.max(bounds.bottom, window.top + band.end),
     };
-  });
-}
-
-/** Splits `run` wherever `profile` has a deep valley between two peaks, as touching lines do. */
-function splitAtValleys(profile: Uint16Array, run: Interval): Interval[] {
-  if (getLength(run) < 1.35 * TEXT_HEIGHT) return [run];
-  let valley = { index: -1, depth: 0.3 };
-  for (let index = run.start + 2; index < run.end - 2; index++) {
-    const lowerPeak = Math.min(
-      Math.max(...profile.subarray(run.start, index)),
-      Math.max(...profile.subarray(index, run.end)),
-    );
-    const depth = profile[index]! / lowerPeak;
-    if (depth < valley.depth) valley = { index, depth };
-  }
-  if (valley.index < 0) return [run];
-  return [
-    { start: run.start, end: valley.index },
-    { start: valley.index, end: run.end },
-  ].flatMap((part) => splitAtValleys(profile, part));
-}
-
-/** The y range of each line of text that `core` covers; usually there is one. */
-function findLineRanges(
-  strokes: GrayImage,
-  core: Rectangle,
-  threshold: number,
-  masks: RuleMasks,
-): Interval[] {
-  const window = padUpToRules(
-    core,
-    { x: 3, y: 0.45 * TEXT_HEIGHT + 0.25 * Math.min(getHeight(core), getWidth(core)) },
-    masks,
-  );
-  const { rows } = projectStrokes(cropImage(strokes, window), threshold);
-  const runs = findRuns(rows, 0.03 * Math.max(...rows));
-  // Letters of a rotated heading follow each other more closely than stacked lines do.
-  const isOneLine = isSideways(core) && getMedian(getGaps(runs).map(getLength)) < 0.3 * TEXT_HEIGHT;
-  const ranges = runs
-    .flatMap((run) => splitAtValleys(rows, run))
-    .map(({ start, end }) => ({ start: window.top + start, end: window.top + end }))
-    .filter(
-      (range) =>
-        getOverlap(range, getYRange(core)) > 0.25 * Math.min(getLength(range), getHeight(core)),
-    );
-  const fullLines = ranges.filter((range) => getLength(range) >= 0.7 * TEXT_HEIGHT);
-  return !isOneLine && fullLines.length >= 2 && getHeight(core) > 1.4 * TEXT_HEIGHT
-    ? fullLines
-    : mergeIntervals(ranges, Infinity);
-}
-
-/** Splits a line at the gaps that are wider than any space, or much wider than its own spaces. */
-function groupInkRuns(inkRuns: Interval[], lineHeight: number): Interval[] {
-  const spaces = getGaps(inkRuns)
-    .map((gap) => getLength(gap) / lineHeight)
-    .filter((width) => width > 0.25 && width < MIN_CELL_GAP);
-  const maxGap =
-    spaces.length > 0 ? clamp(1.8 * getMedian(spaces), MIN_CELL_GAP, MAX_WORD_GAP) : MAX_WORD_GAP;
-  return mergeIntervals(inkRuns, maxGap * lineHeight);
-}
-
-/** Fits segments to the ink around a text core. */
-function refineCore(
-  strokes: GrayImage,
-  { bounds: core, angle }: Component,
-  masks: RuleMasks,
-): Segment[] {
-  const peak = getLevelQuantile(cropImage(strokes, core), 0.95);
-  if (peak < MIN_STROKE_LEVEL) return [];
-  const threshold = STROKE_THRESHOLD * peak;
-  return findLineRanges(strokes, core, threshold, masks).flatMap(({ start: top, end: bottom }) => {
-    const height = isSideways(core) ? TEXT_HEIGHT : Math.max(bottom - top, 0.8 * TEXT_HEIGHT);
-    const window = padUpToRules({ ...core, top, bottom }, { x: height, y: 0 }, masks);
-    const inkRuns = findRuns(projectStrokes(cropImage(strokes, window), threshold).columns, 0)
-      .map(({ start, end }) => ({ start: window.left + start, end: window.left + end }))
-      .filter(
-        (run) => getOverlap(run, getXRange(core)) > (getLength(run) > 2 ? -0.15 * height : 0),
-      );
-    return groupInkRuns(inkRuns, Math.min(height, Math.max(TEXT_HEIGHT, 0.8 * height))).map(
-      (range) => ({
-        left: range.start,
-        right: range.end,
-        top,
-        bottom,
-        inkRuns: inkRuns.filter((run) => getOverlap(run, range) > 0),
-        isDetected: true,
-        angle,
-      }),
-    );
   });
 }
 
@@ -169,7 +72,10 @@ function findUndetectedSegments(
       const width = getWidth(bounds) / TEXT_HEIGHT;
       const hasGlyphSize = isDash(bounds)
         ? height > 0.15 && width > 0.3 && width < 1.8
-        : height > 0.55 && height < 2 && width > 0.2 && width < 12;
+        : height > 0.55 &&
+          height < (width > 0.4 * height ? MAX_GLYPH_HEIGHT : 2) &&
+          width > 0.2 &&
+          width < 12;
       if (!hasGlyphSize) return false;
       // A glyph stands out from its surroundings, unlike the grain of a wall or a pinboard.
       const margin = TEXT_HEIGHT / 2;
@@ -217,12 +123,14 @@ export function findSegments(sheet: GrayImage, textMap: GrayImage, masks: RuleMa
   );
   const segments = [...detected, ...findUndetectedSegments(strokes, detected, typicalPeak)];
   checkTextCount(segments.length);
-  return groupLinked(segments, (first, second) => belongToOneSegment(first, second, masks)).map(
-    (group) => ({
-      ...getUnion(group),
-      inkRuns: mergeIntervals(group.flatMap((segment) => segment.inkRuns)),
-      isDetected: group.some((segment) => segment.isDetected),
-      angle: maxBy(group, getWidth)?.angle ?? 0,
-    }),
-  );
+  return groupLinked(
+    segments,
+    (first, second) => belongToOneSegment(first, second, masks),
+    getYRange,
+  ).map((group) => ({
+    ...getUnion(group),
+    inkRuns: mergeIntervals(group.flatMap((segment) => segment.inkRuns)),
+    isDetected: group.some((segment) => segment.isDetected),
+    angle: maxBy(group, getWidth)?.angle ?? 0,
+  }));
 }

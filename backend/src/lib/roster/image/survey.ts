@@ -17,17 +17,26 @@ export interface TextSurvey {
   textHeight: number;
 }
 
+interface Direction {
+  lines: OrientedBox[];
+  /** The confident characters in a sample of `lines`. */
+  characterCount: number;
+  score: number;
+}
+
 /** The second size is used only when the text is too small for the first. */
 const DETECTION_PIXEL_COUNTS = [400_000, 1_400_000];
-const MIN_CORE_THICKNESS = 3.2;
+/** In pixels of the detector's input. */
+const MIN_TEXT_HEIGHT = 4.8;
 /** Few lines may be only the headings of a page whose other text is too small to detect. */
-const MIN_SPARSE_CORE_THICKNESS = 5.5;
+const MIN_SPARSE_TEXT_HEIGHT = 9;
 export const MIN_COMPLETE_LINE_COUNT = 40;
 const DIRECTION_SAMPLE_SIZE = 8;
 const HEIGHT_SAMPLE_SIZE = 40;
 const MAX_SAMPLE_ASPECT_RATIO = 6;
 /** A direction whose samples yield this many confident characters needs no comparison. */
-const DECISIVE_CHARACTER_COUNT = 20;
+const DECISIVE_CHARACTER_COUNT = 16;
+const MIN_CHARACTER_COUNT = 6;
 /** Characters that do not look like a character when upside down. */
 const ASYMMETRIC_CHARACTER = /[2-57ABCDFGJKPQRTUVYacefghjkrtvy]/;
 const QUARTER_TURN = Math.PI / 2;
@@ -50,26 +59,14 @@ function createLineTransform({ center, angle }: OrientedBox): PointTransform {
   };
 }
 
-async function detectLines(image: GrayImage): Promise<OrientedBox[]> {
-  let lines: OrientedBox[] = [];
-  for (const pixelCount of DETECTION_PIXEL_COUNTS) {
-    const scale = Math.min(2, Math.sqrt(pixelCount / image.pixels.length));
-    const cores = findTextCores(await detectText(await scaleImage(image, scale)));
-    lines = cores.map(({ center, angle, length, thickness }) => ({
-      center: { x: center.x / scale, y: center.y / scale },
-      angle,
-      length: length / scale,
-      thickness: thickness / scale,
-    }));
-    const thickness = getMedian(cores.map((core) => core.thickness));
-    const isSparse = cores.length < MIN_COMPLETE_LINE_COUNT;
-    if (
-      cores.length >= DIRECTION_SAMPLE_SIZE &&
-      thickness >= (isSparse ? MIN_SPARSE_CORE_THICKNESS : MIN_CORE_THICKNESS)
-    )
-      break;
-  }
-  return lines;
+async function detectLines(image: GrayImage, scale: number): Promise<OrientedBox[]> {
+  const cores = findTextCores(await detectText(await scaleImage(image, scale)));
+  return cores.map(({ center, angle, length, thickness }) => ({
+    center: { x: center.x / scale, y: center.y / scale },
+    angle,
+    length: length / scale,
+    thickness: thickness / scale,
+  }));
 }
 
 function measureInkHeight(image: GrayImage, line: OrientedBox): number {
@@ -109,42 +106,55 @@ async function countConfidentCharacters(image: GrayImage, lines: OrientedBox[]):
     ).length;
 }
 
-/** Of the four directions along and across the dominant axis, the lines of the most legible. */
-async function findReadableLines(image: GrayImage, lines: OrientedBox[]): Promise<OrientedBox[]> {
+/** Of the four directions along and across the dominant axis of `lines`, the most legible. */
+async function findReadingDirection(
+  image: GrayImage,
+  lines: OrientedBox[],
+): Promise<Direction | undefined> {
   const axis =
     Math.atan2(
       sumBy(lines, (line) => line.length * Math.sin(4 * line.angle)),
       sumBy(lines, (line) => line.length * Math.cos(4 * line.angle)),
     ) / 4;
-  const candidates: { lines: OrientedBox[]; score: number }[] = [];
+  const candidates: Direction[] = [];
   for (const turnCount of [0, 1, 3, 2]) {
     const aligned = alignLines(lines, axis + turnCount * QUARTER_TURN);
-    if (aligned.length <= 0.15 * lines.length) continue;
+    if (aligned.length <= Math.min(5, 0.15 * lines.length)) continue;
     const samples = sampleEvenly(aligned, DIRECTION_SAMPLE_SIZE);
     const characterCount = await countConfidentCharacters(image, samples);
-    if (characterCount >= DECISIVE_CHARACTER_COUNT && aligned.length > 0.7 * lines.length)
-      return aligned;
     // Most pictures are upright, and a sheet with rotated headings has legible text on both axes.
     const prior = turnCount === 0 ? 1.5 : 1;
-    candidates.push({
-      lines: aligned,
-      score: (prior * (characterCount + 0.5) * Math.sqrt(aligned.length)) / samples.length,
-    });
+    const score = (prior * (characterCount + 0.5) * Math.sqrt(aligned.length)) / samples.length;
+    candidates.push({ lines: aligned, characterCount, score });
+    if (
+      characterCount >= DECISIVE_CHARACTER_COUNT &&
+      aligned.length > (turnCount === 0 ? 0.2 : 0.7) * lines.length
+    )
+      break;
   }
-  return maxBy(candidates, ({ score }) => score)?.lines ?? [];
+  return maxBy(candidates, ({ score }) => score);
 }
 
 /** Returns null for an image without text. */
 export async function surveyText(image: GrayImage): Promise<TextSurvey | null> {
-  const lines = await detectLines(image);
-  const readableLines = await findReadableLines(image, lines.filter(isElongated));
-  if (readableLines.length === 0) return null;
-  const heights = sampleEvenly(readableLines, HEIGHT_SAMPLE_SIZE).map((line) =>
-    measureInkHeight(image, line),
-  );
-  return {
-    lines,
-    angle: getMedian(readableLines.map((line) => line.angle)),
-    textHeight: getMedian(heights),
-  };
+  let survey: TextSurvey | null = null;
+  for (const pixelCount of DETECTION_PIXEL_COUNTS) {
+    const scale = Math.min(2, Math.sqrt(pixelCount / image.pixels.length));
+    const lines = await detectLines(image, scale);
+    const direction = await findReadingDirection(image, lines.filter(isElongated));
+    if (!direction) continue;
+    const heights = sampleEvenly(direction.lines, HEIGHT_SAMPLE_SIZE).map((line) =>
+      measureInkHeight(image, line),
+    );
+    survey = {
+      lines,
+      angle: getMedian(direction.lines.map((line) => line.angle)),
+      textHeight: getMedian(heights),
+    };
+    const minHeight =
+      lines.length < MIN_COMPLETE_LINE_COUNT ? MIN_SPARSE_TEXT_HEIGHT : MIN_TEXT_HEIGHT;
+    if (direction.characterCount >= MIN_CHARACTER_COUNT && survey.textHeight * scale >= minHeight)
+      break;
+  }
+  return survey;
 }

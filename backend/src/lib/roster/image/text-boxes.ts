@@ -116,11 +116,15 @@ function touchesFrame(segment: Segment, { source, view }: SheetPixels): boolean 
 /** Specks and icons: marks that do not read as text and that the detector did not take for text. */
 function isNoise(box: TextBox, segment: Segment): boolean {
   const hasContent = /[\p{L}\d?/-]/u.test(box.text);
+  const height = getHeight(box) / TEXT_HEIGHT;
+  const isIcon = height > 2 && box.text.length === 1 && box.confidence < 0.6;
+  if (isIcon) return true;
   if (segment.isDetected)
     return !hasContent && Math.min(getWidth(box), getHeight(box)) < 0.75 * TEXT_HEIGHT;
+  const minConfidence = height < 0.8 || height > 2 ? 0.7 : 0.25;
   return (
-    getWidth(box) < 2 * TEXT_HEIGHT &&
-    (!hasContent || box.confidence < (getHeight(box) < 0.8 * TEXT_HEIGHT ? 0.7 : 0.25))
+    getWidth(box) < 2 * Math.max(TEXT_HEIGHT, getHeight(box)) &&
+    (!hasContent || box.confidence < minConfidence)
   );
 }
 

@@ -6,8 +6,8 @@ import { loadModels } from "./models";
 /** The detector needs both input dimensions to be multiples of this. */
 const INPUT_STRIDE = 32;
 /** Larger images are detected in bands, which bounds the memory that inference needs. */
-const MAX_BAND_PIXELS = 640_000;
-const BAND_OVERLAP = 32;
+const MAX_BAND_PIXELS = 480_000;
+const BAND_OVERLAP = 20;
 const CHANNEL_MEANS = [0.485, 0.456, 0.406];
 const CHANNEL_DEVIATIONS = [0.229, 0.224, 0.225];
 /** Contrast is stretched, but no further than this range, so that noise does not become text. */

@@ -1,3 +1,4 @@
+import { findMonths, findWeekdays } from "../grammar/calendar-names";
 import type { ExtractionHints } from "../sheet";
 
 /** What the reader expects to find on a sheet. */
@@ -8,6 +9,7 @@ export interface Lexicon {
   restoreSpelling(text: string): string;
 }
 
+const CALENDAR_NAME_PRIOR = 5;
 const SHORT_WORD_PRIOR = 8;
 /** A longer word is less likely to resemble an expected one by chance. */
 const LONG_WORD_PRIOR = 30;
@@ -54,6 +56,13 @@ export function createLexicon({ names, codes }: ExtractionHints): Lexicon {
   ];
   const wordKeys = new Set(nameWords.map(getComparisonKey));
   const isNameWord = (word: string) => wordKeys.has(getComparisonKey(word));
+  const getWordPrior = (word: string) => {
+    if (isNameWord(word))
+      return word.length >= MIN_LONG_WORD_LENGTH ? LONG_WORD_PRIOR : SHORT_WORD_PRIOR;
+    const isCalendarName =
+      word.length > 3 && (findMonths(word).length > 0 || findWeekdays(word) !== null);
+    return isCalendarName ? CALENDAR_NAME_PRIOR : 1;
+  };
   const codeKeys = new Set(codes.map(getComparisonKey));
   const corrections = nameWords.flatMap((word) => {
     const pattern = createMisreadingPattern(word);
@@ -62,13 +71,7 @@ export function createLexicon({ names, codes }: ExtractionHints): Lexicon {
   return {
     getPrior(text) {
       if (codeKeys.has(getComparisonKey(text))) return SHORT_WORD_PRIOR;
-      return (text.match(WORD) ?? [])
-        .filter(isNameWord)
-        .reduce(
-          (odds, word) =>
-            odds * (word.length >= MIN_LONG_WORD_LENGTH ? LONG_WORD_PRIOR : SHORT_WORD_PRIOR),
-          1,
-        );
+      return (text.match(WORD) ?? []).reduce((odds, word) => odds * getWordPrior(word), 1);
     },
     restoreSpelling: (text) =>
       corrections.reduce(

@@ -28,7 +28,7 @@ function resolveBars({ text, probability }: Hypothesis): Hypothesis[] {
 function cleanText(text: string): string {
   return text
     .replace(/\s+|(?<=[,;])(?=\p{L})/gu, " ")
-    .replace(/^[\s.,:;'"]*(\p{Lu}\d?)[\s.,:;'"]*$/u, "$1")
+    .replace(/^[\s.,:;'"]*(\p{Lu}[\d.]?)[\s.,:;'"]*$/u, "$1")
     .replace(/(?<![\p{L}\d])[\dbq]+(?: ?[-:./] ?[\dbq]+)*(?![\p{L}\d])/gu, (token) =>
       /\d/.test(token) ? token.replaceAll("b", "6").replaceAll("q", "9") : token,
     )

@@ -142,10 +142,12 @@ function listCandidateSpans(cell: GridCell, axes: Axes, direction: keyof Axes): 
   // Glare and fills hide rules too, so a missing rule alone does not make a merged cell.
   const isCentered =
     Math.abs(getMidpoint(getBandExtent(axis, open)) - getMidpoint(text)) < 0.6 * TEXT_HEIGHT;
+  // A wrong span would copy a shift to other days or people, so times need more evidence.
+  const hasTime = cell.boxes.some(isTime);
   const isHeading =
-    cell[crossDirection].start < HEADING_BAND_COUNT && open.start === cell[direction].start;
-  // A wrong span would copy a shift to other days or people.
-  const isShift = cell[crossDirection].start >= HEADING_BAND_COUNT && cell.boxes.some(isTime);
+    cell[crossDirection].start < (hasTime ? 1 : HEADING_BAND_COUNT) &&
+    open.start === cell[direction].start;
+  const isShift = hasTime && cell[crossDirection].start >= HEADING_BAND_COUNT;
   const isMerged = getLength(open) > 1 && !isShift && (isCentered || isHeading);
   const covered = findCoveredRange(axis, text);
   const isUnruled = axis.separators

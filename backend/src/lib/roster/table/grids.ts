@@ -73,7 +73,7 @@ function findRuleNetworks({
   ];
   // Column rules alone never touch, but they start and end together.
   const areSiblings = (first: Rectangle, second: Rectangle) =>
-    getHeight(first) > 4 * TEXT_HEIGHT &&
+    Math.min(getHeight(first), getHeight(second)) > 4 * TEXT_HEIGHT &&
     Math.max(Math.abs(first.top - second.top), Math.abs(first.bottom - second.bottom)) <
       MAX_JUNCTION_GAP;
   return groupLinked(

@@ -10,7 +10,8 @@ import {
 } from "./geometry";
 import { TEXT_HEIGHT, type TextBox } from "./layout";
 import { comparePositions, getBandIndex, groupByBand, type Separator } from "./separators";
-import { getMedian, maxBy, sumBy } from "./statistics";
+import { getFraction, getMedian, maxBy, sumBy } from "./statistics";
+import { MAX_DASH_GAP, meetAtDash } from "./text-kinds";
 import { groupTextRows, type TextRow } from "./text-rows";
 
 // A gutter is a column boundary that only white space marks.
@@ -19,6 +20,7 @@ const SEARCH_STEP = TEXT_HEIGHT / 8;
 const CROSSING_VOTE = -1.5;
 /** Titles, section headings and notes run across columns without refuting them. */
 const LONE_CROSSING_VOTE = -0.25;
+const WEAK_VOTE = 0.3;
 const WORD_GAP_VOTE = 0.1;
 
 /** How much `row` supports a new boundary at `x`, given the `separators` found so far. */
@@ -35,8 +37,11 @@ function getVote({ boxes }: TextRow, x: number, separators: Separator[]): number
   if (!previous) return 0;
   if (getBandIndex(separators, getCenterX(previous)) !== getBandIndex(separators, getCenterX(next)))
     return 0;
-  // The detector sometimes splits a line at an ordinary space.
-  return next.left - previous.right < 0.7 * TEXT_HEIGHT ? 0.3 : 1;
+  // The detector sometimes splits a line at an ordinary space, and spaces beside a dash look wide.
+  const isSpace =
+    next.left - previous.right < (meetAtDash(previous, next) ? MAX_DASH_GAP : 0.7) * TEXT_HEIGHT;
+  const hasSpeck = [previous, next].some((box) => box.confidence < 0.5 && box.text.length < 3);
+  return isSpace || hasSpeck ? WEAK_VOTE : 1;
 }
 
 /** The contiguous rows with the highest sum of votes. */
@@ -121,18 +126,20 @@ export function addClearGutters(boxes: TextBox[], known: Separator[]): Separator
 /** Adds the boundaries that have no rule to the `ruled` columns. `rows` holds the boxes of each row. */
 export function addUnruledColumns(rows: TextBox[][], ruled: Separator[]): Separator[] {
   const boxes = rows.flat();
-  const widths = groupByBand(boxes, ruled, getCenterX).map((band) =>
-    Math.max(0, getWidth(getUnion(band))),
-  );
-  const typicalWidth = getMedian(widths.filter((width) => width > 0));
-  const wideColumnBoxes = boxes.filter(
-    (box) => widths[getBandIndex(ruled, getCenterX(box))]! > 1.7 * typicalWidth,
+  const bands = groupByBand(boxes, ruled, getCenterX).filter((band) => band.length > 0);
+  const typicalWidth = getMedian(bands.map(getUnion).map(getWidth));
+  // Apps draw each person's initials in an avatar beside the name.
+  const hasAvatars = (band: TextBox[]) =>
+    getFraction(band, ({ text }) => /^\W?\p{Lu}{2}\W?$/u.test(text)) > 0.2;
+  const divisibleBands = bands.filter(
+    (band, index) =>
+      getWidth(getUnion(band)) > 1.7 * typicalWidth || (index === 0 && hasAvatars(band)),
   );
   // Gaps inside multi-line cells, as between a name and a time in a calendar, are not columns.
   const lineGroups = rows.map(groupTextRows).filter((lines) => lines.length > 0);
   const singleLines = lineGroups.filter((lines) => lines.length === 1).flat();
   return addClearGutters(
-    wideColumnBoxes,
+    divisibleBands.flat(),
     addGutters(singleLines, ruled, Math.max(3, 0.4 * lineGroups.length)),
   );
 }

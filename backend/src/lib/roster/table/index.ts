@@ -23,7 +23,8 @@ import { TEXT_HEIGHT, type Layout, type Rules, type TextBox } from "./layout";
 import { findRowSeparators } from "./rows";
 import { dropEmptyMargins, groupByBand, type Separator } from "./separators";
 import { splitAcrossColumns } from "./split";
-import { groupConsecutive, groupLinked } from "./statistics";
+import { groupConsecutive } from "./statistics";
+import { MAX_DASH_GAP, meetAtDash } from "./text-kinds";
 import { groupTextRows } from "./text-rows";
 import { findUnruledBlocks } from "./unruled";
 
@@ -55,7 +56,9 @@ function joinBoxes(boxes: TextBox[], getRegion: RegionLocator): TextLine {
 function createLines(boxes: TextBox[], getRegion: RegionLocator): TextLine[] {
   const isContinuation = (previous: TextBox, box: TextBox) =>
     previous.isStruckOut === box.isStruckOut &&
-    box.left - previous.right <= MAX_JOINED_GAP * Math.max(getHeight(previous), getHeight(box));
+    box.left - previous.right <=
+      (meetAtDash(previous, box) ? MAX_DASH_GAP : MAX_JOINED_GAP) *
+        Math.max(getHeight(previous), getHeight(box));
   return groupTextRows(boxes)
     .flatMap((row) => groupConsecutive(row.boxes, isContinuation))
     .map((phrase) => joinBoxes(phrase, getRegion));
@@ -115,9 +118,13 @@ function groupBySide(boxes: TextBox[], areas: Rectangle[]): TextBox[][] {
     if (getCenterY(box) > area.bottom) return "below";
     return getCenterX(box) < getCenterX(area) ? "left" : "right";
   };
-  return groupLinked(boxes, (first, second) =>
-    areas.every((area) => getSide(first, area) === getSide(second, area)),
-  );
+  const groups = new Map<string, TextBox[]>();
+  for (const box of boxes) {
+    const sides = areas.map((area) => getSide(box, area)).join();
+    if (!groups.has(sides)) groups.set(sides, []);
+    groups.get(sides)!.push(box);
+  }
+  return [...groups.values()];
 }
 
 /** Specks and scratches read as punctuation; a printed dash or a scrawl is level with other text. */

@@ -1,3 +1,5 @@
+import type { Interval } from "./geometry";
+
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
@@ -49,24 +51,35 @@ export function groupConsecutive<Item>(
   return groups;
 }
 
-/** The connected components of the graph whose edges the symmetric `areLinked` defines. */
+/**
+ * The connected components of the graph whose edges the symmetric `areLinked` defines. Only items
+ * whose ranges overlap are compared.
+ */
 export function groupLinked<Item>(
   items: readonly Item[],
   areLinked: (first: Item, second: Item) => boolean,
+  getRange: (item: Item) => Interval = () => ({ start: 0, end: 0 }),
 ): Item[][] {
-  const unvisited = new Set(items);
+  interface Node extends Interval {
+    item: Item;
+    neighbors: Node[];
+  }
+  const nodes = items.map((item): Node => ({ ...getRange(item), item, neighbors: [] }));
+  let active: Node[] = [];
+  for (const node of nodes.toSorted((a, b) => a.start - b.start)) {
+    active = active.filter((other) => other.end >= node.start);
+    node.neighbors = active.filter((other) => areLinked(other.item, node.item));
+    for (const neighbor of node.neighbors) neighbor.neighbors.push(node);
+    active.push(node);
+  }
+  const unvisited = new Set(nodes);
   const groups: Item[][] = [];
   for (const seed of unvisited) {
     unvisited.delete(seed);
     const group = [seed];
-    for (const member of group) {
-      for (const candidate of unvisited) {
-        if (!areLinked(member, candidate)) continue;
-        unvisited.delete(candidate);
-        group.push(candidate);
-      }
-    }
-    groups.push(group);
+    for (const { neighbors } of group)
+      group.push(...neighbors.filter((node) => unvisited.delete(node)));
+    groups.push(group.map(({ item }) => item));
   }
   return groups;
 }

@@ -16,3 +16,9 @@ export const isTime = ({ text }: Text) =>
 /** True for a sentence; a list of names or times has more capitals and digits. */
 export const isProse = ({ text }: Text) =>
   text.length >= MIN_PROSE_LENGTH && text.replace(/[^\p{Lu}\d]/gu, "").length < 0.08 * text.length;
+
+/** In text heights: the widest gap between a dash and the time beside it. */
+export const MAX_DASH_GAP = 1.8;
+
+export const meetAtDash = (left: Text, right: Text) =>
+  /[-–]$/.test(left.text) || /^[-–]( |$)/.test(right.text);
