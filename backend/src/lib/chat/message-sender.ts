@@ -19,7 +19,8 @@ interface QueuedMessage {
  * Stores concurrent messages with one statement and one commit. A batch never waits for a team's
  * lock, so one team cannot delay another; a message that its batch did not handle is sent alone.
  */
-export function createMessageSender({ db, pool, clock, logger }: ServerContext): MessageSender {
+export function createMessageSender(context: ServerContext): MessageSender {
+  const { db, pool, lockQueue, clock, logger } = context;
   const queue = new BatchQueue<QueuedMessage>(logger, async (batch) => {
     const messages = batch.map(({ message }) => message);
     const statement = buildSendStatement(messages, clock.now(), { skipLockedTeams: true });
@@ -34,10 +35,13 @@ export function createMessageSender({ db, pool, clock, logger }: ServerContext):
     if (batch.length > 1) await sleep(BUSY_PAUSE_MS);
   });
 
-  async function sendAlone(message: NewMessage) {
-    const statement = buildSendStatement([message], clock.now());
-    const [row] = await queryPrepared<SendRow>(pool, "sendMessage", statement);
-    return row;
+  /** Waits its turn in this process, so that a locked team's senders cannot fill the pool. */
+  function sendAlone(message: NewMessage) {
+    return lockQueue.runExclusively(message.conversationId, async () => {
+      const statement = buildSendStatement([message], clock.now());
+      const [row] = await queryPrepared<SendRow>(pool, "sendMessage", statement);
+      return row;
+    });
   }
 
   return async (authorId, input) => {
