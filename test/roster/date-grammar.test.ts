@@ -50,6 +50,7 @@ describe("the first date of a grid", () => {
 
   it.each([
     ["Week of March 15, 2027", "Mon|Tue|Wed", "2027-03-15"],
+    ["Week of Mxrh 15, 2oz7", "Mon|Tue|Wed", "2027-03-15"],
     ["w/c 15th Mar", "Mon|Tue|Wed", "2027-03-15"],
     ["Week ending|21/03/2027", "Mon|Tue|Wed", "2027-03-15"],
     ["March 15-21", "Mon|Tue|Wed", "2027-03-15"],
@@ -61,6 +62,7 @@ describe("the first date of a grid", () => {
     ["Rota", "04/01|04/02|04/03", "2027-04-01"],
     ["Rota", "01/04|02/04|03/04", "2027-04-01"],
     ["Rota", "Mar 9|Mar 10|Mar 11", "2027-03-09"],
+    ["Turni", "Lun⏎15|Mar⏎16|Mer⏎17", "2027-03-15"],
     ["Turnos", "Mar 6|Mié 7|Jue 8", "2027-04-06"],
     ["Rooster", "ma 8-3|di 9-3|wo 10-3|do 11-3", "2027-03-08"],
     ["Schema", "27-03-08|27-03-09|27-03-10", "2027-03-08"],

@@ -212,6 +212,22 @@ describe("a sheet", () => {
     ]);
   });
 
+  it("learns no legend from the cells of its grid", () => {
+    const table = "Name|Mon 8|Tue 9|Wed 10|Thu 11\nAnna||T|9-5\nBen|T|||T";
+    expect(formatRows(readTable(table))).toEqual(["Anna 03-10 09:00-17:00"]);
+  });
+
+  it("does not take a person's row for a legend entry", () => {
+    const table = `${HEADER}\nAnna|T|9-5\nBen|||T`;
+    expect(formatRows(readTable(table))).toEqual(["Anna 03-09 09:00-17:00"]);
+  });
+
+  it("does not read a code and the balance beside it as a range", () => {
+    const legend = { R1: { start: "06:00", end: "14:00" } };
+    const { rows } = readTable(`${HEADER}|+/-\nAnna||R1|R1|-19.20\nBen|R1`, { legend });
+    expect(rows.map(({ start }) => start)).toEqual(["06:00", "06:00", "06:00"]);
+  });
+
   it("expands a range of weekdays", () => {
     expect(readTable("Anna: Mon-Wed 9-5, Sat 10-2").rows.map(({ date }) => date.slice(8))).toEqual([
       "08",

@@ -61,6 +61,9 @@ function buildDictionary() {
       });
     }
   }
+  // These prefixes of "Friday" mean a day off.
+  weekdays.delete("frei");
+  weekdays.delete("vrij");
   // Common abbreviations that Intl does not produce.
   addWeekday("weds", "en", 3);
   addWeekday("thurs", "en", 4);

@@ -28,7 +28,7 @@ const SEPARATOR_PATTERN = /^[\s,.()[\]'"/:|*_·-]+/;
 const FILLER_PATTERN =
   /^(?:de|del|of|the|le|el|den|dia|day|today|tomorrow|date|datum|fecha|feira|dé|dydd)$/i;
 const ORDINAL = String.raw`(?:(?:st|nd|rd|th|er|o|°)(?!\p{Ll}))?`;
-const NOT_A_TIME = String.raw`(?!\d|[:.,h/]\d|h\b|\s?[ap]\.?m\b|[ap]\b|\s?(?:-|to)\s?\d)`;
+const NOT_A_TIME = String.raw`(?!\d|[:.,hu/]\d|[hu]\b|\s?[ap]\.?m\b|[ap]\b|\s?(?:-|to|tot|till?|bis|do|[aà]s?|alle)\s?\d)`;
 const DAY_PATTERN = new RegExp(
   String.raw`^(\d{1,2})(?:(?= - \d[\d:.apm ]*-)|${NOT_A_TIME})${ORDINAL}`,
   "iu",

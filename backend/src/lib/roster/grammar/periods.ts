@@ -83,7 +83,9 @@ export function parsePeriod(title: string): Period | null {
 
   const words = text.match(/\p{L}{3,}/gu) ?? [];
   // Many three-letter words abbreviate a month in some language.
-  const monthWords = words.filter((word) => word.length > 3 || year || words.length <= 2);
+  const monthWords = words.filter(
+    (word) => word.length > 3 || year || (words.length <= 2 && !/^(?:out|set|ago)$/.test(word)),
+  );
   const months = monthWords.flatMap((word) => findMonths(year ? correctCalendarName(word) : word));
   const numericMonth = /(?<![\d/.])(\d{1,2})[/. -]20\d\d|20\d\d[/.-](\d{1,2})(?!\d)/.exec(text);
   const week = Number(WEEK_NUMBER_PATTERN.exec(text.replace(/\/20\d\d/, ""))?.[1]);
@@ -93,7 +95,12 @@ export function parsePeriod(title: string): Period | null {
   if (numericMonth)
     return { kind: "month", months: [Number(numericMonth[1] ?? numericMonth[2])], year };
   // The month of "Week of June 28, 2027" can be illegible while its day is not.
-  const day = Number(/(?<!\d)(\d{1,2}), ?20\d\d/.exec(text)?.[1]);
-  if (day >= 1 && day <= 31) return { kind: "start", readings: [{ day }] };
+  const [, dayBeforeYear, dayAfterLabel] =
+    /(?<!\d)(\d{1,2}), ?20\d\d|(?:week ?(?:of|[a-z]+ing)|w\/[ce])\D{0,12}(\d{1,2})(?!\d)/.exec(
+      text,
+    ) ?? [];
+  const day = Number(dayBeforeYear ?? dayAfterLabel);
+  if (day >= 1 && day <= 31)
+    return { kind: /ending|w\/e/.test(text) ? "end" : "start", readings: [{ day }] };
   return year ? { kind: "year", year } : null;
 }

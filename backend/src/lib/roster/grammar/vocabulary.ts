@@ -86,6 +86,8 @@ const FIELD_SETS: [Field, WordSet][] = [
 const MAX_HEADING_WORDS = 5;
 
 export function classifyField(heading: string): Field | null {
+  // "9h" and "9a" are times, although "H" and "A" alone are headings.
+  if (/^\d[\d:.,]* ?[ah]\d*$/i.test(heading)) return null;
   const words = splitWords(heading).filter(
     (word, index) => /\D/.test(word) && !(word === "id" && index > 0),
   );

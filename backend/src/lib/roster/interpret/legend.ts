@@ -15,6 +15,11 @@ interface Definition {
   isExplicit: boolean;
 }
 
+interface TableEntry {
+  run: Cell[];
+  definitions: Definition[];
+}
+
 const LEGEND_TITLE_PATTERN =
   /^(?:key|legend[ae]?|légende|leyenda|codes?|shifts?|shift (?:codes|times))\b\s*:?\s*/i;
 const MIN_LEGEND_CONFIDENCE = 0.45;
@@ -29,7 +34,7 @@ function listCodes(label: string): string[] {
   const parts = entry
     .replace(/^[^\p{L}\d]+/u, "")
     .replace(LEGEND_TITLE_PATTERN, (title) => (title.includes(":") ? "" : title))
-    .split(/[=:()[\]]|(?:^| )-|-(?: |$)/)
+    .split(/[=:·()[\]]|(?:^| )-|-(?: |$)/)
     .map((part) => part.trim())
     .filter(Boolean);
   const words = parts.join(" ").split(" ");
@@ -75,6 +80,8 @@ function markSuspect(definitions: Definition[], cells: Cell[]): Definition[] {
   return definitions;
 }
 
+const hasRange = ({ text }: Cell) => /\d.{0,4}-.?\d/.test(text);
+
 /** Splits a row at its empty cells. */
 function listRuns(row: Cell[]): Cell[][] {
   let runIndex = 0;
@@ -88,7 +95,6 @@ function listRuns(row: Cell[]): Cell[][] {
 
 /** Pairs each cell with the one below it where a row of distinct codes lies over a row of times. */
 function listStackedRuns(rows: Cell[][]): Cell[][] {
-  const hasRange = ({ text }: Cell) => /\d.{0,4}-.?\d/.test(text);
   return listPairs(rows)
     .filter(
       ([codes, times]) =>
@@ -99,6 +105,39 @@ function listStackedRuns(rows: Cell[][]): Cell[][] {
     )
     .filter(([codes]) => countDistinct(codes, ({ text }) => text) === codes.length)
     .flatMap((pair) => listGroups(pair.flat(), ({ column }) => column));
+}
+
+/** Joins cells so that no range spans two of them, except a start and an end. */
+function joinRun(run: Cell[]): string {
+  return run
+    .map(({ text }) => text)
+    .join(" · ")
+    .replace(/(\d:\d\d(?: ?[ap]m)?) · (?:- · )?(?=\d\d?:\d\d)/gi, "$1-");
+}
+
+/** An entry that shares its row with a grid must be in a column that holds only other entries. */
+function removeGridCells(entries: TableEntry[], rows: Map<number, Cell[]>): TableEntry[] {
+  const entryCells = new Set(entries.flatMap(({ run }) => run));
+  const isGridCell = (cell: Cell) =>
+    !entryCells.has(cell) && !LEGEND_TITLE_PATTERN.test(cell.text) && !/^\d+$|=/.test(cell.text);
+  const gridCells = [...rows.values()].flat().filter(isGridCell);
+  const gridCellsByRow = groupBy(gridCells, ({ row }) => row);
+  const shiftColumns = new Set(gridCells.filter(hasRange).map(({ column }) => column));
+  const entriesByColumn = groupBy(entries, ({ run }) => run[0]?.column);
+  return entries.filter(({ run }) => {
+    const [first] = run;
+    const firstGridColumn = first && gridCellsByRow.get(first.row)?.[0]?.column;
+    if (
+      !first ||
+      (firstGridColumn ?? Infinity) > first.column ||
+      run.some(({ text }) => text.includes("="))
+    )
+      return true;
+    return (
+      run.every(({ column }) => !shiftColumns.has(column)) &&
+      entriesByColumn.get(first.column)?.length !== 1
+    );
+  });
 }
 
 /**
@@ -114,29 +153,42 @@ function findTableEntries(cells: Cell[], usesByCode: Map<string, Cell[]>) {
       code.length <= MAX_SHORT_CODE_LENGTH || /\d/.test(code) || ROLE.covers(splitWords(code));
     const isOutsideRun = (use: Cell) =>
       !tableCells.has(use) ||
-      use.column !== (run.find(({ text }) => text === code) ?? run[0])?.column;
-    return resemblesCode && /\p{L}/u.test(code) && uses.slice(0, 50).some(isOutsideRun);
+      use.column !== (run.find(({ text }) => text.startsWith(code)) ?? run[0])?.column;
+    return (
+      resemblesCode &&
+      !DAY_OFF.equals(splitWords(code)) &&
+      /\p{L}/u.test(code) &&
+      uses.slice(0, 50).some(isOutsideRun)
+    );
   };
-  const rows = listGroups(cells, ({ row }) => row);
-  return [
-    ...rows.flatMap((row) => (row.length <= 2 ? [row] : listRuns(row))),
-    ...listStackedRuns(rows),
-  ].flatMap((run) => {
-    const text = run
-      .map((cell) => cell.text)
-      .join(" ")
-      .replace(/(\d:\d\d(?: ?[ap]m)?) (?=\d\d?:\d\d)/gi, "$1-");
-    const definitions = parseRun(text).filter(
+  const readEntry = (run: Cell[]): TableEntry[] => {
+    const candidates = parseRun(joinRun(run));
+    const definitions = candidates.filter(
       ({ code, isExplicit }) => isExplicit || isUsedAsCode(code, run),
     );
-    const entryCount = countDistinct(definitions, ({ ranges }) => ranges);
-    const startsWithEntry =
-      definitions[0]?.ranges === parseRun(text)[0]?.ranges ||
-      definitions.some(({ isExplicit }) => isExplicit);
-    return startsWithEntry && run.length <= MAX_ENTRY_CELLS * entryCount
-      ? { run, definitions }
-      : [];
-  });
+    // A person's row starts with a name, and an entry with its code or the name of its shift.
+    const [first] = run
+      .filter(({ text }) => !/^\d+$/.test(text))
+      .map(({ text }) => text.replace(LEGEND_TITLE_PATTERN, ""));
+    const startsWithEntry = definitions.some(
+      ({ code, isExplicit }) =>
+        isExplicit ||
+        !first ||
+        first.startsWith(code) ||
+        ROLE.covers(splitWords(first).slice(0, 1)),
+    );
+    const maxLength = MAX_ENTRY_CELLS * countDistinct(definitions, ({ ranges }) => ranges);
+    return startsWithEntry && run.length <= maxLength ? [{ run, definitions }] : [];
+  };
+
+  const rows = groupBy(cells, ({ row }) => row);
+  const entries = [...rows.values()]
+    .flatMap((row) => (row.length <= 2 ? [row] : listRuns(row)))
+    .flatMap(readEntry);
+  return [
+    ...removeGridCells(entries, rows),
+    ...listStackedRuns([...rows.values()]).flatMap(readEntry),
+  ];
 }
 
 /** Collects the printed legend of a document, and the table cells that it occupies. */

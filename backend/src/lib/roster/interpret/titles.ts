@@ -109,12 +109,15 @@ export function createTitleReader(lexicon: Lexicon) {
     },
 
     /** Call in reading order: a title describes the first block below it, and later ones weakly. */
-    listPeriods(page: Page, cells: Cell[], { block, shifts, unread }: BoundBlock) {
+    listPeriods(page: Page, cells: Cell[], { block, shifts, unread, people }: BoundBlock) {
+      // A column headed "April" can be a person's.
+      const names = new Set(people.map(({ text }) => text));
+      const titleCells = block.titleCells.filter(({ text }) => !names.has(text));
       const captions = listCaptionsAbove(page, block).filter((cell) => !usedTitles.has(cell));
       const ownTitles = [
         ...(usedTitles.has(page) ? [] : [getTabTitle(page)]),
         ...captions.map((cell) => toTitle(cell)),
-        ...listTitles(block.titleCells),
+        ...listTitles(titleCells),
       ];
       if (shifts.length + unread.length > 0) {
         for (const title of [page, ...captions]) usedTitles.add(title);

@@ -92,7 +92,7 @@ function isPersonalSchedule(
   const times = entries.filter(isDefiniteTime);
   const shiftCount = sumBy(times, ({ kind }) => (kind === "range" ? 1 : 0.5));
   const dayCount = countDistinct(times, ({ day }) => day);
-  if (names.length <= shiftCount / 2 && names.every(({ text }) => /^\p{Ll}/u.test(text)))
+  if (names.every((name) => /^\p{Ll}/u.test(name.text) && !name.line.text.startsWith(name.text)))
     return true;
   if (shiftCount > (hasTitleName ? 2 : 1.3) * dayCount || getShare(names, startsTimedLine) > 0.5)
     return false;
@@ -122,8 +122,7 @@ export function markPeople(
   // So does a path such as "Store 12/Grocery/Cashier".
   const isAnnotation = (entry: Entry) =>
     !isMemberName(entry) &&
-    ((linesWithNames.get(entry.line)?.[0] !== entry &&
-      entry.line.text.includes(`(${entry.text}`)) ||
+    ((linesWithNames.get(entry.line)?.length !== 1 && entry.line.text.includes(`(${entry.text}`)) ||
       (/\S\/.+\/\S/.test(entry.line.text) &&
         classifier.tokenize(entry.line.text).some(({ kind }) => kind === "role")));
   const people = new Set(

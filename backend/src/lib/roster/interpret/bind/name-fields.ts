@@ -69,8 +69,11 @@ export function readNameFields(entries: Entry[], block: Block, classifier: Class
     if (cells.length === 1 && listsSeveralPeople(first.cell, isSurnameFirst, classifier)) continue;
 
     const cell = mergeNameCells(first.cell, cells, classifier);
-    const isBlankOrTotal = first.kind === "dayOff" || classifier.findField(cell.text) === "hours";
-    const text = readPersonName(cell, classifier)?.text ?? (isBlankOrTotal ? "" : cell.text);
+    const isBlankOrFooter =
+      first.kind === "dayOff" ||
+      /\d:\d\d/.test(cell.text) ||
+      classifier.findField(cell.text) === "hours";
+    const text = readPersonName(cell, classifier)?.text ?? (isBlankOrFooter ? "" : cell.text);
     for (const entry of record) replacements.set(entry, []);
     if (!text) continue;
     replacements.set(first, [

@@ -98,18 +98,27 @@ function pairWithPrevious(items: Item[], pairs: Pair[], unpaired: Item[], block:
   const labels = block.days.flatMap(({ label }) => label ?? []);
   const isSortedByDate = labels.every(hasDay) && listDaySteps(labels).every((step) => step <= 14);
   let previous: Pair | undefined;
+  let previousName: Entry | undefined;
   return items.flatMap((item): Pair[] => {
     const { entry, rangeEntry } = item;
-    if (!unpairedItems.has(item))
-      previous = pairsByEntry.get(entry) ?? (entry.kind === "name" ? undefined : previous);
-    if (!previous || !unpairedItems.has(item)) return [];
-    const isSameDay = previous.rangeEntry.entry.day === entry.day;
-    const isSameCell = previous.name.cell === entry.cell;
-    if (rangeEntry && (isSameCell || (!repeatsNames && (isSameDay || isGroupedByPerson)))) {
-      // An empty cell in a name column is an open shift, unless the list is grouped by person.
-      if (previous.name.heading.field === "name" && (!isConvention || isSortedByDate)) return [];
-      return [{ name: previous.name, rangeEntry, isCertain: isConvention || isSameCell }];
+    const pair = pairsByEntry.get(entry);
+    previousName = pair?.name ?? (entry.kind === "name" ? entry : previousName);
+    if (!unpairedItems.has(item)) {
+      previous = pair ?? (entry.kind === "name" ? undefined : previous);
+      return [];
     }
+    if (rangeEntry && previousName) {
+      const isSameCell = previousName.cell === entry.cell;
+      const continuesPerson =
+        !repeatsNames && (previousName.day === entry.day || isGroupedByPerson);
+      // An empty cell in a name column is an open shift, unless the list is grouped by person.
+      const isOpenShift =
+        previousName.heading.field === "name" && (!isConvention || isSortedByDate);
+      if (isOpenShift || pairs.length === 0 || !(isSameCell || continuesPerson)) return [];
+      return [{ name: previousName, rangeEntry, isCertain: isConvention || isSameCell }];
+    }
+    if (!previous) return [];
+    const isSameDay = previous.rangeEntry.entry.day === entry.day;
     const hasTimeColumn =
       previous.rangeEntry.entry.cell.row < previous.name.cell.row && block.isTransposed;
     const isSameColumn = entry.kind === "name" && previous.name.cell.row === entry.cell.row;

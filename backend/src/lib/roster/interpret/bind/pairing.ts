@@ -148,7 +148,7 @@ export function pairItems(items: Item[], block: Block): { pairs: Pair[]; unpaire
   const isGroupedByPerson =
     block.isTransposed && getShare(timedDays, (day) => listRuns(day, isNameFirst).length > 0) < 0.6;
   if (isGroupedByPerson) {
-    if (pairs.length < timedDays.length / 4) pairScopes([[...unpaired]]);
+    if (countWhere([...unpaired], isName) > pairs.length) pairScopes([[...unpaired]]);
   } else {
     pairScopes(listDayScopes((entry) => getPageColumn(block, entry.cell)));
     pairScopes(listDayScopes(() => null));

@@ -55,7 +55,12 @@ function pairByField(entries: Entry[]): [TimeEntry, Entry?][] {
       const pair: [TimeEntry, Entry?] = [entry];
       pairs.push(pair);
       openPairs.push(pair);
-    } else if (entry.heading.field === "end" && (isTime(entry) || isOpenEnd(entry))) {
+    } else if (
+      entry.heading.field === "end" &&
+      (isTime(entry) ||
+        isOpenEnd(entry) ||
+        (entry.kind === "name" && entry.text === entry.cell.text))
+    ) {
       const aligned = openPairs.filter(
         ([{ cell }]) => cell.row === entry.cell.row || cell.column === entry.cell.column,
       );

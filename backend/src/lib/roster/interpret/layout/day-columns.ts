@@ -61,7 +61,8 @@ function scoreLabels(labels: LabeledCell[]): number {
   }
   const isSeries =
     countDistinct(labels, ({ cell }) => cell.text) > 3 &&
-    getShare(steps, (step) => step === 1) >= 0.7;
+    getShare(steps, (step) => step === 1) >=
+      (getShare(labels, ({ cell }) => /^\p{L}{2}\.?$/u.test(cell.text)) > 0.8 ? 0.4 : 0.7);
   return isSeries ? labels.length / 8 : 0;
 }
 

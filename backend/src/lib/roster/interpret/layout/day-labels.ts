@@ -76,14 +76,17 @@ export function joinSplitDates(cells: Cell[]): Cell[] {
   const joined: Cell[] = [];
   for (const cell of cells) {
     const previous = joined.at(-1);
-    const firstLine = cell.lines[0]?.text ?? "";
-    const text = `${previous?.text} ${firstLine}`;
+    // Later lines can be a note, but a number on the next line belongs to the date.
+    const dateText = /^\d/.test(cell.lines[1]?.text ?? "")
+      ? cell.text
+      : (cell.lines[0]?.text ?? "");
+    const text = `${previous?.text} ${dateText}`;
     // A bare number before a weekday can be a row number.
     const isCandidate =
       previous?.columnEnd === cell.column &&
       text.length <= 30 &&
       /^\p{L}{2}|^\d+\D+[\p{L}\d]/u.test(previous.text) &&
-      /^(?!\p{L}\d)[\p{L}\d][^:]*$/u.test(firstLine);
+      /^(?!\p{L}\d)[\p{L}\d][^:]*$/u.test(dateText);
     const date = isCandidate ? parseLeadingDate(text) : null;
     if (previous && date?.weekdays && !date.rest) {
       joined[joined.length - 1] = replaceLines({ ...previous, columnEnd: cell.columnEnd }, [
@@ -155,6 +158,16 @@ function toLabels(entries: ReturnType<ReturnType<typeof createCellParser>>): Lab
   });
 }
 
+/** True for "Ma 7-2, Wo 9-2, Do 10-2", and false for "Mon 7-2, Wed 7-2, Thu 9-5". */
+function advancesWithWeekdays(labels: DayLabel[]): boolean {
+  const pairs = listPairs(labels).filter(
+    ([first, second]) => first.weekdayMask !== second.weekdayMask,
+  );
+  const agrees = ([first, second]: [DayLabel, DayLabel]) =>
+    getDayStep(first, second) === getDayStep({ ...first, readings: [] }, second);
+  return pairs.length >= MIN_TIME_LIKE_STEPS && getShare(pairs, agrees) >= 0.7;
+}
+
 export function createLabelReader(): LabelReader {
   const parseStrictly = createCellParser(false);
   const parseLeniently = createCellParser(true);
@@ -167,6 +180,8 @@ export function createLabelReader(): LabelReader {
     const steps = listDaySteps(lenientLabels.filter(hasMonth));
     const isSeries =
       steps.length >= MIN_TIME_LIKE_STEPS && getShare(steps, (step) => step === 1) >= 0.8;
-    return isSeries || hasDateHeading ? lenientLabels : labels;
+    return isSeries || hasDateHeading || advancesWithWeekdays(lenientLabels.filter(hasMonth))
+      ? lenientLabels
+      : labels;
   };
 }

@@ -1,5 +1,6 @@
 import { resolveWeekdayMasks } from "../../grammar/calendar-names";
 import { parseLeadingDate, type PrintedDate } from "../../grammar/dates";
+import { isPrintStamp } from "../../grammar/periods";
 import { MAX_PARSED_LINE_LENGTH } from "../../limits";
 import type { TextLine } from "../../sheet";
 import { listGroups } from "../collections";
@@ -62,7 +63,7 @@ export function tabulateProse(cells: Cell[], lexicon: Lexicon): Cell[] {
     },
   );
   const records = lines
-    .filter(({ line }) => line.text.length <= MAX_PARSED_LINE_LENGTH)
+    .filter(({ line }) => line.text.length <= MAX_PARSED_LINE_LENGTH && !isPrintStamp(line.text))
     .map((record) => ({ ...record, mentions: findDateMentions(record.line.text, lexicon) }));
   const allMentions = records.flatMap(({ mentions }) => mentions);
   const masks = resolveWeekdayMasks(allMentions.map(({ date }) => date.weekdays));

@@ -2,7 +2,15 @@ import { getNameKey } from "@rotapin/core/names/normalize";
 import { shiftWeekdayMask } from "../../grammar/calendar-names";
 import { type DateOrder, getDateParts } from "../../grammar/dates";
 import type { BoundBlock } from "../bind/draft";
-import { countDistinct, getShare, listGroups, listPairs, maxBy, sumBy } from "../collections";
+import {
+  countDistinct,
+  countWhere,
+  getShare,
+  listGroups,
+  listPairs,
+  maxBy,
+  sumBy,
+} from "../collections";
 import type { Day, DayLabel } from "../layout/block";
 import { getDayStep, hasDay, hasMonth } from "../layout/day-labels";
 import type { ResolvedDay } from "./date-certainty";
@@ -70,9 +78,20 @@ function measureWeekdays(run: Run): { offsets: number[]; firstWeekday: number } 
     (group) => countDistinct(group, ([, { day }]) => offsetsByDay.get(day)) === 1,
   );
   if (!run.isList || !isOneWeek || (offsets.at(-1) ?? 0) < 7) return { offsets, firstWeekday };
-  const weekStart = firstWeekday === 0 ? 0 : 1;
+  // The week starts on the day that puts each person's shifts in order.
+  const getWeekOffset = (offset: number, weekStart: number) =>
+    (offset + firstWeekday + 7 - weekStart) % 7;
+  const countInversions = (weekStart: number) =>
+    countWhere(listPairs(run.shifts), (pair) => {
+      const [first = 0, second = 0] = pair.map(({ day }) =>
+        getWeekOffset(offsetsByDay.get(day) ?? 0, weekStart),
+      );
+      return pair[0].person?.text === pair[1].person?.text && second < first;
+    });
+  const weekStart =
+    maxBy([1, 0, firstWeekday, 6, 5, 4, 3, 2], (weekday) => -countInversions(weekday)) ?? 1;
   return {
-    offsets: offsets.map((offset) => (offset + firstWeekday - weekStart) % 7),
+    offsets: offsets.map((offset) => getWeekOffset(offset, weekStart)),
     firstWeekday: weekStart,
   };
 }
