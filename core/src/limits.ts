@@ -5,6 +5,7 @@ export const MAX_NOTES_LENGTH = 500;
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_SHIFT_HOURS = 24;
 export const MAX_SHIFT_RANGE_DAYS = 400;
+export const MAX_SHIFTS_PER_RANGE = 50_000;
 export const MAX_SHIFTS_PER_BATCH = 5000;
 export const MAX_TEAM_MEMBERS = 1000;
 export const MAX_TEAMS_PER_USER = 50;

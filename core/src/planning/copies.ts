@@ -1,7 +1,8 @@
 import { groupBy } from "../collections";
 import type { CopySummary, CopyWeekInput } from "../schemas/planning";
 import type { Shift, ShiftState } from "../schemas/shifts";
-import { createZoneConverter, type ZoneConverter } from "../shifts/zone-converter";
+import { resolveShiftInterval } from "../shifts/wall-time";
+import { toWallInterval } from "../time/zones";
 import { addDays, countDaysBetween } from "../time/calendar";
 import { getDurationMs, HOUR_MS } from "../time/intervals";
 
@@ -34,16 +35,15 @@ export function listWeekCopyRequests(
   weeks: Pick<CopyWeekInput, "sourceWeekStart" | "targetWeekStart">,
   timeZone: string,
 ): CopyRequest[] {
-  const converter = createZoneConverter(timeZone);
   return shifts.flatMap((source) => {
-    const dayIndex = countDaysBetween(weeks.sourceWeekStart, converter.toWallInterval(source).date);
+    const dayIndex = countDaysBetween(weeks.sourceWeekStart, toWallInterval(source, timeZone).date);
     const isInWeek = dayIndex >= 0 && dayIndex < 7;
     return isInWeek ? { source, date: addDays(weeks.targetWeekStart, dayIndex) } : [];
   });
 }
 
-function resolveCopyInterval({ source, date }: CopyRequest, converter: ZoneConverter) {
-  const interval = converter.resolveInterval({ ...converter.toWallInterval(source), date });
+function resolveCopyInterval({ source, date }: CopyRequest, timeZone: string) {
+  const interval = resolveShiftInterval({ ...toWallInterval(source, timeZone), date }, timeZone);
   const sourceDurationMs = getDurationMs(source);
   if (Math.abs(getDurationMs(interval) - sourceDurationMs) <= MAX_CLOCK_CHANGE_MS) return interval;
   // Two clock times cannot describe this source: 24 hours across a clock change read 09:00–10:00.
@@ -62,11 +62,10 @@ function getIdentityKey({ assigneeId, printedName, roleLabel, start, end }: Shif
  * copy, so repeating a copy creates nothing while two identical open shifts remain two.
  */
 export function planShiftCopies(requests: CopyRequest[], target: CopyTarget): ShiftCopy[] {
-  const converter = createZoneConverter(target.timeZone);
   const unmatchedShifts = groupBy(target.existingShifts, getIdentityKey);
   return requests.map((request) => {
     const { assigneeId, roleLabel, notes, printedName } = request.source;
-    const { isAdjusted, ...interval } = resolveCopyInterval(request, converter);
+    const { isAdjusted, ...interval } = resolveCopyInterval(request, target.timeZone);
     const state = {
       ...interval,
       assigneeId: assigneeId && target.activeMemberIds.has(assigneeId) ? assigneeId : null,

@@ -1,7 +1,6 @@
 import { groupBy } from "../collections";
 import type { TimeOff } from "../schemas/planning";
 import type { Team } from "../schemas/teams";
-import { createZoneConverter } from "../shifts/zone-converter";
 import { getWeekStart } from "../time/calendar";
 import { getDurationMs, HOUR_MS, isOverlapping, type Interval } from "../time/intervals";
 import { toWallTime } from "../time/zones";
@@ -99,7 +98,6 @@ function findLongWeeks({ shifts, candidates, rules, getStartDate }: PersonSchedu
 /** The problems that involve a candidate, the most serious kind first. It runs in O(n log n). */
 export function findScheduleWarnings(input: WarningInput): ScheduleWarning[] {
   const { candidates, storedShifts, timeOff, rules } = input;
-  const converter = createZoneConverter(rules.timezone);
   const replacedIds = new Set(candidates.flatMap(({ id }) => id ?? []));
   const keptShifts = storedShifts.filter(({ id }) => !id || !replacedIds.has(id));
   const keptShiftsByAssignee = groupBy(keptShifts, ({ assigneeId }) => assigneeId);
@@ -113,7 +111,7 @@ export function findScheduleWarnings(input: WarningInput): ScheduleWarning[] {
       candidates: new Set(ownCandidates),
       timeOff: timeOffByUser.get(assigneeId) ?? [],
       rules,
-      getStartDate: (shift) => converter.toWallInterval(shift).date,
+      getStartDate: (shift) => toWallTime(shift.start, rules.timezone).date,
     });
   }
   return [findOverlaps, findTimeOffConflicts, findShortRests, findLongWeeks].flatMap(

@@ -1,6 +1,7 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { MINUTE_MS, type Interval } from "./intervals";
+import { memoizeConversion } from "./memoize";
 import { toWallInterval, toWallTime } from "./zones";
 
 /** The team's time zone and the viewer's clock format. */
@@ -20,10 +21,14 @@ export function formatWallTimeRange(start: string, end: string, uses24HourClock:
   return `${formatWallTime(start, uses24HourClock)} – ${formatWallTime(end, uses24HourClock)}`;
 }
 
+// Noon exists on every day in the device's zone; midnight does not.
+const applyDatePattern = memoizeConversion((date: string, pattern: string) =>
+  format(parseISO(`${date}T12:00`), pattern),
+);
+
 /** Formats YYYY-MM-DD with a date-fns pattern; the default gives "Tue 9 Mar". */
 export function formatDate(date: string, pattern = "EEE d MMM"): string {
-  // Noon exists on every day in the device's zone; midnight does not.
-  return format(parseISO(`${date}T12:00`), pattern);
+  return applyDatePattern(date, pattern);
 }
 
 export function formatTime(instant: string | Date, display: TimeDisplay): string {

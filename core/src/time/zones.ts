@@ -1,6 +1,7 @@
 import { Temporal } from "temporal-polyfill";
 import { addDays } from "./calendar";
 import type { Interval } from "./intervals";
+import { memoizeConversion } from "./memoize";
 import { getSupportedZoneName } from "./zone-aliases";
 
 // Every conversion between instants and wall-clock time is in this module. It uses Temporal because
@@ -31,20 +32,29 @@ export function isValidTimeZone(timeZone: string): boolean {
   }
 }
 
-export function toWallTime(instant: string | Date, timeZone: string): WallTime {
-  const dateTime = Temporal.Instant.fromEpochMilliseconds(new Date(instant).getTime())
+// Temporal's conversions are slow, and a schedule repeats the same few times in every row.
+const convertToWallTime = memoizeConversion((epochMs: number, timeZone: string) =>
+  Temporal.Instant.fromEpochMilliseconds(epochMs)
     .toZonedDateTimeISO(getSupportedZoneName(timeZone))
     .toPlainDateTime()
-    .toString();
+    .toString(),
+);
+
+const convertToInstant = memoizeConversion((dateTime: string, timeZone: string) => {
+  const zoned = Temporal.PlainDateTime.from(dateTime).toZonedDateTime(
+    getSupportedZoneName(timeZone),
+  );
+  return new Date(zoned.epochMilliseconds).toISOString();
+});
+
+export function toWallTime(instant: string | Date, timeZone: string): WallTime {
+  const dateTime = convertToWallTime(new Date(instant).getTime(), timeZone);
   return { date: dateTime.slice(0, 10), time: dateTime.slice(11, 16) };
 }
 
 /** A repeated time resolves to its first occurrence; a skipped time moves forward by the gap. */
 export function toInstant({ date, time }: WallTime, timeZone: string): string {
-  const zoned = Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(
-    getSupportedZoneName(timeZone),
-  );
-  return new Date(zoned.epochMilliseconds).toISOString();
+  return convertToInstant(`${date}T${time}`, timeZone);
 }
 
 export function toWallInterval(interval: Interval, timeZone: string): WallInterval {

@@ -3,7 +3,6 @@ import {
   type ImportJob,
   type ImportSummary,
 } from "@rotapin/core/schemas/imports";
-import { createZoneConverter } from "@rotapin/core/shifts/zone-converter";
 import type { UserContext } from "../../context";
 import type { DatabaseClient } from "../database/client";
 import { assertAdmin, requireMember } from "../teams/access";
@@ -22,7 +21,7 @@ async function loadRows(db: DatabaseClient, { teamId, status }: ImportRecord, dr
   const team = await db.team.findUniqueOrThrow({ where: { id: teamId } });
   if (status === "ready") return buildReview({ db, team }, draft);
   const memory = await loadTeamMemory(db, teamId);
-  const { rows } = resolveDraft(draft, memory, createZoneConverter(team.timezone));
+  const { rows } = resolveDraft(draft, memory, team.timezone);
   return { rows, review: null };
 }
 

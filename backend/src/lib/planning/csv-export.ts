@@ -1,11 +1,11 @@
 import { getDateRangeInterval } from "@rotapin/core/planning/date-ranges";
 import { MAX_EXPORTED_SHIFTS } from "@rotapin/core/planning/limits";
 import type { ExportFilter, ScheduleExport } from "@rotapin/core/schemas/planning";
-import { createZoneConverter } from "@rotapin/core/shifts/zone-converter";
+import { toWallInterval } from "@rotapin/core/time/zones";
 import Papa from "papaparse";
 import type { UserContext } from "../../context";
-import { ValidationError } from "../errors";
 import type { RateLimit } from "../rate-limiter";
+import { TooManyShiftsError } from "../shifts/queries";
 import { getTeam } from "../teams/queries";
 
 const COLUMN_NAMES = ["Name", "Date", "Start", "End", "Role", "Notes"];
@@ -34,8 +34,7 @@ export async function exportSchedule(
     start: { gte: period.start, lt: period.end },
   };
   if ((await db.shift.count({ where })) > MAX_EXPORTED_SHIFTS) {
-    const limit = MAX_EXPORTED_SHIFTS.toLocaleString("en-US");
-    throw new ValidationError(`These days have more than ${limit} shifts. Choose fewer days.`);
+    throw new TooManyShiftsError(MAX_EXPORTED_SHIFTS);
   }
   const shifts = await db.shift.findMany({
     where,
@@ -50,10 +49,9 @@ export async function exportSchedule(
     orderBy: [{ start: "asc" }, { end: "asc" }, { id: "asc" }],
   });
 
-  const converter = createZoneConverter(timezone);
   const rows = shifts.map((shift) => {
     const interval = { start: shift.start.toISOString(), end: shift.end.toISOString() };
-    const { date, start, end } = converter.toWallInterval(interval);
+    const { date, start, end } = toWallInterval(interval, timezone);
     const name = shift.assignee?.name ?? shift.printedName;
     return [name, date, start, end, shift.roleLabel, shift.notes];
   });

@@ -1,10 +1,10 @@
-import { MAX_SHIFT_HOURS } from "@rotapin/core/limits";
+import { MAX_SHIFT_HOURS, MAX_SHIFTS_PER_RANGE } from "@rotapin/core/limits";
 import type { Shift, ShiftRange } from "@rotapin/core/schemas/shifts";
 import { DAY_MS, HOUR_MS } from "@rotapin/core/time/intervals";
 import type { UserContext } from "../../context";
 import { Prisma } from "../../generated/prisma/client";
 import { queryPrepared, type DatabaseClient } from "../database/client";
-import { ForbiddenError, NotFoundError } from "../errors";
+import { ForbiddenError, NotFoundError, ValidationError } from "../errors";
 import { requireMember } from "../teams/access";
 
 const ROLE_LABEL_LOOKBACK_DAYS = 90;
@@ -14,15 +14,29 @@ const INSTANT_COLUMNS = ["start", "end", "changedAt", "deletedAt", "updatedAt"]
   .map((name) => `to_char(shift."${name}", 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "${name}"`)
   .join(", ");
 
-/** The only shift serializer: a query whose single `json` value is the text of a `Shift[]`. */
-function buildShiftsQuery(condition: Prisma.Sql): Prisma.Sql {
+export class TooManyShiftsError extends ValidationError {
+  constructor(maxCount: number) {
+    const limit = maxCount.toLocaleString("en-US");
+    super(`These days have more than ${limit} shifts. Choose fewer days.`);
+  }
+}
+
+interface ShiftsRow {
+  /** The text of a `Shift[]`, or null if more than the query's `maxCount` shifts match. */
+  json: string | null;
+}
+
+/** The only shift serializer: a query that returns one `ShiftsRow`. */
+function buildShiftsQuery(condition: Prisma.Sql, maxCount?: number): Prisma.Sql {
+  const limit = Prisma.raw(maxCount === undefined ? "NULL" : String(maxCount + 1));
   return Prisma.sql`
-    SELECT coalesce(json_agg(record), '[]')::text AS json FROM (
+    SELECT CASE WHEN count(*) = ${limit} THEN NULL ELSE coalesce(json_agg(record), '[]')::text END AS json
+    FROM (
       SELECT shift.id, "teamId", "assigneeId", assignee.name AS "assigneeName", "roleLabel", notes,
         "printedName", source, "importJobId", version, ${Prisma.raw(INSTANT_COLUMNS)}
       FROM "Shift" shift LEFT JOIN "User" assignee ON assignee.id = "assigneeId"
       WHERE ${condition}
-      ORDER BY shift.start, shift."end", shift.id
+      ORDER BY shift.start, shift."end", shift.id LIMIT ${limit}
     ) record`;
 }
 
@@ -34,9 +48,18 @@ function buildRangeCondition({ from, to }: ShiftRange): Prisma.Sql {
     AND shift.start > ${earliestStart}::timestamptz AND shift.start < ${to}::timestamptz`;
 }
 
-async function queryShifts(db: DatabaseClient, condition: Prisma.Sql): Promise<Shift[]> {
-  const [{ json }] = await db.$queryRaw<[{ json: string }]>(buildShiftsQuery(condition));
-  return JSON.parse(json);
+function getShiftsJson({ json }: ShiftsRow): string {
+  if (json === null) throw new TooManyShiftsError(MAX_SHIFTS_PER_RANGE);
+  return json;
+}
+
+async function queryShifts(
+  db: DatabaseClient,
+  condition: Prisma.Sql,
+  maxCount?: number,
+): Promise<Shift[]> {
+  const [row] = await db.$queryRaw<[ShiftsRow]>(buildShiftsQuery(condition, maxCount));
+  return JSON.parse(getShiftsJson(row));
 }
 
 /** Includes deleted shifts and shifts of any team; the caller authorizes. */
@@ -49,7 +72,11 @@ export function findShiftsInRange(
   teamId: string,
   range: ShiftRange,
 ): Promise<Shift[]> {
-  return queryShifts(db, Prisma.sql`"teamId" = ${teamId}::uuid AND ${buildRangeCondition(range)}`);
+  return queryShifts(
+    db,
+    Prisma.sql`"teamId" = ${teamId}::uuid AND ${buildRangeCondition(range)}`,
+    MAX_SHIFTS_PER_RANGE,
+  );
 }
 
 export function findFutureShifts(
@@ -72,15 +99,15 @@ export async function getTeamShiftsJson(
   range: ShiftRange,
 ): Promise<string> {
   const condition = Prisma.sql`shift."teamId" = ${teamId}::uuid AND ${buildRangeCondition(range)}`;
-  const [row] = await queryPrepared<{ json: string }>(
+  const [row] = await queryPrepared<ShiftsRow>(
     pool,
     "getTeamShiftsJson",
     Prisma.sql`
-      SELECT (${buildShiftsQuery(condition)}) AS json FROM "Membership"
+      SELECT (${buildShiftsQuery(condition, MAX_SHIFTS_PER_RANGE)}) AS json FROM "Membership"
       WHERE "teamId" = ${teamId}::uuid AND "userId" = ${userId}::uuid AND status = 'active'`,
   );
   if (!row) throw new ForbiddenError("NOT_A_MEMBER");
-  return row.json;
+  return getShiftsJson(row);
 }
 
 /** The user's own shifts across all of their current teams. */
@@ -91,6 +118,7 @@ export function listOwnShifts({ db, userId }: UserContext, range: ShiftRange): P
       "assigneeId" = ${userId}::uuid AND ${buildRangeCondition(range)} AND "teamId" IN (
         SELECT "teamId" FROM "Membership" WHERE "userId" = ${userId}::uuid AND status = 'active'
       )`,
+    MAX_SHIFTS_PER_RANGE,
   );
 }
 

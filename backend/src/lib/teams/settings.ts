@@ -1,5 +1,6 @@
 import type { Team, TimeZonePreview, UpdateTeamInput } from "@rotapin/core/schemas/teams";
-import { createZoneConverter } from "@rotapin/core/shifts/zone-converter";
+import { resolveShiftInterval } from "@rotapin/core/shifts/wall-time";
+import { toWallInterval } from "@rotapin/core/time/zones";
 import type { UserContext } from "../../context";
 import type { DatabaseClient } from "../database/client";
 import { emitEvent } from "../events/emit";
@@ -18,10 +19,9 @@ async function planTimeZoneChange(
   now: Date,
 ) {
   const shifts = await findFutureShifts(db, { teamId: team.id }, now);
-  const oldZone = createZoneConverter(team.timezone);
-  const newZone = createZoneConverter(newTimeZone);
   return shifts.flatMap((shift) => {
-    const { isAdjusted, ...interval } = newZone.resolveInterval(oldZone.toWallInterval(shift));
+    const wallInterval = toWallInterval(shift, team.timezone);
+    const { isAdjusted, ...interval } = resolveShiftInterval(wallInterval, newTimeZone);
     const isUnchanged = interval.start === shift.start && interval.end === shift.end;
     return isUnchanged ? [] : [{ id: shift.id, version: shift.version, interval, isAdjusted }];
   });

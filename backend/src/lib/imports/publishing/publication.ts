@@ -2,6 +2,7 @@ import { hasSameTimes } from "@rotapin/core/imports/merge";
 import { isSamePerson } from "@rotapin/core/imports/people";
 import { isWrite } from "@rotapin/core/imports/reconcile";
 import type { Comparison, WallShift } from "@rotapin/core/schemas/imports";
+import { resolveShiftInterval } from "@rotapin/core/shifts/wall-time";
 import type { ShiftWrite } from "../../shifts/plan-write";
 import type { Draft } from "../draft";
 import type { ReviewPlan } from "../review/build-review";
@@ -18,7 +19,10 @@ function toAssignment({ memberId, name }: WallShift) {
   return { assigneeId: memberId, printedName: memberId ? null : name || null };
 }
 
-export function listShiftWrites({ jobId, plan, comparisons }: Publication): ShiftWrite[] {
+export function listShiftWrites(
+  { jobId, plan, comparisons }: Publication,
+  timeZone: string,
+): ShiftWrite[] {
   const notesByRowId = new Map<string | null, string | null>(
     plan.rows.map(({ id, notes }) => [id, notes]),
   );
@@ -26,7 +30,7 @@ export function listShiftWrites({ jobId, plan, comparisons }: Publication): Shif
   return comparisons.filter(isWrite).map(({ shiftId: id, rowId, shift, result }) => {
     const version = shift?.version ?? 0;
     if (!result) return { type: "delete", id, version };
-    const { start, end } = plan.zone.resolveInterval(result);
+    const { start, end } = resolveShiftInterval(result, timeZone);
     const { roleLabel } = result;
     const state = { ...toAssignment(result), start, end, roleLabel };
     if (!shift) {

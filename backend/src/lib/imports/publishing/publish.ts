@@ -53,7 +53,8 @@ export async function publishImport(
       .filter(({ outcome }) => isConfirmed || outcome !== "removed")
       .map((comparison) => ({ ...comparison, shiftId: comparison.shift?.id ?? randomUUID() }));
     const publication = { jobId, draft, plan, comparisons };
-    const { changes } = await writeShifts(transaction, listShiftWrites(publication), "import");
+    const writes = listShiftWrites(publication, transaction.team.timezone);
+    const { changes } = await writeShifts(transaction, writes, "import");
 
     await saveBaselines(transaction, publication);
     await saveNameAliases(

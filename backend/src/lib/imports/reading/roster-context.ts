@@ -1,6 +1,5 @@
 import { DAY_MS } from "@rotapin/core/time/intervals";
-import { toWallTime } from "@rotapin/core/time/zones";
-import { createZoneConverter } from "@rotapin/core/shifts/zone-converter";
+import { toWallInterval, toWallTime } from "@rotapin/core/time/zones";
 import type { DatabaseClient } from "../../database/client";
 import type { RosterContext } from "../../roster/types";
 import { getMemberAliases } from "../memory/name-matching";
@@ -23,7 +22,6 @@ export async function loadRosterContext(
     orderBy: { start: "desc" },
     take: MAX_PAST_SHIFTS,
   });
-  const zone = createZoneConverter(timezone);
 
   return {
     today: toWallTime(uploadedAt, timezone).date,
@@ -38,7 +36,7 @@ export async function loadRosterContext(
     nameAliases: getMemberAliases(aliases),
     pastShifts: pastShifts.map((shift) => {
       const interval = { start: shift.start.toISOString(), end: shift.end.toISOString() };
-      const { start, end } = zone.toWallInterval(interval);
+      const { start, end } = toWallInterval(interval, timezone);
       return { memberId: shift.assigneeId, start, end };
     }),
   };

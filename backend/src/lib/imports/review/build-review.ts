@@ -2,7 +2,6 @@ import { hash } from "node:crypto";
 import { countOutcomes, isWrite, reconcileSheet } from "@rotapin/core/imports/reconcile";
 import type { Sheet, StoredShift } from "@rotapin/core/imports/types";
 import type { Review } from "@rotapin/core/schemas/imports";
-import { createZoneConverter, type ZoneConverter } from "@rotapin/core/shifts/zone-converter";
 import type { Draft } from "../draft";
 import { loadTeamMemory } from "../memory/queries";
 import { resolveDraft, type ResolvedDraft } from "./resolve-draft";
@@ -14,7 +13,6 @@ export interface ReviewPlan {
   rows: ResolvedDraft["rows"];
   sheet: Sheet;
   storedShifts: StoredShift[];
-  zone: ZoneConverter;
 }
 
 function toSheet({ rows, names, unreadCells }: ResolvedDraft, dates: string[]): Sheet {
@@ -43,14 +41,13 @@ export async function buildReview(
   { db, team }: Pick<ReviewScope, "db" | "team">,
   draft: Draft,
 ): Promise<ReviewPlan> {
-  const zone = createZoneConverter(team.timezone);
   const memory = await loadTeamMemory(db, team.id);
-  const resolvedDraft = resolveDraft(draft, memory, zone);
+  const resolvedDraft = resolveDraft(draft, memory, team.timezone);
   const { rows, ...questions } = resolvedDraft;
 
   const sheet = toSheet(resolvedDraft, draft.dates);
   const dates = [...new Set([...draft.dates, ...rows.map(({ date }) => date)])].sort();
-  const scope = { db, team, members: memory.members, zone };
+  const scope = { db, team, members: memory.members };
   const storedShifts = await loadStoredShifts(scope, dates, draft.resolutions);
   const comparisons = reconcileSheet(sheet, storedShifts);
 
@@ -61,5 +58,5 @@ export async function buildReview(
     counts: countOutcomes(comparisons),
     fingerprint: hash("sha256", JSON.stringify(comparisons.filter(isWrite)), "base64url"),
   };
-  return { review, rows, sheet, storedShifts, zone };
+  return { review, rows, sheet, storedShifts };
 }

@@ -6,7 +6,6 @@ import type {
   SheetSource,
   UnknownTerm,
 } from "@rotapin/core/schemas/imports";
-import type { ZoneConverter } from "@rotapin/core/shifts/zone-converter";
 import { groupBy } from "../../roster/interpret/collections";
 import { getCodeKey } from "../../roster/interpret/lexicon";
 import type { Draft, DraftEntry, Reading } from "../draft";
@@ -65,7 +64,7 @@ function listUnknownTerms(entries: DraftEntry[], findTerm: FindTerm): UnknownTer
   return [...unknownTerms.values()];
 }
 
-export function resolveDraft(draft: Draft, memory: TeamMemory, zone: ZoneConverter): ResolvedDraft {
+export function resolveDraft(draft: Draft, memory: TeamMemory, timeZone: string): ResolvedDraft {
   const findTerm = createTermFinder(memory);
   const names = resolveSheetNames(draft, memory);
   const membersById = new Map(memory.members.map((member) => [member.id, member]));
@@ -89,7 +88,7 @@ export function resolveDraft(draft: Draft, memory: TeamMemory, zone: ZoneConvert
     const { id, reading, correction, isDeleted, person } = entry;
     const { date = null, roleLabel = null } = correction ?? reading ?? {};
     const cell = { id, ...person, ...getSource(reading) };
-    const times = isDeleted ? null : resolveTimes(entry, findTerm, zone);
+    const times = isDeleted ? null : resolveTimes(entry, findTerm, timeZone);
     if (times) {
       rows.push({
         ...cell,

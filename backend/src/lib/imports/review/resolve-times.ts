@@ -1,7 +1,8 @@
 import { LOW_CONFIDENCE_THRESHOLD } from "@rotapin/core/limits";
 import type { Term } from "@rotapin/core/schemas/import-memory";
 import type { ImportRow, RowUncertainty } from "@rotapin/core/schemas/imports";
-import type { ZoneConverter } from "@rotapin/core/shifts/zone-converter";
+import { resolveShiftInterval } from "@rotapin/core/shifts/wall-time";
+import { toWallInterval } from "@rotapin/core/time/zones";
 import type { DraftEntry, Reading } from "../draft";
 
 const FLAGGED_CONFIDENCE = 0.5;
@@ -50,7 +51,7 @@ function applyTerms(reading: Reading, findTerm: FindTerm): RowTimes | null {
 export function resolveTimes(
   { reading, correction }: DraftEntry,
   findTerm: FindTerm,
-  zone: ZoneConverter,
+  timeZone: string,
 ): RowTimes | null {
   const times = correction
     ? { date: correction.date, start: correction.start, end: correction.end, ...CONFIRMED }
@@ -58,9 +59,9 @@ export function resolveTimes(
   if (!times) return null;
   if (times.end === null) return addFlag(times, "missingEnd");
 
-  const interval = zone.resolveInterval({ ...times, end: times.end });
+  const interval = resolveShiftInterval({ ...times, end: times.end }, timeZone);
   if (interval.isAdjusted && times.uncertainty?.reason !== "fullDay") {
-    return addFlag({ ...times, ...zone.toWallInterval(interval) }, "clockChange");
+    return addFlag({ ...times, ...toWallInterval(interval, timeZone) }, "clockChange");
   }
   if (times.confidence >= LOW_CONFIDENCE_THRESHOLD) return { ...times, uncertainty: null };
   return {

@@ -3,8 +3,7 @@ import type { NamedMember } from "@rotapin/core/names/match";
 import type { WallShift } from "@rotapin/core/schemas/imports";
 import type { Shift, ShiftChange, ShiftState } from "@rotapin/core/schemas/shifts";
 import { countDaysBetween } from "@rotapin/core/time/calendar";
-import { getDaysInterval } from "@rotapin/core/time/zones";
-import type { ZoneConverter } from "@rotapin/core/shifts/zone-converter";
+import { getDaysInterval, toWallInterval } from "@rotapin/core/time/zones";
 import type { DatabaseClient } from "../../database/client";
 import { findShiftsByIds } from "../../shifts/queries";
 import type { Draft } from "../draft";
@@ -13,7 +12,6 @@ export interface ReviewScope {
   db: DatabaseClient;
   team: { id: string; timezone: string };
   members: NamedMember[];
-  zone: ZoneConverter;
 }
 
 interface ShiftOrigin {
@@ -78,7 +76,7 @@ export async function loadStoredShifts(
     return {
       memberId: getActiveId(assigneeId),
       name: name ?? "",
-      ...scope.zone.toWallInterval(state),
+      ...toWallInterval(state, scope.team.timezone),
       roleLabel,
     };
   }

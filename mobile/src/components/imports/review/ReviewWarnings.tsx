@@ -1,5 +1,5 @@
 import { isWrite } from "@rotapin/core/imports/reconcile";
-import { createZoneConverter } from "@rotapin/core/shifts/zone-converter";
+import { resolveShiftInterval } from "@rotapin/core/shifts/wall-time";
 import { useMemo } from "react";
 import { View } from "react-native";
 import { ScheduleWarnings } from "@/components/planning/ScheduleWarnings";
@@ -11,11 +11,10 @@ export function ReviewWarnings() {
   const { comparisons } = useReview().review;
   const { timezone } = useCurrentTeam();
   const shifts = useMemo(() => {
-    const zone = createZoneConverter(timezone);
     return comparisons.filter(isWrite).flatMap(({ shift, result }) => {
       const times = result ?? shift;
       if (!times) return [];
-      const { start, end } = zone.resolveInterval(times);
+      const { start, end } = resolveShiftInterval(times, timezone);
       // A removed shift is passed without an assignee, so that it stops counting.
       return { id: shift?.id, assigneeId: result?.memberId ?? null, start, end };
     });
