@@ -10,11 +10,11 @@ export function buildImportForm(team, content, fileName = "schedule.csv", type =
 }
 
 /** Resolves to the import once it is ready or failed, which the server guarantees within 60 s. */
-export async function waitForImport(admin, id) {
+export async function waitForImport(admin, id, pollIntervalMs = POLL_INTERVAL_MS) {
   for (;;) {
     const job = await admin.get(`/imports/${id}`);
     if (job.status !== "uploaded" && job.status !== "processing") return job;
-    await delay(POLL_INTERVAL_MS);
+    await delay(pollIntervalMs);
   }
 }
 

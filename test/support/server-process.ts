@@ -7,24 +7,33 @@ import { createTestDatabase } from "./database";
 import { startSmtpServer } from "./smtp-server";
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, "../..");
+export const BUILD_ENTRY_PATH = path.join(ROOT_DIRECTORY, "backend/dist/index.js");
+export const AUTH_SECRET = "test-secret-0123456789-abcdefghijklmnop";
 const ENTRY_ARGUMENTS = {
   source: ["--import", "tsx", "backend/src/index.ts"],
-  build: ["--enable-source-maps", "backend/dist/index.js"],
+  build: ["--enable-source-maps", BUILD_ENTRY_PATH],
 };
 
 /** Runs the production entry point in a child process, from `"source"` or from the `"build"`. */
-export async function startServerProcess({ database, smtp, entry = "source", port, env = {} }) {
+export async function startServerProcess({
+  database,
+  smtp,
+  entry = "source",
+  nodeArguments = ENTRY_ARGUMENTS[entry],
+  port,
+  env = {},
+}) {
   port ??= await getPort({ host: "127.0.0.1" });
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, ENTRY_ARGUMENTS[entry], {
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: ROOT_DIRECTORY,
-    stdio: ["ignore", "pipe", "inherit"],
+    stdio: ["ignore", "pipe", "inherit", "ipc"],
     env: {
       PATH: process.env.PATH,
       DATABASE_URL: database.url,
       PORT: String(port),
       PUBLIC_URL: url,
-      AUTH_SECRET: "test-secret-0123456789-abcdefghijklmnop",
+      AUTH_SECRET,
       SMTP_URL: smtp.url,
       MAIL_FROM: "Rotapin <rotapin@example.com>",
       ...env,
@@ -43,6 +52,7 @@ export async function startServerProcess({ database, smtp, entry = "source", por
     url,
     port,
     pid: child.pid,
+    child,
     database,
     outbox: smtp.outbox,
     logLines,
