@@ -1,5 +1,7 @@
+import { createDatabase } from "@rotapin/backend/lib/database/client";
+import { isTransientDatabaseError } from "@rotapin/backend/lib/database/transient-errors";
 import { Client } from "pg";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { runQuery } from "../../../dev/database";
 import { createShift, createTeam } from "../../support/factories";
 import { setUpTestServer } from "../../support/test-server";
@@ -41,6 +43,32 @@ test("a connection that is lost during a transaction is released from the pool",
   await lockHolder.end();
 
   expect(await createShift(admin, team)).toMatchObject({ version: 1 });
+});
+
+test("a query that gets no answer ends in a transient error", async () => {
+  const { db, pool } = createDatabase(server.database.url, server.context.logger, 500);
+  onTestFinished(() => pool.end());
+
+  const transaction = db.$transaction((client) => client.$executeRaw`SELECT pg_sleep(600)`);
+
+  await expect(transaction).rejects.toSatisfy(isTransientDatabaseError);
+  expect(pool.totalCount).toBe(0);
+});
+
+test("a deadlock is a transient error", async () => {
+  const lockedKeys = [];
+  async function lockInOrder(firstKey, secondKey) {
+    await server.db.$transaction(async (client) => {
+      await client.$executeRaw`SELECT pg_advisory_xact_lock(${firstKey}::int)`;
+      lockedKeys.push(firstKey);
+      await vi.waitUntil(() => lockedKeys.length === 2, { timeout: 30_000 });
+      await client.$executeRaw`SELECT pg_advisory_xact_lock(${secondKey}::int)`;
+    });
+  }
+
+  await expect(Promise.all([lockInOrder(1, 2), lockInOrder(2, 1)])).rejects.toSatisfy(
+    isTransientDatabaseError,
+  );
 });
 
 test("writes that wait for one team's lock do not block another team", async () => {

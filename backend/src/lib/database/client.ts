@@ -1,3 +1,4 @@
+import { Socket } from "node:net";
 import { Pool, type QueryResultRow } from "pg";
 import { PrismaClient, type Prisma } from "../../generated/prisma/client";
 import type { Logger } from "../logger";
@@ -6,18 +7,32 @@ import { ReleasingPgAdapter } from "./adapter";
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 15_000;
 const TRANSACTION_TIMEOUT_MS = 60_000;
+const SOCKET_TIMEOUT_MS = 2 * TRANSACTION_TIMEOUT_MS;
 
 export type Database = PrismaClient;
 
 /** The client or an open transaction. */
 export type DatabaseClient = Prisma.TransactionClient;
 
-export function createDatabase(databaseUrl: string, logger: Logger): { db: Database; pool: Pool } {
+/**
+ * After a failover that resets no connections, TCP would wait a quarter of an hour or more. pg's
+ * `query_timeout` does not help: it leaves the connection in the pool with its transaction open.
+ */
+function createSocket(timeoutMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(timeoutMs, () => socket.destroy());
+}
+
+export function createDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  socketTimeoutMs = SOCKET_TIMEOUT_MS,
+): { db: Database; pool: Pool } {
   const pool = new Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
+    stream: () => createSocket(socketTimeoutMs),
     // Prisma's adapter assumes a UTC session; in any other zone every instant would be offset.
     // The idle timeout releases a team's lock if this host disappears mid-transaction.
     onConnect: (client) =>
