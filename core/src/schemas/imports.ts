@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { MAX_SHIFTS_PER_BATCH } from "../limits";
 import { printedNameSchema, termSchema } from "./import-memory";
 import { idSchema, instantSchema, localDateSchema, localTimeSchema } from "./common";
 import { pageRegionSchema, uncertaintySchema } from "./roster";
@@ -159,7 +160,9 @@ export const reviewEditSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("setRowDeleted"), rowId: idSchema, isDeleted: z.boolean() }),
   z.object({
     type: z.literal("mapNames"),
-    answers: z.array(rowValuesSchema.pick({ rawName: true, memberId: true })),
+    answers: z
+      .array(rowValuesSchema.pick({ rawName: true, memberId: true }))
+      .max(MAX_SHIFTS_PER_BATCH),
   }),
   z.object({ type: z.literal("defineTerm"), term: termSchema }),
   z.object({ type: z.literal("keepOnlyMember"), memberId: idSchema.nullable() }),
