@@ -2,10 +2,12 @@ import assert from "node:assert/strict";
 import { setMaxListeners } from "node:events";
 import { Random } from "../../../bench/rosters/generator/random";
 import { createTeam } from "../factories";
+import { importFile } from "../imports";
 import { getTeamChannel } from "../socket-client";
 import { assertCacheMatchesServer } from "./cached-reads";
 import { Cluster } from "./cluster";
-import { assertDatabaseInvariants } from "./invariants";
+import { assertDatabaseInvariants, assertImportsSettled } from "./invariants";
+import { generateCsv } from "./operations";
 import { retryUntilSuccess } from "./polling";
 import { SimulatedClient } from "./simulated-client";
 import { Workload } from "./workload";
@@ -21,6 +23,8 @@ async function createWorkers({ cluster, seed, teamCount, signal }) {
     const settings = { memberNames: MEMBER_NAMES, requireApproval: teamIndex % 2 === 1 };
     const { team, admin, members } = await createTeam(cluster.servers[0], settings);
     const channel = await getTeamChannel(admin, team);
+    // Readers have a low priority, so on a busy machine later uploads may all time out.
+    await importFile(admin, team, generateCsv(team, members, new Random(`${seed} import`)));
     for (const user of [admin, ...members]) {
       const random = new Random(`${seed} routing ${workers.length}`);
       const client = new SimulatedClient({ cluster, user, team, channel, random, signal });
@@ -69,6 +73,7 @@ export async function runFaultScenario({ seed, teamCount, roundCount }) {
     }
 
     for (const client of clients) client.stop();
+    await retryUntilSuccess(() => assertImportsSettled(cluster));
     await cluster.assertCleanShutdown();
     return {
       clientCount: clients.length,

@@ -85,8 +85,9 @@ function assertUnfinishedRequestsAreCurrent({ SwapRequest, Shift }) {
   }
 }
 
-function assertImportsPublishedOnce({ ImportJob, Shift }, { publishImport }) {
+function assertImportsPublishedOnce({ ImportJob, Shift }, { uploadImport, publishImport }) {
   const jobs = indexById(ImportJob);
+  for (const { id } of uploadImport) assert(jobs.has(id), `Import ${id} was lost`);
   for (const { id, publishedCounts } of publishImport) {
     assert.deepEqual(jobs.get(id)?.publishedCounts, publishedCounts);
   }
@@ -162,6 +163,12 @@ const INVARIANTS = [
 function normalizeInstant(_key, value) {
   const isInstant = typeof value === "string" && /^\d{4}-\d\d-\d\dT/.test(value);
   return isInstant ? new Date(value).toISOString() : value;
+}
+
+/** An import that a fault interrupted must resume or fail, with no client polling it. */
+export async function assertImportsSettled(cluster) {
+  const query = `SELECT id FROM "ImportJob" WHERE status IN ('uploaded', 'processing')`;
+  assert.deepEqual(await cluster.runQuery(query), []);
 }
 
 export async function assertDatabaseInvariants(cluster, acknowledgedWrites) {

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { canManageShift } from "@rotapin/core/shifts/rules";
 import { listAllowedActions, listCreatableTypes } from "@rotapin/core/swaps/state-machine";
 import { buildInterval, getTeamDate } from "../factories";
-import { buildImportForm, waitForImport } from "../imports";
+import { buildImportForm } from "../imports";
 import { SCHEDULE_DAY_COUNT } from "./cached-reads";
 
 // Each operation acts on the client's cache, which may be stale, so conflicts happen as in real
@@ -92,19 +92,27 @@ async function answerRequest(client, random) {
   return path && (await client.requestOnce("POST", path))?.data;
 }
 
-async function publishImport(client, random) {
+/** A sheet that gives each of `people` one shift on a random date. */
+export function generateCsv(team, people, random) {
+  const date = getTeamDate(team, random.nextInteger(2, SCHEDULE_DAY_COUNT));
+  const lines = people.map(({ displayName }) => `${displayName},${date},09:00,17:00`);
+  return ["Name,Date,Start,End", ...lines].join("\n");
+}
+
+async function uploadImport(client, random) {
   if (getActor(client).role !== "admin") return;
-  const date = getTeamDate(client.team, random.nextInteger(2, SCHEDULE_DAY_COUNT));
-  const lines = client
-    .getCached("members")
-    .map(({ displayName }) => `${displayName},${date},09:00,17:00`);
-  const form = buildImportForm(client.team, ["Name,Date,Start,End", ...lines].join("\n"));
-  const upload = (await client.requestOnce("POST", "/imports", form))?.data;
-  if (!upload) return;
-  // A demoted admin gets 403 and no status, which also ends the wait.
-  const get = async (path) => (await client.requestWithRetries("GET", path)).data ?? {};
-  await waitForImport({ get }, upload.id);
-  return (await client.requestWithRetries("POST", `/imports/${upload.id}/publish`)).data;
+  const form = buildImportForm(
+    client.team,
+    generateCsv(client.team, client.getCached("members"), random),
+  );
+  return (await client.requestOnce("POST", "/imports", form))?.data;
+}
+
+async function publishImport(client) {
+  if (getActor(client).role !== "admin") return;
+  const response = await client.requestOnce("GET", `/teams/${client.team.id}/imports`);
+  const job = response?.data?.find(({ status }) => status === "ready");
+  return job && (await client.requestWithRetries("POST", `/imports/${job.id}/publish`)).data;
 }
 
 async function sendMessage(client) {
@@ -149,7 +157,8 @@ export const OPERATIONS = {
   deleteShift: { run: deleteShift, weight: 6 },
   createRequest: { run: createRequest, weight: 8 },
   answerRequest: { run: answerRequest, weight: 14 },
-  publishImport: { run: publishImport, weight: 4 },
+  uploadImport: { run: uploadImport, weight: 4 },
+  publishImport: { run: publishImport, weight: 6 },
   sendMessage: { run: sendMessage, weight: 14 },
   changeRole: { run: changeRole, weight: 6 },
   leaveAndRejoin: { run: leaveAndRejoin, weight: 1 },

@@ -8,6 +8,9 @@ import { createRealtimeClient } from "../realtime-client";
 import { buildCachedReads } from "./cached-reads";
 import { retryUntilSuccess } from "./polling";
 
+// A fault rarely falls between a commit and its response, so clients also discard some responses.
+const RESPONSE_LOSS_RATE = 0.05;
+
 /**
  * One member's app: its own realtime client and event logic over a query cache. The responses to
  * writes are not applied to the cache, so only events keep it current.
@@ -60,12 +63,13 @@ export class SimulatedClient {
     return this.random.pickItem(this.cluster.servers).url;
   }
 
-  /** Resolves to null if the outcome is unknown: the server died or lost its database. */
+  /** Resolves to null if the outcome is unknown: a server error, or no response. */
   async requestOnce(method, path, body?, headers?) {
     const response = await createApiClient(this.pickServerUrl(), this.user.token)
       .request(method, path, body, headers)
       .catch(() => null);
-    if (response?.status < 500) return response;
+    if (response?.status < 500)
+      return this.random.nextBoolean(RESPONSE_LOSS_RATE) ? null : response;
     this.failedRequestCount += 1;
     return null;
   }
