@@ -1,9 +1,10 @@
 import { openDirectConversation } from "@rotapin/backend/lib/chat/conversations";
-import { sendMessage } from "@rotapin/backend/lib/chat/send";
+import { sendMessageInTransaction } from "@rotapin/backend/lib/chat/send";
 import { createTimeOff } from "@rotapin/backend/lib/planning/time-off";
 import { updateShift } from "@rotapin/backend/lib/shifts/editing";
 import { performRequestAction } from "@rotapin/backend/lib/swaps/actions";
 import { createRequest } from "@rotapin/backend/lib/swaps/creation";
+import { runMemberTransaction } from "@rotapin/backend/lib/teams/transaction";
 import type { Shift } from "@rotapin/core/schemas/shifts";
 import { addDays } from "@rotapin/core/time/calendar";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@rotapin/core/time/intervals";
@@ -57,7 +58,9 @@ export async function seedRecentActivity(demo: DemoTeam, shifts: Shift[]): Promi
     options?: { conversationId?: string; shiftId?: string },
   ) {
     const input = { conversationId: channel.id, body, ...options };
-    return sendMessage(actAs(person, ageMinutes), userIds[person], input);
+    return runMemberTransaction(actAs(person, ageMinutes), team.id, (transaction) =>
+      sendMessageInTransaction(transaction, input),
+    );
   }
 
   await postMessage("luca", 300, "The new sourdough is on the top rack. Tell me what you think!");
