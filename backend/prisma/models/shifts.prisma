@@ -34,7 +34,8 @@ model Shift {
   targetedRequests SwapRequest[]   @relation("targetShift")
   importRecords    ImportedShift[]
 
-  @@index([teamId, start])
+  // In the order of every shift list, so that a week is read without a sort.
+  @@index([teamId, start, end, id])
   @@index([assigneeId, start])
 }
 
