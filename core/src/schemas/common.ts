@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { isValidTimeZone } from "../time/zones";
 
-// Bounds keep dates inside what PostgreSQL, Temporal and four-digit ISO strings all represent.
+// Bounds keep dates inside what PostgreSQL and four-digit ISO strings both represent.
 const SUPPORTED_YEAR_PATTERN = /^20\d\d-/;
 const SUPPORTED_YEAR_MESSAGE = "Choose a date between 2000 and 2099";
 

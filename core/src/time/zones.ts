@@ -1,11 +1,10 @@
-import { Temporal } from "temporal-polyfill";
 import { addDays } from "./calendar";
 import type { Interval } from "./intervals";
 import { memoizeConversion } from "./memoize";
+import { getOffsetMs, getWallTimeOffsetMs } from "./offsets";
 import { getSupportedZoneName } from "./zone-aliases";
 
-// Every conversion between instants and wall-clock time is in this module. It uses Temporal because
-// date-fns-tz is off by an hour around daylight-saving transitions, including the device's own.
+// Every conversion between instants and wall-clock time is in this module.
 
 export interface WallTime {
   /** YYYY-MM-DD */
@@ -22,8 +21,8 @@ export interface WallInterval {
 }
 
 export function isValidTimeZone(timeZone: string): boolean {
-  // Temporal also accepts offsets and ISO strings, which are not IANA names.
-  if (!/^[A-Za-z][\w+/-]*$/.test(timeZone)) return false;
+  // `Intl` also accepts offsets and ambiguous abbreviations, such as "BST" for Bangladesh.
+  if (!/^(UTC|GMT|[a-z][\w+/-]{3,})$/i.test(timeZone)) return false;
   try {
     toWallTime(new Date(0), timeZone);
     return true;
@@ -32,19 +31,15 @@ export function isValidTimeZone(timeZone: string): boolean {
   }
 }
 
-// Temporal's conversions are slow, and a schedule repeats the same few times in every row.
+// `Intl` is slow, and a schedule repeats the same few times in every row.
 const convertToWallTime = memoizeConversion((epochMs: number, timeZone: string) =>
-  Temporal.Instant.fromEpochMilliseconds(epochMs)
-    .toZonedDateTimeISO(getSupportedZoneName(timeZone))
-    .toPlainDateTime()
-    .toString(),
+  new Date(epochMs + getOffsetMs(epochMs, getSupportedZoneName(timeZone))).toISOString(),
 );
 
 const convertToInstant = memoizeConversion((dateTime: string, timeZone: string) => {
-  const zoned = Temporal.PlainDateTime.from(dateTime).toZonedDateTime(
-    getSupportedZoneName(timeZone),
-  );
-  return new Date(zoned.epochMilliseconds).toISOString();
+  const wallTimeMs = Date.parse(`${dateTime}:00Z`);
+  const offsetMs = getWallTimeOffsetMs(wallTimeMs, getSupportedZoneName(timeZone));
+  return new Date(wallTimeMs - offsetMs).toISOString();
 });
 
 export function toWallTime(instant: string | Date, timeZone: string): WallTime {

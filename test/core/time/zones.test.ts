@@ -82,9 +82,12 @@ test.each([
   expect(formatWallTime(time, false)).toBe(expected);
 });
 
-test.each(["", "Mars/Olympus", "+02:00", "2027-01-01T00:00Z"])("%j is not a time zone", (name) => {
-  expect(isValidTimeZone(name)).toBe(false);
-});
+test.each(["", "Mars/Olympus", "BST", "+02:00", "2027-01-01T00:00Z"])(
+  "%j is not a time zone",
+  (name) => {
+    expect(isValidTimeZone(name)).toBe(false);
+  },
+);
 
 describe("around clock changes", () => {
   const timeArbitrary = fc
