@@ -102,6 +102,14 @@ describe("a cell", () => {
     expect(formatRows(result)).toEqual(["Anna 03-08 23:00-07:00"]);
   });
 
+  it("does not replace a break with another OCR reading", () => {
+    const sheet = parseSheet(`${HEADER}\nAnna|Pause 12:00-12:30{0.9}`);
+    sheet.tables[0].cells.at(-1).lines[0].alternatives = [
+      { text: "Paus 12:00-12:30", confidence: 0.1 },
+    ];
+    expect(readSheets([sheet]).rows).toEqual([]);
+  });
+
   it("uses another OCR reading when the first one is not a time", () => {
     const sheet = parseSheet(`${HEADER}\nAnna|9:80-17:00{0.5}`);
     sheet.tables[0].cells.at(-1).lines[0].alternatives = [{ text: "9:30-17:00", confidence: 0.4 }];

@@ -192,7 +192,7 @@ export function scanTimes(line: string, timeWords?: TimeWords): TimeToken[] {
       !clock.isBareNumber ||
       !hasWords ||
       (start === 0 &&
-        /^ [(\p{Ll}]/u.test(text.slice(end)) &&
+        (clock.hasMinutes ? /^ / : /^ [(\p{Ll}]/u).test(text.slice(end)) &&
         !/^ (?:h|min|std)/.test(text.slice(end)))
     ) {
       addToken(start, { kind: "time", clock, text: atomText });

@@ -31,6 +31,8 @@ export const isMemberName = (token: Token) => token.kind === "name" && token.isM
 
 /** False if digits are left over, or if one side of a range did not parse. */
 function isFullyParsed(text: string, tokens: Token[]): boolean {
+  const isBreak = tokens.length === 0;
+  if (isBreak) return true;
   const hasRange = tokens.some(({ kind }) => kind === "range");
   return (
     tokens.every((token) => token.kind !== "text" || !/\d/.test(token.text)) &&

@@ -74,6 +74,7 @@ function normalizeLines(sourceLines: TextLine[], timezone: string): TextLine[] {
       previous.text += ` ${line.text}`;
       previous.confidence = getConfidence([previous, line]);
       previous.alternatives = [];
+      previous.region = null;
     } else if (line.text || isRecognized(line)) {
       lines.push(line);
     }

@@ -8,7 +8,7 @@ import type { ShiftTimes } from "./resolve/meridiem";
 import type { Shift } from "./resolve/shifts";
 
 const MAX_ALTERNATIVES = 3;
-// In a cell with more lines than this, the crop shows the shift's own line and not the whole cell.
+// In a cell with more lines than this, the crop shows only the shift's own line.
 const MAX_CROPPED_LINES = 3;
 
 export const formatDate = (epochDay: number) =>
@@ -59,9 +59,10 @@ export function toRosterRow(shift: Shift, { confidence, reason }: Assessment): R
     uncertainty: reason && { reason, alternatives: listAlternatives(shift, reason) },
     rawText: [...new Set(sources.map(({ line }) => line))].map(({ text }) => text).join(" "),
     region: mergeRegions(
-      sources.map(
-        ({ cell, line }) =>
-          (cell.lines.length > MAX_CROPPED_LINES ? line.region : null) ?? cell.source.region,
+      sources.flatMap(({ cell, line }) =>
+        (cell.lines.length > MAX_CROPPED_LINES ? [line] : cell.lines).map(
+          ({ region }) => region ?? cell.source.region,
+        ),
       ),
     ),
     cellReference: sources[0]?.cell.source.cellReference ?? null,

@@ -94,7 +94,7 @@ function pairByPosition(entries: Entry[], block: Block, spansCells: boolean): [T
       const isOneCell =
         group.length % 2 === 0 &&
         group.every(({ cell }) => cell === group[0]?.cell) &&
-        (candidates[0]?.length ?? 0) % 4 !== 2;
+        group.slice(0, 2).some(isAmount);
       const times = isOneCell
         ? group
         : (candidates.find((candidate) => candidate.length > 1) ?? []);

@@ -48,7 +48,10 @@ export function readPersonName(cell: Cell, classifier: Classifier): PrintedName 
         cell.lines.length === 1 &&
         piece === cell.text &&
         classifier.isMember(piece);
-      const isWrappedInitial = /^\p{Lu}\.?$/u.test(piece) && piece === cell.lines[1]?.text;
+      const isWrappedInitial =
+        /^\p{Lu}\.?$/u.test(piece) &&
+        cell.lines.length > 1 &&
+        (piece === cell.lines[1]?.text || `${piece[0]}.` === cell.lines[0]?.text);
       return isSurname || isWrappedInitial || tokens.some(({ kind }) => kind === "name")
         ? piece
         : [];

@@ -47,8 +47,10 @@ const MAX_HEADING_DEPTH = 6;
 const MIDNIGHT_PATTERN = /^(?:0?0:00(?::00)?|12:00(?::00)? ?AM)$/i;
 
 /** True for "12.07. - 18.07.", which is a period and not a day. */
-function isPeriod({ remainder }: LabeledCell): boolean {
-  const end = remainder && parseLeadingDate(remainder.text.replace(/^(?:to|bis|au|al?) /, ""));
+function isPeriod({ cell, remainder }: LabeledCell): boolean {
+  const isTimeLike = /^\d+([-.])\d+ - \d+\1\d+$/.test(cell.text);
+  const end =
+    remainder && parseLeadingDate(remainder.text.replace(/^(?:to|bis|au|al?) /, ""), isTimeLike);
   return Boolean(end && !end.rest && end.readings[0]?.month);
 }
 
