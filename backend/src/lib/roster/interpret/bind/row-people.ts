@@ -110,7 +110,7 @@ function joinWrappedNames(cells: Cell[], endRows: Set<number>, classifier: Class
       ((endRows.has(cell.row) &&
         cell.text !== previous?.text &&
         readPersonName(cell, classifier)) ||
-        /\p{L}[,-]$/u.test(previous?.text ?? "") ||
+        /\p{L}[,-]$|^\p{Lu}\.$/u.test(previous?.text ?? "") ||
         (/\p{L}/u.test(cell.text) &&
           /\p{L}/u.test(previous?.text ?? "") &&
           classifier.findMembers(candidate.text).isExact));
