@@ -2,6 +2,8 @@ import { randomUUID } from "node:crypto";
 import type { Message } from "@rotapin/core/schemas/chat";
 import sharp from "sharp";
 import type { UserContext } from "../../context";
+import { Prisma } from "../../generated/prisma/client";
+import { queryPrepared } from "../database/client";
 import { NotFoundError } from "../errors";
 import { sanitizePhoto } from "../images/sanitize-photo";
 import type { RateLimit } from "../rate-limiter";
@@ -61,22 +63,25 @@ async function authorizePhotoRead(context: UserContext, messageId: string): Prom
   return conversation.teamId;
 }
 
-export async function getMessagePhoto(context: UserContext, messageId: string) {
+/** Reads through the driver, because Prisma blocks the event loop while it re-encodes megabytes. */
+async function readPhoto(context: UserContext, messageId: string, column: "bytes" | "previewJpeg") {
   const teamId = await authorizePhotoRead(context, messageId);
-  const photo = await context.db.messagePhoto.findUnique({
-    where: { messageId },
-    select: { bytes: true, contentType: true },
-  });
+  const [photo] = await queryPrepared<{ bytes: Uint8Array<ArrayBuffer>; contentType: string }>(
+    context.pool,
+    `readPhoto.${column}`,
+    Prisma.sql`
+      SELECT "${Prisma.raw(column)}" AS bytes, "contentType" FROM "MessagePhoto"
+      WHERE "messageId" = ${messageId}::uuid`,
+  );
   if (!photo) throw new NotFoundError("photo");
   return { teamId, ...photo };
 }
 
+export function getMessagePhoto(context: UserContext, messageId: string) {
+  return readPhoto(context, messageId, "bytes");
+}
+
 export async function getMessagePhotoPreview(context: UserContext, messageId: string) {
-  await authorizePhotoRead(context, messageId);
-  const photo = await context.db.messagePhoto.findUnique({
-    where: { messageId },
-    select: { previewJpeg: true },
-  });
-  if (!photo) throw new NotFoundError("photo");
-  return { bytes: photo.previewJpeg, contentType: "image/jpeg" };
+  const { bytes } = await readPhoto(context, messageId, "previewJpeg");
+  return { bytes, contentType: "image/jpeg" };
 }
