@@ -2,9 +2,7 @@ import nativewindPreset from "nativewind/preset";
 import type { Config } from "tailwindcss";
 import defaultTheme from "tailwindcss/defaultTheme";
 import plugin from "tailwindcss/plugin";
-import { colors, fontSizes, radii, type Palette } from "./src/theme/tokens";
-
-const REM_PX = 16;
+import { colors, fontSizes, radii, REM_PX, type Palette } from "./src/theme/tokens";
 
 function mapValues<Value, Result>(
   record: Record<string, Value>,
@@ -27,8 +25,8 @@ export default {
   // The variables below switch with the system, so no `dark:` variant is used. With "media",
   // NativeWind's web runtime throws when the development server injects the style sheet.
   darkMode: "class",
-  // The Text component builds these class names from its `color` prop.
-  safelist: Object.keys(colors.light).map((name) => `text-${name}`),
+  // The Text component builds these class names from its `color` and `variant` props.
+  safelist: Object.keys({ ...colors.light, ...fontSizes }).map((name) => `text-${name}`),
   theme: {
     colors: {
       transparent: "transparent",

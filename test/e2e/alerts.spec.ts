@@ -60,7 +60,7 @@ test("moving my shift alerts me, adds to its history and moves my reminder", asy
   await expect(getButton(page, "Alerts, 1 new")).toBeVisible();
   await expect.poll(() => titles).toEqual([MOVED_TITLE]);
   await expect(page.getByTestId("history-entry").first()).toContainText(
-    /Maya Okoro moved it.*9:00 AM – 5:00 PM.*10:00 AM – 6:00 PM/,
+    /Maya Okoro moved it.*9:00\sAM – 5:00\sPM.*10:00\sAM – 6:00\sPM/,
   );
   await expect(getVisibleText(page, "Reminder 9:00 AM")).toBeVisible();
   await expectNoAccessibilityViolations(page);
@@ -123,7 +123,7 @@ test("the inbox says what changed, clears the bell and opens the shift", async (
   await openApp(page, theo);
   await getButton(page, "Alerts, 1 new").click();
   const card = page.getByTestId("alert-card");
-  await expect(card).toContainText(/10:00 AM – 6:00 PM.*Was.*9:00 AM – 5:00 PM/);
+  await expect(card).toContainText(/10:00\sAM – 6:00\sPM.*Was.*9:00\sAM – 5:00\sPM/);
   await expectNoAccessibilityViolations(page);
 
   await card.getByText(MOVED_TITLE).click();

@@ -21,7 +21,7 @@ test("a refused message survives a reload and can be retried", async ({ page, se
 
   await priya.delete(`/me/blocks/${theo.id}`);
   await page.reload();
-  await getButton(page, "Retry").click();
+  await getButton(page, "Try again").click();
   await expect(getMessages(page)).toHaveText([/Sorry about earlier/]);
   expect(await listMessages(priya, direct)).toHaveLength(1);
 });
@@ -38,7 +38,7 @@ test("a member posts a photo, and only an admin is offered its import", async ({
 
   await getButton(page, "Attach a shift or a photo").click();
   const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Choose a photo").click();
+  await getButton(page, "Choose from library").click();
   await (await fileChooser).setFiles({ name: "week.png", mimeType: "image/png", buffer });
   await expect(page.getByTestId("draft-attachment")).toBeVisible();
   await typeAndSend(page, "Next week");

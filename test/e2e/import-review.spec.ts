@@ -68,6 +68,21 @@ test("a review keeps its edits when it is resumed from the schedule", async ({ p
   });
 });
 
+test("closing the row editor asks before it discards an edit", async ({ page }) => {
+  await openApp(page, admin, `/app/import/${(await importWeek(WEEK)).id}`);
+  await page.getByRole("button", { name: "Edit Sam K" }).click();
+  const editor = page.getByRole("dialog", { name: "Edit shift" });
+  await editor.getByLabel("End time").fill("21:00");
+
+  await getButton(editor, "Close").click();
+  await getButton(page, "Keep editing").click();
+  await expect(editor.getByLabel("End time")).toHaveValue("21:00");
+
+  await getButton(editor, "Close").click();
+  await getButton(page, "Discard").click();
+  await expect(editor).toBeHidden();
+});
+
 test("names, codes and words are asked once and can be edited later", async ({ page }) => {
   const sheet = {
     "Maya Okoro": ["08:00-16:00", "17:00-close", "", "N", "", "08:00-16:00", ""],

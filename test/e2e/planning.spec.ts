@@ -2,7 +2,14 @@ import { readFile } from "node:fs/promises";
 import { formatDate } from "@rotapin/core/time/format";
 import { createShift, createTeam, getTeamDate, listShifts } from "../support/factories";
 import { createTimeOff } from "../support/planning-factories";
-import { getButton, getShiftCards, getVisibleText, openApp, openSecondApp } from "./support/app";
+import {
+  chooseFromWeekMenu,
+  getButton,
+  getShiftCards,
+  getVisibleText,
+  openApp,
+  openSecondApp,
+} from "./support/app";
 import { expect, expectNoAccessibilityViolations, test } from "./support/fixtures";
 
 // London's clocks go forward at 01:00 on Sunday 28 March 2038.
@@ -11,11 +18,6 @@ const MONDAY = "2038-03-15";
 async function createCafe(server) {
   const { team, admin, members } = await createTeam(server, { memberNames: ["Theo Brask"] });
   return { team, admin, theo: members[0] };
-}
-
-async function chooseFromWeekMenu(page, label) {
-  await page.getByRole("button", { name: /planning menu$/ }).click();
-  await getButton(page.getByRole("dialog"), label).click();
 }
 
 test("a week is copied after a preview", async ({ page, server }) => {
@@ -32,7 +34,7 @@ test("a week is copied after a preview", async ({ page, server }) => {
   expect(await theo.get("/alerts")).toEqual([]);
   await getButton(page, "Copy 2 shifts").click();
 
-  await expect(getShiftCards(page)).toHaveText([/8:30 AM – 5:00 PM/, /2:30 AM – 9:00 AM/]);
+  await expect(getShiftCards(page)).toHaveText([/8:30\sAM – 5:00\sPM/, /2:30\sAM – 9:00\sAM/]);
 });
 
 test("a member repeats their shift on weekdays, less one day", async ({ page, server }) => {
@@ -66,7 +68,7 @@ test("time off is requested, approved and shown on the schedule", async ({ page,
   await getButton(page, "Send request").click();
 
   await expect(adminPage.getByTestId("time-off-card")).toHaveText(
-    /Dentist.*Still on 1 shift.*Mon 15 Mar, 9:00 AM/,
+    /Dentist.*Still on 1 shift.*Mon 15 Mar, 9:00\sAM/,
   );
   await expectNoAccessibilityViolations(adminPage);
   await getButton(adminPage, "Approve").click();
@@ -87,7 +89,7 @@ test("the editor warns without blocking the save", async ({ page, server }) => {
   await page.getByLabel("End time").fill("15:00");
   await expect(page.getByText(/^Theo Brask (has|would)/)).toHaveText([
     /has time off during Mon 15 Mar/,
-    /has only 8 h of rest before Mon 15 Mar, 7:00 AM/,
+    /has only 8 h of rest before Mon 15 Mar, 7:00\sAM/,
     /would work 8 h in the week of 15 Mar/,
   ]);
   await getButton(page, "Save shift").click();
@@ -117,8 +119,8 @@ test("my month shows a clash between teams, each in its own zone", async ({ page
   await getButton(page, `${formatDate(date, "EEEE d MMMM")} · 2 shifts · clash`).click();
 
   await expect(page.getByTestId("month-shift")).toHaveText([
-    /9:00 AM – 5:00 PMLarkfield CaféClash$/,
-    /5:30 PM – 9:00 PMHelpdeskBerlin timeClash$/,
+    /9:00\sAM – 5:00\sPMLarkfield CaféClash$/,
+    /5:30\sPM – 9:00\sPMHelpdeskBerlin timeClash$/,
   ]);
   await expectNoAccessibilityViolations(page);
 });

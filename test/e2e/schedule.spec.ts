@@ -34,7 +34,7 @@ test("shift details list overlapping co-workers only", async ({ page, server }) 
   await page.getByTestId("next-shift").click();
 
   await expect(page.getByTestId("coworkers").getByRole("button")).toHaveText([
-    /Theo Brask4:00 PM – 5:00 PM/,
+    /Theo Brask4:00\sPM – 5:00\sPM/,
   ]);
   await expectNoAccessibilityViolations(page);
 });

@@ -31,7 +31,7 @@ test("a shift from 22:00 to 06:00 ends the next day and is listed on its start d
   expect(await listShifts(admin, team, MONDAY)).toMatchObject([
     { start: "2038-03-08T22:00:00.000Z", end: "2038-03-09T06:00:00.000Z" },
   ]);
-  await expect(getShiftCards(page)).toHaveText([/10:00 PM – 6:00 AM\+1Bakery · Luca Ferrand/]);
+  await expect(getShiftCards(page)).toHaveText([/10:00\sPM – 6:00\sAM\+1Bakery ·\sLuca Ferrand/]);
   await expect(page.getByRole("heading", { name: "Mon 8 Mar" }).locator("..")).toContainText(
     "1 shift",
   );
@@ -72,7 +72,7 @@ test("an overlap is a warning and does not block saving", async ({ page, server 
   await createShift(admin, team, { date: MONDAY, start: "16:00", end: "20:00" });
   await openApp(page, admin, EDITOR_PATH);
 
-  await expect(getVisibleText(page, /4:00 PM – 8:00 PM/)).toBeVisible();
+  await expect(getVisibleText(page, /4:00\sPM – 8:00\sPM/)).toBeVisible();
   await getButton(page, "Save shift").click();
 
   await expect.poll(() => listShifts(admin, team, MONDAY)).toHaveLength(2);

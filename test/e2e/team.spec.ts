@@ -81,7 +81,7 @@ test("a time zone change is previewed, and an open app keeps showing the same cl
   await page.getByLabel("Find a city or country").fill("san diego");
   await page.getByRole("button", { name: "Los Angeles" }).click();
   await expect(page.getByRole("dialog")).toContainText(
-    "1 coming shift will keep the same clock times",
+    "1 upcoming shift will keep the same clock times",
   );
   await confirmDialog(page, "Change");
 

@@ -1,6 +1,6 @@
 import { createShift, createTeam, listShifts } from "../support/factories";
 import { createTimeOff, insertWeekShifts } from "../support/planning-factories";
-import { getButton, openApp } from "./support/app";
+import { chooseFromWeekMenu, getButton, openApp } from "./support/app";
 import { expect, expectNoAccessibilityViolations, test } from "./support/fixtures";
 import { readPdfText } from "./support/pdf-text";
 
@@ -24,8 +24,7 @@ async function printWeek(page) {
   await page.evaluate(() => {
     window.print = () => void (window.isPrintRequested = true);
   });
-  await page.getByRole("button", { name: /planning menu$/ }).click();
-  await getButton(page, "Print this week").click();
+  await chooseFromWeekMenu(page, "Print this week");
   await expect.poll(() => page.evaluate(() => window.isPrintRequested)).toBe(true);
   return readPdfText(await page.pdf({ preferCSSPageSize: true }));
 }
@@ -35,7 +34,7 @@ test("shows hours, time off and an unassigned row", async ({ page, server }) => 
   await openApp(page, admin, WEEK_PATH);
 
   await expect(page.getByTestId("week-grid")).toHaveText(
-    /Unassigned8 h9 AM – 5 PM.*Maya Okoro0 h.*Theo Brask8 h9 AM – 5 PMBarTime off$/,
+    /Unassigned8 h9\sAM – 5\sPM.*Maya Okoro0 h.*Theo Brask8 h9\sAM – 5\sPMBarTime off$/,
   );
   await expectNoAccessibilityViolations(page);
 });
@@ -50,6 +49,26 @@ test("an empty cell adds a shift for its person and day", async ({ page, server 
   await expect
     .poll(() => listShifts(admin, team, "2038-03-16"))
     .toMatchObject([{ assigneeId: theo.id, start: expect.stringContaining("2038-03-17") }]);
+});
+
+test("an empty week is an editable grid for an admin", async ({ page, server }) => {
+  const { admin } = await createTeam(server);
+  await openApp(page, admin, WEEK_PATH);
+  await expect(getButton(page, "Import a schedule")).toBeVisible();
+
+  await getButton(page, "New shift for Maya Okoro · Wed 17 Mar").click();
+
+  await expect(page.getByLabel("Date", { exact: true })).toHaveValue("2038-03-17");
+});
+
+test("the Space key toggles a switch", async ({ page, server }) => {
+  const { admin } = await createTeam(server);
+  await openApp(page, admin, WEEK_PATH);
+  const filter = page.getByRole("switch", { name: "My shifts only" });
+
+  await filter.press("Space");
+
+  await expect(filter).toBeChecked();
 });
 
 test("a shift opens its details", async ({ page, server }) => {

@@ -104,6 +104,8 @@ export const hues: Record<"light" | "dark", Hue>[] = [
   },
 ];
 
+export const REM_PX = 16;
+
 /** Font size and line height in px. `md` is for inputs, where a line height misaligns iOS text. */
 export const fontSizes = {
   xs: [12, 16],

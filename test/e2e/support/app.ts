@@ -54,3 +54,8 @@ export function getVisibleText(scope, text) {
 export function getShiftCards(page) {
   return page.getByTestId("shift-card").filter({ visible: true });
 }
+
+export async function chooseFromWeekMenu(page, label) {
+  await page.getByRole("button", { name: /planning menu$/ }).click();
+  await getButton(page.getByRole("dialog"), label).click();
+}

@@ -19,13 +19,21 @@ export const test = baseTest.extend({
   baseURL: ({ server }, use) => use(server.url),
 });
 
-export async function expectNoAccessibilityViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const seriousViolations = violations
+/** The serious and critical violations that axe finds. */
+export async function listAccessibilityViolations(page) {
+  // The default mode opens an extra page for each run, to support frames, which the app has none of.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"] })
+    .analyze();
+  return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .map(({ id, nodes }) => ({
       id,
       html: nodes.slice(0, 3).map(({ html }) => html.slice(0, 200)),
     }));
-  expect(seriousViolations).toEqual([]);
+}
+
+export async function expectNoAccessibilityViolations(page) {
+  expect(await listAccessibilityViolations(page)).toEqual([]);
 }

@@ -5,13 +5,13 @@ import type { LucideIcon } from "lucide-react-native";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
-import CalendarOff from "lucide-react-native/icons/calendar-off";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Flag from "lucide-react-native/icons/flag";
+import TreePalm from "lucide-react-native/icons/tree-palm";
 import Users from "lucide-react-native/icons/users";
 import { useMemo } from "react";
 import { Pressable, View } from "react-native";
-import { Badge, Card, IconCircle, Text } from "@/components/ui";
+import { Card, IconCircle, Text } from "@/components/ui";
 import { formatTimeAgo, joinDetails } from "@/lib/format";
 import { openNotificationLink } from "@/lib/notifications/open-link";
 import { useClockStore } from "@/lib/state/clock-store";
@@ -20,7 +20,7 @@ import { AlertItemRows, AlertItemText } from "./AlertItems";
 
 function getIcon({ target, content }: Alert): LucideIcon {
   if (target.screen === "swaps") return ArrowLeftRight;
-  if (target.screen === "timeOff") return CalendarOff;
+  if (target.screen === "timeOff") return TreePalm;
   if (target.screen === "messageReports") return Flag;
   if (content.cause === "nudge") return BellRing;
   if (content.ownChangeCount === 0) return Users;
@@ -42,25 +42,29 @@ export function AlertCard({ alert, isNew, showTeamName, now }: AlertCardProps) {
     [alert, uses24HourClock],
   );
   const isUnconfirmed = unconfirmedChangeIds.length > 0;
+  const actorDetail = actorName && !title.includes(actorName) ? actorName : null;
+  const tone = isUnconfirmed ? "warning" : "primary";
   const hasShiftRows = items.length > 1 && !getLeadingNotice(alert.content);
 
   return (
-    <Card testID="alert-card" tone={isUnconfirmed ? "warning" : undefined} className="p-0">
+    <Card testID="alert-card" tone={isUnconfirmed || isNew ? tone : undefined} className="p-0">
       <Pressable
         role="button"
         onPress={() => openNotificationLink(alert)}
         className="flex-row gap-3 p-3 active:opacity-70"
       >
-        <IconCircle icon={getIcon(alert)} tone={isUnconfirmed ? "warning" : "primary"} />
+        <IconCircle icon={getIcon(alert)} tone={tone} />
         <View className="flex-1 gap-1.5">
-          <View className="flex-row items-start gap-2">
-            <View className="flex-1">
-              <Text weight="bold">{title}</Text>
-              <Text variant="caption">
-                {joinDetails(actorName, showTeamName && teamName, formatTimeAgo(createdAt, now))}
-              </Text>
-            </View>
-            {isNew && <Badge tone="primary" label="New" />}
+          <View>
+            <Text weight="bold">{title}</Text>
+            <Text variant="caption">
+              {isNew && (
+                <Text color="accent" weight="bold">
+                  {"New · "}
+                </Text>
+              )}
+              {joinDetails(actorDetail, showTeamName && teamName, formatTimeAgo(createdAt, now))}
+            </Text>
           </View>
           {!hasShiftRows && items.map((item, index) => <AlertItemText key={index} item={item} />)}
         </View>

@@ -8,11 +8,16 @@ import Mail from "lucide-react-native/icons/mail";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Timer from "lucide-react-native/icons/timer";
 import { Platform, View } from "react-native";
-import { Chip, ListGroup, ListRow, QueryState, SectionLabel, SwitchRow } from "@/components/ui";
+import { ListGroup, ListRow, QueryState, RadioChips, Section, SwitchRow } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { hasExactAlarmSetting, openExactAlarmSetting } from "@/lib/device/exact-alarms";
 import { usePreferences, useUpdatePreferences } from "@/lib/queries/preferences";
 import { PermissionBanner } from "./PermissionBanner";
+
+const LEAD_TIME_OPTIONS = [...REMINDER_LEAD_MINUTES, null].map((minutes) => ({
+  value: minutes,
+  label: minutes ? formatDuration(minutes * MINUTE_MS) : "Off",
+}));
 
 /** The chosen value shows while it is being saved, and reverts if saving fails. */
 function usePreferenceField<Name extends keyof Preferences>(preferences: Preferences, name: Name) {
@@ -33,22 +38,13 @@ function LeadTimePicker({ preferences }: { preferences: Preferences }) {
         title="Remind me before a shift"
         subtitle={Platform.OS === "web" ? "In a browser, only while Rotapin is open" : undefined}
       />
-      <View
-        role="radiogroup"
-        aria-label="Reminder lead time"
-        className="flex-row flex-wrap gap-1 px-3"
-      >
-        {[...REMINDER_LEAD_MINUTES, null].map((minutes) => (
-          <Chip
-            key={minutes ?? "off"}
-            role="radio"
-            label={minutes ? formatDuration(minutes * MINUTE_MS) : "Off"}
-            isSelected={minutes === value}
-            onPress={() => onChange(minutes)}
-            className="grow px-1"
-          />
-        ))}
-      </View>
+      <RadioChips
+        label="Reminder lead time"
+        options={LEAD_TIME_OPTIONS}
+        value={value}
+        onChange={onChange}
+        className="gap-1 px-3"
+      />
     </View>
   );
 }
@@ -93,12 +89,11 @@ function PreferenceList({ preferences }: { preferences: Preferences }) {
 /** The notifications section of Settings. Its preferences apply to all of the user's teams. */
 export function NotificationSettings() {
   return (
-    <View className="gap-2">
-      <SectionLabel title="Notifications" />
+    <Section title="Notifications">
       <PermissionBanner />
       <QueryState query={usePreferences()}>
         {(preferences) => <PreferenceList preferences={preferences} />}
       </QueryState>
-    </View>
+    </Section>
   );
 }

@@ -1,8 +1,7 @@
 import { describeChangeSummary } from "@rotapin/core/alerts/change-wording";
 import type { UnconfirmedMember } from "@rotapin/core/schemas/acknowledgements";
 import BellOff from "lucide-react-native/icons/bell-off";
-import { View } from "react-native";
-import { Avatar, Banner, Card, Text } from "@/components/ui";
+import { Avatar, Banner, Card, ListRow, Text } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useNow } from "@/hooks/useNow";
@@ -28,28 +27,28 @@ export function UnconfirmedMemberCard({ member, names }: UnconfirmedMemberCardPr
 
   return (
     <Card testID="unconfirmed-member" className="p-0">
-      <View key={userId} className="flex-row items-center gap-3 p-3">
-        <Avatar userId={userId} name={displayName} size={36} />
-        <View className="flex-1">
-          <Text weight="bold">{isCurrentUser ? "You" : displayName}</Text>
-          <Text variant="caption">
-            {joinDetails(
-              formatCount(shiftCount, "shift"),
-              nudgedAt && `Nudged ${formatTimeAgo(nudgedAt, now)}`,
-            )}
-          </Text>
-        </View>
-        {isCurrentUser ? (
-          <AcknowledgeButton teamId={team.id} changeIds={changes.map(({ id }) => id)} />
-        ) : (
-          <NudgeButton
-            members={[member]}
-            variant="soft"
-            label="Nudge"
-            aria-label={`Nudge ${displayName}`}
-          />
+      <ListRow
+        key={userId}
+        leading={<Avatar userId={userId} name={displayName} size={36} />}
+        title={isCurrentUser ? "You" : displayName}
+        subtitle={joinDetails(
+          formatCount(shiftCount, "shift"),
+          nudgedAt && `Nudged ${formatTimeAgo(nudgedAt, now)}`,
         )}
-      </View>
+        className="py-3"
+        accessory={
+          isCurrentUser ? (
+            <AcknowledgeButton teamId={team.id} changeIds={changes.map(({ id }) => id)} />
+          ) : (
+            <NudgeButton
+              members={[member]}
+              variant="soft"
+              label="Nudge"
+              aria-label={`Nudge ${displayName}`}
+            />
+          )
+        }
+      />
       {member.isMuted && !isCurrentUser && (
         <Banner
           icon={BellOff}

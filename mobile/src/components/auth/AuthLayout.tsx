@@ -70,7 +70,7 @@ export function AuthLayout({ title, description, children }: AuthLayoutProps) {
             Rotapin
           </Text>
           <Text color="on-primary" className="mt-1.5 text-center text-lg">
-            Your team’s shifts, swaps and chat,{"\n"}all in one place.
+            {"Your team's shifts, swaps and chat,\nall in one place."}
           </Text>
         </View>
       </View>

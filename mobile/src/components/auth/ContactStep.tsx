@@ -40,7 +40,7 @@ export function ContactStep({ initialContact, onCodeSent }: ContactStepProps) {
   return (
     <AuthLayout
       title="Sign in"
-      description={"We’ll send you a one-time code.\nNew here? It also creates your account."}
+      description={"We'll send you a one-time code.\nNew here? It also creates your account."}
     >
       <FormTextField
         control={control}

@@ -21,7 +21,7 @@ export function AttachButton({ conversationId, disabled }: AttachButtonProps) {
   const attachPhoto = usePhotoAttachment(conversationId, () => setOpenSheet("cameraDenied"));
   const closeSheet = () => setOpenSheet(null);
   const libraryAction = {
-    label: "Choose a photo",
+    label: "Choose from library",
     icon: Images,
     onPress: () => attachPhoto("library"),
   };
@@ -54,7 +54,7 @@ export function AttachButton({ conversationId, disabled }: AttachButtonProps) {
         isOpen={openSheet === "cameraDenied"}
         onClose={closeSheet}
         title="Camera access is off"
-        subtitle="Allow it in Settings, or choose a photo you already have."
+        subtitle="Allow it in Settings, or choose a photo from your library."
         actions={[
           libraryAction,
           { label: "Open Settings", icon: Settings, onPress: () => Linking.openSettings() },

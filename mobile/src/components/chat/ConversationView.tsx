@@ -68,7 +68,7 @@ export function ConversationView({ conversation }: { conversation: Conversation 
             <EmptyState
               icon={MessagesSquare}
               title="No messages yet"
-              message={`Say hello to ${audience}. They see your name, never your phone number or e-mail.`}
+              message={`Say hello to ${audience}. They see your name, never your e-mail or phone number.`}
             />
           </ScrollView>
         ) : (

@@ -3,7 +3,7 @@ import { formatTime } from "@rotapin/core/time/format";
 import { toWallTime } from "@rotapin/core/time/zones";
 import { FlashList } from "@shopify/flash-list";
 import MessageCircle from "lucide-react-native/icons/message-circle";
-import { Pressable, View } from "react-native";
+import { Pressable, ScrollView, View } from "react-native";
 import { Avatar, Button, CountBadge, Divider, EmptyState, Text } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useToday } from "@/hooks/useNow";
@@ -84,15 +84,15 @@ export function DirectConversationList({ conversations, onCompose }: DirectConve
 
   if (rows.length === 0) {
     return (
-      <View className="flex-1" style={{ paddingBottom: bottomInset }}>
+      <ScrollView contentContainerStyle={{ paddingBottom: bottomInset }}>
         <EmptyState
           icon={MessageCircle}
           title="No direct messages"
           message="Write to one teammate without giving out your number."
         >
-          <Button label="Write to a teammate" onPress={onCompose} />
+          <Button variant="soft" label="Write to a teammate" onPress={onCompose} />
         </EmptyState>
-      </View>
+      </ScrollView>
     );
   }
   return (

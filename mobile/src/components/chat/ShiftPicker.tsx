@@ -13,11 +13,11 @@ import { useTeamShifts } from "@/lib/queries/shifts";
 const LISTED_DAY_COUNT = 28;
 
 const FILTER_TABS = [
-  { value: "mine", label: "Mine" },
-  { value: "all", label: "Everyone" },
+  { value: "mine", label: "My shifts" },
+  { value: "all", label: "Whole team" },
 ];
 
-/** The team's coming shifts, as the content of a sheet. */
+/** The team's upcoming shifts, as the content of a sheet. */
 export function ShiftPicker({ onSelect }: { onSelect: (shift: Shift) => void }) {
   const [filter, setFilter] = useState("mine");
   const userId = useCurrentUser().id;

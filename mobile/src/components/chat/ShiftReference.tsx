@@ -15,7 +15,7 @@ function ShiftSummary({ shift }: { shift: Shift }) {
   const isDeleted = shift.deletedAt !== null;
   return (
     <>
-      <Text variant="caption" numberOfLines={2}>
+      <Text variant="caption">
         {formatDate(toWallTime(shift.start, display.timeZone).date)}
         {shift.roleLabel && " · "}
         {shift.roleLabel && <RoleText roleLabel={shift.roleLabel} />}

@@ -4,7 +4,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import { Pressable, View } from "react-native";
 import { RequestChatCard } from "@/components/swaps/RequestChatCard";
-import { Avatar, Button, Divider, IconButton, Text } from "@/components/ui";
+import { Avatar, Button, IconButton, LabeledDivider, Text } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useToday } from "@/hooks/useNow";
@@ -23,15 +23,7 @@ interface StoredMessageProps {
 
 function DaySeparator({ date }: { date: string }) {
   const today = useToday();
-  return (
-    <View className="flex-row items-center gap-3 pt-4">
-      <Divider className="flex-1" />
-      <Text role="heading" aria-level={2} variant="label">
-        {formatRelativeDate(date, today)}
-      </Text>
-      <Divider className="flex-1" />
-    </View>
-  );
+  return <LabeledDivider title={formatRelativeDate(date, today)} className="pt-4" />;
 }
 
 function AuthorButton({ message: { authorId, authorName } }: { message: Message }) {

@@ -38,7 +38,7 @@ export function UnsentMessage({ message }: { message: OutgoingMessage }) {
             {!!body && (
               <Button variant="ghost" label="Copy" onPress={() => copyText(body, "Message")} />
             )}
-            <Button variant="soft" label="Retry" onPress={() => sendOutgoingMessage(message)} />
+            <Button variant="soft" label="Try again" onPress={() => sendOutgoingMessage(message)} />
           </View>
         </View>
       )}

@@ -1,6 +1,5 @@
-import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
-import { EmptyState, Screen } from "@/components/ui";
+import { NotAllowedState, Screen } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 
 /** The frame of every import step except the review. */
@@ -11,11 +10,7 @@ export function ImportLayout({ children }: { children: ReactNode }) {
       {team.role === "admin" ? (
         children
       ) : (
-        <EmptyState
-          icon={Lock}
-          title="Only admins can import"
-          message="Post the photo in the team chat, and an admin can import it from there."
-        />
+        <NotAllowedState message="Only admins can import. Post the photo in team chat, and an admin can import it from there." />
       )}
     </Screen>
   );

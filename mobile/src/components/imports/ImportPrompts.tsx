@@ -55,7 +55,7 @@ function ResumePrompt() {
       <ListRow
         icon={ScanText}
         title="Finish your import"
-        subtitle={`${formatSheetDates(latest, today)} · Not published yet`}
+        subtitle={`${formatSheetDates(latest, today)} · Not published`}
         onPress={() => openImport(latest.id)}
       />
     </Card>

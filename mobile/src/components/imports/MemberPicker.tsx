@@ -38,7 +38,7 @@ export function MemberPicker({
         value={memberId}
         onChange={onChange}
       >
-        <View className="min-h-11 flex-row items-center justify-center gap-1.5 rounded-2xl bg-primary-soft px-2 py-2">
+        <View className="min-h-11 min-w-32 flex-row items-center justify-center gap-1.5 rounded-2xl bg-primary-soft px-2 py-2">
           <Text variant="strong" color="accent" numberOfLines={1} className="shrink">
             {options.find(({ value }) => value === memberId)?.label ?? placeholder}
           </Text>

@@ -18,7 +18,7 @@ export function NameLinkPrompt() {
   return (
     <QuestionCard
       leading={<Avatar userId={member.userId} name={member.displayName} size={36} />}
-      title={`Are these ${member.displayName}’s shifts?`}
+      title={`Are these ${member.displayName}'s shifts?`}
       detail={`${formatCount(shiftCount, "upcoming shift")} printed as “${printedName}”`}
     >
       <Button

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { Term } from "@rotapin/core/schemas/import-memory";
 import { useForm } from "react-hook-form";
-import { Button, FormTextField, SegmentedTabs, Sheet, TimeField } from "@/components/ui";
+import { Button, FormSheet, FormTextField, SegmentedTabs, TimeField } from "@/components/ui";
 import { usePickerField } from "@/hooks/usePickerField";
 import { termFormSchema, type TermFormValues } from "@/lib/imports/term-form";
 import { TimeRangeFields } from "./TimeRangeFields";
@@ -31,7 +31,7 @@ export function TermSheet({
   onForget,
   onClose,
 }: TermSheetProps) {
-  const { control, handleSubmit } = useForm<TermFormValues, unknown, Term>({
+  const { control, formState, handleSubmit } = useForm<TermFormValues, unknown, Term>({
     resolver: zodResolver(termFormSchema),
     defaultValues,
   });
@@ -41,11 +41,11 @@ export function TermSheet({
   const submitTerm = handleSubmit((term) => onSave(term));
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
+      isDirty={formState.isDirty}
       onClose={onClose}
       title={defaultValues.text ? `What is “${defaultValues.text}”?` : "Add a code or word"}
-      subtitle="Rotapin remembers this for your team’s next sheets."
+      subtitle="Rotapin remembers this for your team's next sheets."
       footer={
         <>
           <Button size="large" label="Save" isLoading={isSaving} onPress={() => submitTerm()} />
@@ -68,6 +68,6 @@ export function TermSheet({
       )}
       {meaning.value === "shift" && <TimeRangeFields start={start} end={end} />}
       {meaning.value === "time" && <TimeField label="Time" {...end} />}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,9 +4,8 @@ import { View } from "react-native";
 import { DifferenceList } from "@/components/shifts/DifferenceList";
 import { TeamScope } from "@/components/teams/TeamScope";
 import { Banner, Button } from "@/components/ui";
-import { useCurrentTeam } from "@/hooks/useCurrentTeam";
-import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useDeleteShift } from "@/hooks/useDeleteShift";
+import { useRequestActor } from "@/hooks/useRequestActor";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
 import { applyEdit, type QueuedEdit } from "@/lib/offline/queued-edit";
 import { editQueue, useQueuedEdits } from "@/lib/offline/shift-edits";
@@ -23,7 +22,7 @@ const OUTCOMES = {
 function RefusedEditCard({ edit }: { edit: QueuedEdit }) {
   const navigation = useRootNavigation();
   const display = useTimeDisplay();
-  const actor = { userId: useCurrentUser().id, role: useCurrentTeam().role };
+  const actor = useRequestActor();
   const deleteShift = useDeleteShift();
   const current = useShift(edit.kind === "create" ? undefined : edit.shift.id).data;
   const isDeleted = !!current?.deletedAt;

@@ -2,10 +2,9 @@ import { includesDate } from "@rotapin/core/planning/date-ranges";
 import { formatDate } from "@rotapin/core/time/format";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Card, Text } from "@/components/ui";
+import { Card, PeriodStepper, Text } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { getMonthRange, getMonthStart, listCalendarWeeks } from "@/lib/planning/months";
-import { PeriodStepper } from "./PeriodStepper";
 
 /** Seven columns leave no room for larger text. */
 export const CALENDAR_MAX_FONT_SCALE = 1.3;

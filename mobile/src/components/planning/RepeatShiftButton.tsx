@@ -2,13 +2,12 @@ import type { Shift } from "@rotapin/core/schemas/shifts";
 import { canManageShift } from "@rotapin/core/shifts/rules";
 import Repeat from "lucide-react-native/icons/repeat";
 import { Button } from "@/components/ui";
-import { useCurrentTeam } from "@/hooks/useCurrentTeam";
-import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useRequestActor } from "@/hooks/useRequestActor";
 import { useRootNavigation } from "@/navigation/stack";
 
 export function RepeatShiftButton({ shift }: { shift: Shift }) {
   const navigation = useRootNavigation();
-  const actor = { userId: useCurrentUser().id, role: useCurrentTeam().role };
+  const actor = useRequestActor();
   if (!canManageShift(actor, shift)) return null;
   return (
     <Button

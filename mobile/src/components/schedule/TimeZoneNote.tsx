@@ -28,7 +28,7 @@ export function TimeZoneNote({ instants }: { instants: string[] }) {
     <View className="flex-row items-center gap-1.5 px-0.5">
       <Icon icon={Globe} color="warning" size={15} />
       <Text variant="caption" color="warning" weight="medium" className="flex-1">
-        Shown in {formatTimeZone(timezone)} time, not this device’s
+        {`Shown in ${formatTimeZone(timezone)} time, not this device's`}
       </Text>
     </View>
   );

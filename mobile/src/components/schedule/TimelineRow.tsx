@@ -15,8 +15,8 @@ import { useRoleHue } from "@/theme/colors";
 export const NAME_COLUMN_WIDTH = 72;
 
 /** The average advance of a character in the 12 px time label, to estimate whether it fits. */
-const LABEL_CHARACTER_WIDTH = 6.2;
-const LABEL_PADDING = 16;
+const LABEL_CHARACTER_WIDTH = 6.4;
+const LABEL_PADDING = 12;
 
 /** Puts the label in the bar if it fits there, and otherwise in the widest available area. */
 function getLabelArea(bar: { left: number; width: number }, axisWidth: number, labelWidth: number) {
@@ -83,7 +83,7 @@ export function TimelineRow({ shift, ownShifts, axis }: TimelineRowProps) {
       className="mx-4 flex-row border-x border-line bg-surface active:opacity-70"
     >
       <View
-        className="items-center justify-center gap-0.5 py-1"
+        className="items-center justify-center gap-0.5 p-1"
         style={{ width: NAME_COLUMN_WIDTH }}
       >
         <Avatar userId={shift.assigneeId} name={shift.assigneeName} />
@@ -120,7 +120,7 @@ export function TimelineRow({ shift, ownShifts, axis }: TimelineRowProps) {
           )}
         </View>
         <View
-          className={mergeClasses("px-2", labelArea.side === "before" && "items-end")}
+          className={mergeClasses("px-1.5", labelArea.side === "before" && "items-end")}
           style={{ marginLeft: labelArea.left, width: labelArea.width }}
         >
           {!!shift.roleLabel && (
@@ -128,7 +128,7 @@ export function TimelineRow({ shift, ownShifts, axis }: TimelineRowProps) {
               {shift.roleLabel}
             </Text>
           )}
-          <Text variant="small" color={labelColor} weight="medium">
+          <Text variant="small" color={labelColor} weight="medium" className="tracking-[-0.3px]">
             {times}
           </Text>
         </View>

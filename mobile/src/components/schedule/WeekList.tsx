@@ -5,7 +5,7 @@ import { useMemo, type ReactElement } from "react";
 import { View } from "react-native";
 import { DayTimeOff } from "@/components/planning/DayTimeOff";
 import { ShiftCard } from "@/components/shifts/ShiftCard";
-import { Divider, FAB_CLEARANCE, SectionLabel, Text } from "@/components/ui";
+import { FAB_CLEARANCE, LabeledDivider, SectionLabel } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { formatCount, formatDayHeading } from "@/lib/format";
 import { sumDurationsMs, type ScheduleDay } from "@/lib/schedule/days";
@@ -25,18 +25,6 @@ function summarizeDay({ shifts }: ScheduleDay, isMineOnly: boolean): string {
   return isMineOnly ? formatDuration(sumDurationsMs(shifts)) : formatCount(shifts.length, "shift");
 }
 
-function PastDivider() {
-  return (
-    <View className="flex-row items-center gap-3 px-4 pb-1 pt-4">
-      <Divider className="flex-1" />
-      <Text variant="caption" weight="semibold">
-        Earlier this week
-      </Text>
-      <Divider className="flex-1" />
-    </View>
-  );
-}
-
 export function WeekList({ days, today, isMineOnly, header, placeholder }: WeekListProps) {
   const queryClient = useQueryClient();
   const paddingBottom = useBottomInset() + FAB_CLEARANCE;
@@ -46,7 +34,7 @@ export function WeekList({ days, today, isMineOnly, header, placeholder }: WeekL
   function renderRow({ item: row }: { item: WeekRow }) {
     switch (row.type) {
       case "pastDivider":
-        return <PastDivider />;
+        return <LabeledDivider title="Earlier this week" className="px-4 pb-1 pt-4" />;
       case "day":
         return (
           <View className="px-4">

@@ -1,9 +1,7 @@
 import { addDays, getWeekStart } from "@rotapin/core/time/calendar";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
 import { WeekMenu } from "@/components/planning/WeekMenu";
-import { Button, IconButton, Text } from "@/components/ui";
+import { Button, PeriodStepper } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { formatWeekRange } from "@/lib/format";
 
@@ -17,35 +15,29 @@ interface WeekNavigatorProps {
 export function WeekNavigator({ weekStart, today, onChange }: WeekNavigatorProps) {
   const currentWeekStart = getWeekStart(today, useCurrentTeam().weekStartsOn);
 
-  function moveWeek(dayCount: number) {
-    const nextWeekStart = addDays(weekStart, dayCount);
+  function moveWeek(step: number) {
+    const nextWeekStart = addDays(weekStart, step * 7);
     onChange(nextWeekStart === currentWeekStart ? undefined : nextWeekStart);
   }
 
   return (
-    <View className="flex-row items-center">
-      <IconButton
-        icon={ChevronLeft}
-        color="ink"
-        label="Previous week"
-        onPress={() => moveWeek(-7)}
-      />
-      <View className="flex-1 flex-row flex-wrap items-center justify-center">
-        <WeekMenu weekStart={weekStart}>
-          <Text weight="bold" aria-live="polite" className="shrink text-center text-md">
-            {formatWeekRange(weekStart, today)}
-          </Text>
-        </WeekMenu>
-        {weekStart !== currentWeekStart && (
-          <Button
-            variant="ghost"
-            label="Today"
-            onPress={() => onChange(undefined)}
-            className="px-2"
-          />
-        )}
-      </View>
-      <IconButton icon={ChevronRight} color="ink" label="Next week" onPress={() => moveWeek(7)} />
-    </View>
+    <PeriodStepper
+      title={formatWeekRange(weekStart, today)}
+      periodName="week"
+      onStep={moveWeek}
+      renderTitle={(title) => (
+        <View className="max-w-full flex-row flex-wrap items-center justify-center">
+          <WeekMenu weekStart={weekStart}>{title}</WeekMenu>
+          {weekStart !== currentWeekStart && (
+            <Button
+              variant="ghost"
+              label="Today"
+              onPress={() => onChange(undefined)}
+              className="px-2"
+            />
+          )}
+        </View>
+      )}
+    />
   );
 }

@@ -39,7 +39,7 @@ export function LeaveTeamRow() {
     if (isOnlyAdmin) return promptForAdmin();
     const isConfirmed = await requestConfirmation({
       title: `Leave ${team.name}?`,
-      message: "Your coming shifts become unassigned, and the admins are told.",
+      message: "Your upcoming shifts become unassigned, and the admins are told.",
       confirmLabel: "Leave team",
       isDestructive: true,
     });

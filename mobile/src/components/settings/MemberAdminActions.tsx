@@ -77,7 +77,7 @@ function RemoveMemberRow({ member }: { member: Member }) {
         }
       >
         <Text color="muted">
-          They lose the schedule and chat right away, and their coming shifts become unassigned.
+          They lose the schedule and chat right away, and their upcoming shifts become unassigned.
           They can only rejoin if an admin allows it.
         </Text>
         <ListGroup>

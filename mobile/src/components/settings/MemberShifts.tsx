@@ -1,7 +1,7 @@
 import { getDaysInterval } from "@rotapin/core/time/zones";
 import { useMemo } from "react";
 import { ShiftCard } from "@/components/shifts/ShiftCard";
-import { Card, QueryState, SectionLabel, Text } from "@/components/ui";
+import { EmptySection, QueryState, Section } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useNow, useToday } from "@/hooks/useNow";
 import { useTeamShifts } from "@/lib/queries/shifts";
@@ -21,19 +21,16 @@ export function MemberShifts({ userId }: { userId: string }) {
     query.data?.filter((shift) => shift.assigneeId === userId && shift.end > now) ?? [];
 
   return (
-    <>
-      <SectionLabel title="Coming shifts" detail={`Next ${LOOKAHEAD_DAYS} days`} />
+    <Section title="Upcoming shifts" detail={`Next ${LOOKAHEAD_DAYS} days`}>
       <QueryState query={query}>
         {() =>
           shifts.length > 0 ? (
             shifts.map((shift) => <ShiftCard key={shift.id} shift={shift} showDate />)
           ) : (
-            <Card>
-              <Text color="muted">No shifts coming up.</Text>
-            </Card>
+            <EmptySection message="No upcoming shifts." />
           )
         }
       </QueryState>
-    </>
+    </Section>
   );
 }

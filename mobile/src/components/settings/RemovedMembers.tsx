@@ -1,7 +1,7 @@
 import type { Member } from "@rotapin/core/schemas/teams";
 import { useMutation } from "@tanstack/react-query";
 import { View } from "react-native";
-import { Button, ListGroup, ListRow, SectionLabel } from "@/components/ui";
+import { Button, ListGroup, ListRow, Section } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { allowRejoin, useRemovedMembers } from "@/lib/queries/team-management";
 import { showToast } from "@/lib/state/toast-store";
@@ -15,7 +15,7 @@ function RemovedMemberRow({ member }: { member: Member }) {
   return (
     <ListRow
       title={member.displayName}
-      trailing={
+      accessory={
         <Button variant="soft" label="Allow back" isLoading={isPending} onPress={() => mutate()} />
       }
     />
@@ -26,13 +26,14 @@ export function RemovedMembers() {
   const members = useRemovedMembers().data ?? [];
   if (members.length === 0) return null;
   return (
-    <View className="gap-3 pt-4">
-      <SectionLabel title="Removed" detail="Can't rejoin" />
-      <ListGroup>
-        {members.map((member) => (
-          <RemovedMemberRow key={member.userId} member={member} />
-        ))}
-      </ListGroup>
+    <View className="pt-3">
+      <Section title="Removed" detail="Can't rejoin">
+        <ListGroup>
+          {members.map((member) => (
+            <RemovedMemberRow key={member.userId} member={member} />
+          ))}
+        </ListGroup>
+      </Section>
     </View>
   );
 }

@@ -20,7 +20,7 @@ export function CoworkerList({ shift }: { shift: Shift }) {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 
   return (
-    <View testID="coworkers" className="gap-2">
+    <View testID="coworkers" className="mt-1 gap-2">
       <SectionLabel
         title={isOwn ? "Working with you" : "Also working"}
         detail={data?.overlaps.length ? "Overlap" : undefined}

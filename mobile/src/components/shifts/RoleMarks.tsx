@@ -11,6 +11,24 @@ export function RoleText({ roleLabel }: { roleLabel: string }) {
   );
 }
 
+/** The second line of a shift's card: its role, if it has one, followed by `text`. */
+export function RoleLine({ roleLabel, text }: { roleLabel: string | null; text: string }) {
+  // As separate items, a long role wraps `text` to the next line instead of truncating it.
+  return (
+    <View className="flex-row flex-wrap">
+      {!!roleLabel && (
+        <Text color="muted" numberOfLines={1} className="max-w-full">
+          <RoleText roleLabel={roleLabel} />
+          {" ·\u00a0"}
+        </Text>
+      )}
+      <Text color="muted" numberOfLines={1} className="max-w-full">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 /** A vertical bar in the role's color, for the start of a row. */
 export function RoleStripe({ roleLabel }: { roleLabel: string | null }) {
   const hue = useRoleHue(roleLabel);

@@ -1,4 +1,4 @@
-import { Card, Text } from "@/components/ui";
+import { EmptySection } from "@/components/ui";
 import { getErrorMessage, isConnectionError } from "@/lib/api/errors";
 
 function describeState(error: unknown): string {
@@ -10,9 +10,5 @@ function describeState(error: unknown): string {
 
 /** Stands in for a section of the shift's details that is loading or failed to load. */
 export function SectionPlaceholder({ error }: { error: unknown }) {
-  return (
-    <Card>
-      <Text color="muted">{describeState(error)}</Text>
-    </Card>
-  );
+  return <EmptySection message={describeState(error)} />;
 }

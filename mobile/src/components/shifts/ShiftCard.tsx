@@ -16,7 +16,7 @@ import { getAssigneeLabel } from "@/lib/format";
 import { useHasPendingEdit } from "@/lib/offline/shift-edits";
 import { isOvernight } from "@/lib/schedule/days";
 import { useRootNavigation } from "@/navigation/stack";
-import { RoleStripe, RoleText } from "./RoleMarks";
+import { RoleLine, RoleStripe } from "./RoleMarks";
 
 interface ShiftCardProps {
   shift: Shift;
@@ -59,11 +59,7 @@ export function ShiftCard({ shift, showDate = false, onPress }: ShiftCardProps) 
               </View>
             )}
           </View>
-          <Text color="muted" numberOfLines={2}>
-            {shift.roleLabel && <RoleText roleLabel={shift.roleLabel} />}
-            {shift.roleLabel && " · "}
-            {getAssigneeLabel(shift, user.id)}
-          </Text>
+          <RoleLine roleLabel={shift.roleLabel} text={getAssigneeLabel(shift, user.id)} />
         </View>
         <View className="max-w-full flex-row flex-wrap gap-1">
           {isPending && (

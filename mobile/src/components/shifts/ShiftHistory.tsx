@@ -2,7 +2,7 @@ import type { Shift, ShiftChange } from "@rotapin/core/schemas/shifts";
 import { isRecentlyChanged } from "@rotapin/core/shifts/rules";
 import { View } from "react-native";
 import { ChangeAcknowledgement } from "@/components/alerts/ChangeAcknowledgement";
-import { Card, Divider, SectionLabel, Text } from "@/components/ui";
+import { Card, Divider, Section, Text } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useNow } from "@/hooks/useNow";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
@@ -50,8 +50,7 @@ export function ShiftHistory({ shift }: { shift: Shift }) {
   if (!isEnabled) return null;
 
   return (
-    <View className="gap-2">
-      <SectionLabel title="History" />
+    <Section title="History">
       {changes ? (
         changes.map((change) => (
           <HistoryEntry key={change.id} shift={shift} change={change} now={now} />
@@ -59,6 +58,6 @@ export function ShiftHistory({ shift }: { shift: Shift }) {
       ) : (
         <SectionPlaceholder error={error} />
       )}
-    </View>
+    </Section>
   );
 }

@@ -47,7 +47,7 @@ export function ShiftOverview({ shift }: { shift: Shift }) {
                 {shift.assigneeName ?? shift.printedName ?? "Unassigned"}
               </Text>
               {shift.assigneeId === user.id && " (you)"}
-              {shift.printedName !== null && " (hasn’t joined yet)"}
+              {shift.printedName !== null && " (hasn't joined yet)"}
             </Text>
           </View>
           <View className="max-w-full flex-row flex-wrap gap-1.5">

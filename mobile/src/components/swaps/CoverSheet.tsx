@@ -5,7 +5,7 @@ import type { Interval } from "@rotapin/core/time/intervals";
 import { useController, useForm } from "react-hook-form";
 import { View } from "react-native";
 import { OfflineBanner } from "@/components/offline/OfflineBanner";
-import { Button, Chip, FormTextField, Sheet, TimeField } from "@/components/ui";
+import { Button, FormTextField, RadioChips, Sheet, TimeField } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useCreateRequest } from "@/lib/queries/swaps";
@@ -90,18 +90,12 @@ export function CoverSheet({ shift, isOpen, onClose, onCreated }: CoverSheetProp
     >
       <OfflineBanner />
       {isCover && (
-        <View role="radiogroup" aria-label="What needs cover" className="flex-row flex-wrap gap-2">
-          {EXTENT_OPTIONS.map(({ value, label }) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={label}
-              isSelected={value === extent.value}
-              onPress={() => extent.onChange(value)}
-              className="grow px-2.5"
-            />
-          ))}
-        </View>
+        <RadioChips
+          label="What needs cover"
+          options={EXTENT_OPTIONS}
+          value={extent.value}
+          onChange={extent.onChange}
+        />
       )}
       {extent.value !== "whole" && (
         <TimeField

@@ -28,6 +28,7 @@ export function RequestActionButton({ action, controls, className }: RequestActi
   return (
     <Button
       {...ACTION_BUTTONS[action]}
+      size="compact"
       isLoading={pendingAction === action}
       disabled={!isOnline || (pendingAction !== null && pendingAction !== action)}
       onPress={() => performAction(action)}

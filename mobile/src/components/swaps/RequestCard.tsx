@@ -21,7 +21,7 @@ import { RequestStatusBadge } from "./RequestStatusBadge";
 import { RequestWarnings } from "./RequestWarnings";
 import { ShiftUpdateWarning } from "./ShiftUpdateWarning";
 
-const BUTTON_CLASSES = "grow basis-[140px]";
+const BUTTON_CLASSES = "grow basis-[7.75rem]";
 
 interface RequestCardProps {
   request: SwapRequest;
@@ -56,7 +56,7 @@ export function RequestCard({ request, onNavigate }: RequestCardProps) {
       <View className="flex-row items-center gap-2.5">
         <Avatar {...getRequestSubject(request)} size={36} />
         <View className="flex-1 flex-row flex-wrap items-center gap-1">
-          <View className="grow basis-[130px]">
+          <View className="shrink grow basis-[8rem]">
             <Text weight="bold">{title}</Text>
             <Text variant="caption">{joinDetails(formatRequestType(request, viewerId), age)}</Text>
           </View>
@@ -80,6 +80,7 @@ export function RequestCard({ request, onNavigate }: RequestCardProps) {
           {otherPartyId && buttonActions.length < 2 && (
             <Button
               variant="outline"
+              size="compact"
               icon={MessageCircle}
               label="Message"
               onPress={() => openDirectChat(otherPartyId)}

@@ -53,17 +53,15 @@ export function RequestList({ requests, tab }: { requests: SwapRequest[]; tab: S
         </View>
       )}
       ListEmptyComponent={
-        <View className="pt-12">
-          <EmptyState {...EMPTY_STATES[tab]}>
-            {tab !== "approval" && (
-              <Button
-                variant="soft"
-                label="Request a swap or cover"
-                onPress={() => navigation.navigate("NewRequest")}
-              />
-            )}
-          </EmptyState>
-        </View>
+        <EmptyState {...EMPTY_STATES[tab]}>
+          {tab !== "approval" && (
+            <Button
+              variant="soft"
+              label="Request a swap or cover"
+              onPress={() => navigation.navigate("NewRequest")}
+            />
+          )}
+        </EmptyState>
       }
     />
   );

@@ -36,7 +36,7 @@ export function ShiftPanel({ shift, part, onPress }: PanelProps & { part?: Inter
       <View className="flex-1">
         <View className="flex-row flex-wrap gap-x-2">
           <Text weight="bold">{date}</Text>
-          <Text>{times}</Text>
+          <Text className="shrink">{times}</Text>
         </View>
         {part && <Text variant="caption">{formatShiftPart(shift, part, display)}</Text>}
       </View>
@@ -53,7 +53,7 @@ export function ShiftPanel({ shift, part, onPress }: PanelProps & { part?: Inter
 export function HalfShiftPanel({ label, shift, onPress }: PanelProps & { label: string }) {
   const { date, times } = formatShiftLabels(shift, useTimeDisplay());
   return (
-    <Card onPress={onPress} className={`${PANEL_CLASSES} flex-1`}>
+    <Card onPress={onPress} className={`${PANEL_CLASSES} shrink grow basis-[7rem]`}>
       <RoleCaption text={label} roleLabel={shift.roleLabel} />
       <Text weight="bold">{date}</Text>
       <Text className="tracking-[-0.4px]">{times}</Text>
@@ -63,7 +63,7 @@ export function HalfShiftPanel({ label, shift, onPress }: PanelProps & { label: 
 
 export function SwapPanels({ left, right }: { left: ReactNode; right: ReactNode }) {
   return (
-    <View className="flex-row gap-0.5">
+    <View className="flex-row flex-wrap gap-x-0.5 gap-y-2">
       {left}
       <View className="self-center">
         <Icon icon={ArrowLeftRight} color="accent" size={16} />

@@ -59,7 +59,7 @@ function NewRequestButtons({ shift }: { shift: Shift }) {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row gap-2">
         {types.map((type) => (
           <Button
             key={type}
@@ -68,7 +68,8 @@ function NewRequestButtons({ shift }: { shift: Shift }) {
             label={REQUEST_TYPE_OPTIONS[type].label}
             disabled={!isOnline}
             onPress={() => startRequest(type)}
-            className="grow basis-[140px] px-2"
+            size="compact"
+            className="flex-1"
           />
         ))}
       </View>

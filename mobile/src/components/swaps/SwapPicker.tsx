@@ -3,12 +3,10 @@ import { isShiftUpcoming } from "@rotapin/core/swaps/state-machine";
 import { addDays, getWeekStart } from "@rotapin/core/time/calendar";
 import { toWallTime } from "@rotapin/core/time/zones";
 import CalendarX from "lucide-react-native/icons/calendar-x";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
 import { View } from "react-native";
 import { OfflineBanner } from "@/components/offline/OfflineBanner";
-import { EmptyState, IconButton, QueryState, SectionLabel, Text } from "@/components/ui";
+import { EmptyState, PeriodStepper, QueryState, SectionLabel } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useNow, useToday } from "@/hooks/useNow";
 import { formatWeekRange } from "@/lib/format";
@@ -49,25 +47,13 @@ export function SwapPicker({ shift, onCreated }: { shift: Shift; onCreated: () =
         <OfflineBanner query={weekQuery} />
         <SectionLabel title="You give" />
         <ShiftPanel shift={shift} />
-        <View className="flex-row items-center">
-          <IconButton
-            icon={ChevronLeft}
-            label="Previous week"
-            disabled={weekStart <= today}
-            onPress={() => setWeekStart(addDays(weekStart, -7))}
-          />
-          <View className="flex-1 items-center">
-            <Text variant="caption">Choose the shift you get</Text>
-            <Text weight="bold" aria-live="polite">
-              {formatWeekRange(weekStart, today)}
-            </Text>
-          </View>
-          <IconButton
-            icon={ChevronRight}
-            label="Next week"
-            onPress={() => setWeekStart(addDays(weekStart, 7))}
-          />
-        </View>
+        <PeriodStepper
+          label="Pick a shift to get"
+          title={formatWeekRange(weekStart, today)}
+          periodName="week"
+          canStepBack={weekStart > today}
+          onStep={(step) => setWeekStart(addDays(weekStart, step * 7))}
+        />
       </View>
       <QueryState query={weekQuery}>
         {() => (

@@ -35,7 +35,7 @@ export function CreateTeamSheet({ isOpen, onClose, onCreated }: CreateTeamSheetP
       isOpen={isOpen}
       onClose={onClose}
       title="Create a team"
-      subtitle="You’ll be its admin and can invite the others."
+      subtitle="You'll be its admin and can invite the others."
       footer={
         <Button size="large" label="Create" isLoading={isPending} onPress={() => submitTeam()} />
       }

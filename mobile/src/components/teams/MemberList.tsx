@@ -4,6 +4,7 @@ import Search from "lucide-react-native/icons/search";
 import Users from "lucide-react-native/icons/users";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { InviteButton } from "@/components/share/InviteButton";
 import { Avatar, Divider, EmptyState, ListRow, QueryState, TextField } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
@@ -36,8 +37,10 @@ export function MemberList({ includesSelf = false, footer, onSelect }: MemberLis
     <EmptyState
       icon={Users}
       title="No teammates yet"
-      message="Share your team's join code from Settings to invite them."
-    />
+      message="They join with your team's code or link."
+    >
+      <InviteButton />
+    </EmptyState>
   );
 
   return (

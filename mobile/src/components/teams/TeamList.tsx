@@ -24,9 +24,7 @@ export function TeamList({ teams, onSelect }: { teams: Team[]; onSelect: (team: 
           title={team.name}
           subtitle={formatMembership(team)}
           leading={<Avatar userId={team.id} name={team.name} size={44} />}
-          trailing={
-            team.id === currentTeamId ? <Badge tone="primary" label="Current" /> : undefined
-          }
+          accessory={team.id === currentTeamId && <Badge tone="primary" label="Current" />}
           onPress={() => onSelect(team)}
           className="py-3"
         />

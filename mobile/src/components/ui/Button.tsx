@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import { ActivityIndicator, Pressable, type PressableProps } from "react-native";
+import { ActivityIndicator, Pressable, View, type PressableProps } from "react-native";
 import { mergeClasses } from "@/lib/class-names";
 import { useColors } from "@/theme/colors";
 import { shadows, type ColorName } from "@/theme/tokens";
@@ -15,11 +15,16 @@ const VARIANTS = {
   dangerOutline: { className: "border-danger-line bg-surface", color: "danger" },
 } satisfies Record<string, { className: string; color: ColorName }>;
 
+const SIZE_CLASSES = { compact: "min-h-11 gap-1 px-2", regular: "min-h-11", large: "min-h-[52px]" };
+
 interface ButtonProps extends Omit<PressableProps, "children" | "style"> {
   label: string;
   variant?: keyof typeof VARIANTS;
-  /** "large" is for a screen's main action. */
-  size?: "regular" | "large";
+  /**
+   * "large" is for a screen's main action.
+   * "compact" is for a crowded row, and drops its icon on narrow phones.
+   */
+  size?: keyof typeof SIZE_CLASSES;
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   /** Shows a spinner and ignores presses. */
@@ -47,8 +52,8 @@ export function Button({
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       className={mergeClasses(
-        "flex-row items-center justify-center gap-1.5 rounded-2xl border px-3 py-2 active:opacity-70",
-        isLarge ? "min-h-[52px]" : "min-h-11",
+        "max-w-full flex-row items-center justify-center gap-1.5 rounded-2xl border px-3 py-2 active:opacity-70",
+        SIZE_CLASSES[size],
         variantClassName,
         disabled && "opacity-50",
         className,
@@ -57,7 +62,11 @@ export function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon icon={icon} color={color} size={18} />}
+      {icon && !isLoading && (
+        <View className={size === "compact" ? "hidden min-[380px]:flex" : undefined}>
+          <Icon icon={icon} color={color} size={18} />
+        </View>
+      )}
       <Text
         variant="strong"
         color={color}

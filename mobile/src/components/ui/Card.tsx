@@ -1,5 +1,6 @@
-import { Pressable, View, type ViewProps } from "react-native";
+import { View, type ViewProps } from "react-native";
 import { mergeClasses } from "@/lib/class-names";
+import { TogglePressable } from "./TogglePressable";
 import { TONES, type Tone } from "./tones";
 
 interface CardProps extends ViewProps {
@@ -17,5 +18,5 @@ export function Card({ tone, onPress, className, ...props }: CardProps) {
     className,
   );
   if (!onPress) return <View className={cardClassName} {...props} />;
-  return <Pressable role="button" onPress={onPress} className={cardClassName} {...props} />;
+  return <TogglePressable role="button" onPress={onPress} className={cardClassName} {...props} />;
 }

@@ -1,9 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
-import { Pressable, type PressableProps } from "react-native";
+import { type PressableProps } from "react-native";
 import { mergeClasses } from "@/lib/class-names";
 import { CountBadge } from "./CountBadge";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { TogglePressable } from "./TogglePressable";
 
 interface ChipProps extends Omit<PressableProps, "children" | "style" | "role"> {
   label: string;
@@ -25,7 +26,7 @@ export function Chip({
 }: ChipProps) {
   const color = isSelected ? "on-primary" : "muted";
   return (
-    <Pressable
+    <TogglePressable
       role={role}
       {...(role === "tab" ? { "aria-selected": isSelected } : { "aria-checked": isSelected })}
       className={mergeClasses(
@@ -41,6 +42,6 @@ export function Chip({
         {label}
       </Text>
       <CountBadge count={badgeCount} />
-    </Pressable>
+    </TogglePressable>
   );
 }

@@ -14,6 +14,8 @@ interface ListRowProps {
   subtitle?: string;
   /** Secondary text at the end of the row. */
   value?: string;
+  /** A badge or a control that, like `value`, wraps below the title in a narrow row. */
+  accessory?: ReactNode;
   icon?: LucideIcon;
   leading?: ReactNode;
   /** Replaces the chevron. It must not be a control when `onPress` is set. */
@@ -29,6 +31,7 @@ export function ListRow({
   title,
   subtitle,
   value,
+  accessory,
   icon,
   leading,
   onPress,
@@ -42,17 +45,20 @@ export function ListRow({
     <>
       {icon && <IconCircle icon={icon} tone={isDestructive ? "danger" : "primary"} />}
       {leading}
-      <View className="flex-1">
-        <Text variant="strong" color={isDestructive ? "danger" : "ink"} numberOfLines={2}>
-          {title}
-        </Text>
-        {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <View className="max-w-full">
+          <Text variant="strong" color={isDestructive ? "danger" : "ink"}>
+            {title}
+          </Text>
+          {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+        </View>
+        {!!value && (
+          <Text variant="caption" className="max-w-full">
+            {value}
+          </Text>
+        )}
+        {!!accessory && <View className="max-w-full">{accessory}</View>}
       </View>
-      {!!value && (
-        <Text variant="caption" numberOfLines={2} className="max-w-[50%] text-right">
-          {value}
-        </Text>
-      )}
       {trailing}
     </>
   );

@@ -10,6 +10,8 @@ import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
+const MAX_FONT_SCALE = 1.2;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -56,7 +58,7 @@ export function ScreenHeader({
           variant="heading"
           color="on-primary"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           className="shrink"
         >
           {title}
@@ -64,7 +66,12 @@ export function ScreenHeader({
         {onTitlePress && <Icon icon={ChevronDown} color="on-primary" size={18} strokeWidth={2.5} />}
       </View>
       {!!subtitle && (
-        <Text variant="caption" color="on-primary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="caption"
+          color="on-primary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {subtitle}
         </Text>
       )}

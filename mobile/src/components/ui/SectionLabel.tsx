@@ -1,5 +1,7 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { mergeClasses } from "@/lib/class-names";
+import { Divider } from "./ListRow";
 import { Text } from "./Text";
 
 interface SectionLabelProps {
@@ -16,6 +18,27 @@ export function SectionLabel({ title, detail, className }: SectionLabelProps) {
         {title}
       </Text>
       {!!detail && <Text variant="caption">{detail}</Text>}
+    </View>
+  );
+}
+
+export function LabeledDivider({ title, className }: Omit<SectionLabelProps, "detail">) {
+  return (
+    <View className={mergeClasses("flex-row items-center gap-3", className)}>
+      <Divider className="flex-1" />
+      <Text role="heading" aria-level={2} variant="caption" weight="semibold">
+        {title}
+      </Text>
+      <Divider className="flex-1" />
+    </View>
+  );
+}
+
+export function Section({ children, ...labelProps }: SectionLabelProps & { children: ReactNode }) {
+  return (
+    <View className="mt-1 gap-2">
+      <SectionLabel {...labelProps} />
+      {children}
     </View>
   );
 }

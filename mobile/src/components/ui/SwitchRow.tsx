@@ -1,9 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { mergeClasses } from "@/lib/class-names";
 import { IconCircle } from "./Icon";
 import { SwitchIndicator } from "./SwitchIndicator";
 import { Text } from "./Text";
+import { TogglePressable } from "./TogglePressable";
 
 interface SwitchRowProps {
   label: string;
@@ -29,7 +30,7 @@ export function SwitchRow({
   className,
 }: SwitchRowProps) {
   return (
-    <Pressable
+    <TogglePressable
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -53,6 +54,6 @@ export function SwitchRow({
         {!!description && <Text variant="caption">{description}</Text>}
       </View>
       <SwitchIndicator isOn={value} />
-    </Pressable>
+    </TogglePressable>
   );
 }

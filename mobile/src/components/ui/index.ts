@@ -9,18 +9,29 @@ export { Chip } from "./Chip";
 export { CountBadge } from "./CountBadge";
 export { Fab, FAB_CLEARANCE } from "./Fab";
 export { Field } from "./Field";
+export { FormSheet } from "./FormSheet";
 export { Gradient } from "./Gradient";
 export { Icon, IconCircle } from "./Icon";
 export { IconButton } from "./IconButton";
 export { Divider, ListGroup, ListRow } from "./ListRow";
+export { PeriodStepper } from "./PeriodStepper";
 export { DateField, SelectField, TimeField } from "./pickers/fields";
 export { OptionPicker } from "./pickers/OptionPicker";
+export { RadioChips } from "./RadioChips";
 export { Screen } from "./Screen";
-export { SectionLabel } from "./SectionLabel";
+export { LabeledDivider, Section, SectionLabel } from "./SectionLabel";
 export { SegmentedTabs } from "./SegmentedTabs";
 export { Sheet } from "./Sheet";
-export { EmptyState, ErrorState, LoadingState, QueryState } from "./states";
+export {
+  EmptySection,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  NotAllowedState,
+  QueryState,
+} from "./states";
 export { SwitchRow } from "./SwitchRow";
 export { Text } from "./Text";
 export { FormTextField, TextField } from "./TextField";
+export { TogglePressable } from "./TogglePressable";
 export type { Tone } from "./tones";

@@ -1,11 +1,13 @@
 import type { LucideIcon } from "lucide-react-native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
+import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
-import { ActivityIndicator, View } from "react-native";
-import { getErrorMessage, isConnectionError } from "@/lib/api/errors";
+import { ActivityIndicator, useWindowDimensions, View } from "react-native";
+import { getErrorMessage, hasErrorStatus, isConnectionError } from "@/lib/api/errors";
 import { useColors } from "@/theme/colors";
 import { Button } from "./Button";
+import { Card } from "./Card";
 import { IconCircle } from "./Icon";
 import { Text } from "./Text";
 import type { Tone } from "./tones";
@@ -20,8 +22,13 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps) {
+  // A list cannot center its empty component, so every empty state is offset from the top instead.
+  const paddingTop = useWindowDimensions().height / 10;
   return (
-    <View className="w-full max-w-[300px] grow items-center justify-center gap-1.5 self-center py-8">
+    <View
+      className="w-full max-w-[288px] items-center gap-1.5 self-center pb-8"
+      style={{ paddingTop }}
+    >
       <IconCircle icon={icon} tone={tone} size={72} />
       <Text role="heading" aria-level={2} variant="title" className="mt-2.5 text-center">
         {title}
@@ -34,6 +41,19 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
       {!!children && <View className="mt-3.5 gap-2 self-stretch">{children}</View>}
     </View>
   );
+}
+
+/** Takes the place of a section's list while the list has no rows. */
+export function EmptySection({ message }: { message: string }) {
+  return (
+    <Card>
+      <Text color="muted">{message}</Text>
+    </Card>
+  );
+}
+
+export function NotAllowedState({ message }: { message: string }) {
+  return <EmptyState icon={Lock} title="Not allowed" message={message} />;
 }
 
 export function LoadingState({ message }: { message?: string }) {
@@ -62,7 +82,9 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
       };
   return (
     <EmptyState {...content}>
-      <Button variant="soft" label="Try again" onPress={() => onRetry()} />
+      {!hasErrorStatus(error, 403, 404) && (
+        <Button variant="soft" label="Try again" onPress={() => onRetry()} />
+      )}
     </EmptyState>
   );
 }

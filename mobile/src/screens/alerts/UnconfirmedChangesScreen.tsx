@@ -27,7 +27,7 @@ export function UnconfirmedChangesScreen() {
       <OfflineBanner query={query} />
       {otherMembers.length > 0 && (
         <Text color="muted" className="px-0.5">
-          These people haven’t tapped “Got it” yet. A nudge alerts them again, at most once an hour.
+          These people have yet to tap “Got it”. A nudge alerts them again, at most once an hour.
         </Text>
       )}
     </View>
@@ -56,7 +56,7 @@ export function UnconfirmedChangesScreen() {
                 icon={CheckCheck}
                 tone="success"
                 title="Everyone is up to date"
-                message="When someone’s shift changes, they’re listed here until they confirm it."
+                message="When someone's shift changes, they're listed here until they confirm it."
               />
             }
             renderItem={({ item }) => (

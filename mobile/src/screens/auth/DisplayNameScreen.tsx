@@ -19,7 +19,7 @@ export function DisplayNameScreen() {
 
   return (
     <AuthLayout
-      title="What’s your name?"
+      title="What's your name?"
       description="Use the name that appears on your schedule, so your shifts find you."
     >
       <FormTextField

@@ -18,7 +18,7 @@ export function BlockedPeopleScreen() {
           ) : (
             <>
               <Text color="muted">
-                These people can’t send you direct messages. You still see them in team chat.
+                You get no direct messages from these people. You still see them in team chat.
               </Text>
               <ListGroup>
                 {people.map((person) => (
@@ -26,7 +26,7 @@ export function BlockedPeopleScreen() {
                     key={person.userId}
                     title={person.displayName}
                     leading={<Avatar userId={person.userId} name={person.displayName} />}
-                    trailing={<UnblockButton person={person} />}
+                    accessory={<UnblockButton person={person} />}
                   />
                 ))}
               </ListGroup>

@@ -15,7 +15,7 @@ import {
   ListRow,
   QueryState,
   Screen,
-  SectionLabel,
+  Section,
   Text,
 } from "@/components/ui";
 import { copyText } from "@/lib/device/clipboard";
@@ -56,54 +56,56 @@ function FeedDetails({ url }: { url: string }) {
 
   return (
     <>
-      <SectionLabel title="Your private link" />
-      <Card className="gap-2.5">
-        <View className="rounded-xl bg-subtle px-3 py-2.5">
-          <Text
-            selectable
-            variant="caption"
-            color="ink"
-            testID="calendar-feed-url"
-            className="web:break-all"
-          >
-            {url}
-          </Text>
-        </View>
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            variant="soft"
-            icon={Copy}
-            label="Copy link"
-            onPress={() => copyText(url, "Link")}
-            className="grow"
-          />
-          <Button
-            icon={CalendarPlus}
-            label="Subscribe"
-            onPress={() => subscription.mutate()}
-            className="grow"
-          />
-        </View>
-        <Text variant="caption">Anyone who has this link can see your shifts.</Text>
-      </Card>
+      <Section title="Your private link">
+        <Card className="gap-2.5">
+          <View className="rounded-xl bg-subtle px-3 py-2.5">
+            <Text
+              selectable
+              variant="caption"
+              color="ink"
+              testID="calendar-feed-url"
+              className="web:break-all"
+            >
+              {url}
+            </Text>
+          </View>
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              variant="soft"
+              icon={Copy}
+              label="Copy link"
+              onPress={() => copyText(url, "Link")}
+              className="grow"
+            />
+            <Button
+              icon={CalendarPlus}
+              label="Subscribe"
+              onPress={() => subscription.mutate()}
+              className="grow"
+            />
+          </View>
+          <Text variant="caption">Anyone who has this link can see your shifts.</Text>
+        </Card>
+      </Section>
       <Banner
         tone="warning"
         icon={Clock}
         title="Calendars refresh slowly"
         message="A change can take up to a day to show there. Rotapin always has your current times."
       />
-      <SectionLabel title="How to add it" />
-      <ListGroup>
-        <ListRow title="Apple Calendar" subtitle="Tap Subscribe on your iPhone, iPad or Mac." />
-        <ListRow
-          title="Google Calendar"
-          subtitle="On a computer, choose Other calendars, then From URL, and paste the link."
-        />
-        <ListRow
-          title="Outlook"
-          subtitle="Choose Add calendar, then Subscribe from web, and paste the link."
-        />
-      </ListGroup>
+      <Section title="How to add it">
+        <ListGroup>
+          <ListRow title="Apple Calendar" subtitle="Tap Subscribe on your iPhone, iPad or Mac." />
+          <ListRow
+            title="Google Calendar"
+            subtitle="On a computer, choose Other calendars, then From URL, and paste the link."
+          />
+          <ListRow
+            title="Outlook"
+            subtitle="Choose Add calendar, then Subscribe from web, and paste the link."
+          />
+        </ListGroup>
+      </Section>
       <Button
         variant="dangerOutline"
         label="Revoke link"

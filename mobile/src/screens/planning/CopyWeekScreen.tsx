@@ -7,14 +7,21 @@ import { addDays, getWeekStart } from "@rotapin/core/time/calendar";
 import { FlashList } from "@shopify/flash-list";
 import { useMutation } from "@tanstack/react-query";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import Lock from "lucide-react-native/icons/lock";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { OfflineBanner } from "@/components/offline/OfflineBanner";
 import { CopyNotices } from "@/components/planning/copies/CopyNotices";
 import { CopyRow } from "@/components/planning/copies/CopyRow";
 import { CopyWeekPicker, type CopyWeeks } from "@/components/planning/copies/CopyWeekPicker";
-import { Button, EmptyState, QueryState, Screen, SectionLabel, Text } from "@/components/ui";
+import {
+  Button,
+  EmptyState,
+  NotAllowedState,
+  QueryState,
+  Screen,
+  SectionLabel,
+  Text,
+} from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useToday } from "@/hooks/useNow";
@@ -145,7 +152,7 @@ export function CopyWeekScreen({ route }: RootScreenProps<"CopyWeek">) {
     return <CopyWeekPreview initialWeekStart={getWeekStart(date, weekStartsOn)} />;
   return (
     <Screen title={TITLE}>
-      <EmptyState icon={Lock} title="Not allowed" message="Only admins can copy a week." />
+      <NotAllowedState message="Only admins can copy a week." />
     </Screen>
   );
 }

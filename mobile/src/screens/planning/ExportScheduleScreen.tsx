@@ -7,10 +7,9 @@ import Download from "lucide-react-native/icons/download";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { View } from "react-native";
 import { OfflineBanner } from "@/components/offline/OfflineBanner";
 import { DateRangeFields } from "@/components/planning/DateRangeFields";
-import { Banner, Button, Chip, ListGroup, Screen, SwitchRow } from "@/components/ui";
+import { Banner, Button, ListGroup, RadioChips, Screen, SwitchRow } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -30,10 +29,10 @@ function getWeekRange(date: string, weekStartsOn: number): DateRange {
 
 function listPresets(today: string, weekStartsOn: number) {
   return [
-    { label: "This week", range: getWeekRange(today, weekStartsOn) },
-    { label: "Last week", range: getWeekRange(addDays(today, -7), weekStartsOn) },
-    { label: "This month", range: getMonthRange(today) },
-    { label: "Last month", range: getMonthRange(getMonthStart(today, -1)) },
+    { label: "This week", value: getWeekRange(today, weekStartsOn) },
+    { label: "Last week", value: getWeekRange(addDays(today, -7), weekStartsOn) },
+    { label: "This month", value: getMonthRange(today) },
+    { label: "Last month", value: getMonthRange(getMonthStart(today, -1)) },
   ];
 }
 
@@ -54,6 +53,10 @@ export function ExportScheduleScreen({ route }: RootScreenProps<"ExportSchedule"
     defaultValues: getWeekRange(parseDateParam(route.params?.date, today), team.weekStartsOn),
   });
   const [startDate, endDate] = useWatch({ control, name: ["startDate", "endDate"] });
+  const presets = listPresets(today, team.weekStartsOn);
+  const selectedPreset = presets.find(
+    ({ value }) => value.startDate === startDate && value.endDate === endDate,
+  );
   const { mutate, isPending } = useMutation({
     mutationFn: (range: DateRange) =>
       exportSchedule(team.id, { ...range, assigneeId: isMineOnly ? user.id : undefined }),
@@ -76,25 +79,20 @@ export function ExportScheduleScreen({ route }: RootScreenProps<"ExportSchedule"
       }
     >
       <OfflineBanner />
-      <View role="radiogroup" aria-label="Period" className="flex-row flex-wrap gap-2">
-        {listPresets(today, team.weekStartsOn).map(({ label, range }) => (
-          <Chip
-            key={label}
-            role="radio"
-            label={label}
-            isSelected={range.startDate === startDate && range.endDate === endDate}
-            onPress={() => reset(range)}
-            className="grow basis-32"
-          />
-        ))}
-      </View>
+      <RadioChips
+        label="Period"
+        options={presets}
+        value={selectedPreset?.value}
+        onChange={(range) => reset(range)}
+        chipClassName="basis-[8rem]"
+      />
       <DateRangeFields
         range={{ startDate, endDate }}
         errors={formState.errors}
         onChange={(name, date) => setValue(name, date, { shouldValidate: true })}
       />
       <ListGroup>
-        <SwitchRow label="Only my shifts" value={isMineOnly} onChange={setIsMineOnly} />
+        <SwitchRow label="My shifts only" value={isMineOnly} onChange={setIsMineOnly} />
       </ListGroup>
       <Banner
         icon={FileSpreadsheet}

@@ -13,11 +13,11 @@ import { MonthCalendar } from "@/components/planning/MonthCalendar";
 import {
   Banner,
   Button,
+  EmptySection,
   IconButton,
   QueryState,
   Screen,
   SectionLabel,
-  Text,
 } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useToday } from "@/hooks/useNow";
@@ -124,9 +124,11 @@ export function MyMonthScreen({ navigation }: RootScreenProps<"MyMonth">) {
         ListEmptyComponent={
           <QueryState query={query}>
             {() => (
-              <Text color="muted" className="px-4 py-6 text-center">
-                You have no shifts {selectedDate ? "on this day" : "this month"}.
-              </Text>
+              <View className="px-4">
+                <EmptySection
+                  message={`You have no shifts ${selectedDate ? "on this day" : "this month"}.`}
+                />
+              </View>
             )}
           </QueryState>
         }

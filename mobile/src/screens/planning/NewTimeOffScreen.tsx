@@ -96,7 +96,7 @@ export function NewTimeOffScreen({ navigation }: RootScreenProps<"NewTimeOff">) 
         control={control}
         name="reason"
         label="Reason (optional)"
-        hint={`Only ${userId === user.id ? "you" : "this person"} and the team’s admins see the reason.`}
+        hint={`Only ${userId === user.id ? "you" : "this person"} and the team's admins see the reason.`}
         multiline
       />
     </Screen>

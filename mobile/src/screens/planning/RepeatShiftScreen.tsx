@@ -17,6 +17,7 @@ import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useToday } from "@/hooks/useNow";
+import { useRequestActor } from "@/hooks/useRequestActor";
 import { useShiftCopies } from "@/hooks/useShiftCopies";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
 import { useToggleSet } from "@/hooks/useToggleSet";
@@ -119,7 +120,7 @@ function RepeatShiftForm({ shift }: { shift: Shift }) {
 
 export function RepeatShiftScreen({ route }: RootScreenProps<"RepeatShift">) {
   const team = useCurrentTeam();
-  const actor = { userId: useCurrentUser().id, role: team.role };
+  const actor = useRequestActor();
   const query = useShift(route.params.shiftId);
   const shift = query.data;
   if (shift?.teamId === team.id && !shift.deletedAt && canManageShift(actor, shift)) {
@@ -131,8 +132,8 @@ export function RepeatShiftScreen({ route }: RootScreenProps<"RepeatShift">) {
         {() => (
           <EmptyState
             icon={Repeat}
-            title="This shift can’t be repeated"
-            message={`It was deleted, or it isn’t one that you manage in ${team.name}.`}
+            title="This shift can't be repeated"
+            message={`It was deleted, or it isn't one that you manage in ${team.name}.`}
           />
         )}
       </QueryState>

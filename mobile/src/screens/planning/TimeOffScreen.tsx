@@ -7,8 +7,8 @@ import { OfflineBanner } from "@/components/offline/OfflineBanner";
 import { TimeOffCard } from "@/components/planning/time-off/TimeOffCard";
 import { Button, EmptyState, QueryState, Screen, SectionLabel } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
-import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useToday } from "@/hooks/useNow";
+import { useRequestActor } from "@/hooks/useRequestActor";
 import { getMonthStart } from "@/lib/planning/months";
 import { buildTimeOffRows } from "@/lib/planning/time-off-sections";
 import { useTimeOff } from "@/lib/queries/time-off";
@@ -25,7 +25,7 @@ function renderRow({ item }: { item: { heading: string | null; timeOff: TimeOff 
 
 export function TimeOffScreen({ navigation }: RootScreenProps<"TimeOff">) {
   const team = useCurrentTeam();
-  const viewer = { userId: useCurrentUser().id, role: team.role };
+  const viewer = useRequestActor();
   const today = useToday();
   const query = useTimeOff(getMonthStart(today, -1));
   const isAdmin = team.role === "admin";
@@ -36,8 +36,8 @@ export function TimeOffScreen({ navigation }: RootScreenProps<"TimeOff">) {
       title="No time off planned"
       message={
         isAdmin
-          ? "Your team’s requests arrive here. Approved days show on the schedule."
-          : "Ask for the days you can’t work. You’ll get an alert when an admin decides."
+          ? "Your team's requests arrive here. Approved days show on the schedule."
+          : "Ask for the days you can't work. You'll get an alert when an admin decides."
       }
     />
   );

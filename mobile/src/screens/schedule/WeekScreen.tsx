@@ -8,7 +8,7 @@ import { OfflineBanner } from "@/components/offline/OfflineBanner";
 import { RefusedEdits } from "@/components/offline/RefusedEdits";
 import { WeekGrid } from "@/components/planning/WeekGrid";
 import { AddShiftFab } from "@/components/schedule/AddShiftFab";
-import { EmptyWeek } from "@/components/schedule/EmptyWeek";
+import { EmptyGridPrompt, EmptyWeek } from "@/components/schedule/EmptyWeek";
 import { NextShiftCard } from "@/components/schedule/NextShiftCard";
 import { TimeZoneNote } from "@/components/schedule/TimeZoneNote";
 import { WeekList } from "@/components/schedule/WeekList";
@@ -44,6 +44,7 @@ export function WeekScreen({ route, navigation }: ScheduleScreenProps<"Week">) {
     return hasShifts ? days : [];
   }, [isMineOnly, hasShifts, days, ownDays]);
   const visibleShifts = useMemo(() => visibleDays.flatMap((day) => day.shifts), [visibleDays]);
+  const showsEmptyGrid = team.role === "admin" && query.data !== undefined && !hasShifts;
   const ownDurationMs = sumDurationsMs(ownDays.flatMap((day) => day.shifts));
 
   const weekNavigator = (
@@ -118,7 +119,8 @@ export function WeekScreen({ route, navigation }: ScheduleScreenProps<"Week">) {
       {isWide ? (
         <>
           {header}
-          {visibleShifts.length > 0 ? (
+          {showsEmptyGrid && <EmptyGridPrompt weekStart={weekStart} />}
+          {visibleShifts.length > 0 || showsEmptyGrid ? (
             <View className="flex-1">
               <WeekGrid weekStart={weekStart} shifts={visibleShifts} />
             </View>

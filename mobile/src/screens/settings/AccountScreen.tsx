@@ -1,15 +1,17 @@
 import { updateUserSchema } from "@rotapin/core/schemas/users";
 import AtSign from "lucide-react-native/icons/at-sign";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
+import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
-import { DeleteAccountButton } from "@/components/settings/DeleteAccountButton";
 import { RenameRow } from "@/components/settings/RenameRow";
-import { Banner, ListGroup, ListRow, Screen } from "@/components/ui";
+import { useAccountDeletion } from "@/components/settings/useAccountDeletion";
+import { Banner, Button, ListGroup, ListRow, Screen } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { updateDisplayName } from "@/lib/queries/account";
 
 export function AccountScreen() {
   const user = useCurrentUser();
+  const { confirmDeletion, isPending } = useAccountDeletion();
   return (
     <Screen title="Account">
       <ListGroup>
@@ -26,7 +28,13 @@ export function AccountScreen() {
         message="Teammates only see your name, never your e-mail or phone number."
       />
       <View className="grow" />
-      <DeleteAccountButton />
+      <Button
+        variant="dangerOutline"
+        icon={Trash}
+        label="Delete my account"
+        isLoading={isPending}
+        onPress={confirmDeletion}
+      />
     </Screen>
   );
 }

@@ -1,26 +1,14 @@
-import UserPlus from "lucide-react-native/icons/user-plus";
 import { RemovedMembers } from "@/components/settings/RemovedMembers";
+import { InviteButton } from "@/components/share/InviteButton";
 import { MemberList } from "@/components/teams/MemberList";
-import { IconButton, Screen } from "@/components/ui";
+import { Screen } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import type { RootScreenProps } from "@/navigation/types";
 
 export function MembersScreen({ navigation }: RootScreenProps<"Members">) {
   const team = useCurrentTeam();
   return (
-    <Screen
-      scroll={false}
-      title="Members"
-      subtitle={team.name}
-      right={
-        <IconButton
-          variant="header"
-          icon={UserPlus}
-          label="Invite people"
-          onPress={() => navigation.navigate("Invite")}
-        />
-      }
-    >
+    <Screen scroll={false} title="Members" subtitle={team.name} footer={<InviteButton />}>
       <MemberList
         includesSelf
         footer={team.role === "admin" ? <RemovedMembers /> : null}

@@ -1,6 +1,6 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Ban from "lucide-react-native/icons/ban";
-import BookA from "lucide-react-native/icons/book-a";
+import BookMarked from "lucide-react-native/icons/book-marked";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CalendarSync from "lucide-react-native/icons/calendar-sync";
 import Clock from "lucide-react-native/icons/clock";
@@ -15,7 +15,7 @@ import { AlertBell } from "@/components/alerts/AlertBell";
 import { NotificationSettings } from "@/components/alerts/NotificationSettings";
 import { UnconfirmedChangesRow } from "@/components/alerts/UnconfirmedChangesRow";
 import { LeaveTeamRow } from "@/components/settings/LeaveTeamRow";
-import { Avatar, ListGroup, ListRow, Screen, SectionLabel } from "@/components/ui";
+import { Avatar, ListGroup, ListRow, Screen, Section } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useSignOut } from "@/hooks/useSignOut";
@@ -39,52 +39,57 @@ export function SettingsScreen() {
         />
       </ListGroup>
 
-      <SectionLabel title="Team" />
-      <ListGroup>
-        <ListRow
-          icon={Users}
-          title="Members"
-          value={String(team.memberCount)}
-          onPress={() => navigate("Members")}
-        />
-        <ListRow icon={UserPlus} title="Invite people" onPress={() => navigate("Invite")} />
-        {team.role === "admin" && (
+      <Section title="Team">
+        <ListGroup>
           <ListRow
-            icon={SlidersHorizontal}
-            title="Team settings"
-            onPress={() => navigate("TeamSettings")}
+            icon={Users}
+            title="Members"
+            value={String(team.memberCount)}
+            onPress={() => navigate("Members")}
           />
-        )}
-        <ListRow
-          icon={ArrowLeftRight}
-          title="Switch or add a team"
-          onPress={() => navigate("TeamPicker")}
-        />
-      </ListGroup>
+          <ListRow icon={UserPlus} title="Invite people" onPress={() => navigate("Invite")} />
+          {team.role === "admin" && (
+            <ListRow
+              icon={SlidersHorizontal}
+              title="Team settings"
+              onPress={() => navigate("TeamSettings")}
+            />
+          )}
+          <ListRow
+            icon={ArrowLeftRight}
+            title="Switch or add a team"
+            onPress={() => navigate("TeamPicker")}
+          />
+        </ListGroup>
+      </Section>
 
       <NotificationSettings />
 
-      <SectionLabel title="Schedule" />
-      <ListGroup>
-        <ListRow icon={CalendarDays} title="My month" onPress={() => navigate("MyMonth")} />
-        <ListRow icon={TreePalm} title="Time off" onPress={() => navigate("TimeOff")} />
-        <ListRow icon={Clock} title="Weekly hours" onPress={() => navigate("WeeklyHours")} />
-        <ListRow
-          icon={CalendarSync}
-          title="Calendar feed"
-          onPress={() => navigate("CalendarFeed")}
-        />
-        <ListRow icon={FileSpreadsheet} title="Export" onPress={() => navigate("ExportSchedule")} />
-      </ListGroup>
+      <Section title="Schedule">
+        <ListGroup>
+          <ListRow icon={CalendarDays} title="My month" onPress={() => navigate("MyMonth")} />
+          <ListRow icon={TreePalm} title="Time off" onPress={() => navigate("TimeOff")} />
+          <ListRow icon={Clock} title="Weekly hours" onPress={() => navigate("WeeklyHours")} />
+          <ListRow
+            icon={CalendarSync}
+            title="Calendar feed"
+            onPress={() => navigate("CalendarFeed")}
+          />
+          <ListRow
+            icon={FileSpreadsheet}
+            title="Export schedule"
+            onPress={() => navigate("ExportSchedule")}
+          />
+        </ListGroup>
+      </Section>
 
       {team.role === "admin" && (
-        <>
-          <SectionLabel title="Admin" />
+        <Section title="Admin">
           <ListGroup>
             <UnconfirmedChangesRow />
             <ListRow
-              icon={BookA}
-              title="Names and codes on sheets"
+              icon={BookMarked}
+              title="Remembered names and codes"
               onPress={() => navigate("ImportMemory")}
             />
             <ListRow
@@ -93,7 +98,7 @@ export function SettingsScreen() {
               onPress={() => navigate("MessageReports")}
             />
           </ListGroup>
-        </>
+        </Section>
       )}
 
       <ListGroup className="mt-2">

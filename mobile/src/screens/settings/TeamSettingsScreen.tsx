@@ -2,7 +2,14 @@ import { createTeamSchema } from "@rotapin/core/schemas/teams";
 import Globe from "lucide-react-native/icons/globe";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { RenameRow } from "@/components/settings/RenameRow";
-import { EmptyState, ListGroup, ListRow, Screen, SelectField, SwitchRow } from "@/components/ui";
+import {
+  ListGroup,
+  ListRow,
+  NotAllowedState,
+  Screen,
+  SelectField,
+  SwitchRow,
+} from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { formatTimeZone } from "@/lib/format";
 import { updateTeam, useUpdateTeam } from "@/lib/queries/team-management";
@@ -36,11 +43,7 @@ export function TeamSettingsScreen({ navigation }: RootScreenProps<"TeamSettings
   if (team.role !== "admin") {
     return (
       <Screen title="Team settings" subtitle={team.name}>
-        <EmptyState
-          icon={ShieldCheck}
-          title="Not allowed"
-          message="Only admins can change the team's settings."
-        />
+        <NotAllowedState message="Only admins can change the team's settings." />
       </Screen>
     );
   }

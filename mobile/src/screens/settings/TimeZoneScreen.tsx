@@ -28,9 +28,9 @@ function findTimeZones(searchText: string) {
 
 function describePreview(preview: TimeZonePreview, zoneName: string): string {
   const { shiftCount, adjustedShiftCount, cancelledRequestCount } = preview;
-  if (shiftCount === 0) return "No coming shift is affected.";
+  if (shiftCount === 0) return "No upcoming shift is affected.";
   return [
-    `${formatCount(shiftCount, "coming shift")} will keep the same clock times, now in ${zoneName} time. Everyone affected is told.`,
+    `${formatCount(shiftCount, "upcoming shift")} will keep the same clock times, now in ${zoneName} time. Everyone affected is told.`,
     adjustedShiftCount > 0 &&
       `A clock change there will move ${formatCount(adjustedShiftCount, "shift")}.`,
     cancelledRequestCount > 0 &&

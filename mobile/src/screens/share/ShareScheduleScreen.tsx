@@ -2,7 +2,7 @@ import { useState } from "react";
 import { OfflineBanner } from "@/components/offline/OfflineBanner";
 import { InviteCard } from "@/components/share/InviteCard";
 import { WeekSharing } from "@/components/share/WeekSharing";
-import { QueryState, Screen, SectionLabel, SegmentedTabs } from "@/components/ui";
+import { QueryState, Screen, Section, SegmentedTabs } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useToday } from "@/hooks/useNow";
@@ -45,8 +45,9 @@ export function ShareScheduleScreen({ route }: RootScreenProps<"ShareSchedule">)
       <QueryState query={query}>
         {() => <WeekSharing summary={scope === "mine" ? ownSummary : teamSummary} />}
       </QueryState>
-      <SectionLabel title="Invite your team" />
-      <InviteCard />
+      <Section title="Invite your team">
+        <InviteCard />
+      </Section>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import type { Shift } from "@rotapin/core/schemas/shifts";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import Trash2 from "lucide-react-native/icons/trash-2";
+import Trash from "lucide-react-native/icons/trash";
 import { useCallback } from "react";
 import { AlertBell } from "@/components/alerts/AlertBell";
 import { OfflineBanner } from "@/components/offline/OfflineBanner";
@@ -49,7 +49,7 @@ function ShiftDetail({ shift, query }: { shift: Shift; query: ReturnType<typeof 
     >
       <OfflineBanner query={query} />
       <RefusedEdits shiftId={shift.id} />
-      {isDeleted && <Banner tone="danger" icon={Trash2} title="This shift was deleted" />}
+      {isDeleted && <Banner tone="danger" icon={Trash} title="This shift was deleted" />}
       {hasPendingEdit && (
         <Banner
           icon={RefreshCw}

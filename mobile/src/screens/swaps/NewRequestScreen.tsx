@@ -40,7 +40,7 @@ export function NewRequestScreen({ navigation }: RootScreenProps<"NewRequest">) 
   }
 
   return (
-    <Screen title="New request" subtitle={team.name} scroll={false}>
+    <Screen title="New request" backIcon="close" subtitle={team.name} scroll={false}>
       <View className="gap-2 px-4 pb-1 pt-4">
         <OfflineBanner query={shiftsQuery} />
         {shifts.length > 0 && <Text variant="heading">{"Which shift can't you make?"}</Text>}
@@ -53,7 +53,7 @@ export function NewRequestScreen({ navigation }: RootScreenProps<"NewRequest">) 
             emptyState={
               <EmptyState
                 icon={CalendarX}
-                title="No shifts coming up"
+                title="No upcoming shifts"
                 message="Once you're on the schedule, you can swap a shift or ask for cover here."
               />
             }

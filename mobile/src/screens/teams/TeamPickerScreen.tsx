@@ -1,15 +1,13 @@
 import type { Team } from "@rotapin/core/schemas/teams";
 import KeyRound from "lucide-react-native/icons/key-round";
-import LogOut from "lucide-react-native/icons/log-out";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
-import { DeleteAccountButton } from "@/components/settings/DeleteAccountButton";
+import { AccountMenu } from "@/components/settings/AccountMenu";
 import { CreateTeamSheet } from "@/components/teams/CreateTeamSheet";
 import { JoinTeamSheet } from "@/components/teams/JoinTeamSheet";
 import { TeamList } from "@/components/teams/TeamList";
-import { Button, IconButton, QueryState, Screen } from "@/components/ui";
+import { Button, QueryState, Screen } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
-import { useSignOut } from "@/hooks/useSignOut";
 import { useTeams } from "@/lib/queries/teams";
 import { selectTeam } from "@/lib/state/team-store";
 import { openSchedule } from "@/navigation/actions";
@@ -18,7 +16,6 @@ import type { RootScreenProps } from "@/navigation/types";
 export function TeamPickerScreen({ route }: RootScreenProps<"FirstTeam" | "TeamPicker">) {
   const user = useCurrentUser();
   const teams = useTeams();
-  const signOut = useSignOut();
   const [openSheet, setOpenSheet] = useState<"create" | "join" | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -33,7 +30,7 @@ export function TeamPickerScreen({ route }: RootScreenProps<"FirstTeam" | "TeamP
     <Screen
       title="Your teams"
       subtitle={user.displayName}
-      right={<IconButton variant="header" icon={LogOut} label="Sign out" onPress={signOut} />}
+      right={<AccountMenu />}
       footer={
         <>
           <Button
@@ -55,8 +52,7 @@ export function TeamPickerScreen({ route }: RootScreenProps<"FirstTeam" | "TeamP
       <QueryState query={teams}>
         {(data) => <TeamList teams={data} onSelect={openTeam} />}
       </QueryState>
-      {/* Settings needs a team, so a user without one deletes their account here. */}
-      {teams.data?.length === 0 && <DeleteAccountButton />}
+
       <CreateTeamSheet isOpen={openSheet === "create"} onClose={closeSheet} onCreated={openTeam} />
       <JoinTeamSheet isOpen={openSheet === "join"} onClose={closeSheet} onJoined={openTeam} />
     </Screen>

@@ -1,8 +1,7 @@
 import { getNameKey } from "@rotapin/core/names/normalize";
 import type { ImportMemory } from "@rotapin/core/schemas/import-memory";
 import X from "lucide-react-native/icons/x";
-import { View } from "react-native";
-import { Card, IconButton, ListGroup, ListRow, SectionLabel, Text } from "@/components/ui";
+import { EmptySection, IconButton, ListGroup, ListRow, Section } from "@/components/ui";
 import { formatCount } from "@/lib/format";
 import { useDeleteMemoryEntry, useSaveNameAlias } from "@/lib/queries/import-memory";
 import { MemberPicker } from "../MemberPicker";
@@ -21,53 +20,48 @@ export function NameList({ memory: { aliases, unlinkedNames } }: { memory: Impor
       printedName={printedName}
       memberId={memberId}
       onChange={(chosenId) => saveAlias.mutate({ printedName, memberId: chosenId })}
-      className="flex-1"
     />
   );
 
   return (
     <>
       {unlinkedNames.length > 0 && (
-        <>
-          <SectionLabel title="Not linked yet" detail="Linking gives them the shifts" />
+        <Section title="Not linked yet" detail="Linking gives them the shifts">
           <ListGroup>
             {unlinkedNames.map(({ printedName, shiftCount }) => (
               <ListRow
                 key={printedName}
                 title={printedName}
                 subtitle={formatCount(shiftCount, "upcoming shift")}
-                trailing={<View className="w-1/2 flex-row">{renderPicker(printedName)}</View>}
+                accessory={renderPicker(printedName)}
               />
             ))}
           </ListGroup>
-        </>
+        </Section>
       )}
-      <SectionLabel title="Names" className="mt-1" />
-      {otherAliases.length === 0 ? (
-        <Card tone="neutral">
-          <Text variant="caption">Names that you match during an import appear here.</Text>
-        </Card>
-      ) : (
-        <ListGroup>
-          {otherAliases.map(({ id, printedName, memberId }) => (
-            <ListRow
-              key={id}
-              title={printedName}
-              className="pr-0"
-              trailing={
-                <View className="w-3/5 flex-row">
-                  {renderPicker(printedName, memberId)}
+      <Section title="Names">
+        {otherAliases.length === 0 ? (
+          <EmptySection message="Names that you match during an import appear here." />
+        ) : (
+          <ListGroup>
+            {otherAliases.map(({ id, printedName, memberId }) => (
+              <ListRow
+                key={id}
+                title={printedName}
+                className="pr-0"
+                accessory={renderPicker(printedName, memberId)}
+                trailing={
                   <IconButton
                     icon={X}
                     label={`Forget ${printedName}`}
                     onPress={() => deleteEntry.mutate(id)}
                   />
-                </View>
-              }
-            />
-          ))}
-        </ListGroup>
-      )}
+                }
+              />
+            ))}
+          </ListGroup>
+        )}
+      </Section>
     </>
   );
 }

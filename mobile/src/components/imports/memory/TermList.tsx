@@ -1,7 +1,7 @@
 import type { ImportMemory, Term } from "@rotapin/core/schemas/import-memory";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
-import { Button, Card, ListGroup, ListRow, SectionLabel, Text } from "@/components/ui";
+import { Button, EmptySection, ListGroup, ListRow, Section } from "@/components/ui";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
 import { formatTermMeaning } from "@/lib/imports/format";
 import { getEmptyTermValues, toTermValues } from "@/lib/imports/term-form";
@@ -37,15 +37,9 @@ export function TermList({ entries }: { entries: TermEntry[] }) {
   const { uses24HourClock } = useTimeDisplay();
   const [editor, setEditor] = useState<{ entry?: TermEntry } | null>(null);
   return (
-    <>
-      <SectionLabel title="Codes and words" className="mt-1" />
+    <Section title="Codes and words">
       {entries.length === 0 ? (
-        <Card tone="neutral">
-          <Text variant="caption">
-            When a sheet uses a code like “N” or a word like “close”, you’re asked once what it
-            means.
-          </Text>
-        </Card>
+        <EmptySection message="When a sheet uses a code like “N” or a word like “close”, you're asked once what it means." />
       ) : (
         <ListGroup>
           {entries.map((entry) => (
@@ -60,6 +54,6 @@ export function TermList({ entries }: { entries: TermEntry[] }) {
       )}
       <Button variant="soft" icon={Plus} label="Add a code or word" onPress={() => setEditor({})} />
       {editor && <TermEditor entry={editor.entry} onClose={() => setEditor(null)} />}
-    </>
+    </Section>
   );
 }

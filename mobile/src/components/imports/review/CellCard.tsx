@@ -23,7 +23,7 @@ export function CellCard({ cell, isDeleted }: { cell: ImportCell; isDeleted: boo
           leading={crop}
           title={title}
           subtitle={date}
-          trailing={<Button variant="outline" label="Put back" onPress={toggleDeleted} />}
+          accessory={<Button variant="outline" label="Put back" onPress={toggleDeleted} />}
         />
       </Card>
     );

@@ -5,9 +5,9 @@ import { getCropPath } from "@/lib/imports/page-paths";
 import { useReview } from "./review-context";
 
 const VARIANTS = {
-  small: { margin: 0, size: { width: 104, height: 44 } },
-  // The editor has room for the neighbouring cells, which show whose row and day this is.
-  large: { margin: 0.5, size: { width: "100%", height: 96 } },
+  small: { margin: 0.2, size: { width: 96, height: 44 } },
+  // The editor has room for the text's surroundings, such as a handwritten correction.
+  large: { margin: 1.5, size: { width: "100%", height: 96 } },
 } as const;
 
 interface CellCropProps {
@@ -53,7 +53,7 @@ export function CellCrop({
         {rawText}
       </Text>
       <Text variant="small" numberOfLines={1} ellipsizeMode="head">
-        {cellReference}
+        {cellReference && `Cell ${cellReference}`}
       </Text>
     </View>
   );

@@ -47,12 +47,12 @@ export function ComparisonMenu({
       },
       {
         icon: Smartphone,
-        label: "Keep what’s in the app",
+        label: "Keep what's in the app",
         description: shift.isDeleted ? "Deleted" : describeValues(shift),
         onPress: () => resolveShift("app"),
       },
       ...(canKeepBoth ? [keepBothAction] : []),
-      { icon: Pencil, label: "Edit row", onPress: () => openSheet({ type: "row", row }) },
+      { icon: Pencil, label: "Edit shift", onPress: () => openSheet({ type: "row", row }) },
     ];
   }
 

@@ -59,7 +59,7 @@ export function MoveDatesSheet({ onClose }: { onClose: () => void }) {
         <Banner
           tone="warning"
           title="The weekdays change"
-          message={`${formatDate(originalDate, "EEEE")}’s shifts move to a ${formatDate(firstDate, "EEEE")}.`}
+          message={`${formatDate(originalDate, "EEEE")}'s shifts move to a ${formatDate(firstDate, "EEEE")}.`}
         />
       )}
     </Sheet>

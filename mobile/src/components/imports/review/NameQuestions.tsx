@@ -73,6 +73,7 @@ function NameQuestion({ names }: { names: ImportName[] }) {
       )}
       <Button
         variant="outline"
+        size="compact"
         icon={isSuggested ? Check : undefined}
         label={isSuggested ? "Yes" : "Leave unassigned"}
         onPress={() => applyEdit({ type: "mapNames", answers: names })}

@@ -13,7 +13,7 @@ export function NamesSheet({ onClose }: { onClose: () => void }) {
       isOpen
       onClose={onClose}
       title="Names on this sheet"
-      subtitle="A choice applies to all of that name’s shifts, now and next time."
+      subtitle="A choice applies to all of that name's shifts, now and next time."
       footer={<Button size="large" label="Done" onPress={onClose} />}
     >
       <ListGroup>
@@ -25,14 +25,13 @@ export function NamesSheet({ onClose }: { onClose: () => void }) {
               formatCount(rowCount, "shift"),
               status === "suggested" && "Suggested",
             )}
-            trailing={
+            accessory={
               <MemberPicker
                 printedName={rawName}
                 memberId={status === "unknown" ? undefined : memberId}
                 onChange={(chosenId) =>
                   applyEdit({ type: "mapNames", answers: [{ rawName, memberId: chosenId }] })
                 }
-                className="w-1/2"
               />
             }
           />

@@ -12,7 +12,7 @@ const THUMBNAIL_SIZE = { width: 84, height: 80 };
 const FIRST_PAGE = { pageIndex: 0, left: 0, top: 0, width: 1, height: 1 };
 
 /** Opens the import's pages full screen. Spreadsheets have no pages, and show nothing. */
-export function PageThumbnail({ job: { id, pages } }: { job: ImportJob }) {
+export function PageThumbnail({ job: { id, pages, fileName } }: { job: ImportJob }) {
   const [isOpen, setIsOpen] = useState(false);
   const [pageIndex, setPageIndex] = useState(0);
   const page = pages[pageIndex];
@@ -23,7 +23,7 @@ export function PageThumbnail({ job: { id, pages } }: { job: ImportJob }) {
     <>
       <Pressable
         role="button"
-        aria-label="View the photo"
+        aria-label={fileName ? "View the file" : "View the photo"}
         onPress={() => setIsOpen(true)}
         className="self-center overflow-hidden rounded-xl border border-line bg-subtle active:opacity-70"
       >

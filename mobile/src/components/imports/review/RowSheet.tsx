@@ -5,7 +5,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import * as z from "zod";
-import { Button, DateField, FormTextField, SelectField, Sheet, Text } from "@/components/ui";
+import { Button, DateField, FormSheet, FormTextField, SelectField, Text } from "@/components/ui";
 import { usePickerField } from "@/hooks/usePickerField";
 import { getPersonOptionValue, listPersonOptions } from "@/lib/imports/row-person";
 import { useMembers } from "@/lib/queries/teams";
@@ -22,7 +22,7 @@ export function RowSheet({ row, onClose }: { row: EditableRow; onClose: () => vo
   const { review, applyEdit, isSaving } = useReview();
   const { data: members = [] } = useMembers();
   const personOptions = listPersonOptions(row, members, review.names);
-  const { control, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(rowFormSchema),
     defaultValues: {
       personOption: getPersonOptionValue(row),
@@ -51,10 +51,10 @@ export function RowSheet({ row, onClose }: { row: EditableRow; onClose: () => vo
     applyEdit({ type: "setRowDeleted", rowId: row.id, isDeleted: true }, { onSuccess: onClose });
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
+      isDirty={formState.isDirty}
       onClose={onClose}
-      title={isNew ? "Add a shift" : "Edit row"}
+      title={isNew ? "Add shift" : "Edit shift"}
       footer={
         <View className="flex-row gap-2">
           {!isNew && (
@@ -90,6 +90,6 @@ export function RowSheet({ row, onClose }: { row: EditableRow; onClose: () => vo
         maxLength={MAX_ROLE_LABEL_LENGTH}
       />
       {!!row.notes && <Text variant="caption">Notes: {row.notes}</Text>}
-    </Sheet>
+    </FormSheet>
   );
 }

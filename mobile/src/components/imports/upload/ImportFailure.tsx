@@ -14,7 +14,7 @@ interface ImportFailureProps {
 
 export function ImportFailure({ job, onStartImport }: ImportFailureProps) {
   const navigation = useRootNavigation();
-  const reason = job.error ?? undefined;
+  const reason = job.error ?? "Something went wrong.";
   const manualEntryButton = (
     <Button
       variant="outline"

@@ -1,4 +1,4 @@
-import { Badge, ListGroup, ListRow, SectionLabel } from "@/components/ui";
+import { Badge, ListGroup, ListRow, Section } from "@/components/ui";
 import { useNow, useToday } from "@/hooks/useNow";
 import { formatTimeAgo, joinDetails } from "@/lib/format";
 import { formatSheetDates } from "@/lib/imports/format";
@@ -19,15 +19,14 @@ export function RecentImports({ onOpen }: { onOpen: () => void }) {
   }
 
   return (
-    <>
-      <SectionLabel title="Recent imports" detail="Kept for 30 days" className="mt-2" />
+    <Section title="Recent imports" detail="Kept for 30 days">
       <ListGroup>
         {jobs.map((job) => (
           <ListRow
             key={job.id}
             title={formatSheetDates(job, today)}
             subtitle={joinDetails(job.fileName ?? "Photo", formatTimeAgo(job.createdAt, now))}
-            trailing={
+            accessory={
               job.status === "published" ? (
                 <Badge tone="success" label="Published" />
               ) : (
@@ -38,6 +37,6 @@ export function RecentImports({ onOpen }: { onOpen: () => void }) {
           />
         ))}
       </ListGroup>
-    </>
+    </Section>
   );
 }

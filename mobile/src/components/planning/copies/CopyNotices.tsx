@@ -32,7 +32,7 @@ export function CopyNotices({ copies }: { copies: ShiftCopy[] }) {
           tone="warning"
           icon={UserMinus}
           title={`${formatCount(unassignedCount, "shift")} will be unassigned`}
-          message="People who have left the team can’t be given new shifts."
+          message="People who have left the team can't be given new shifts."
         />
       )}
       <ScheduleWarnings shifts={newShifts} />

@@ -3,7 +3,7 @@ import { formatTimeRange } from "@rotapin/core/time/format";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { View } from "react-native";
-import { RoleStripe, RoleText } from "@/components/shifts/RoleMarks";
+import { RoleLine, RoleStripe } from "@/components/shifts/RoleMarks";
 import { Avatar, Card, Icon, Text } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
@@ -39,11 +39,10 @@ export function CopyRow({ copy, isExcluded, onToggle }: CopyRowProps) {
         <Text weight="bold" color={isCreated ? "ink" : "muted"} className="tracking-[-0.3px]">
           {formatTimeRange(state, display)}
         </Text>
-        <Text color="muted" numberOfLines={2}>
-          {state.roleLabel && <RoleText roleLabel={state.roleLabel} />}
-          {state.roleLabel && " · "}
-          {getAssigneeLabel({ ...state, assigneeName }, user.id)}
-        </Text>
+        <RoleLine
+          roleLabel={state.roleLabel}
+          text={getAssigneeLabel({ ...state, assigneeName }, user.id)}
+        />
         {isDuplicate && <Text variant="caption">Already on the schedule</Text>}
         {isCreated && !!difference && (
           <Text variant="caption" color="warning" weight="medium">

@@ -1,9 +1,8 @@
 import type { CopyWeekInput } from "@rotapin/core/schemas/planning";
 import { addDays } from "@rotapin/core/time/calendar";
-import { Card, Divider } from "@/components/ui";
+import { Card, Divider, PeriodStepper } from "@/components/ui";
 import { useToday } from "@/hooks/useNow";
 import { formatWeekRange } from "@/lib/format";
-import { PeriodStepper } from "../PeriodStepper";
 
 export type CopyWeeks = Omit<CopyWeekInput, "excludedShiftIds">;
 

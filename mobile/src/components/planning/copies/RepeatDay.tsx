@@ -1,6 +1,6 @@
 import { formatDate } from "@rotapin/core/time/format";
-import { Pressable, View } from "react-native";
-import { Text } from "@/components/ui";
+import { View } from "react-native";
+import { Text, TogglePressable } from "@/components/ui";
 import { mergeClasses } from "@/lib/class-names";
 import { CALENDAR_MAX_FONT_SCALE } from "../MonthCalendar";
 
@@ -14,7 +14,7 @@ interface RepeatDayProps {
 
 export function RepeatDay({ date, isSelected, isSourceDate, onPress }: RepeatDayProps) {
   return (
-    <Pressable
+    <TogglePressable
       role="checkbox"
       aria-checked={isSelected}
       aria-label={formatDate(date, "EEEE d MMMM")}
@@ -37,6 +37,6 @@ export function RepeatDay({ date, isSelected, isSourceDate, onPress }: RepeatDay
           {formatDate(date, "d")}
         </Text>
       </View>
-    </Pressable>
+    </TogglePressable>
   );
 }

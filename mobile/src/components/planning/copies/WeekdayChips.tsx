@@ -22,7 +22,7 @@ export function WeekdayChips({ selectedWeekdays, onToggle }: WeekdayChipsProps) 
           aria-label={`Every ${formatDate(date, "EEEE")}`}
           isSelected={selectedWeekdays.has(getWeekday(date))}
           onPress={() => onToggle(getWeekday(date))}
-          className="min-w-9 grow px-0.5"
+          className="min-w-[2.25rem] grow px-0.5"
         />
       ))}
     </View>

@@ -5,8 +5,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { Pressable, View } from "react-native";
 import { Icon } from "@/components/ui";
-import { useCurrentTeam } from "@/hooks/useCurrentTeam";
-import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useRequestActor } from "@/hooks/useRequestActor";
 import { mergeClasses } from "@/lib/class-names";
 import { joinDetails } from "@/lib/format";
 import type { PersonWeek } from "@/lib/planning/person-weeks";
@@ -22,7 +21,7 @@ interface EmptyCellProps {
 /** A cell without a shift. It opens the editor if the user may add a shift for this person. */
 export function EmptyCell({ week, date, timeOff }: EmptyCellProps) {
   const navigation = useRootNavigation();
-  const actor = { userId: useCurrentUser().id, role: useCurrentTeam().role };
+  const actor = useRequestActor();
   const [isHovered, setIsHovered] = useState(false);
   const className = mergeClasses(
     "grow items-center justify-center rounded-lg",

@@ -1,7 +1,7 @@
 import { formatDate, formatTimeRange } from "@rotapin/core/time/format";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
-import { RoleStripe, RoleText } from "@/components/shifts/RoleMarks";
+import { RoleLine, RoleStripe } from "@/components/shifts/RoleMarks";
 import { Badge, Card, Text } from "@/components/ui";
 import { formatTimeZone, joinDetails } from "@/lib/format";
 import type { MonthEntry } from "@/lib/planning/month-entries";
@@ -36,11 +36,7 @@ export function MonthShiftCard({ entry: { shift, team, date, hasClash } }: { ent
           <Text weight="bold" className="tracking-[-0.3px]">
             {formatTimeRange(shift, { timeZone: team.timezone, uses24HourClock })}
           </Text>
-          <Text color="muted" numberOfLines={2}>
-            {shift.roleLabel && <RoleText roleLabel={shift.roleLabel} />}
-            {shift.roleLabel && " · "}
-            {team.name}
-          </Text>
+          <RoleLine roleLabel={shift.roleLabel} text={team.name} />
           {!!timeNote && <Text variant="caption">{timeNote}</Text>}
         </View>
         {hasClash && <Badge tone="warning" icon={TriangleAlert} label="Clash" />}

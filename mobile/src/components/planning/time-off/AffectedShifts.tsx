@@ -27,7 +27,7 @@ export function AffectedShifts({ userId, range }: { userId: string; range: DateR
     <Banner
       tone="warning"
       title={`Still on ${formatCount(shifts.length, "shift")}`}
-      message="Time off doesn’t reassign shifts."
+      message="Time off doesn't reassign shifts."
       className="gap-0 rounded-xl pb-0"
     >
       <View className="pl-7">

@@ -45,7 +45,12 @@ export function TimeOffActions({ timeOff }: { timeOff: TimeOff }) {
   if (timeOff.status === "pending" && isAdmin) {
     return (
       <View className="flex-row gap-2">
-        <Button variant="outline" label="Reject" className="flex-1" {...getButtonProps("reject")} />
+        <Button
+          variant="dangerOutline"
+          label="Reject"
+          className="flex-1"
+          {...getButtonProps("reject")}
+        />
         <Button icon={Check} label="Approve" className="flex-1" {...getButtonProps("approve")} />
       </View>
     );

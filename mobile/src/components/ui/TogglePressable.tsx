@@ -1,0 +1,1 @@
+export { Pressable as TogglePressable } from "react-native";
