@@ -65,3 +65,8 @@ export function formatRows({ rows }) {
     )
     .sort();
 }
+
+export const HEADER = "Name|Mon 8|Tue 9|Wed 10";
+
+/** Interprets a grid in which `text` is Anna's cell for Monday 8 March. */
+export const readCell = (text, context) => readTable(`${HEADER}\nAnna|${text}`, context);

@@ -1,0 +1,111 @@
+import { describe, expect, it } from "vitest";
+import { formatRows, HEADER, parseSheet, readCell, readSheets, readTable } from "./support/tables";
+
+describe("a cell", () => {
+  it("can hold a split shift", () => {
+    expect(formatRows(readCell("10-2 / 6-10"))).toEqual([
+      "Anna 03-08 10:00-14:00",
+      "Anna 03-08 18:00-22:00",
+    ]);
+  });
+
+  it("gives its role and its place on the sheet", () => {
+    expect(readCell("9-5⏎Shift Lead").rows).toMatchObject([
+      { roleLabel: "Shift Lead", rawText: "9-5", cellReference: "B2" },
+    ]);
+  });
+
+  it("is flagged with the other reading when am or pm stays open", () => {
+    expect(readCell("6-12").rows).toMatchObject([
+      {
+        start: "06:00",
+        uncertainty: {
+          reason: "ambiguousMeridiem",
+          alternatives: [{ start: "18:00", end: "00:00" }],
+        },
+      },
+    ]);
+  });
+
+  it("takes am or pm from the team's past shifts", () => {
+    const pastShifts = [{ memberId: null, start: "18:00", end: "00:00" }];
+    expect(formatRows(readCell("6-12", { pastShifts }))).toEqual(["Anna 03-08 18:00-00:00"]);
+  });
+
+  it("takes am or pm from its row's label", () => {
+    expect(formatRows(readTable("||Mon 8|Tue 9|Wed 10\nAnna|NIGHT|7-11"))).toEqual([
+      "Anna 03-08 19:00-23:00",
+    ]);
+  });
+
+  it("has no end when it ends with an unknown word", () => {
+    expect(readCell("5-close").rows).toMatchObject([
+      { start: "17:00", end: null, endWord: "close", uncertainty: { reason: "missingEnd" } },
+    ]);
+  });
+
+  it("ends at the remembered time of a word", () => {
+    expect(formatRows(readCell("5-Close", { timeWords: { close: "23:30" } }))).toEqual([
+      "Anna 03-08 17:00-23:30",
+    ]);
+  });
+
+  it.each([
+    ["845-17015", "unclearTime"],
+    ["9:00-17:30{0.3}", "unclearTime"],
+    ["1500-2{0.99}", "unclearTime"],
+    ["9 or 10-5", "unclearTime"],
+    ["9-5 TBC", "unclearTime"],
+    ["9-5 (Ben)", "unclearName"],
+    ["06:00-23:00", "unusualDuration"],
+    ["~9-5⏎10-6", "struckOut"],
+  ])("with %s is flagged as %s", (text, reason) => {
+    expect(readCell(text).rows).toMatchObject([{ uncertainty: { reason } }]);
+  });
+
+  it.each([
+    ["N", "unknownCode"],
+    ["T/L", "unknownCode"],
+    ["97#-%{0.3}", "illegible"],
+    ["{0}", "illegible"],
+    ["~9-5", "struckOut"],
+  ])("with %s is reported as %s", (text, kind) => {
+    const legend = { L: { start: "14:00", end: "22:00" } };
+    expect(readCell(text, { legend })).toMatchObject({
+      rows: [],
+      unreadCells: [{ kind, rawName: "Anna", date: "2027-03-08" }],
+    });
+  });
+
+  it.each(["OFF", "-", "A/L", "Holiday 9-5", "Urlaub", "U"])(
+    "with %s is neither a shift nor a question",
+    (text) => {
+      expect(readCell(text, { legend: { U: null } })).toMatchObject({
+        rows: [],
+        unreadCells: [],
+        people: [{ rawName: "Anna" }],
+      });
+    },
+  );
+
+  it("uses the printed legend in preference to the remembered one", () => {
+    const result = readCell("N\nN = Night 11-7", {
+      legend: { N: { start: "21:00", end: "07:00" } },
+    });
+    expect(formatRows(result)).toEqual(["Anna 03-08 23:00-07:00"]);
+  });
+
+  it("does not replace a break with another OCR reading", () => {
+    const sheet = parseSheet(`${HEADER}\nAnna|Pause 12:00-12:30{0.9}`);
+    sheet.tables[0].cells.at(-1).lines[0].alternatives = [
+      { text: "Paus 12:00-12:30", confidence: 0.1 },
+    ];
+    expect(readSheets([sheet]).rows).toEqual([]);
+  });
+
+  it("uses another OCR reading when the first one is not a time", () => {
+    const sheet = parseSheet(`${HEADER}\nAnna|9:80-17:00{0.5}`);
+    sheet.tables[0].cells.at(-1).lines[0].alternatives = [{ text: "9:30-17:00", confidence: 0.4 }];
+    expect(formatRows(readSheets([sheet]))).toEqual(["Anna 03-08 09:30-17:00 unclearTime"]);
+  });
+});
