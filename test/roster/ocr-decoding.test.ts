@@ -1,3 +1,5 @@
+import { insertDashes } from "@rotapin/backend/lib/roster/image/omissions";
+import { createImage, fillRectangle } from "@rotapin/backend/lib/roster/image/raster";
 import { createAlphabet } from "@rotapin/backend/lib/roster/ocr/alphabet";
 import { searchBeam } from "@rotapin/backend/lib/roster/ocr/ctc";
 import { createLexicon } from "@rotapin/backend/lib/roster/ocr/lexicon";
@@ -117,5 +119,31 @@ describe("createAlphabet", () => {
       { classIndex: 4, character: "-" },
       { classIndex: 5, character: " " },
     ]);
+  });
+});
+
+describe("insertDashes", () => {
+  /** Draws each character as a stem, and "_" as a bar for which the recognizer output nothing. */
+  function decodeWithBars(text) {
+    const image = createImage({ width: 12 * text.length, height: 24 });
+    image.pixels.fill(255);
+    [...text].forEach((character, index) => {
+      const [left, right, top, bottom] = character === "_" ? [1, 11, 12, 14] : [4, 7, 4, 20];
+      fillRectangle(image, { left: 12 * index + left, right: 12 * index + right, top, bottom }, 0);
+    });
+    const frames = createFrames(
+      ...[...text].map((character) => (character === "_" ? { "": 1 } : character)),
+    );
+    const pass = frames.map((frame, index) => ({ x: 5 + 6 * index, frame }));
+    const restored = insertDashes(pass, { left: 0, top: 4, right: image.width, bottom: 20 }, image);
+    return decodeFrames(restored.map(({ frame }) => frame)).text;
+  }
+
+  it("restores the en dash of a time range", () => {
+    expect(decodeWithBars("15_23:15")).toBe("15-23:15");
+  });
+
+  it("leaves a bar inside a time alone", () => {
+    expect(decodeWithBars("16:_30-22")).toBe("16:30-22");
   });
 });

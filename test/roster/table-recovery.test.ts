@@ -21,22 +21,20 @@ const WEEK = [
   ["Dev Rao", "OFF", "9:00-17:00", "14:00-22:00"],
 ];
 
-const weekArbitrary = fc
-  .integer({ min: 3, max: 7 })
-  .chain((dayCount) =>
-    fc
-      .array(
-        fc.array(fc.constantFrom("", "X", "9-5", "14:00-22:00"), {
-          minLength: dayCount,
-          maxLength: dayCount,
-        }),
-        { minLength: 3, maxLength: 10 },
-      )
-      .map((rows) => [
-        ["Name", ...["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"].slice(0, dayCount)],
-        ...rows.map((row, index) => [WEEK[1 + (index % 4)][0], ...row]),
-      ]),
-  );
+const weekArbitrary = fc.integer({ min: 3, max: 7 }).chain((dayCount) =>
+  fc
+    .array(
+      fc.array(fc.constantFrom("", "X", "9-5", "14:00-22:00"), {
+        minLength: dayCount,
+        maxLength: dayCount,
+      }),
+      { minLength: 3, maxLength: 10 },
+    )
+    .map((rows) => [
+      ["Name", ...["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"].slice(0, dayCount)],
+      ...rows.map((row, index) => [WEEK[1 + (index % 4)][0], ...row]),
+    ]),
+);
 
 /** `WEEK` without the cells at the given [row, column] positions. */
 function createWeekBoxes(...omitted) {
@@ -146,6 +144,19 @@ describe("recoverSheet", () => {
       "11:00am-07:00pm",
       "9:00-17:00",
     ]);
+  });
+
+  it("splits the codes of an unruled month grid that were detected as one line", () => {
+    const rows = [
+      ["Name", "10", "11", "12", "13", "14", "15"],
+      ["Anna", "E1", "E1", "L2", "L2", "N1", "N1"],
+      ["Ben", "N1", "N1", "E1", "E1", "L2", "L2"],
+    ];
+    const boxes = rows.flatMap(([name, ...codes], index) => [
+      createBox(name, 0, index * ROW_HEIGHT),
+      createBox(codes.join(" "), COLUMN_WIDTH, index * ROW_HEIGHT),
+    ]);
+    expect(recoverLayout(boxes).tables.map(getCellTexts)).toEqual([rows]);
   });
 
   it("keeps a notice beyond the edge of the paper out of the table", () => {

@@ -51,7 +51,7 @@ const MAX_CONTEXT_WIDTH = 5 * TEXT_HEIGHT;
 /** Upward, downward and upright. Spreadsheets turn text upward by default. */
 const DIRECTION_PRIORS = [1.2, 1, 1];
 const CLIP_PADDING = { x: 4, y: 3 };
-const DASH_FRAME: Frame = new Map([["-", 1]]);
+export const DASH_FRAME: Frame = new Map([["-", 1]]);
 
 export function decodePasses(passes: Pass[], lexicon: Lexicon): Reading {
   return decodeReading(

@@ -1,4 +1,5 @@
 import {
+  containsPoint,
   getBounds,
   getCorners,
   getFrame,
@@ -120,18 +121,38 @@ function fitSheetTransform(
   ) {
     return { toSheet: (point) => point, toImage: (point) => point };
   }
+  // Vertical edges that all lie around the text may be the grain of the wall.
+  const starts = lines.map((line) => line.from);
+  const interior = getBounds(
+    [0.12, 0.88].map((fraction) => ({
+      x: getQuantile(
+        starts.map(({ x }) => x),
+        fraction,
+      ),
+      y: getQuantile(
+        starts.map(({ y }) => y),
+        fraction,
+      ),
+    })),
+  );
+  const hasColumnRules = edges.vertical.some(
+    (guide) =>
+      isReliableEdge(guide) &&
+      containsPoint(padRectangle(interior, 2, 0), transposePoint(guide.from)),
+  );
+  const verticalEdges = hasColumnRules ? edges.vertical : [];
   const rowPencil = fitPencil([...edges.horizontal, ...lines.filter(isDirected)]);
   const isUnruledCodeGrid =
     getFraction(lines, isDirected) < 0.3 && !determinesPencil(edges.horizontal);
   const homography = createHomography(
     isUnruledCodeGrid ? findRowPencil(lines, rowPencil) : rowPencil,
-    determinesPencil(edges.vertical) ? fitPencil(edges.vertical) : findColumnPencil(lines),
+    determinesPencil(verticalEdges) ? fitPencil(verticalEdges) : findColumnPencil(lines),
   );
   const toTransposedSheet: PointTransform = (point) =>
     transposePoint(homography.toSheet(transposePoint(point)));
   const flattening = fitFlattening(
     edges.horizontal.map((guide) => transformGuide(guide, homography.toSheet)),
-    edges.vertical.map((guide) => transformGuide(guide, toTransposedSheet)),
+    verticalEdges.map((guide) => transformGuide(guide, toTransposedSheet)),
     lines.map((guide) => transformGuide(guide, homography.toSheet)),
   );
   return {

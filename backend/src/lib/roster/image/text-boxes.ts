@@ -1,70 +1,19 @@
-import { decodeBestPath, type Frame } from "../ocr/ctc";
 import type { Lexicon } from "../ocr/lexicon";
 import {
   containsPoint,
   getCenterY,
   getFrame,
-  getGaps,
   getHeight,
-  getLength,
-  getMidpoint,
   getOverlap,
   getWidth,
   mergeIntervals,
-  type Interval,
 } from "../table/geometry";
 import { TEXT_HEIGHT, type TextBox } from "../table/layout";
-import { maxBy } from "../table/statistics";
-import {
-  decodePasses,
-  recognizeSegments,
-  type Pass,
-  type SegmentPasses,
-  type SheetPixels,
-} from "./passes";
+import { getWordGaps, insertDashes, insertSpaces } from "./omissions";
+import { decodePasses, recognizeSegments, type SegmentPasses, type SheetPixels } from "./passes";
 import type { Segment } from "./segments";
 
-/** In line heights. */
-const MIN_WORD_GAP = 0.25;
 const TRUNCATED_CONFIDENCE = 0.5;
-
-const SPACE_FRAME: Frame = new Map([[" ", 1]]);
-
-function getWordGaps(segment: Segment): Interval[] {
-  return getGaps(segment.inkRuns).filter(
-    (gap) => getLength(gap) >= MIN_WORD_GAP * Math.min(TEXT_HEIGHT, getHeight(segment)),
-  );
-}
-
-/** `pair` holds the characters on both sides of a gap of `gapWidth` line heights. */
-function isWordBoundary(pair: string, gapWidth: number, spaceProbability: number): boolean {
-  // A narrow "1" leaves a gap on each side, and handwritten digits are unevenly spaced.
-  if (/^[\d:.]+$/.test(pair)) return gapWidth >= 0.75;
-  if (/\p{Ll}\p{Lu}|\p{L}\d|\d\p{Lu}/u.test(pair))
-    return gapWidth >= 0.4 || spaceProbability > 0.01;
-  return gapWidth >= 0.5 || spaceProbability > 0.15;
-}
-
-/** The recognizer often omits spaces, so a space is inserted where the ink has a clear gap. */
-function insertSpaces(pass: Pass, segment: Segment): Pass {
-  const emissions = decodeBestPath(pass.map(({ frame }) => frame));
-  const spaces = getWordGaps(segment).flatMap((gap) => {
-    const nextIndex = emissions.findIndex(
-      ({ frameIndex }) => pass[frameIndex]!.x > getMidpoint(gap),
-    );
-    const [previous, next] = [emissions[nextIndex - 1], emissions[nextIndex]];
-    if (!previous || !next || previous.character === " " || next.character === " ") return [];
-    const between = pass.slice(previous.frameIndex + 1, next.frameIndex);
-    const spaceProbability = Math.max(0, ...between.map(({ frame }) => frame.get(" ") ?? 0));
-    const isSpace = isWordBoundary(
-      previous.character + next.character,
-      getLength(gap) / getHeight(segment),
-      spaceProbability,
-    );
-    return isSpace ? [maxBy(between, ({ frame }) => frame.get("") ?? 0)] : [];
-  });
-  return pass.map((step) => (spaces.includes(step) ? { x: step.x, frame: SPACE_FRAME } : step));
-}
 
 interface RecognizedSegment extends SegmentPasses {
   maxConfidence: number;
@@ -138,7 +87,9 @@ export async function readSegments(
     const box = createTextBox(
       {
         segment,
-        passes: passes.map((pass) => insertSpaces(pass, segment)),
+        passes: passes.map((pass) =>
+          insertSpaces(insertDashes(pass, segment, pixels.view.image), segment),
+        ),
         maxConfidence: touchesFrame(segment, pixels) ? TRUNCATED_CONFIDENCE : 1,
       },
       lexicon,

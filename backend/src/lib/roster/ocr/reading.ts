@@ -22,13 +22,15 @@ function resolveBars({ text, probability }: Hypothesis): Hypothesis[] {
 }
 
 /**
- * Normalizes spacing, removes the punctuation that specks add around a short code, and reads the
- * "b" and "q" in a handwritten number as 6 and 9.
+ * Normalizes spacing, removes the punctuation that specks add around a short code, and settles
+ * lookalikes by their context: "0" that starts a word, and "b" and "q" in a handwritten number.
  */
 function cleanText(text: string): string {
   return text
     .replace(/\s+|(?<=[,;])(?=\p{L})/gu, " ")
     .replace(/^[\s.,:;'"]*(\p{Lu}[\d.]?)[\s.,:;'"]*$/u, "$1")
+    .replace(/^0(?=\p{Ll}{3})/u, "O")
+    .replace(/(?<=\d ?)- ?-(?= ?\d)/g, "-")
     .replace(/(?<![\p{L}\d])[\dbq]+(?: ?[-:./] ?[\dbq]+)*(?![\p{L}\d])/gu, (token) =>
       /\d/.test(token) ? token.replaceAll("b", "6").replaceAll("q", "9") : token,
     )

@@ -212,7 +212,8 @@ export function findRuledBlocks({ boxes, rules }: Layout): Block[] {
     .flatMap((area) => {
       const members = selectInside(remaining, area);
       const grid = createGrid(area, members, rules.vertical);
-      if (!grid || groupTextRows(members).length < 2) return [];
+      if (!grid || groupTextRows(members).length < (members.length > 0.5 * boxes.length ? 2 : 3))
+        return [];
       remaining = remaining.filter((box) => !members.includes(box));
       return [{ boxes: members, columns: addOuterGutters(members, grid.columns), isRuled: true }];
     });

@@ -11,7 +11,7 @@ import {
 import { TEXT_HEIGHT, type TextBox } from "./layout";
 import { comparePositions, getBandIndex, groupByBand, type Separator } from "./separators";
 import { getFraction, getMedian, maxBy, sumBy } from "./statistics";
-import { MAX_DASH_GAP, meetAtDash } from "./text-kinds";
+import { MAX_DASH_GAP, mayBeSpeck, meetAtDash } from "./text-kinds";
 import { groupTextRows, type TextRow } from "./text-rows";
 
 // A gutter is a column boundary that only white space marks.
@@ -40,8 +40,9 @@ function getVote({ boxes }: TextRow, x: number, separators: Separator[]): number
   // The detector sometimes splits a line at an ordinary space, and spaces beside a dash look wide.
   const isSpace =
     next.left - previous.right < (meetAtDash(previous, next) ? MAX_DASH_GAP : 0.7) * TEXT_HEIGHT;
-  const hasSpeck = [previous, next].some((box) => box.confidence < 0.5 && box.text.length < 3);
-  return isSpace || hasSpeck ? WEAK_VOTE : 1;
+  const hasSpeck = [previous, next].some(mayBeSpeck);
+  const areCodes = [previous, next].every(({ text }) => /^[\p{L}\d]{1,3}$/u.test(text));
+  return (isSpace && !areCodes) || hasSpeck ? WEAK_VOTE : 1;
 }
 
 /** The contiguous rows with the highest sum of votes. */

@@ -22,9 +22,9 @@ import { addUnruledColumns } from "./gutters";
 import { TEXT_HEIGHT, type Layout, type Rules, type TextBox } from "./layout";
 import { findRowSeparators } from "./rows";
 import { dropEmptyMargins, groupByBand, type Separator } from "./separators";
-import { splitAcrossColumns } from "./split";
+import { splitAcrossColumns, splitCodeRuns } from "./split";
 import { groupConsecutive } from "./statistics";
-import { MAX_DASH_GAP, meetAtDash } from "./text-kinds";
+import { MAX_DASH_GAP, mayBeSpeck, meetAtDash } from "./text-kinds";
 import { groupTextRows } from "./text-rows";
 import { findUnruledBlocks } from "./unruled";
 
@@ -129,7 +129,7 @@ function groupBySide(boxes: TextBox[], areas: Rectangle[]): TextBox[][] {
 
 /** Specks and scratches read as punctuation; a printed dash or a scrawl is level with other text. */
 function removeStrayMarks(boxes: TextBox[]): TextBox[] {
-  const isText = (box: TextBox) => /[\p{L}\d]/u.test(box.text);
+  const isText = (box: TextBox) => /[\p{L}\d]/u.test(box.text) && !mayBeSpeck(box);
   const rows = groupTextRows(boxes.filter(isText));
   const bounds = getUnion(boxes.filter(isText));
   const isScrawl = (box: TextBox) =>
@@ -146,7 +146,7 @@ export function recoverSheet(layout: Layout, getRegion: RegionLocator): Sheet {
     return boxes.filter((box) => !members.has(box));
   };
   const { rules } = layout;
-  const pageBoxes = removeStrayMarks(layout.boxes);
+  const pageBoxes = splitCodeRuns(removeStrayMarks(layout.boxes));
   const bodyBoxes = removeAsides({ boxes: pageBoxes, rules });
   const ruledBlocks = findRuledBlocks({ boxes: bodyBoxes, rules });
   const unruledBlocks = groupBySide(

@@ -1,4 +1,4 @@
-import { getCenterX, getHeight, getLength, getMidpoint } from "./geometry";
+import { getCenterX, getHeight, getLength, getMidpoint, type Interval } from "./geometry";
 import { getCrossedSeparators } from "./gutters";
 import { TEXT_HEIGHT, type TextBox } from "./layout";
 import type { Separator } from "./separators";
@@ -7,6 +7,9 @@ import { isTime } from "./text-kinds";
 
 /** A gap of this width is more than a space between two words. */
 const MIN_CELL_GAP = 0.7 * TEXT_HEIGHT;
+const MIN_CODE_GAP = 0.35 * TEXT_HEIGHT;
+/** Longer than a shift such as "9 am to 5 pm". */
+const MIN_CODE_RUN_LENGTH = 6;
 const ALIGNMENT_TOLERANCE = 0.35 * TEXT_HEIGHT;
 
 function areAligned(first: TextBox, second: TextBox): boolean {
@@ -25,6 +28,11 @@ const getPattern = ({ text }: TextBox) =>
     .replace(/\d+/g, "9")
     .replace(/\s/g, "");
 
+function sliceAtGaps(box: TextBox, gaps: Interval[]): TextBox[] {
+  const cuts = [-Infinity, ...gaps.map(getMidpoint), Infinity];
+  return cuts.slice(1).flatMap((end, index) => box.slice({ start: cuts[index]!, end }) ?? []);
+}
+
 function splitBox(box: TextBox, crossed: Separator[], confinedBoxes: TextBox[]): TextBox[] {
   const gaps = crossed.map(({ position }) => {
     const nearbyGaps = box.wordGaps.filter(
@@ -32,10 +40,7 @@ function splitBox(box: TextBox, crossed: Separator[], confinedBoxes: TextBox[]):
     );
     return maxBy(nearbyGaps, getLength) ?? { start: position, end: position };
   });
-  const cuts = [-Infinity, ...gaps.map(getMidpoint), Infinity];
-  const parts = cuts
-    .slice(1)
-    .flatMap((end, index) => box.slice({ start: cuts[index]!, end }) ?? []);
+  const parts = sliceAtGaps(box, gaps);
   const fitsColumn = (part: TextBox) => confinedBoxes.some((other) => areAligned(part, other));
   const isFragment = ({ text }: TextBox) => /^[.:]|^- ?\d|\d ?[-:]$/.test(text);
   if (parts.length < 2 || parts.some(isFragment) || !parts.every(fitsColumn)) return [box];
@@ -63,5 +68,21 @@ export function splitAcrossColumns(boxes: TextBox[], separators: Separator[]): T
   return boxes.flatMap((box) => {
     const crossed = getCrossedSeparators(box, separators);
     return crossed.length > 0 ? splitBox(box, crossed, confinedBoxes) : [box];
+  });
+}
+
+/** In a month grid without column rules, the detector joins the codes of many days into one line. */
+export function splitCodeRuns(boxes: TextBox[]): TextBox[] {
+  const countTrailingCodes = ({ text }: TextBox) =>
+    /(?:(?:^| )[\p{L}\d]{1,3})+$/u.exec(text)?.[0].trim().split(" ").length ?? 0;
+  if (!boxes.some((box) => countTrailingCodes(box) >= MIN_CODE_RUN_LENGTH && !isTime(box)))
+    return boxes;
+  return boxes.flatMap((box) => {
+    if (/\d[:.]\d|\d ?[ap]m/i.test(box.text)) return [box];
+    const parts = sliceAtGaps(
+      box,
+      box.wordGaps.filter((gap) => getLength(gap) >= MIN_CODE_GAP),
+    );
+    return parts.length > 1 && parts.slice(1).every(({ text }) => text.length <= 3) ? parts : [box];
   });
 }

@@ -22,3 +22,6 @@ export const MAX_DASH_GAP = 1.8;
 
 export const meetAtDash = (left: Text, right: Text) =>
   /[-–]$/.test(left.text) || /^[-–]( |$)/.test(right.text);
+
+export const mayBeSpeck = (box: Text & { confidence: number }) =>
+  box.confidence < 0.5 && box.text.length < 3;
