@@ -25,7 +25,7 @@ async function bundleServer() {
 async function copyWebApp() {
   await cp("../mobile/dist", WEB_DIRECTORY, { recursive: true });
   const fileNames = await readdir(WEB_DIRECTORY, { recursive: true });
-  for (const fileName of fileNames.filter((name) => /\.(js|css|html)$/.test(name))) {
+  for (const fileName of fileNames.filter((name) => /\.(js|css|html|ico)$/.test(name))) {
     const filePath = path.join(WEB_DIRECTORY, fileName);
     const content = await readFile(filePath);
     const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
