@@ -126,6 +126,17 @@ describe("a sheet", () => {
     expect(formatRows(readTable(table))).toEqual(["Anna 03-09 09:00-17:00"]);
   });
 
+  it("does not take a period in its title for a legend entry", () => {
+    const sheet = parseSheet(`${HEADER}\nAnna|3⏎10`);
+    sheet.captions = parseSheet("3/8-3/14").tables[0].cells[0].lines;
+    expect(formatRows(readSheets([sheet]))).toEqual(["Anna 03-08 15:00-22:00"]);
+  });
+
+  it("does not switch to the 24-hour clock for one misread hour", () => {
+    const rows = formatRows(readPhotoTable(`${HEADER}\nAnna|2:45-10:15|3:00-9:15|15-9:30`));
+    expect(rows).toContain("Anna 03-08 14:45-22:15");
+  });
+
   it("does not read a code and the balance beside it as a range", () => {
     const legend = { R1: { start: "06:00", end: "14:00" } };
     const { rows } = readTable(`${HEADER}|+/-\nAnna||R1|R1|-19.20\nBen|R1`, { legend });

@@ -45,6 +45,8 @@ function listCodes(label: string): string[] {
 
 function parseDefinitions(text: string): Definition[] {
   if (text.length > MAX_PARSED_LINE_LENGTH || !/\d/.test(text)) return [];
+  // "2/14-2/20" is a period, not the code 2 with the hours 14-2.
+  if (/\d\/\d+ ?- ?\d+\/\d|\d[./-]\d+[./-]20\d\d(?!\d)/.test(text)) return [];
   const definitions: Definition[] = [];
   let label = "";
   let ranges: PrintedRange[] = [];
@@ -198,7 +200,9 @@ export function readLegend(captions: Cell[], tables: Cell[][], lexicon: Lexicon)
     getKey(/\d-|-\s?\d/.test(text) ? text : (lines[0]?.text ?? "")),
   );
   const entries = tables.flatMap((cells) => findTableEntries(cells, usesByCode));
-  const isCode = ({ code, isExplicit }: Definition) => {
+  const isCode = ({ code, isExplicit, ranges }: Definition) => {
+    if (!isExplicit && !/\p{L}/u.test(code) && ranges.some(({ start }) => start.isBareNumber))
+      return false;
     const words = splitWords(code);
     if (/^\d+(?:[:.]\d\d| ?[ap]m)/i.test(code) || isLeave(words) || BREAK.occursIn(words))
       return false;

@@ -24,7 +24,12 @@ const COMMA_LIST_PATTERN = /\p{Lu}[\p{L}'’-]+(?:, ?\p{Lu}[\p{L}-]+)+/gu;
 
 export const getCodeKey = (code: string) => foldText(code).replace(/[\s.*()]/g, "");
 const getLookalikeKey = (code: string) =>
-  getCodeKey(code.replace(/(?<=^\p{Lu})[Oo]$/u, "0").replace(/(?<=^\p{Lu})[Il]$/u, "1"));
+  getCodeKey(
+    code
+      .replace(/^0(?=\d$)/, "O")
+      .replace(/(?<=^\p{Lu})[Oo]$/u, "0")
+      .replace(/(?<=^\p{Lu})[Il]$/u, "1"),
+  );
 
 /** In a list of people, the same name occurs on both sides of a comma or with several partners. */
 function detectSurnameFirst(texts: string[], findMembers: Lexicon["findMembers"]): boolean {

@@ -41,7 +41,7 @@ const namesWeekday = (words: string[]) =>
   words.some((word) =>
     word.length > 4 ? findWeekdays(word) : /^(?:mon|tue|wed|fri|sat)$/.test(word),
   );
-const trimPunctuation = (text: string) => text.replace(/^[\s,.'"*-]+|[\s,'"*-]+$/g, "");
+const trimPunctuation = (text: string) => text.replace(/^[\s,.;:|'"*-]+|[\s,;:|'"*-]+$/g, "");
 
 function readCode(text: string, lexicon: Lexicon): Token[] | undefined {
   const ranges = lexicon.findCode(text);

@@ -51,7 +51,9 @@ export function readPersonName(cell: Cell, classifier: Classifier): PrintedName 
       const isWrappedInitial =
         /^\p{Lu}\.?$/u.test(piece) &&
         cell.lines.length > 1 &&
-        (piece === cell.lines[1]?.text || `${piece[0]}.` === cell.lines[0]?.text);
+        (piece === cell.lines[1]?.text ||
+          (cell.lines[0]?.text.replace(".", "") === piece[0] &&
+            !cell.lines[1]?.text.includes(" ")));
       return isSurname || isWrappedInitial || tokens.some(({ kind }) => kind === "name")
         ? piece
         : [];

@@ -73,6 +73,8 @@ export function createAssessor(shifts: Shift[]): (shift: Shift) => Assessment {
     ];
     if (times.end === null) ratings.push(["missingEnd", 0.55]);
     if (times.alternatives.length > 0) ratings.push(["ambiguousMeridiem", 0.5]);
+    const isUnmarkedNightStart = start.notation === "plain" && times.start < 4 * 60;
+    if (isFromOcr && isUnmarkedNightStart && !isRepeated) ratings.push(["unclearTime", 0.6]);
     if (draft.conflict) ratings.push([draft.conflict, 0.5]);
     if (
       start.isSuspect ||

@@ -64,6 +64,14 @@ function listReadings(
   const is24Hour =
     uses24HourClock ||
     listClocks(range).some((clock) => clock.notation !== "resolved" && isUnambiguous(clock));
+  // Even among 24-hour times, "2:45-10:15" can be an afternoon.
+  const isEarlyHours =
+    range.start.hour < 4 &&
+    listClocks(range).every((clock) => clock.notation === "plain" && !isUnambiguous(clock));
+  const getOtherHalfCost = ({ hour }: Clock) => {
+    if (isEarlyHours) return 1;
+    return hour >= 10 ? 8 : 4;
+  };
   const listOptions = (clock: Clock) => {
     const literal = { minutes: toMinutes(clock), cost: 0 };
     if (isUnambiguous(clock)) return [literal];
@@ -79,7 +87,7 @@ function listReadings(
       literal,
       {
         minutes: (literal.minutes + NOON) % DAY_MINUTES,
-        cost: is24Hour ? (clock.hour >= 10 ? 8 : 4) : 0,
+        cost: is24Hour ? getOtherHalfCost(clock) : 0,
       },
     ];
   };
@@ -132,9 +140,14 @@ export function createMeridiemResolver(
   // "9-5" shows that the sheet mixes both clocks.
   const is12Hour = ({ start, end }: PrintedRange) =>
     end?.notation === "plain" && start.hour <= 12 && end.hour > 0 && end.hour < start.hour;
+  // One or two hours above 12 can be recognition errors.
+  const evidenceCount = countWhere(unmarkedRanges, (range) =>
+    listClocks(range).some(isUnambiguous),
+  );
   const uses24HourClock =
     getShare(unmarkedRanges, is12Hour) < 0.05 &&
-    getShare(unmarkedRanges, (range) => listClocks(range).some(isUnambiguous)) >= 0.15;
+    evidenceCount >= unmarkedRanges.length * (evidenceCount > 2 ? 0.15 : 0.5) &&
+    evidenceCount > 0;
   const pastTimes = pastShifts.map(({ start, end, memberId }) => ({
     start: toMinutes(createResolvedClock(start)),
     end: toMinutes(createResolvedClock(end)),
