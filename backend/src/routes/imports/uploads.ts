@@ -1,3 +1,4 @@
+import { unescape } from "node:querystring";
 import { idSchema } from "@rotapin/core/schemas/common";
 import { importJobSchema, importSummarySchema } from "@rotapin/core/schemas/imports";
 import * as z from "zod";
@@ -27,7 +28,8 @@ importUploadsRouter.openapi(
   async (c) => {
     const { teamId, file } = c.req.valid("form");
     const bytes = new Uint8Array(await file.arrayBuffer());
-    const upload = { teamId, bytes, fileName: file.name, mediaType: file.type };
+    // React Native percent-encodes the file name of a form part.
+    const upload = { teamId, bytes, fileName: unescape(file.name), mediaType: file.type };
     return c.json({ data: await createImport(c.var.userContext, upload) }, 200);
   },
 );
