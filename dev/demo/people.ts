@@ -32,7 +32,7 @@ export const DEMO_PEOPLE = {
     displayName: "Jonas Welde",
     contact: "+447700900142",
     roleLabel: "Bar",
-    shiftPattern: "16:00-23:00 14:00-22:00 18:00-23:00 - - 16:00-23:30 -",
+    shiftPattern: "16:00-23:00 14:00-22:00 17:30-23:00 - - 16:00-23:30 -",
   },
   sana: {
     displayName: "Sana Karim",
