@@ -106,6 +106,14 @@ describe("decodeReading", () => {
     expect(decodeFrames(createFrames(recognized), [memberName]).text).toBe(expected);
   });
 
+  it.each([
+    ["Darneli", "Darnell"],
+    ["olu", "Olu"],
+    ["All day", "All day"],
+  ])("settles the lookalike letters of %s by the members' names", (recognized, expected) => {
+    expect(decodeFrames(createFrames(recognized), ["Darnell", "Olu", "Ali"]).text).toBe(expected);
+  });
+
   it("does not respell one member's name as another's", () => {
     expect(decodeFrames(createFrames("Seren"), ["Søren Holm", "Seren Evans"]).text).toBe("Seren");
   });

@@ -169,6 +169,15 @@ describe("recoverSheet", () => {
     ).toEqual([WEEK]);
   });
 
+  it("keeps a short last column whose heading is level with the others", () => {
+    const column = [createCellBox("Thu", 0, 4), createCellBox("7-3", 1.2, 4)];
+    const cardEdge = { position: 4.1 * COLUMN_WIDTH, start: 0, end: 2 * ROW_HEIGHT };
+    const [table] = recoverLayout([...createWeekBoxes(), ...column], {
+      vertical: [cardEdge],
+    }).tables;
+    expect(findCell(table, "7-3")).toMatchObject({ rowIndex: 1, columnIndex: 4 });
+  });
+
   it("separates two ruled tables that stand side by side", () => {
     const { horizontal } = createGridRules(5, 4);
     const rules = {

@@ -1,3 +1,4 @@
+import { foldText } from "@rotapin/core/names/normalize";
 import { findMonths, findWeekdays } from "../grammar/calendar-names";
 import type { ExtractionHints } from "../sheet";
 
@@ -54,14 +55,22 @@ export function createLexicon({ names, codes }: ExtractionHints): Lexicon {
   const nameWords = [
     ...new Set(names.flatMap((name) => name.normalize().match(/\p{L}{3,}/gu) ?? [])),
   ];
-  const wordKeys = new Set(nameWords.map(getComparisonKey));
-  const isNameWord = (word: string) => wordKeys.has(getComparisonKey(word));
+  const wordsByKey = new Map(nameWords.map((word) => [getComparisonKey(word), word]));
+  const isNameWord = (word: string) => wordsByKey.has(getComparisonKey(word));
   const getWordPrior = (word: string) => {
     if (isNameWord(word))
       return word.length >= MIN_LONG_WORD_LENGTH ? LONG_WORD_PRIOR : SHORT_WORD_PRIOR;
     const isCalendarName =
       word.length > 3 && (findMonths(word).length > 0 || findWeekdays(word) !== null);
     return isCalendarName ? CALENDAR_NAME_PRIOR : 1;
+  };
+  /** "I", "l" and "i" look alike, and capitals such as "O" differ from lowercase only in size. */
+  const settleHomoglyphs = (word: string) => {
+    const expected = wordsByKey.get(getComparisonKey(word)) ?? word;
+    const hasOddCase = /^[cjlopsuvwz]|\p{Ll}I|.I\p{Ll}/u.test(word);
+    const hasOtherLetters =
+      word.length >= MIN_LONG_WORD_LENGTH && foldText(word) !== foldText(expected);
+    return hasOddCase || hasOtherLetters ? expected : word;
   };
   const codeKeys = new Set(codes.map(getComparisonKey));
   const corrections = nameWords.flatMap((word) => {
@@ -80,10 +89,7 @@ export function createLexicon({ names, codes }: ExtractionHints): Lexicon {
           result.replace(pattern, (match) =>
             !match.includes(" ") && isNameWord(match) ? match : word,
           ),
-        // Capitals such as "O" and "S" differ from their lowercase forms only in size.
-        text.replace(/^[cjopsuvwz]\p{Ll}+/u, (word) =>
-          isNameWord(word) ? word.charAt(0).toUpperCase() + word.slice(1) : word,
-        ),
+        text.replace(/\p{L}{3,}/gu, settleHomoglyphs),
       ),
   };
 }

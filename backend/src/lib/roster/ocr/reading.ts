@@ -23,13 +23,15 @@ function resolveBars({ text, probability }: Hypothesis): Hypothesis[] {
 
 /**
  * Normalizes spacing, removes the punctuation that specks add around a short code, and settles
- * lookalikes by their context: "0" that starts a word, and "b" and "q" in a handwritten number.
+ * lookalikes by their context: "0", "I" and "l" in a word, and "b" and "q" in a handwritten number.
  */
 function cleanText(text: string): string {
   return text
     .replace(/\s+|(?<=[,;])(?=\p{L})/gu, " ")
     .replace(/^[\s.,:;'"]*(\p{Lu}[\d.]?)[\s.,:;'"]*$/u, "$1")
     .replace(/^0(?=\p{Ll}{3})/u, "O")
+    .replace(/(?<=(?<!\p{L})\p{Lu})I(?=\p{Ll}{2})/gu, "l")
+    .replace(/^l(?=[bdgmnrsv])/, "I")
     .replace(/(?<=\d ?)- ?-(?= ?\d)/g, "-")
     .replace(/(?<![\p{L}\d])[\dbq]+(?: ?[-:./] ?[\dbq]+)*(?![\p{L}\d])/gu, (token) =>
       /\d/.test(token) ? token.replaceAll("b", "6").replaceAll("q", "9") : token,

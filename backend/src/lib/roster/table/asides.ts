@@ -56,6 +56,13 @@ function isAside(margin: TextBox[], body: TextBox[], gap: Interval, rules: Rules
       !isReachedByRows(rule.position),
   );
   const rows = groupTextRows(body);
+  // A short column of cards has an edge too, but its heading is level with the other headings.
+  const widestCount = Math.max(...rows.map((row) => row.boxes.length));
+  const headingRows = rows
+    .filter((row) => row.boxes.length >= Math.max(3, 0.6 * widestCount))
+    .slice(0, 1);
+  if (getLevelFraction(groupTextRows(margin)[0]!.boxes, headingRows, 0.4 * TEXT_HEIGHT) > 0)
+    return false;
   const levelFraction = getLevelFraction(margin, rows, 0.25 * TEXT_HEIGHT);
   if (hasPaperEdge) return levelFraction < 0.9;
   // Without a visible edge, only one compact paragraph is an aside: a sparse column is spread out.

@@ -37,7 +37,7 @@ export type Axes = Record<"rows" | "columns", Axis>;
 const HEADING_BAND_COUNT = 2;
 
 /** The coordinates that a range of bands covers. */
-export function getBandExtent({ separators, extent }: Axis, bands: Interval): Interval {
+function getBandExtent({ separators, extent }: Axis, bands: Interval): Interval {
   return {
     start: separators[bands.start - 1]?.position ?? extent.start,
     end: separators[bands.end - 1]?.position ?? extent.end,
