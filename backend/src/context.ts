@@ -1,6 +1,7 @@
 import type { Pool } from "pg";
 import type { ServerSettings } from "./env";
 import { createAuth, type Auth } from "./lib/auth/better-auth";
+import { createSessionLoader, type SessionLoader } from "./lib/auth/session-loader";
 import { createDatabase, type Database } from "./lib/database/client";
 import { LockQueue } from "./lib/database/lock-queue";
 import { createRateLimiter, type RateLimiter } from "./lib/rate-limiter";
@@ -13,6 +14,7 @@ export interface ServerContext extends Services {
   pool: Pool;
   lockQueue: LockQueue;
   auth: Auth;
+  loadSession: SessionLoader;
   rateLimiter: RateLimiter;
 }
 
@@ -26,5 +28,14 @@ export function createServerContext(settings: ServerSettings, services: Services
   const { db, pool } = createDatabase(settings.DATABASE_URL, services.logger);
   const auth = createAuth({ db, settings, clock: services.clock });
   const rateLimiter = createRateLimiter(pool);
-  return { ...services, settings, db, pool, lockQueue: new LockQueue(), auth, rateLimiter };
+  return {
+    ...services,
+    settings,
+    db,
+    pool,
+    lockQueue: new LockQueue(),
+    auth,
+    loadSession: createSessionLoader(pool),
+    rateLimiter,
+  };
 }

@@ -2,7 +2,7 @@ import { createHmac, timingSafeEqual } from "node:crypto";
 import { DAY_MS, HOUR_MS } from "@rotapin/core/time/intervals";
 import type { ServerContext, UserContext } from "../../context";
 import { Prisma } from "../../generated/prisma/client";
-import { queryPrepared, type DatabaseClient } from "../database/client";
+import type { DatabaseClient } from "../database/client";
 
 export const SESSION_TTL_DAYS = 90;
 const RENEWAL_INTERVAL_MS = HOUR_MS;
@@ -31,16 +31,12 @@ function verifyBearerToken(secret: string, bearerToken: string): string | null {
 
 /** Resolves and renews a session with one look-up; Better Auth's `getSession` needs about ten. */
 export async function resolveSession(
-  { pool, db, settings, clock }: ServerContext,
+  { loadSession, db, settings, clock }: ServerContext,
   bearerToken: string,
 ): Promise<ActiveSession | null> {
   const sessionToken = verifyBearerToken(settings.AUTH_SECRET, bearerToken);
   if (!sessionToken) return null;
-  const [session] = await queryPrepared<{ id: string; userId: string; expiresAt: Date }>(
-    pool,
-    "resolveSession",
-    Prisma.sql`SELECT id, "userId", "expiresAt" FROM "Session" WHERE token = ${sessionToken}`,
-  );
+  const session = await loadSession(sessionToken);
   const now = clock.now();
   if (!session || session.expiresAt <= now) return null;
 
