@@ -9,5 +9,14 @@ const NativeWebSocket: new (
 
 export const openDeviceSocket: SocketOpener = (url, token, handlers) => {
   const headers = { Authorization: `Bearer ${token}` };
-  return attachHandlers(new NativeWebSocket(url, undefined, { headers }), handlers);
+  const webSocket = new NativeWebSocket(url, undefined, { headers });
+  const socket = attachHandlers(webSocket, handlers);
+  return {
+    send: (text) => socket.send(text),
+    close() {
+      // Android ignores `close` during the handshake, and the connection would then stay open.
+      webSocket.onopen = () => socket.close();
+      socket.close();
+    },
+  };
 };
