@@ -31,7 +31,13 @@ test("schedules a reminder under its shift's id, on the reminder channel", async
   await notifier.schedule("shift", FIRE_AT, CONTENT);
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: "shift",
-    content: { title: "Title", body: "Body", sound: true, data: expect.objectContaining(LINK) },
+    content: {
+      title: "Title",
+      body: "Body",
+      sound: true,
+      interruptionLevel: "timeSensitive",
+      data: expect.objectContaining(LINK),
+    },
     trigger: { type: "date", date: FIRE_AT, channelId: "reminder" },
   });
 });

@@ -52,7 +52,8 @@ export function createDeviceNotifier(): Notifier {
       const data = { ...link, shiftId, fireAt: fireAt.toISOString() };
       await Notifications.scheduleNotificationAsync({
         identifier: shiftId,
-        content: { title, body, data, sound: true },
+        // An early shift's reminder must get through an iOS Focus such as Sleep.
+        content: { title, body, data, sound: true, interruptionLevel: "timeSensitive" },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: fireAt,
