@@ -53,8 +53,8 @@ test("the day's axis clips both neighboring nights to its width", () => {
   const lastNight = { start: "2027-03-08T22:00:00.000Z", end: "2027-03-09T06:00:00.000Z" };
   const tonight = { start: "2027-03-09T22:00:00.000Z", end: "2027-03-10T06:00:00.000Z" };
 
-  const axis = createTimeAxis([lastNight, tonight], getDaysInterval("2027-03-09", 1, "UTC"), 268);
+  const axis = createTimeAxis([lastNight, tonight], getDaysInterval("2027-03-09", 1, "UTC"), 228);
 
-  expect(axis.getSpan(lastNight)).toMatchObject({ left: 0, width: 60, isStartClipped: true });
-  expect(axis.getSpan(tonight)).toMatchObject({ left: 220, width: 48, isEndClipped: true });
+  expect(axis.getSpan(lastNight)).toMatchObject({ left: 0, width: 20, isStartClipped: true });
+  expect(axis.getSpan(tonight)).toMatchObject({ left: 180, width: 48, isEndClipped: true });
 });

@@ -3,7 +3,7 @@ import { HOUR_MS, type Interval } from "@rotapin/core/time/intervals";
 
 const TICK_STEP_HOURS = [1, 2, 3, 4, 6, 8];
 const MAX_TICK_STEP_HOURS = 12;
-/** How far past midnight the axis follows an overnight shift. */
+/** How much the axis shows of last night's shifts, and of tonight's past midnight. */
 const OVERNIGHT_HOURS = 2;
 const END_PADDING = 8;
 
@@ -25,7 +25,9 @@ export interface TimeAxis {
 export function createTimeAxis(shifts: Interval[], day: Interval, width: number): TimeAxis {
   const dayStartMs = Date.parse(day.start);
   const toHours = (instant: string) => (Date.parse(instant) - dayStartMs) / HOUR_MS;
-  const earliestHour = Math.floor(Math.min(...shifts.map((shift) => toHours(shift.start))));
+  const getFirstShownHour = ({ start, end }: Interval) =>
+    toHours(start) < 0 ? toHours(end) - OVERNIGHT_HOURS : toHours(start);
+  const earliestHour = Math.floor(Math.min(...shifts.map(getFirstShownHour)));
   const latestHour = Math.ceil(Math.max(...shifts.map((shift) => toHours(shift.end))));
   const firstHour = Math.max(earliestHour, 0);
   const lastHour = Math.min(latestHour, toHours(day.end) + OVERNIGHT_HOURS);

@@ -63,7 +63,7 @@ export function describeChange(change: ShiftChange, viewerId: string, timeZone: 
     case "memberDeparture":
       return `${before?.assigneeName ?? "Its assignee"} left the team`;
     case "timeZoneChange":
-      return `${actor} changed the team’s time zone`;
+      return `${actor} changed the team's time zone`;
   }
 
   const suffix = CAUSE_SUFFIXES[cause] ?? "";
