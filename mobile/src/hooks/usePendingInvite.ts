@@ -1,25 +1,19 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { addEventListener, getInitialURL } from "expo-linking";
 import { useEffect } from "react";
-import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
 import { getErrorMessage, isConnectionError } from "@/lib/api/errors";
 import { joinTeam } from "@/lib/queries/teams";
 import { parseInviteLink } from "@/lib/share/invite-link";
 import { requestConfirmation } from "@/lib/state/confirmation-store";
+import { createPersistedStore } from "@/lib/state/persisted-store";
 import { getSession, useSessionStore } from "@/lib/state/session-store";
 import { selectTeam } from "@/lib/state/team-store";
 import { showToast } from "@/lib/state/toast-store";
 import { openSchedule } from "@/navigation/actions";
 
 // Stored, because the system may unload the app while the user fetches their sign-in code.
-const useInviteStore = create<{ joinCode: string | null }>()(
-  persist((): { joinCode: string | null } => ({ joinCode: null }), {
-    name: "rotapin.invite",
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+const useInviteStore = createPersistedStore<{ joinCode: string | null }>(
+  { joinCode: null },
+  { name: "rotapin.invite", version: 1 },
 );
 
 function storeInvite(url: string | null) {

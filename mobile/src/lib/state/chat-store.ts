@@ -1,7 +1,5 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
 import type { LocalFile } from "@/lib/device/local-file";
+import { createPersistedStore } from "./persisted-store";
 
 /** A draft has at most one attachment: a shift or a photo. */
 export interface Draft {
@@ -29,14 +27,10 @@ export const EMPTY_DRAFT: Draft = { body: "", shiftId: null, photo: null };
 const INITIAL_STATE: ChatState = { ownerId: null, draftsByConversation: {}, outbox: [] };
 
 /** Everything typed but not yet on the server. It outlives a restart and an expired session. */
-export const useChatStore = create<ChatState>()(
-  persist(() => INITIAL_STATE, {
-    name: "rotapin.chat",
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
-);
+export const useChatStore = createPersistedStore(INITIAL_STATE, {
+  name: "rotapin.chat",
+  version: 1,
+});
 
 /** Loads the stored state if it is this user's, and otherwise discards it. */
 export async function restoreChatState(userId: string): Promise<void> {

@@ -18,10 +18,9 @@ export function getSession(): Session | null {
   return useSessionStore.getState().session;
 }
 
-/** Runs `cleanup` whenever the session ends, by sign-out or by a 401. Returns its removal. */
-export function registerSignOutCleanup(cleanup: SignOutCleanup): () => void {
+/** Runs `cleanup` whenever the session ends, by sign-out or by a 401. */
+export function registerSignOutCleanup(cleanup: SignOutCleanup): void {
   signOutCleanups.add(cleanup);
-  return () => void signOutCleanups.delete(cleanup);
 }
 
 function storeUser(user: User): Promise<void> {

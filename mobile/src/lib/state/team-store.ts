@@ -1,6 +1,4 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { createPersistedStore } from "./persisted-store";
 import { registerSignOutCleanup } from "./session-store";
 
 interface TeamState {
@@ -11,14 +9,10 @@ interface TeamState {
 
 const INITIAL_STATE: TeamState = { currentTeamId: null, isMineOnly: false };
 
-export const useTeamStore = create<TeamState>()(
-  persist(() => INITIAL_STATE, {
-    name: "rotapin.team",
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
-);
+export const useTeamStore = createPersistedStore(INITIAL_STATE, {
+  name: "rotapin.team",
+  version: 1,
+});
 
 export function selectTeam(teamId: string | null): void {
   useTeamStore.setState({ currentTeamId: teamId });
