@@ -8,7 +8,6 @@ const TRANSFORMED_PACKAGES = [
   "@shopify/flash-list",
   "lucide-react-native",
   "standard-navigation",
-  "temporal-",
 ];
 
 function createProject(platform) {

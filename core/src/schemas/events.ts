@@ -8,7 +8,8 @@ import { shiftSchema } from "./shifts";
 export const teamEventSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("shifts.changed"), shifts: z.array(shiftSchema) }),
   z.object({ type: z.literal("shifts.invalidated") }),
-  z.object({ type: z.literal("team.changed") }),
+  /** `timezone` is present if it was set. The shifts that it moved follow in a later event. */
+  z.object({ type: z.literal("team.changed"), timezone: z.string().optional() }),
   /** Replaces events that cannot be replayed. Clients reload all of the team's data. */
   z.object({ type: z.literal("team.invalidated") }),
   z.object({ type: z.literal("members.changed") }),

@@ -4,7 +4,11 @@ import { registerBackgroundSync, unregisterBackgroundSync } from "@/lib/device/b
 import { clearNotifications, presentAlerts } from "@/lib/notifications/alerts";
 import { openNotificationLink } from "@/lib/notifications/open-link";
 import { promptForPermissionOnce, useNotificationPermission } from "@/lib/notifications/permission";
-import { applyEditsToReminders, reconcileReminders } from "@/lib/notifications/reminders";
+import {
+  applyEditsToReminders,
+  applyShiftsToReminders,
+  reconcileReminders,
+} from "@/lib/notifications/reminders";
 import { editQueue } from "@/lib/offline/shift-edits";
 import { useAlerts } from "@/lib/queries/alerts";
 import { usePreferences, useUpdatePreferences } from "@/lib/queries/preferences";
@@ -39,6 +43,15 @@ function useReminderSync(): void {
         const newEdits = edits.filter(({ id }) => !previousIds.has(id));
         if (newEdits.length > 0) applyEditsToReminders(newEdits).catch(reportReminderFailure);
         else void refreshReminders();
+      }),
+    [],
+  );
+
+  useEffect(
+    () =>
+      subscribeToTeamEvents((event) => {
+        if (event.type !== "shifts.changed") return;
+        applyShiftsToReminders(event.shifts).catch(reportReminderFailure);
       }),
     [],
   );

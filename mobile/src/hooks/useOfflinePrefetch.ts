@@ -1,20 +1,15 @@
-import { addDays, getWeekStart } from "@rotapin/core/time/calendar";
 import { useQueries } from "@tanstack/react-query";
-import { getShiftListOptions, getWeekFilter } from "@/lib/queries/shifts";
+import { getShiftListOptions, listOfflineWeekFilters } from "@/lib/queries/shifts";
 import { getMembersOptions } from "@/lib/queries/teams";
 import { useCurrentTeam } from "./useCurrentTeam";
 import { useToday } from "./useNow";
 
-/** Keeps this week, next week and the member list cached, whichever week is on screen. */
+/** Keeps this week, next week and the member list cached for offline use. */
 export function useOfflinePrefetch(): void {
   const team = useCurrentTeam();
-  const weekStart = getWeekStart(useToday(), team.weekStartsOn);
+  const weekFilters = listOfflineWeekFilters(team, useToday());
   useQueries({
-    queries: [
-      getShiftListOptions(getWeekFilter(team, weekStart)),
-      getShiftListOptions(getWeekFilter(team, addDays(weekStart, 7))),
-      getMembersOptions(team.id),
-    ],
+    queries: [...weekFilters.map(getShiftListOptions), getMembersOptions(team.id)],
     // A constant result keeps these queries from re-rendering the caller.
     combine: () => null,
   });

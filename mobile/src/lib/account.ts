@@ -3,6 +3,7 @@ import { api, ignoredDataSchema } from "@/lib/api/client";
 import { readRegionCode } from "@/lib/device/locale";
 import { restoreQueryCache } from "@/lib/offline/cache-persistence";
 import { editQueue } from "@/lib/offline/shift-edits";
+import { queryClient } from "@/lib/queries/query-client";
 import { clearChatState } from "@/lib/state/chat-store";
 import { endSession, restoreSession, startSession } from "@/lib/state/session-store";
 import { useTeamStore } from "@/lib/state/team-store";
@@ -26,6 +27,8 @@ export async function signIn(contact: string, code: string): Promise<void> {
   const body = { contact, code, region: readRegionCode() };
   const session = await api.post("/auth/verify", sessionSchema, body);
   await editQueue.open(session.user.id);
+  // A response that arrived after the previous sign-out may have written that user's data.
+  await queryClient.resetQueries({ type: "inactive" });
   await startSession(session);
 }
 

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import {
   BackgroundTaskResult,
   BackgroundTaskStatus,
@@ -7,6 +9,8 @@ import {
 import { defineTask } from "expo-task-manager";
 import { AppState } from "react-native";
 import { registerBackgroundSync } from "@/lib/device/background-sync";
+import { editQueue } from "@/lib/offline/shift-edits";
+import { buildUpdateEdit } from "@/lib/shifts/submit-edit";
 import { endSession, startSession, useSessionStore } from "@/lib/state/session-store";
 import { SESSION } from "../support/records";
 import { configureTestServices } from "../support/services";
@@ -16,6 +20,7 @@ import {
   listFireTimes,
   moveShiftOnServer,
   SHIFT,
+  toInstant,
 } from "./support";
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
@@ -56,6 +61,21 @@ test("keeps the reminders when the server cannot be reached", async () => {
   api.fault = "dropRequest";
   expect(await runTask()).toBe(BackgroundTaskResult.Failed);
   expect(listFireTimes(notifier)).toEqual(["09:00"]);
+});
+
+test("stores a moved shift for the next offline launch", async () => {
+  api.routes["GET /me/shifts"] = () => [...api.shifts.values()];
+  moveShiftOnServer(api, "07:00");
+  await runTask();
+  expect(await AsyncStorage.getItem("rotapin.cache")).toContain(toInstant("07:00"));
+});
+
+test("sends an edit that was queued offline", async () => {
+  const edit = buildUpdateEdit(SHIFT, { ...SHIFT, notes: "Keys" });
+  await editQueue.open(SESSION.user.id);
+  await editQueue.enqueue({ ...edit, id: randomUUID(), refusal: null });
+  await runTask();
+  expect(api.shifts.get(SHIFT.id).notes).toBe("Keys");
 });
 
 test("shows a missed alert once", async () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { act, render, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { App } from "@/App";
 import { signOut } from "@/lib/account";
 import { editQueue } from "@/lib/offline/shift-edits";
@@ -9,7 +9,7 @@ import { selectTeam, useTeamStore } from "@/lib/state/team-store";
 import { navigationRef } from "@/navigation/actions";
 import { createMemoryNotifier } from "../support/memory-notifier";
 import { SESSION, TEAM } from "../support/records";
-import { renderApp, setAppState } from "../support/render-app";
+import { renderApp, setAppState, waitForIdleQueries } from "../support/render-app";
 import { configureTestServices } from "../support/services";
 import {
   buildAlert,
@@ -20,7 +20,7 @@ import {
   toInstant,
 } from "./support";
 
-let api, notifier;
+let api, chat, notifier;
 
 const waitForFireTimes = (...times) =>
   waitFor(() => expect(listFireTimes(notifier)).toEqual(times));
@@ -34,7 +34,7 @@ function enqueueEdit(kind, startTime) {
 
 describe("reminders", () => {
   beforeEach(async () => {
-    ({ api, notifier } = await renderApp({ api: createNotificationApi() }));
+    ({ api, chat, notifier } = await renderApp({ api: createNotificationApi() }));
     await waitForFireTimes("09:00");
   });
 
@@ -60,6 +60,20 @@ describe("reminders", () => {
     await enqueueEdit(kind, "12:00");
     await waitForFireTimes(...expectedTimes);
   });
+
+  test.each([
+    ["moves", { start: toInstant("08:00") }, ["07:00"]],
+    ["unassigns", { assigneeId: null }, []],
+  ])(
+    "follow an event that %s my shift when the next fetch fails",
+    async (_, changes, expectedTimes) => {
+      await waitForIdleQueries();
+      delete api.routes["GET /me/reminders"];
+      const shifts = [{ ...SHIFT, ...changes, version: 2 }];
+      await act(async () => chat.emitEvent({ type: "shifts.changed", shifts }));
+      await waitForFireTimes(...expectedTimes);
+    },
+  );
 
   test("keep my accepted edit when the next fetch fails", async () => {
     delete api.routes["GET /me/reminders"];
@@ -118,6 +132,16 @@ describe("a tap", () => {
 
     expect(await screen.findByTestId("shift-times")).toHaveTextContent("11:00 AM – 7:00 PM");
     expect(useTeamStore.getState().currentTeamId).toBe(otherTeam.id);
+  });
+
+  test("hides a sheet that would cover its target", async () => {
+    ({ notifier } = await renderApp());
+    fireEvent.press(screen.getByLabelText("Add"));
+    await screen.findByText("Add to the schedule");
+    await act(() => notifier.tap({ teamId: TEAM.id, target: { screen: "timeOff" } }));
+    expect(
+      screen.queryAllByText("Add to the schedule", { includeHiddenElements: true }),
+    ).toHaveLength(0);
   });
 
   test.each([

@@ -1,6 +1,6 @@
 import { resolveWallInterval, toWallTime } from "@rotapin/core/time/zones";
 import { notifyManager, onlineManager } from "@tanstack/react-query";
-import { act, configure, render, screen } from "@testing-library/react-native";
+import { act, configure, render, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { App } from "@/App";
 import { clearAccountData } from "@/lib/account";
@@ -11,13 +11,10 @@ import { createMemoryApi } from "./memory-api";
 import { buildShift, SESSION, TEAM } from "./records";
 import { configureTestServices } from "./services";
 
-configure({ asyncUtilTimeout: 60_000 });
+// Testing Library advances fake timers inside `act`, so results do not depend on the machine's speed.
+jest.useFakeTimers();
+configure({ asyncUtilTimeout: 3_000 });
 notifyManager.setNotifyFunction((notify) => void act(notify));
-// A mutation's garbage-collection timer would keep Jest from exiting.
-queryClient.setDefaultOptions({
-  ...queryClient.getDefaultOptions(),
-  mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
-});
 
 const appStateListeners = new Set();
 
@@ -31,12 +28,18 @@ beforeEach(() => {
 
 afterEach(async () => {
   await act(clearAccountData);
+  // A throttled cache write would otherwise reach the next test, which signs in as the same user.
+  await act(() => jest.runOnlyPendingTimersAsync());
   await act(async () => onlineManager.setOnline(true));
 });
 
 export function setAppState(state) {
   AppState.currentState = state;
   return act(async () => [...appStateListeners].forEach((listener) => listener(state)));
+}
+
+export function waitForIdleQueries() {
+  return waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
 
 /** One of the user's shifts that starts today, between two wall-clock times in the team's zone. */

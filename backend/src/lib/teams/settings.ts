@@ -55,7 +55,7 @@ export async function updateTeam(
   await runAdminTransaction(context, teamId, async (transaction) => {
     const { db, team: previousTeam, now } = transaction;
     transaction.team = await db.team.update({ where: { id: teamId }, data: input });
-    emitEvent(transaction, { type: "team.changed" });
+    emitEvent(transaction, { type: "team.changed", timezone: input.timezone });
     if (transaction.team.timezone === previousTeam.timezone) return;
 
     const moves = await planTimeZoneChange(db, previousTeam, transaction.team.timezone, now);

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { lazy, Suspense } from "react";
 import { Modal, Pressable } from "react-native";
 import { LoadingState } from "@/components/ui";
@@ -13,6 +14,7 @@ interface PhotoViewerProps extends Omit<ZoomablePhotoProps, "photo"> {
 
 /** A full-screen photo that zooms by pinch, double tap or buttons. */
 export function PhotoViewer({ photo, ...props }: PhotoViewerProps) {
+  const isScreenFocused = useIsFocused();
   const placeholder = (
     <Pressable
       role="button"
@@ -29,7 +31,7 @@ export function PhotoViewer({ photo, ...props }: PhotoViewerProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={photo?.label}
-      visible={photo !== null}
+      visible={photo !== null && isScreenFocused}
       onRequestClose={props.onClose}
     >
       <Suspense fallback={placeholder}>

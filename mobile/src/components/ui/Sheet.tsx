@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { Animated, Modal, PanResponder, Platform, ScrollView, View } from "react-native";
@@ -104,6 +105,8 @@ function SheetPanel({ onClose, title, subtitle, scroll = true, footer, children 
 
 /** A modal bottom sheet, centered on wide windows. Its children are mounted only while it is open. */
 export function Sheet(props: SheetProps) {
+  // A modal is above every screen, so it would cover one that a notification or a link opens.
+  const isScreenFocused = useIsFocused();
   return (
     <Modal
       transparent
@@ -112,7 +115,7 @@ export function Sheet(props: SheetProps) {
       aria-label={props.title}
       // In the browser a fading modal keeps trapping focus, away from the screen that follows it.
       animationType={IS_NATIVE ? "fade" : "none"}
-      visible={props.isOpen}
+      visible={props.isOpen && isScreenFocused}
       onRequestClose={props.onClose}
       onDismiss={props.onDismiss}
     >

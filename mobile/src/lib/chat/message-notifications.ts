@@ -1,10 +1,9 @@
 import type { Message } from "@rotapin/core/schemas/chat";
-import type { Team } from "@rotapin/core/schemas/teams";
 import { joinDetails } from "@/lib/format";
 import { findCachedConversation } from "@/lib/queries/chat-cache";
-import { TEAMS_KEY } from "@/lib/queries/keys";
 import { preferencesOptions } from "@/lib/queries/preferences";
 import { queryClient } from "@/lib/queries/query-client";
+import { findCachedTeam } from "@/lib/queries/teams";
 import { subscribeToTeamEvents } from "@/lib/realtime/team-events";
 import { getServices } from "@/lib/services";
 import { useRealtimeStore } from "@/lib/state/realtime-store";
@@ -17,11 +16,10 @@ async function showMessageNotification(userId: string, teamId: string, message: 
 
   const { id, conversationId, authorName } = message;
   const isDirect = findCachedConversation(queryClient, teamId, conversationId)?.kind === "direct";
-  const team = queryClient.getQueryData<Team[]>(TEAMS_KEY)?.find((cached) => cached.id === teamId);
   await notifier.alert(userId, {
     id,
     kind: "message",
-    title: joinDetails(authorName, !isDirect && team?.name),
+    title: joinDetails(authorName, !isDirect && findCachedTeam(teamId)?.name),
     body: formatMessagePreview(message),
     teamId,
     target: { screen: "conversation", conversationId },

@@ -1,12 +1,12 @@
 import * as BackgroundTask from "expo-background-task";
 import * as TaskManager from "expo-task-manager";
-import { SYNC_INTERVAL_MINUTES, syncNotifications } from "@/lib/notifications/sync";
+import { runPeriodicSync, SYNC_INTERVAL_MINUTES } from "@/lib/offline/periodic-sync";
 
-const TASK_NAME = "rotapin.syncNotifications";
+const TASK_NAME = "rotapin.periodicSync";
 
 // Defined at module scope, because the system starts the task without mounting the app.
 TaskManager.defineTask(TASK_NAME, async () =>
-  (await syncNotifications())
+  (await runPeriodicSync())
     ? BackgroundTask.BackgroundTaskResult.Success
     : BackgroundTask.BackgroundTaskResult.Failed,
 );

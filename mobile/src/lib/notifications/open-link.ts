@@ -1,16 +1,11 @@
-import type { Team } from "@rotapin/core/schemas/teams";
 import { openConversation } from "@/lib/chat/open-conversation";
 import { markAlerts } from "@/lib/queries/alerts";
-import { TEAMS_KEY } from "@/lib/queries/keys";
 import { queryClient } from "@/lib/queries/query-client";
+import { findCachedTeam, teamsOptions } from "@/lib/queries/teams";
 import { selectTeam } from "@/lib/state/team-store";
 import { showToast } from "@/lib/state/toast-store";
 import { navigateWhenReady, openSchedule, openSwaps } from "@/navigation/actions";
 import type { NotificationLink } from "./notifier";
-
-function isKnownTeam(teamId: string): boolean {
-  return queryClient.getQueryData<Team[]>(TEAMS_KEY)?.some(({ id }) => id === teamId) ?? false;
-}
 
 function openTarget(teamId: string, target: NotificationLink["target"]) {
   switch (target.screen) {
@@ -33,8 +28,8 @@ function openTarget(teamId: string, target: NotificationLink["target"]) {
 export async function openNotificationLink({ teamId, target, alertId }: NotificationLink) {
   if (alertId) void markAlerts("read", [alertId]);
   // The cached list lacks a team that was joined on another device.
-  if (!isKnownTeam(teamId)) await queryClient.refetchQueries({ queryKey: TEAMS_KEY });
-  if (!isKnownTeam(teamId)) return showToast("Couldn't open this team", "error");
+  if (!findCachedTeam(teamId)) await queryClient.prefetchQuery({ ...teamsOptions, staleTime: 0 });
+  if (!findCachedTeam(teamId)) return showToast("Couldn't open this team", "error");
   selectTeam(teamId);
   await openTarget(teamId, target);
 }

@@ -1,38 +1,39 @@
-import { describeReminder, planReminders, type UnsentState } from "@rotapin/core/reminders/plan";
+import { describeReminder, planReminders } from "@rotapin/core/reminders/plan";
 import { DEFAULT_PREFERENCES } from "@rotapin/core/schemas/preferences";
 import type { Reminder } from "@rotapin/core/schemas/reminders";
 import type { Shift } from "@rotapin/core/schemas/shifts";
-import type { Team } from "@rotapin/core/schemas/teams";
-import type { QueuedEdit } from "@/lib/offline/queued-edit";
+import { MINUTE_MS } from "@rotapin/core/time/intervals";
+import { listEditedShifts, type QueuedEdit } from "@/lib/offline/queued-edit";
 import { editQueue } from "@/lib/offline/shift-edits";
-import { TEAMS_KEY } from "@/lib/queries/keys";
 import { preferencesOptions } from "@/lib/queries/preferences";
 import { queryClient } from "@/lib/queries/query-client";
+import { refreshReminders } from "@/lib/queries/reminders";
+import { selectNewestShifts } from "@/lib/queries/shift-cache";
+import { getCachedTeams } from "@/lib/queries/teams";
 import { useClockStore } from "@/lib/state/clock-store";
 import type { Notifier } from "./notifier";
 import { enqueueSessionTask } from "./task-queue";
 
-/** The shifts whose reminder `edits` move, add or remove, each as it is after its last edit. */
-function listEditedShifts(edits: QueuedEdit[]): Shift[] {
-  const relevantEdits = edits.filter(
-    ({ kind, changedFields, refusal }) =>
-      refusal === null &&
-      (kind !== "update" ||
-        changedFields.includes("start") ||
-        changedFields.includes("assigneeId")),
+function affectsReminder({ kind, changedFields, refusal }: QueuedEdit): boolean {
+  if (refusal) return false;
+  return (
+    kind !== "update" || changedFields.includes("start") || changedFields.includes("assigneeId")
   );
-  return [...new Map(relevantEdits.map(({ shift }) => [shift.id, shift])).values()];
 }
 
-function getUnsentState(userId: string, edits: QueuedEdit[]): UnsentState {
+/** `serverReminders`, with those of `shifts` computed on the device instead. */
+function buildReminders(userId: string, serverReminders: Reminder[], shifts: Shift[]): Reminder[] {
   const preferences = queryClient.getQueryData(preferencesOptions.queryKey) ?? DEFAULT_PREFERENCES;
-  return {
-    shifts: listEditedShifts(edits),
+  const leadMinutes = preferences.reminderLeadMinutes;
+  // Backdated, so that a reminder that is showing or overdue is kept until its shift starts.
+  const now = new Date(Date.now() - (leadMinutes ?? 0) * MINUTE_MS);
+  return planReminders(serverReminders, {
+    shifts,
     userId,
-    leadMinutes: preferences.reminderLeadMinutes,
-    teams: queryClient.getQueryData<Team[]>(TEAMS_KEY) ?? [],
-    now: new Date(),
-  };
+    leadMinutes,
+    teams: getCachedTeams(),
+    now,
+  });
 }
 
 /** Makes the device's reminders equal `reminders`, among the shifts that `isInScope` accepts. */
@@ -59,19 +60,32 @@ async function replaceReminders(
   }
 }
 
+function replaceShiftReminders(notifier: Notifier, userId: string, shifts: Shift[]): Promise<void> {
+  const isInScope = (shiftId: string) => shifts.some(({ id }) => id === shiftId);
+  return replaceReminders(notifier, buildReminders(userId, [], shifts), isInScope);
+}
+
 /** `serverReminders` must be a fresh response, because it replaces every reminder on the device. */
 export function reconcileReminders(serverReminders: Reminder[]): Promise<void> {
-  const { edits } = editQueue.store.getState();
+  const shifts = listEditedShifts(editQueue.store.getState().edits.filter(affectsReminder));
   return enqueueSessionTask((notifier, userId) =>
-    replaceReminders(notifier, planReminders(serverReminders, getUnsentState(userId, edits))),
+    replaceReminders(notifier, buildReminders(userId, serverReminders, shifts)),
   );
 }
 
 /** Updates only the reminders of the edited shifts, without the network. */
 export function applyEditsToReminders(edits: QueuedEdit[]): Promise<void> {
-  return enqueueSessionTask((notifier, userId) => {
-    const unsent = getUnsentState(userId, edits);
-    const isEdited = (shiftId: string) => unsent.shifts.some(({ id }) => id === shiftId);
-    return replaceReminders(notifier, planReminders([], unsent), isEdited);
+  const shifts = listEditedShifts(edits.filter(affectsReminder));
+  return enqueueSessionTask((notifier, userId) => replaceShiftReminders(notifier, userId, shifts));
+}
+
+/** Moves or cancels the existing reminders of changed shifts, since the next fetch may fail. */
+export function applyShiftsToReminders(shifts: Shift[]): Promise<void> {
+  return enqueueSessionTask(async (notifier, userId) => {
+    const scheduledIds = new Set((await notifier.listReminders()).map(({ shiftId }) => shiftId));
+    const scheduledShifts = shifts.filter(({ id }) => scheduledIds.has(id));
+    if (scheduledShifts.length === 0) return;
+    void refreshReminders();
+    await replaceShiftReminders(notifier, userId, selectNewestShifts(queryClient, scheduledShifts));
   });
 }

@@ -2,47 +2,71 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
+  type PersistedQueryClientSaveOptions,
 } from "@tanstack/react-query-persist-client";
+import { AppState } from "react-native";
 import { queryClient } from "@/lib/queries/query-client";
-import { registerSignOutCleanup } from "@/lib/state/session-store";
+import { getSession, registerSignOutCleanup } from "@/lib/state/session-store";
 import { serializeBoundedCache } from "./cache-snapshot";
 
+const CACHE_KEY = "rotapin.cache";
 /** Increment when a persisted query's key or data changes shape; older caches are then refetched. */
 const CACHE_FORMAT_VERSION = 1;
 const WRITE_THROTTLE_MS = 500;
 
-const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
-  key: "rotapin.cache",
-  throttleTime: WRITE_THROTTLE_MS,
-  serialize: serializeBoundedCache,
-});
-
-function getPersistOptions(userId: string) {
-  return { queryClient, persister, buster: `${CACHE_FORMAT_VERSION}:${userId}` };
+function createPersistOptions(userId: string, throttleTime = 0): PersistedQueryClientSaveOptions {
+  const persister = createAsyncStoragePersister({
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+      async setItem(key, json) {
+        // A throttled write can come due after sign-out has deleted the cache.
+        if (getSession()?.user.id === userId) await AsyncStorage.setItem(key, json);
+      },
+    },
+    key: CACHE_KEY,
+    throttleTime,
+    serialize: serializeBoundedCache,
+  });
+  return {
+    queryClient,
+    persister,
+    buster: `${CACHE_FORMAT_VERSION}:${userId}`,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) => !!meta?.isPersisted && state.data !== undefined,
+    },
+  };
 }
 
 /** Loads the user's cached queries, however old, and marks them for refetching. */
 export async function restoreQueryCache(userId: string): Promise<void> {
   // The library deletes an unreadable cache before it rejects, and the server has the same data.
-  await persistQueryClientRestore({ ...getPersistOptions(userId), maxAge: Infinity }).catch(
+  await persistQueryClientRestore({ ...createPersistOptions(userId), maxAge: Infinity }).catch(
     () => undefined,
   );
   await queryClient.invalidateQueries({ refetchType: "none" });
 }
 
+export function saveQueryCache(userId: string): Promise<void> {
+  return persistQueryClientSave(createPersistOptions(userId));
+}
+
 /** Writes the cache to storage after each change. Returns the unsubscribe function. */
 export function persistQueryCache(userId: string): () => void {
-  return persistQueryClientSubscribe({
-    ...getPersistOptions(userId),
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) => !!meta?.isPersisted && state.data !== undefined,
-    },
+  const unsubscribe = persistQueryClientSubscribe(createPersistOptions(userId, WRITE_THROTTLE_MS));
+  // Timers stop in the background, and the system may kill the app before a throttled write runs.
+  const appStateSubscription = AppState.addEventListener("change", (state) => {
+    if (state === "background") void saveQueryCache(userId);
   });
+  return () => {
+    unsubscribe();
+    appStateSubscription.remove();
+  };
 }
 
 registerSignOutCleanup(() => {
   queryClient.clear();
-  return persister.removeClient();
+  return AsyncStorage.removeItem(CACHE_KEY);
 });

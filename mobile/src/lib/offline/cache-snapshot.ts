@@ -1,7 +1,7 @@
 import { DAY_MS, isOverlapping } from "@rotapin/core/time/intervals";
 import type { QueryKey } from "@tanstack/react-query";
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
-import { SHIFT_LISTS_KEY, TEAMS_KEY, type ShiftFilter } from "@/lib/queries/keys";
+import { getListFilter, SHIFT_LISTS_KEY, TEAMS_KEY } from "@/lib/queries/keys";
 
 /** Android cannot read back an AsyncStorage value larger than about 2 MB. */
 export const MAX_CACHE_BYTES = 1_500_000;
@@ -12,7 +12,7 @@ const PRIORITY_DAY_COUNT = 7;
 function getPriority(queryKey: QueryKey, nowMs: number): number {
   if (queryKey[0] === TEAMS_KEY[0]) return 0;
   if (!SHIFT_LISTS_KEY.every((part, index) => queryKey[index] === part)) return 2;
-  const { interval } = queryKey.at(-1) as ShiftFilter;
+  const { interval } = getListFilter(queryKey);
   const comingDays = {
     start: new Date(nowMs).toISOString(),
     end: new Date(nowMs + PRIORITY_DAY_COUNT * DAY_MS).toISOString(),

@@ -40,6 +40,11 @@ export function applyEdit(shift: Shift, edit: QueuedEdit): Shift {
   return { ...shift, ...getChangedValues(edit), assigneeName, printedName };
 }
 
+/** Each shift that `edits` concern, as it is after the last of them. */
+export function listEditedShifts(edits: QueuedEdit[]): Shift[] {
+  return [...new Map(edits.map(({ shift }) => [shift.id, shift])).values()];
+}
+
 export const isConflict = (refusal: Refusal) => refusal.code === "VERSION_CONFLICT";
 
 /** Marks `sent` as refused. Refused updates of one shift are merged, to be redone in one step. */

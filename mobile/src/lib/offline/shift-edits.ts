@@ -6,7 +6,7 @@ import { SHIFTS_KEY } from "@/lib/queries/keys";
 import { queryClient } from "@/lib/queries/query-client";
 import { applyShiftsToCache } from "@/lib/queries/shift-cache";
 import { createEditQueue } from "./edit-queue";
-import type { QueuedEdit } from "./queued-edit";
+import { listEditedShifts, type QueuedEdit } from "./queued-edit";
 import { sendEdit } from "./send-edit";
 
 /** The app's queue. Every add, edit and delete of a shift goes through it, online or not. */
@@ -31,10 +31,9 @@ export function usePendingEdits(): QueuedEdit[] {
   return useMemo(() => edits.filter((edit) => edit.refusal === null), [edits]);
 }
 
-/** Each shift that has pending edits, as it is after the last of them. */
 export function usePendingShifts(): Shift[] {
   const edits = usePendingEdits();
-  return useMemo(() => [...new Map(edits.map(({ shift }) => [shift.id, shift])).values()], [edits]);
+  return useMemo(() => listEditedShifts(edits), [edits]);
 }
 
 export function useHasPendingEdit(shiftId: string): boolean {

@@ -31,4 +31,7 @@ export const SHIFT_DETAILS_KEY = [...SHIFTS_KEY, "detail"] as const;
 
 export const getShiftListKey = (filter: ShiftFilter) => [...SHIFT_LISTS_KEY, filter] as const;
 
+/** The inverse of `getShiftListKey`. */
+export const getListFilter = (queryKey: readonly unknown[]) => queryKey.at(-1) as ShiftFilter;
+
 export const getShiftKey = (shiftId: string) => [...SHIFT_DETAILS_KEY, shiftId] as const;

@@ -1,7 +1,14 @@
 import type { Shift } from "@rotapin/core/schemas/shifts";
 import { isOverlapping } from "@rotapin/core/time/intervals";
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
-import { SHIFT_DETAILS_KEY, SHIFT_LISTS_KEY, SHIFTS_KEY, type ShiftFilter } from "./keys";
+import {
+  getListFilter,
+  getTeamKey,
+  SHIFT_DETAILS_KEY,
+  SHIFT_LISTS_KEY,
+  SHIFTS_KEY,
+  type ShiftFilter,
+} from "./keys";
 
 function isMatchingFilter(shift: Shift, { teamId, assigneeId, interval }: ShiftFilter): boolean {
   return (
@@ -30,7 +37,7 @@ function getCachedLists(queryClient: QueryClient) {
   return queryClient
     .getQueriesData<Shift[]>({ queryKey: SHIFT_LISTS_KEY })
     .flatMap(([queryKey, shifts]) =>
-      shifts ? [{ queryKey, shifts, filter: queryKey.at(-1) as ShiftFilter }] : [],
+      shifts ? [{ queryKey, shifts, filter: getListFilter(queryKey) }] : [],
     );
 }
 
@@ -54,7 +61,8 @@ function patchQueryData(queryClient: QueryClient, queryKey: QueryKey, data: Shif
 }
 
 /** The newest of `shifts` for each id, without those that the cache holds in a newer version. */
-function selectNewestShifts(queryClient: QueryClient, shifts: Shift[]): Map<string, Shift> {
+export function selectNewestShifts(queryClient: QueryClient, shifts: Shift[]): Shift[] {
+  if (shifts.length === 0) return shifts;
   const oldestFirst = [...shifts].sort((first, second) => first.version - second.version);
   const shiftsById = new Map(oldestFirst.map((shift) => [shift.id, shift]));
   const cachedShifts = [
@@ -65,7 +73,7 @@ function selectNewestShifts(queryClient: QueryClient, shifts: Shift[]): Map<stri
     const incoming = shiftsById.get(cached.id);
     if (incoming && incoming.version < cached.version) shiftsById.delete(cached.id);
   }
-  return shiftsById;
+  return [...shiftsById.values()];
 }
 
 /** A response in flight may predate a change and would overwrite it, so its request is repeated. */
@@ -79,12 +87,13 @@ async function restartShiftFetches(queryClient: QueryClient): Promise<void> {
 
 /** Merges created, changed or deleted shifts into every cached query. The newer version wins. */
 export function applyShiftsToCache(queryClient: QueryClient, shifts: Shift[]): void {
-  const shiftsById = selectNewestShifts(queryClient, shifts);
-  if (shiftsById.size === 0) return;
+  const newestShifts = selectNewestShifts(queryClient, shifts);
+  if (newestShifts.length === 0) return;
+  const shiftsById = new Map(newestShifts.map((shift) => [shift.id, shift]));
   void restartShiftFetches(queryClient);
 
   for (const list of getCachedLists(queryClient)) {
-    const merged = replaceShifts(list.shifts, [...shiftsById.values()], list.filter);
+    const merged = replaceShifts(list.shifts, newestShifts, list.filter);
     if (merged !== list.shifts) patchQueryData(queryClient, list.queryKey, merged);
   }
   for (const detail of getCachedDetails(queryClient)) {
@@ -107,6 +116,20 @@ export function findListedShift(queryClient: QueryClient, shiftId: string) {
       return shift ? [{ shift, updatedAt: getUpdatedAt(queryClient, queryKey) }] : [];
     })
     .sort((first, second) => second.updatedAt - first.updatedAt)[0];
+}
+
+/** Empties each query that may hold the team's shifts, and refetches those that are in use. */
+export function resetTeamShifts(queryClient: QueryClient, teamId: string): void {
+  void queryClient.resetQueries({
+    queryKey: SHIFT_LISTS_KEY,
+    predicate: ({ queryKey }) => (getListFilter(queryKey).teamId ?? teamId) === teamId,
+  });
+  const queryKeys = [
+    SHIFT_DETAILS_KEY,
+    getTeamKey(teamId, "swaps"),
+    getTeamKey(teamId, "acknowledgements"),
+  ];
+  for (const queryKey of queryKeys) void queryClient.resetQueries({ queryKey });
 }
 
 /** Removes everything cached about a team that the user no longer belongs to. */

@@ -1,6 +1,7 @@
 import { MAX_SHIFT_HOURS } from "@rotapin/core/limits";
 import { shiftChangeSchema, shiftSchema, type Shift } from "@rotapin/core/schemas/shifts";
 import type { Team } from "@rotapin/core/schemas/teams";
+import { addDays, getWeekStart } from "@rotapin/core/time/calendar";
 import { DAY_MS, HOUR_MS, type Interval } from "@rotapin/core/time/intervals";
 import { getDaysInterval } from "@rotapin/core/time/zones";
 import { queryOptions, useQuery, useQueryClient } from "@tanstack/react-query";
@@ -17,7 +18,8 @@ import {
   getShiftListKey,
   type ShiftFilter,
 } from "./keys";
-import { findListedShift, replaceShifts } from "./shift-cache";
+import { findListedShift, replaceShifts, selectNewestShifts } from "./shift-cache";
+import { ensureCurrentTeams } from "./teams";
 
 const UPCOMING_DAY_COUNT = 90;
 
@@ -31,6 +33,13 @@ function getUpcomingInterval(): Interval {
   };
 }
 
+/** A time zone change moves shifts, so new shifts must not be shown with an outdated team list. */
+async function fetchShiftData<Data>(url: string, schema: z.ZodType<Data>, params?: object) {
+  const data = await api.get(url, schema, { params });
+  await ensureCurrentTeams();
+  return data;
+}
+
 /** Without `filter.teamId` it reads the user's own shifts; without an interval, upcoming ones. */
 export function getShiftListOptions(filter: ShiftFilter) {
   return queryOptions({
@@ -38,22 +47,27 @@ export function getShiftListOptions(filter: ShiftFilter) {
     queryFn: () => {
       const { start, end } = filter.interval ?? getUpcomingInterval();
       const url = filter.teamId ? `/teams/${filter.teamId}/shifts` : "/me/shifts";
-      return api.get(url, shiftListSchema, { params: { from: start, to: end } });
+      return fetchShiftData(url, shiftListSchema, { from: start, to: end });
     },
     meta: { isPersisted: true },
   });
 }
 
-/** A list of shifts sorted by start, with the user's unsent edits applied. */
+/**
+ * A list of shifts sorted by start, with the user's unsent edits applied. An edit of an outdated
+ * version is not applied: the server will refuse it, and it would hide the shift's current times.
+ */
 function useShiftList(filter: ShiftFilter) {
+  const queryClient = useQueryClient();
   const { data, error, dataUpdatedAt, isFetching, refetch } = useQuery(getShiftListOptions(filter));
   const pendingShifts = usePendingShifts();
   const { teamId, assigneeId } = filter;
   const { start, end } = filter.interval ?? {};
   const shifts = useMemo(() => {
     const interval = start && end ? { start, end } : undefined;
-    return data && replaceShifts(data, pendingShifts, { teamId, assigneeId, interval });
-  }, [data, pendingShifts, teamId, assigneeId, start, end]);
+    const editedShifts = selectNewestShifts(queryClient, pendingShifts);
+    return data && replaceShifts(data, editedShifts, { teamId, assigneeId, interval });
+  }, [queryClient, data, pendingShifts, teamId, assigneeId, start, end]);
   return { data: shifts, error, dataUpdatedAt, isFetching, refetch };
 }
 
@@ -67,6 +81,12 @@ export function getWeekFilter(team: Pick<Team, "id" | "timezone">, weekStart: st
   const week = getDaysInterval(weekStart, 7, team.timezone);
   const end = new Date(Date.parse(week.end) + MAX_SHIFT_HOURS * HOUR_MS).toISOString();
   return { teamId: team.id, interval: { start: week.start, end } };
+}
+
+/** This week and next week, which stay cached whichever week is on screen. */
+export function listOfflineWeekFilters(team: Team, today: string): ShiftFilter[] {
+  const weekStart = getWeekStart(today, team.weekStartsOn);
+  return [getWeekFilter(team, weekStart), getWeekFilter(team, addDays(weekStart, 7))];
 }
 
 /** The current team's shifts that overlap the week or the 24 hours after it. */
@@ -90,16 +110,17 @@ export function useShift(shiftId: string | undefined) {
   const listed = findListedShift(queryClient, id);
   const { data, error, dataUpdatedAt, isFetching, refetch } = useQuery({
     queryKey: getShiftKey(id),
-    queryFn: () => api.get(`/shifts/${encodeURIComponent(id)}`, shiftSchema),
+    queryFn: () => fetchShiftData(`/shifts/${encodeURIComponent(id)}`, shiftSchema),
     enabled: id !== "" && !edits.some((edit) => edit.kind === "create"),
-    initialData: listed?.shift,
-    initialDataUpdatedAt: listed?.updatedAt,
     meta: { isPersisted: true },
   });
   // Offline, a list may have been fetched more recently than this query.
   const isListNewer = listed && listed.shift.version >= (data?.version ?? 0);
+  const storedShift = isListNewer ? listed.shift : data;
+  const editedShift = edits.at(-1)?.shift;
+  const isEditCurrent = editedShift && editedShift.version >= (storedShift?.version ?? 0);
   return {
-    data: edits.at(-1)?.shift ?? (isListNewer ? listed.shift : data),
+    data: isEditCurrent ? editedShift : storedShift,
     dataUpdatedAt: Math.max(dataUpdatedAt, isListNewer ? listed.updatedAt : 0),
     error,
     isFetching,

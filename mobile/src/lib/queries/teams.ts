@@ -13,15 +13,38 @@ import { useSessionStore } from "@/lib/state/session-store";
 import { getMembersKey, SHIFT_LISTS_KEY, TEAMS_KEY } from "./keys";
 import { queryClient } from "./query-client";
 
+export const teamsOptions = queryOptions({
+  queryKey: TEAMS_KEY,
+  queryFn: () => api.get("/teams", z.array(teamSchema)),
+  meta: { isPersisted: true },
+});
+
 /** The user's teams. The query is idle while signed out. */
 export function useTeams() {
   const isSignedIn = useSessionStore((state) => state.session !== null);
-  return useQuery({
-    queryKey: TEAMS_KEY,
-    queryFn: () => api.get("/teams", z.array(teamSchema)),
-    enabled: isSignedIn,
-    meta: { isPersisted: true },
-  });
+  return useQuery({ ...teamsOptions, enabled: isSignedIn });
+}
+
+export function getCachedTeams(): Team[] {
+  return queryClient.getQueryData(teamsOptions.queryKey) ?? [];
+}
+
+export function findCachedTeam(teamId: string | null): Team | undefined {
+  return getCachedTeams().find(({ id }) => id === teamId);
+}
+
+/** Waits for the team list if it is being fetched or is invalidated. Rejects if that fetch fails. */
+export async function ensureCurrentTeams(): Promise<void> {
+  await queryClient.refetchQueries(
+    {
+      queryKey: TEAMS_KEY,
+      predicate: ({ state }) => state.isInvalidated || state.fetchStatus === "fetching",
+    },
+    { cancelRefetch: false },
+  );
+  // `throwOnError` would also reject when the fetch is cancelled for a newer one.
+  const error = queryClient.getQueryState(TEAMS_KEY)?.error;
+  if (error) throw error;
 }
 
 /** Adds `team` to the cached team list, or replaces its entry. */

@@ -1,5 +1,6 @@
 import { messageSchema } from "@rotapin/core/schemas/chat";
 import type { EventFrame } from "@rotapin/core/schemas/frames";
+import type { Team } from "@rotapin/core/schemas/teams";
 import type { QueryClient } from "@tanstack/react-query";
 import {
   applyDeletedMessage,
@@ -7,17 +8,30 @@ import {
   applyReadPosition,
   MESSAGES_RESOURCE,
 } from "../queries/chat-cache";
-import { SHIFTS_KEY } from "../queries/keys";
+import { SHIFTS_KEY, TEAMS_KEY } from "../queries/keys";
 import { applyShiftsToCache } from "../queries/shift-cache";
-import { refreshQueries } from "./query-updates";
+import { patchQuery, refreshQueries } from "./query-updates";
 
 const [SHIFTS_RESOURCE] = SHIFTS_KEY;
 const SHIFT_DERIVED_RESOURCES = ["reminders", "acknowledgements", "swaps"];
+
+/** Applied at once, because the shifts that the change moved arrive before a refetch returns. */
+function applyTimeZone(queryClient: QueryClient, event: EventFrame, timezone: string): void {
+  const isOutdated = (team: Team) =>
+    team.id === event.teamId && team.eventSequence < event.sequence;
+  patchQuery<Team[]>(queryClient, TEAMS_KEY, (teams) =>
+    teams.map((team) => (isOutdated(team) ? { ...team, timezone } : team)),
+  );
+}
 
 /** Brings the query cache up to date with one team event. */
 export function applyTeamEvent(queryClient: QueryClient, event: EventFrame, viewerId: string) {
   const refreshResources = (...resources: string[]) =>
     refreshQueries(queryClient, (resource) => resources.includes(resource));
+
+  if (event.type === "team.changed" && event.timezone) {
+    applyTimeZone(queryClient, event, event.timezone);
+  }
 
   switch (event.type) {
     case "message":
