@@ -37,7 +37,7 @@ export function splitSideBySide(block: Block, horizontalRules: Rule[]): Block[] 
     const stub = bands[index + 1]!;
     return (
       band.length <= 0.1 * stub.length &&
-      getFraction(stub, isLabel) > 0.7 &&
+      getFraction(stub, isLabel) > 0.5 &&
       countRules((left + right) / 2) < 0.25 * countRules((right + next) / 2)
     );
   });
