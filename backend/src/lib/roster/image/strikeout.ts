@@ -73,8 +73,8 @@ function applyStroke(box: TextBox, stroke: Interval): TextBox[] {
     { start: stroke.end, end: box.right },
   ];
   if (remainders.every((range) => getLength(range) <= MAX_END_GAP * height)) {
-    const isStruckOut =
-      length > (box.confidence < 0.95 ? MIN_STROKE_LENGTH : MAX_ACCIDENTAL_LENGTH);
+    const isLegible = box.confidence >= (/\d-\d/.test(box.text) ? 0.7 : 0.95);
+    const isStruckOut = length > (isLegible ? MAX_ACCIDENTAL_LENGTH : MIN_STROKE_LENGTH);
     return [isStruckOut ? markStruckOut(box) : box];
   }
   if (length < MIN_PARTIAL_STROKE_LENGTH) return [box];
