@@ -1,6 +1,7 @@
 import { cp, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { promisify } from "node:util";
+import { brotliCompress, constants, gzip } from "node:zlib";
 import { build } from "esbuild";
 import packageJson from "./package.json" with { type: "json" };
 
@@ -22,16 +23,21 @@ async function bundleServer() {
   });
 }
 
+async function writeCompressedCopies(filePath: string) {
+  const content = await readFile(filePath);
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 11 };
+  await writeFile(`${filePath}.br`, await promisify(brotliCompress)(content, { params }));
+  await writeFile(`${filePath}.gz`, await promisify(gzip)(content, { level: 9 }));
+}
+
 async function copyWebApp() {
   await cp("../mobile/dist", WEB_DIRECTORY, { recursive: true });
   const fileNames = await readdir(WEB_DIRECTORY, { recursive: true });
-  for (const fileName of fileNames.filter((name) => /\.(js|css|html|ico)$/.test(name))) {
-    const filePath = path.join(WEB_DIRECTORY, fileName);
-    const content = await readFile(filePath);
-    const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
-    await writeFile(`${filePath}.br`, brotliCompressSync(content, { params }));
-    await writeFile(`${filePath}.gz`, gzipSync(content, { level: 9 }));
-  }
+  await Promise.all(
+    fileNames
+      .filter((name) => /\.(js|css|html|ico)$/.test(name))
+      .map((name) => writeCompressedCopies(path.join(WEB_DIRECTORY, name))),
+  );
 }
 
 await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
