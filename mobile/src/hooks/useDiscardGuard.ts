@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
-import { requestConfirmation } from "@/lib/state/confirmation-store";
+import { confirmDiscard } from "@/lib/confirm-discard";
 
 /**
  * Asks before the screen is closed while `hasUnsavedChanges` is true. Returns a function that
@@ -11,15 +11,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const isDisabled = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const canLeave =
-      isDisabled.current ||
-      (await requestConfirmation({
-        title: "Discard your changes?",
-        message: "What you entered hasn't been saved.",
-        confirmLabel: "Discard",
-        cancelLabel: "Keep editing",
-        isDestructive: true,
-      }));
+    const canLeave = isDisabled.current || (await confirmDiscard());
     if (canLeave) navigation.dispatch(data.action);
   });
 

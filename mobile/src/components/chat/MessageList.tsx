@@ -1,7 +1,7 @@
 import type { Conversation, Message } from "@rotapin/core/schemas/chat";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
-import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
 import { Platform, View, type NativeScrollEvent } from "react-native";
 import { IconButton } from "@/components/ui";
 import type { MessageRow } from "@/lib/chat/message-rows";
@@ -35,12 +35,27 @@ export function MessageList({ conversation, rows, header, onStartReached }: Mess
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
   const [isScrolledUp, setScrolledUp] = useState(false);
 
+  const previousOffset = useRef(0);
+
   const scrollToEnd = () => listRef.current?.scrollToEnd({ animated: false });
   const lastRow = rows.at(-1);
-  const lastOutgoingId = lastRow?.kind === "outgoing" ? lastRow.message.id : null;
-  useEffect(() => {
-    if (lastOutgoingId) scrollToEnd();
-  }, [lastOutgoingId]);
+  // FlashList's own autoscroll stops when a burst of messages exceeds AUTOSCROLL_THRESHOLD.
+  const revealLastRow = useEffectEvent(() => {
+    if (!isScrolledUp || lastRow?.kind === "outgoing") scrollToEnd();
+  });
+  useEffect(() => revealLastRow(), [lastRow?.message.id]);
+
+  function handleScroll(event: NativeScrollEvent) {
+    const isMovingUp = event.contentOffset.y < previousOffset.current;
+    previousOffset.current = event.contentOffset.y;
+    if (!isFarFromEnd(event)) setScrolledUp(false);
+    else if (isMovingUp) setScrolledUp(true);
+  }
+
+  // The keyboard shrinks the list, and FlashList scrolls by itself only when its data changes.
+  function keepEndVisible() {
+    if (!isScrolledUp) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
 
   const renderRow = useCallback(
     ({ item: row }: { item: MessageRow }) =>
@@ -53,7 +68,7 @@ export function MessageList({ conversation, rows, header, onStartReached }: Mess
   );
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={keepEndVisible}>
       <FlashList
         ref={listRef}
         testID="message-list"
@@ -65,7 +80,7 @@ export function MessageList({ conversation, rows, header, onStartReached }: Mess
         maintainVisibleContentPosition={POSITION_OPTIONS}
         onStartReached={onStartReached}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setScrolledUp(isFarFromEnd(nativeEvent))}
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
         // A browser would also take the focus from the composer when a new message scrolls the list.
         keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 12 }}

@@ -2,12 +2,12 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { reportMessageSchema } from "@rotapin/core/schemas/chat";
 import { useMutation } from "@tanstack/react-query";
 import { useForm } from "react-hook-form";
-import { Button, FormTextField, Sheet } from "@/components/ui";
+import { Button, FormSheet, FormTextField } from "@/components/ui";
 import { reportMessage } from "@/lib/queries/moderation";
 import { showToast } from "@/lib/state/toast-store";
 
 export function ReportSheet({ messageId, onClose }: { messageId: string; onClose: () => void }) {
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(reportMessageSchema),
     defaultValues: { reason: "" },
   });
@@ -20,8 +20,8 @@ export function ReportSheet({ messageId, onClose }: { messageId: string; onClose
   });
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
+      isDirty={formState.isDirty}
       onClose={onClose}
       title="Report message"
       subtitle="Your team's admins will see this one message and that you reported it."
@@ -35,6 +35,6 @@ export function ReportSheet({ messageId, onClose }: { messageId: string; onClose
       }
     >
       <FormTextField multiline control={control} name="reason" label="What's wrong? (optional)" />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -106,9 +106,7 @@ export function StoredMessage({ row, onOpenActions }: StoredMessageProps) {
                 {message.authorName}
               </Text>
             )}
-            <Text variant="caption" className="shrink-0">
-              {time}
-            </Text>
+            <Text variant="caption">{time}</Text>
           </View>
         )}
         <View className={isOwn ? "flex-row-reverse pl-11" : "flex-row pr-4"}>

@@ -9,7 +9,7 @@ import { MessageBubble } from "./MessageBubble";
 
 const PHOTO_STYLE = { width: 200, height: 150, borderRadius: 16 };
 
-async function confirmDiscard(messageId: string) {
+async function confirmRemoval(messageId: string) {
   const isConfirmed = await requestConfirmation({
     title: "Discard this message?",
     message: "It will be removed from this device.",
@@ -34,7 +34,7 @@ export function UnsentMessage({ message }: { message: OutgoingMessage }) {
             <Text weight="semibold">Not sent.</Text> {failureReason}
           </Text>
           <View className="flex-row flex-wrap justify-end gap-1 pt-1">
-            <Button variant="ghost" label="Discard" onPress={() => confirmDiscard(id)} />
+            <Button variant="ghost" label="Discard" onPress={() => confirmRemoval(id)} />
             {!!body && (
               <Button variant="ghost" label="Copy" onPress={() => copyText(body, "Message")} />
             )}

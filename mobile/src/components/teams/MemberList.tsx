@@ -1,12 +1,9 @@
 import type { Member } from "@rotapin/core/schemas/teams";
-import { FlashList } from "@shopify/flash-list";
 import Search from "lucide-react-native/icons/search";
 import Users from "lucide-react-native/icons/users";
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
 import { InviteButton } from "@/components/share/InviteButton";
-import { Avatar, Divider, EmptyState, ListRow, QueryState, TextField } from "@/components/ui";
-import { useBottomInset } from "@/hooks/useBottomInset";
+import { Avatar, EmptyState, ListRow, QueryState, SearchList } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { joinDetails } from "@/lib/format";
 import { useMembers } from "@/lib/queries/teams";
@@ -23,7 +20,6 @@ export function MemberList({ includesSelf = false, footer, onSelect }: MemberLis
   const [searchText, setSearchText] = useState("");
   const currentUserId = useCurrentUser().id;
   const query = useMembers();
-  const bottomInset = useBottomInset();
   const isListed = ({ userId, displayName }: Member) =>
     (includesSelf || userId !== currentUserId) && matchesSearch(displayName, searchText);
 
@@ -44,39 +40,29 @@ export function MemberList({ includesSelf = false, footer, onSelect }: MemberLis
   );
 
   return (
-    <>
-      <View className="px-4 pb-2 pt-4">
-        <TextField
-          label="Find a teammate"
-          icon={Search}
-          autoCorrect={false}
-          value={searchText}
-          onChangeText={setSearchText}
+    <QueryState query={query}>
+      {(members) => (
+        <SearchList
+          searchLabel="Find a teammate"
+          searchText={searchText}
+          onSearchTextChange={setSearchText}
+          data={members.filter(isListed)}
+          keyExtractor={({ userId }) => userId}
+
+          ListEmptyComponent={emptyState}
+          ListFooterComponent={footer}
+
+          renderItem={({ item: { userId, displayName, role } }) => (
+            <ListRow
+              title={displayName}
+              value={joinDetails(userId === currentUserId && "You", role === "admin" && "Admin")}
+              leading={<Avatar userId={userId} name={displayName} />}
+              onPress={() => onSelect(userId)}
+              className="px-0 py-2.5"
+            />
+          )}
         />
-      </View>
-      <QueryState query={query}>
-        {(members) => (
-          <FlashList
-            data={members.filter(isListed)}
-            keyExtractor={({ userId }) => userId}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-            ItemSeparatorComponent={Divider}
-            ListEmptyComponent={emptyState}
-            ListFooterComponent={footer}
-            contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset + 8 }}
-            renderItem={({ item: { userId, displayName, role } }) => (
-              <ListRow
-                title={displayName}
-                value={joinDetails(userId === currentUserId && "You", role === "admin" && "Admin")}
-                leading={<Avatar userId={userId} name={displayName} />}
-                onPress={() => onSelect(userId)}
-                className="px-0 py-2.5"
-              />
-            )}
-          />
-        )}
-      </QueryState>
-    </>
+      )}
+    </QueryState>
   );
 }

@@ -7,6 +7,7 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 const MIN_FONT_SIZE = 12;
+const MAX_STACK_COUNT = 3;
 const OWN_HUE = { soft: colors.light.primary, text: colors.light["on-primary"] };
 
 export interface Person {
@@ -56,11 +57,11 @@ export function Avatar({ userId, name, size = 32 }: Person & { size?: number }) 
   );
 }
 
-/** Overlapping avatars of the first `maxCount` people. */
-export function AvatarStack({ people, maxCount = 3 }: { people: Person[]; maxCount?: number }) {
+/** Overlapping avatars of the first `MAX_STACK_COUNT` people. */
+export function AvatarStack({ people }: { people: Person[] }) {
   return (
     <View className="flex-row pl-1.5">
-      {people.slice(0, maxCount).map((person, index) => (
+      {people.slice(0, MAX_STACK_COUNT).map((person, index) => (
         <View key={person.userId ?? index} className="-ml-1.5 rounded-full bg-surface p-0.5">
           <Avatar userId={person.userId} name={person.name} />
         </View>

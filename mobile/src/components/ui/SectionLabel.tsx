@@ -13,11 +13,20 @@ interface SectionLabelProps {
 
 export function SectionLabel({ title, detail, className }: SectionLabelProps) {
   return (
-    <View className={mergeClasses("flex-row items-center justify-between gap-3 px-0.5", className)}>
+    <View
+      className={mergeClasses(
+        "flex-row flex-wrap items-center justify-between gap-x-3 px-0.5",
+        className,
+      )}
+    >
       <Text role="heading" aria-level={2} variant="label" className="shrink">
         {title}
       </Text>
-      {!!detail && <Text variant="caption">{detail}</Text>}
+      {!!detail && (
+        <Text variant="caption" className="shrink">
+          {detail}
+        </Text>
+      )}
     </View>
   );
 }

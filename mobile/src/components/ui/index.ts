@@ -19,6 +19,7 @@ export { DateField, SelectField, TimeField } from "./pickers/fields";
 export { OptionPicker } from "./pickers/OptionPicker";
 export { RadioChips } from "./RadioChips";
 export { Screen } from "./Screen";
+export { SearchList } from "./SearchList";
 export { LabeledDivider, Section, SectionLabel } from "./SectionLabel";
 export { SegmentedTabs } from "./SegmentedTabs";
 export { Sheet } from "./Sheet";

@@ -1,13 +1,10 @@
 import type { TimeZonePreview } from "@rotapin/core/schemas/teams";
-import { FlashList } from "@shopify/flash-list";
 import { useMutation } from "@tanstack/react-query";
 import timeZones from "@vvo/tzdb/raw-time-zones.json";
 import Check from "lucide-react-native/icons/check";
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
-import { View } from "react-native";
-import { Divider, EmptyState, Icon, ListRow, Screen, TextField } from "@/components/ui";
-import { useBottomInset } from "@/hooks/useBottomInset";
+import { EmptyState, Icon, ListRow, Screen, SearchList } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { formatCount, formatTimeZone, joinDetails } from "@/lib/format";
 import { previewTimeZone, updateTeam } from "@/lib/queries/team-management";
@@ -42,7 +39,6 @@ function describePreview(preview: TimeZonePreview, zoneName: string): string {
 
 export function TimeZoneScreen({ navigation }: RootScreenProps<"TimeZone">) {
   const team = useCurrentTeam();
-  const bottomInset = useBottomInset();
   const [searchText, setSearchText] = useState("");
 
   async function confirmTimeZone(timezone: string) {
@@ -60,21 +56,13 @@ export function TimeZoneScreen({ navigation }: RootScreenProps<"TimeZone">) {
 
   return (
     <Screen scroll={false} title="Time zone" subtitle={`Now ${formatTimeZone(team.timezone)} time`}>
-      <View className="px-4 pb-2 pt-4">
-        <TextField
-          label="Find a city or country"
-          icon={Search}
-          autoCorrect={false}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </View>
-      <FlashList
+      <SearchList
+        searchLabel="Find a city or country"
+        searchText={searchText}
+        onSearchTextChange={setSearchText}
         data={findTimeZones(searchText)}
         keyExtractor={({ name }) => name}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={Divider}
+
         ListEmptyComponent={
           <EmptyState
             icon={Search}
@@ -82,7 +70,7 @@ export function TimeZoneScreen({ navigation }: RootScreenProps<"TimeZone">) {
             message="Try your country or its largest city."
           />
         }
-        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset + 8 }}
+
         renderItem={({ item: zone }) => (
           <ListRow
             title={formatTimeZone(zone.name)}

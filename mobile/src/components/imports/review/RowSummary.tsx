@@ -54,7 +54,7 @@ export function RowSummary({ values, children }: { values: ShiftValues; children
           )}
         </Text>
         <View className="flex-row flex-wrap">
-          <Text variant="caption">{formatDate(values.date)} · </Text>
+          <Text variant="caption">{formatDate(values.date)}, </Text>
           <Text variant="caption" className="shrink">
             {formatRowTimes(values, uses24HourClock)}
           </Text>
