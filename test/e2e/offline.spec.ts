@@ -155,6 +155,7 @@ test("signing out warns about unsent edits and then deletes them", async ({
   await getButton(page, "Back").click();
   await page.getByRole("button", { name: team.name }).click();
 
+  await getButton(page, "Account").click();
   await getButton(page, "Sign out").click();
   await expect(page.getByRole("dialog")).toContainText("1 unsent shift edit");
   await getButton(page.getByRole("dialog"), "Sign out").click();
