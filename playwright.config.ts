@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { getLaunchOptions } from "./test/support/chromium";
 
@@ -5,7 +6,8 @@ export default defineConfig({
   testDir: "test/e2e",
   globalSetup: "./test/support/global-setup.ts",
   forbidOnly: true,
-  workers: 1,
+  // Each worker runs a server, a browser and at times the reader.
+  workers: availableParallelism() >= 4 ? 2 : 1,
   reporter: "list",
   timeout: 180_000,
   expect: { timeout: 20_000 },
