@@ -5,7 +5,7 @@ import { createNullableTextSchema, createTextSchema, idSchema, instantSchema } f
 export const MESSAGE_PAGE_SIZE = 50;
 /** Unread messages are counted among this many of the newest, so the count has a fixed cost. */
 export const MAX_UNREAD_COUNT = 100;
-export const MAX_REPORT_REASON_LENGTH = 300;
+const MAX_REPORT_REASON_LENGTH = 300;
 
 export const sequenceSchema = z.int32().min(0);
 export const messageBodySchema = createTextSchema(MAX_MESSAGE_LENGTH);
