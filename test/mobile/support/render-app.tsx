@@ -38,8 +38,10 @@ export function setAppState(state) {
   return act(async () => [...appStateListeners].forEach((listener) => listener(state)));
 }
 
-export function waitForIdleQueries() {
-  return waitFor(() => expect(queryClient.isFetching()).toBe(0));
+/** Waits until no query is fetching and the results are rendered. */
+export async function waitForIdleQueries() {
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await act(() => jest.advanceTimersByTimeAsync(1));
 }
 
 /** One of the user's shifts that starts today, between two wall-clock times in the team's zone. */
