@@ -83,7 +83,9 @@ function PersonRows({ days, display }: WeekSummary) {
 }
 
 function TeamRows({ days, display }: WeekSummary) {
-  const personWeeks = buildPersonWeeks(days, [], []).filter(({ shiftCount }) => shiftCount > 0);
+  const personWeeks = buildPersonWeeks(days, [], [])
+    .filter(({ shiftCount }) => shiftCount > 0)
+    .sort((first, second) => first.name.localeCompare(second.name));
   return (
     <>
       <View style={styles.row}>
