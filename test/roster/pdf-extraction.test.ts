@@ -44,6 +44,11 @@ describe("extractPdfDocument", () => {
     expect(sheets[0].tables.map(getCellTexts)).toEqual([ROWS]);
   });
 
+  it("omits text that a white box covers", async () => {
+    const { sheets } = await extractPdf(createPdf([`${drawText(80)}\n1 g 118 202 70 16 re f`]));
+    expect(getCellTexts(sheets[0].tables[0])[1]).toEqual(["Zoë Peña", "", "10:00-18:00", "OFF"]);
+  });
+
   it("locates text on the image of its own page", async () => {
     const { sheets } = await extractPdf(createPdf([drawText(80), drawText(80)]));
     expect(findCell(sheets[1].tables[0], "Name").lines[0].region).toMatchObject({

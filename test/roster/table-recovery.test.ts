@@ -200,4 +200,31 @@ describe("recoverSheet", () => {
       findCell(table, "7-3"),
     ]);
   });
+
+  it("splits a ruled row whose cells each hold two rows of two times", () => {
+    const createPairs = (texts, centerY) =>
+      [1, 2, 3].flatMap((columnIndex) =>
+        texts.map((text, index) =>
+          createBox(text, columnIndex * COLUMN_WIDTH + 10 + 90 * index, centerY),
+        ),
+      );
+    const boxes = [
+      ...createWeekBoxes([1, 1], [1, 2], [1, 3]),
+      ...createPairs(["9:00", "17:00"], 1.25 * ROW_HEIGHT),
+      ...createPairs(["7:30", "0:30"], 1.75 * ROW_HEIGHT),
+    ];
+    const [table] = recoverLayout(boxes, createGridRules(5, 4)).tables;
+    expect(findCell(table, "7:30").rowIndex).toBe(findCell(table, "9:00").rowIndex + 1);
+  });
+
+  it("keeps the last day of an agenda in one row, although no rule closes it", () => {
+    const boxes = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat"].flatMap((weekday, index) => [
+      createCellBox(weekday, index - 0.22, 0),
+      createCellBox(`${8 + index}`, index + 0.22, 0),
+      createCellBox("9:00-17:00", index - 0.22, 1),
+    ]);
+    const horizontal = createGridRules(6, 2).horizontal.slice(0, -1);
+    const [table] = recoverLayout(boxes, { horizontal }).tables;
+    expect(getCellTexts(table).at(-1)).toEqual(["Sat⏎13", "9:00-17:00"]);
+  });
 });

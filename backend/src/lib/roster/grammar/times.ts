@@ -45,6 +45,7 @@ const NON_TIME = String.raw`\d+(?:-\d+){4}|\w+_\d+_\w+|\d{4}-\d\d-\d\dT?|\d{1,4}
 const ATOM_PATTERN = new RegExp(`(${NON_TIME})|(${DIGITS})(${SUFFIX})?|\\p{L}+|\\?+`, "giu");
 const CONNECTOR_PATTERN =
   /^[\s.]*(?:-+>?|[~>→_]|to|till?|until|thru|bis|[aà]|[aà]s|a las|alle|au|hasta|tot|do|до)[\s.]*$/iu;
+const ZONE_PATTERN = /(?<=:\d\d|\d ?[AaPp][Mm]) (?:[PMCE][SD]T|BST|GMT|CES?T|IST|AE[SD]T)\b/g;
 const OPEN_END_PATTERN =
   /^(?:\?+|c|cl|cls|clo|close[ds]?|closing|f|fin|finish|end|ende|late|l|tb[acd]|bd|cut|vol|cierre|fermeture|chiusura|schluss|sluit|fecho)$/;
 
@@ -134,9 +135,10 @@ function listAtoms(text: string, timeWords?: TimeWords): Atom[] {
     const word = foldText(atomText);
     const time = timeWords?.get(word) ?? FIXED_TIME_WORDS.get(word);
     if (time) return { ...position, clock: createResolvedClock(time) };
-    // Teams have their own words for closing time: "17:30-stängning".
+    // Teams have their own words for closing time: "17:30-stängning" and "2 - V".
     const isEndWord =
       isOpenEndWord(word) ||
+      /^[\d:]+ - \p{L}{1,2}$/u.test(text) ||
       (/^\p{Ll}{4,}$/u.test(text.slice(match.index)) &&
         /[\dm]-$|(?:\d\d|[ap]m) - $/.test(text.slice(0, match.index)));
     return isEndWord ? { ...position, clock: null, isEndWord } : [];
@@ -145,7 +147,7 @@ function listAtoms(text: string, timeWords?: TimeWords): Atom[] {
 
 /** Splits one line into time ranges, single times and the text between them, in order. */
 export function scanTimes(line: string, timeWords?: TimeWords): TimeToken[] {
-  const text = separateTimes(line);
+  const text = separateTimes(line.replace(ZONE_PATTERN, ""));
   const atoms = listAtoms(text, timeWords);
   const isLinked = (index: number) => {
     const [atom, next] = [atoms[index], atoms[index + 1]];

@@ -4,7 +4,7 @@
 export const DAY_OFF_WORDS = `
   off day_off off_day off_duty off_shift days_off rest rest_day rd rdo do wo w_off week_off weekoff
   weekly_off x xx xxx o na none nil null nan no false free closed not_scheduled no_shift no_shifts
-  not_working frei ruhetag geschlossen libre libra descanso fiesta cerrado repos ferme riposo libero
+  not_working zero_day zero_hours frei ruhetag geschlossen libre libra descanso fiesta cerrado repos ferme riposo libero
   chiuso folga vrij wolne ledig fri vapaa volno liber выходной вихідний ρεπό`;
 
 export const LEAVE_WORDS = `
@@ -42,7 +42,7 @@ export const ROLE_WORDS = `
   server servers waiter waitress waiters host hosts hostess bar bartender bartenders barback barista
   busser runner expo cook cooks chef chefs sous line prep grill fry pizza salad dish dishes
   dishwasher kp porter kitchen floor front back of house foh boh patio counter drive thru till tills
-  cashier cashiers register checkout stock stockroom warehouse sales associate service customer deli
+  clerk cashier cashiers register checkout stock stockroom warehouse sales associate service customer deli
   bakery baker produce driver drivers delivery reception receptionist desk office admin security
   guard cleaner cleaning housekeeping maintenance nurse nurses rn lpn cna hca charge doctor doctors
   registrar consultant carer pharmacist pharmacy tech technician ward clinic icu triage theatre lab
@@ -106,7 +106,7 @@ export const IGNORED_FIELD_WORDS = `
   count coverage required needed event events deliveries reminder weather signature created updated
   birth dob hire hired opening_hours opening_times store_hours business_hours trading_hours
   open_hours legend key telefon telefono saldo soll ist uberstunden offnungszeiten unterschrift
-  legende leyenda firma podpis`;
+  legende leyenda firma podpis swap offer`;
 
 export const ROSTER_WORDS = `
   rota roster shift shifts staff crew employee employees work_schedule my_schedule your_schedule

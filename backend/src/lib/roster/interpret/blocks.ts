@@ -58,6 +58,14 @@ function repeatsPeople({ blocks }: BoundTable, cells: Cell[]): boolean {
   return getShare(last?.people ?? [], ({ text }) => labels.has(text) && texts.has(text)) > 0.5;
 }
 
+/** True if reading the lines as prose finds clearly more days than `table` has shifts. */
+function prefersProse(prose: BoundTable, table: BoundTable): boolean {
+  const listDays = ({ blocks }: BoundTable) =>
+    blocks.flatMap(({ shifts }) => shifts.flatMap(({ day }) => (day.label ? day : [])));
+  const shiftCount = sumBy(listDays(table), ({ label }) => label?.dayCount ?? 1);
+  return prose.score > 1.5 * table.score && new Set(listDays(prose)).size > 1.5 * shiftCount;
+}
+
 /** Reads each table in the layout that explains most, alone or as a continuation of the last one. */
 function readTables(pages: Page[], classifier: Classifier): BoundTable[] {
   const readLabels = createLabelReader();
@@ -87,17 +95,7 @@ function readTables(pages: Page[], classifier: Classifier): BoundTable[] {
       const prose = bindLayout(
         findRowBlocks(tabulateProse(cells, classifier), readLabels, classifier),
       );
-      const countDays = ({ blocks }: BoundTable) =>
-        countDistinct(
-          blocks.flatMap(({ shifts }) => shifts.filter(({ day }) => day.label)),
-          ({ day }) => day,
-        );
-      if (
-        prose.score > 1.5 * best.score &&
-        countDays(prose) >
-          1.5 * sumBy(best.blocks, ({ shifts }) => countWhere(shifts, ({ day }) => day.label))
-      )
-        return prose;
+      if (prefersProse(prose, best)) return prose;
     }
     const hasDays =
       best.score > 0 || [...columnBlocks, ...rowBlocks].some(({ days }) => days.length > 2);

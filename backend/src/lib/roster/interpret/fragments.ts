@@ -3,7 +3,7 @@ import type { TextLine } from "../sheet";
 import { memoize } from "./collections";
 import { type Cell, isRecognized, normalizeText } from "./grid";
 import type { Lexicon } from "./lexicon";
-import { type Token, tokenizeLine } from "./tokens";
+import { isLabeledBreak, type Token, tokenizeLine } from "./tokens";
 
 /** A token with its location and recognition confidence. */
 export type Fragment = Token & {
@@ -79,7 +79,14 @@ function readLine(line: TextLine, cell: Cell, tokenize: (text: string) => Token[
 export function createClassifier(lexicon: Lexicon): Classifier {
   const tokenize = memoize((text: string) => tokenizeLine(text, lexicon));
   const readCell = memoize((cell: Cell) =>
-    cell.lines.flatMap((line) => readLine(line, cell, tokenize)),
+    cell.lines.flatMap((line, index) => {
+      const adjacentLines = [index - 1, index + 1].flatMap(
+        (other) => cell.lines[other]?.text ?? [],
+      );
+      return readLine(line, cell, tokenize).filter(
+        (token) => !isLabeledBreak(token, adjacentLines),
+      );
+    }),
   );
   return { ...lexicon, tokenize, readCell };
 }

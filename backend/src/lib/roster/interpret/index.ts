@@ -9,6 +9,7 @@ import { countDistinct, getMedian } from "./collections";
 import { createClassifier } from "./fragments";
 import { listCells } from "./grid";
 import { hasDay } from "./layout/day-labels";
+import { removeSpreadsheetHeaders } from "./layout/spreadsheet-headers";
 import { readLegend } from "./legend";
 import { createLexicon } from "./lexicon";
 import { createAssessor } from "./resolve/confidence";
@@ -35,7 +36,7 @@ function toPage({ name, tables, captions }: Sheet, context: RosterContext): Page
   }));
   return {
     name,
-    tables: tables.map((table) => listCells(table.cells, context)),
+    tables: tables.map((table) => removeSpreadsheetHeaders(listCells(table.cells, context))),
     captions: listCells(captionCells, context),
   };
 }
@@ -125,11 +126,12 @@ export function interpretDocument(
       cellReference: cell.source.cellReference,
     };
   });
+  const coveredDays = [...dates.values(), ...shifts.map(({ day }) => day)];
   return {
     rows: shifts.map((shift) => toRosterRow(shift, assessShift(shift))),
     unreadCells,
     people,
-    dates: [...new Set([...dates.values()].map(({ date }) => date))].map(formatDate).sort(),
+    dates: [...new Set(coveredDays.map(({ date }) => date))].map(formatDate).sort(),
     pageImages,
   };
 }

@@ -26,6 +26,7 @@ export type Token = { text: string } & (
 
 const MAX_BREAK_MINUTES = 180;
 const MAX_MEAL_MINUTES = 90;
+const MAX_LABELED_BREAK_MINUTES = 60;
 const MAX_SEGMENTED_WORDS = 8;
 const PIECE_SEPARATOR_PATTERN = /[/&+;|()[\]:=·•@]| - | (?:and|und|y|et|en|och|og) /;
 const NAME_PATTERN = /^\p{L}[\p{L}\p{M}'’.,_ -]*[\p{L}\p{M}.](?:[ _-]?\d{1,4})?$/u;
@@ -181,14 +182,34 @@ function readWords(text: string, lexicon: Lexicon): Token[] {
   return isAbbreviation ? [{ kind: "text", text }] : tokens;
 }
 
+/** The length of a range. Where am and pm are open, the shorter reading counts. */
+function getShortestMinutes(start: Clock, end: Clock): number {
+  const isUnambiguous =
+    [start, end].every(({ notation }) => notation === "resolved") ||
+    [start, end].some(({ notation, hour }) => notation !== "resolved" && hour > 12);
+  const cycleMinutes = isUnambiguous ? 1440 : 720;
+  return (
+    ((end.hour - start.hour + 24) * 60 + end.minute - start.minute) % cycleMinutes || cycleMinutes
+  );
+}
+
+/** True for a short range that one of `adjacentLines` labels with a word such as "Meal". */
+export function isLabeledBreak(token: Token, adjacentLines: string[]): boolean {
+  return (
+    token.kind === "range" &&
+    token.range.end !== null &&
+    getShortestMinutes(token.range.start, token.range.end) <= MAX_LABELED_BREAK_MINUTES &&
+    adjacentLines.some((text) => BREAK.equals(splitWords(text)))
+  );
+}
+
 function isBreak(token: TimeToken, neighbors: (TimeToken | undefined)[]): boolean {
   const words = neighbors.flatMap((neighbor) =>
     neighbor?.kind === "text" ? splitWords(neighbor.text) : [],
   );
   if (token.kind === "time") return BREAK.occursIn(words);
   if (token.kind === "text" || !token.range.end) return false;
-  const { start, end } = token.range;
-  const minutes = ((end.hour - start.hour + 24) * 60 + end.minute - start.minute) % 720 || 720;
+  const minutes = getShortestMinutes(token.range.start, token.range.end);
   return (
     (minutes <= MAX_BREAK_MINUTES && BREAK.occursIn(words)) ||
     (minutes <= MAX_MEAL_MINUTES && MEAL.occursIn(words))

@@ -19,6 +19,7 @@ import { checkTextCount } from "../table/layout";
 import { getFraction, getMedian, maxBy } from "../table/statistics";
 import { createPhraseBox, groupPhrases } from "./phrases";
 import type { Glyph } from "./text-layer";
+import { removeHiddenWords } from "./visibility";
 
 /** In text heights; includes the borders of a table whose outer cells are empty. */
 const SHEET_MARGIN = 8;
@@ -53,7 +54,7 @@ export async function readTextPage(
 
   const isWatermark = (glyph: Glyph) =>
     Math.abs(Math.sin(2 * glyph.angle)) > 0.2 && glyph.textHeight > 2 * textHeight;
-  const placedGlyphs = glyphs
+  const placedGlyphs = removeHiddenWords(glyphs, picture)
     .filter((glyph) => !isWatermark(glyph))
     .map(({ text, followsSpace, corners, angle }) => ({
       ...getBounds(corners.map(toSheet).map(toView)),

@@ -1,4 +1,5 @@
-import { getCenterX, getCenterY, getUnion, getXRange } from "./geometry";
+import { classifyField } from "../grammar/vocabulary";
+import { getCenterX, getCenterY, getHeight, getUnion, getWidth, getXRange } from "./geometry";
 import { TEXT_HEIGHT, type Rule, type TextBox } from "./layout";
 import {
   comparePositions,
@@ -9,7 +10,7 @@ import {
   type Separator,
 } from "./separators";
 import { getFraction, getMedian, groupConsecutive } from "./statistics";
-import { isDayNumber, isLabel, isValue } from "./text-kinds";
+import { isDayNumber, isLabel, isSingleTime, isValue } from "./text-kinds";
 import { groupTextRows, type TextRow } from "./text-rows";
 
 const MIN_ROW_COVERAGE = 0.35;
@@ -18,6 +19,7 @@ const MAX_BORDER_DISTANCE = 8 * TEXT_HEIGHT;
 /** Lines closer than this overlap vertically, as a centered name does with a two-line cell. */
 const MAX_INTERLOCK_DISTANCE = 1.05 * TEXT_HEIGHT;
 const MAX_INTERLOCKED_LINES = 7;
+const MIN_SUBDIVIDED_CELLS = 3;
 
 /** Groups the lines that overlap vertically but occupy different columns. */
 function groupInterlockedLines(lines: TextRow[], columns: Separator[]): TextRow[][] {
@@ -33,6 +35,33 @@ function groupInterlockedLines(lines: TextRow[], columns: Separator[]): TextRow[
   );
   return groups.flatMap((group) =>
     group.length > MAX_INTERLOCKED_LINES ? group.map((line) => [line]) : [group],
+  );
+}
+
+/** True if each ruled cell is a small table of its own, with a column of starts and one of ends. */
+function hasSubdividedCells(lines: TextRow[], columns: Separator[]): boolean {
+  const countLines = (isPair: (pair: TextBox[]) => boolean) =>
+    lines.filter((line) => {
+      const pairs = groupByBand(line.boxes, columns, getCenterX).filter(
+        (cell) => cell.length === 2,
+      );
+      return pairs.filter(isPair).length >= MIN_SUBDIVIDED_CELLS;
+    }).length;
+  return (
+    countLines((pair) => pair.every(isSingleTime)) > 1 ||
+    countLines((pair) => pair.map(({ text }) => classifyField(text)).join() === "start,end") > 0
+  );
+}
+
+/** True if the text under the last rule of an agenda is one more day, and not a footer. */
+function endsWithDay(bands: TextBox[][]): boolean {
+  const bounds = getUnion(bands.flat());
+  const isMarginDate = (box: TextBox) =>
+    isDayNumber(box) && box.right < bounds.left + getWidth(bounds) / 3;
+  const heights = bands.filter((band) => band.length > 0).map((band) => getHeight(getUnion(band)));
+  return (
+    bands.slice(-3).every((band) => band.filter(isMarginDate).length === 1) &&
+    heights.at(-1)! <= 1.2 * Math.max(...heights.slice(1, -1))
   );
 }
 
@@ -71,6 +100,14 @@ function holdsSeveralRecords(
   });
 }
 
+function separateGroups(groups: TextRow[][]): Separator[] {
+  return groups.slice(1).map((group, index) => {
+    const upperY = Math.max(...groups[index]!.at(-1)!.boxes.map(getCenterY));
+    const lowerY = Math.min(...group[0]!.boxes.map(getCenterY));
+    return { position: (upperY + lowerY) / 2, rules: [] };
+  });
+}
+
 /** The row boundaries of a table: its rules, and the gaps between lines where rules are missing. */
 export function findRowSeparators(
   boxes: TextBox[],
@@ -98,16 +135,16 @@ export function findRowSeparators(
         bands[index + 1]!.length > 0 ? [position - ruled[index]!.position] : [],
       ),
   );
+  const enclosedCount = endsWithDay(bands) ? bands.length : ruled.length;
   const inferred = bands.flatMap((band, index) => {
     const isEnclosed =
-      isRuled || (index > 0 && index < ruled.length && ruled.length >= 4 && columns.length > 0);
+      isRuled || (index > 0 && index < enclosedCount && ruled.length >= 4 && columns.length > 0);
+    const lines = groupTextRows(band);
+    // A short line there is a word such as "Off", centered between the rows of its cell.
+    if (isRuled && hasSubdividedCells(lines, columns))
+      return separateGroups(lines.filter((line) => line.boxes.length > 2).map((line) => [line]));
     if (isEnclosed && !holdsSeveralRecords(band, columns, boxes.length, typicalHeight)) return [];
-    const groups = groupInterlockedLines(groupTextRows(band), columns);
-    return groups.slice(1).map((group, groupIndex) => {
-      const upperY = Math.max(...groups[groupIndex]!.at(-1)!.boxes.map(getCenterY));
-      const lowerY = Math.min(...group[0]!.boxes.map(getCenterY));
-      return { position: (upperY + lowerY) / 2, rules: [] };
-    });
+    return separateGroups(groupInterlockedLines(lines, columns));
   });
   return [...ruled, ...inferred].sort(comparePositions);
 }

@@ -13,6 +13,8 @@ export const isDayNumber = ({ text }: Text) => /^\d{1,2}$/.test(text);
 export const isTime = ({ text }: Text) =>
   /\d[:h]\d\d|\d\S*\s*[-–]\s*\d|\d ?[ap]\.?m?\b|^[012]?\d[0-5][05]$/i.test(text);
 
+export const isSingleTime = ({ text }: Text) => /^\d\d?[:.]\d\d$/.test(text);
+
 /** True for a sentence; a list of names or times has more capitals and digits. */
 export const isProse = ({ text }: Text) =>
   text.length >= MIN_PROSE_LENGTH && text.replace(/[^\p{Lu}\d]/gu, "").length < 0.08 * text.length;

@@ -8,6 +8,7 @@ import { assignRows, type Ownership } from "../layout/ownership";
 import { FULL_NAME_PATTERN } from "../tokens";
 import { isLeaveRange } from "./conflicts";
 import type { BoundBlock, Entry, PrintedName, ShiftDraft, UnreadDraft } from "./draft";
+import { removeDurationRows } from "./duration-rows";
 import { assembleRanges, pairTimes, preferPrintedRanges, type RangeEntry } from "./ranges";
 import type { NameLabel } from "./row-people";
 import { createDraft, isShiftContent } from "./shift-details";
@@ -230,7 +231,7 @@ export function bindPersonRows(
   }
   return {
     block,
-    shifts,
+    shifts: removeDurationRows(shifts, classifier),
     unread: removeHeadCounts(unread, shifts, classifier),
     people: labels.flatMap(({ person }) => person ?? []),
   };

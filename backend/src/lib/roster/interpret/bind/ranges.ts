@@ -76,6 +76,9 @@ function pairByField(entries: Entry[]): [TimeEntry, Entry?][] {
 /** Pairs times that have no heading: within a cell, then along a row, then down a column. */
 function pairByPosition(entries: Entry[], block: Block, spansCells: boolean): [TimeEntry, Entry][] {
   const unpaired = new Set(entries.filter((entry) => isTime(entry) || isOpenEnd(entry)));
+  const namedLines = new Set(entries.filter(({ kind }) => kind === "name").map(({ line }) => line));
+  const startsNamedLine = ({ line, text }: Entry) =>
+    namedLines.has(line) && line.text.startsWith(`${text} `);
   const scopes = [
     (entry: Entry) => entry.cell,
     (entry: Entry) => getPageRow(block, entry.cell),
@@ -104,6 +107,8 @@ function pairByPosition(entries: Entry[], block: Block, spansCells: boolean): [T
         // After the first pair, "0:30" is the length of a break.
         if (!start || !end || !isTime(start) || (index > 0 && start.clock.hour === 0)) break;
         if (isAmount(start) && /\p{L}/u.test(start.line.text)) break;
+        // "8:00 Anna" over "10:00 Ben" are two starts.
+        if (start.line !== end.line && [start, end].every(startsNamedLine)) break;
         if (
           start.cell !== end.cell &&
           isAmount(start) &&

@@ -7,6 +7,8 @@ export interface DayLabel {
   weekdayMask: number;
   readings: DateReading[];
   confidence: number;
+  /** Set for a row that runs from this date to a later one: the number of days to give it. */
+  dayCount?: number;
 }
 
 export interface Day {

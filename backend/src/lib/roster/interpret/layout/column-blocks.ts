@@ -159,6 +159,20 @@ function spreadMergedCells(block: Block, segment: DayColumns[], classifier: Clas
   return { ...block, days };
 }
 
+/** The cells in the rows of `dayRow`, except the shifts that a calendar prints beside its dates. */
+function listHeadingCells(section: Cell[], dayRow: DayRow, classifier: Classifier): Set<Cell> {
+  const isShift = (cell: Cell) =>
+    classifier.readCell(cell).some((token) => token.kind === "range" && token.text === cell.text) &&
+    dayRow.labels.some(
+      ({ cell: label }) =>
+        label.source !== cell.source &&
+        label.row === cell.row &&
+        label.column <= cell.column &&
+        cell.column < label.columnEnd,
+    );
+  return new Set(section.filter((cell) => cell.row <= dayRow.lastRow && !isShift(cell)));
+}
+
 /** Finds the blocks of a table whose days run across the page: grids and calendars. */
 export function findColumnBlocks(
   cells: Cell[],
@@ -183,11 +197,11 @@ export function findColumnBlocks(
     );
     const rowsAbove = listGroups(cellsAbove, ({ row }) => row).slice(-MAX_TITLE_ROWS);
     const lastShiftRow = previousRow ? rowsAbove.findLastIndex((row) => row.length > 2) : -1;
-    const heading = section.filter(({ row }) => row <= dayRow.lastRow);
+    const heading = listHeadingCells(section, dayRow, classifier);
     const blocks = createBlocks(
       dayRow,
-      heading,
-      section.slice(heading.length),
+      [...heading],
+      section.filter((cell) => !heading.has(cell)),
       rowsAbove.slice(lastShiftRow + 1).flat(),
       classifier,
     );

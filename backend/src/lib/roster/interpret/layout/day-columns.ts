@@ -13,7 +13,7 @@ import {
 } from "../collections";
 import type { Classifier } from "../fragments";
 import { type Cell, replaceLines } from "../grid";
-import { UNCERTAIN_LABEL_CONFIDENCE } from "./block";
+import type { DayLabel } from "./block";
 import {
   getDayStep,
   hasDay,
@@ -44,14 +44,38 @@ interface Candidate {
 
 const MAX_COMPANION_DISTANCE = 3;
 const MAX_HEADING_DEPTH = 6;
+const MAX_RANGE_DAYS = 31;
 const MIDNIGHT_PATTERN = /^(?:0?0:00(?::00)?|12:00(?::00)? ?AM)$/i;
 
-/** True for "12.07. - 18.07.", which is a period and not a day. */
-function isPeriod({ cell, remainder }: LabeledCell): boolean {
+/** The last day of a period such as "12.07. - 18.07.", or null if `label` is a single day. */
+function findPeriodEnd({ cell, remainder, confidence }: LabeledCell): DayLabel | null {
   const isTimeLike = /^\d+([-.])\d+ - \d+\1\d+$/.test(cell.text);
   const end =
     remainder && parseLeadingDate(remainder.text.replace(/^(?:to|bis|au|al?) /, ""), isTimeLike);
-  return Boolean(end && !end.rest && end.readings[0]?.month);
+  return end && !end.rest && end.readings[0]?.month
+    ? { weekdayMask: 0, readings: end.readings, confidence }
+    : null;
+}
+
+/** Extends `label` over the days up to `end`. A longer range than a month keeps only its first day. */
+function extendLabel(label: LabeledCell, end: DayLabel): LabeledCell {
+  const dayCount = getDayStep(label, end) + 1;
+  // An end on the next day is that of a night shift.
+  if (dayCount <= 2) return label;
+  // A start that includes a time begins one continuous duty, which does not repeat daily.
+  const repeatsDaily = !label.remainder && dayCount <= MAX_RANGE_DAYS;
+  return { ...label, dayCount: repeatsDaily ? dayCount : 1 };
+}
+
+/** The lowest field name above the first date of a column. */
+function findHeading(cells: Cell[], classifier: Classifier): string {
+  const texts = cells.slice(0, MAX_HEADING_DEPTH).map(({ text }) => text);
+  const dates = texts.map((text) => parseLeadingDate(text.slice(0, 40)));
+  // Above full dates, "To" is a heading and not the Danish for Thursday.
+  const hasFullDates = dates.at(-1)?.readings[0]?.month !== undefined;
+  const firstDateIndex =
+    dates.findLastIndex((date) => !date || (hasFullDates && date.readings.length === 0)) + 1;
+  return texts.slice(0, firstDateIndex).findLast((text) => classifier.findField(text)) ?? "";
 }
 
 function scoreLabels(labels: LabeledCell[]): number {
@@ -74,16 +98,17 @@ function readCandidate(
   readLabels: LabelReader,
   classifier: Classifier,
 ): Candidate {
-  const firstDateIndex =
-    cells
-      .slice(0, MAX_HEADING_DEPTH)
-      .findLastIndex(({ text }) => !parseLeadingDate(text.slice(0, 40))) + 1;
-  const heading =
-    cells.slice(0, firstDateIndex).findLast(({ text }) => classifier.findField(text))?.text ?? "";
+  const heading = findHeading(cells, classifier);
   const field = classifier.findField(heading);
-  const parsed = readLabels(cells, field === "date" && !findDayPart(heading)).filter(
-    (label) => !isPeriod(label),
-  );
+  const hasDateHeading = field === "date" && !findDayPart(heading);
+  const cellLabels = readLabels(cells, hasDateHeading);
+  // Among single days, a period is the title of a week.
+  const listsPeriods = hasDateHeading && getShare(cellLabels, findPeriodEnd) > 0.5;
+  const parsed = cellLabels.flatMap((label) => {
+    const end = findPeriodEnd(label);
+    if (!end) return label;
+    return listsPeriods ? extendLabel({ ...label, remainder: null }, end) : [];
+  });
   // Next to full dates, "Sam" is a name and "3" is a count.
   const dated = parsed.filter((label) => label.isDistinctive && hasDay(label));
   const distinctive = parsed.filter((label) => label.isDistinctive);
@@ -158,11 +183,9 @@ function createDayColumn(
     (other) => other !== primary && getDistance(other) <= MAX_COMPANION_DISTANCE,
   );
   for (const other of neighbors.sort((first, second) => getDistance(first) - getDistance(second))) {
-    // A row that runs from one date to a later one does not say on which days the shift is worked.
     for (const end of other.field === "end" ? other.labels.filter(hasMonth) : []) {
       const label = labelsByRow.get(end.cell.row);
-      if (label && getDayStep(label, end) > 1)
-        labelsByRow.set(end.cell.row, { ...label, confidence: UNCERTAIN_LABEL_CONFIDENCE });
+      if (label) labelsByRow.set(end.cell.row, extendLabel(label, end));
     }
     const pairs = other.labels.flatMap((companion) => {
       const label = labelsByRow.get(companion.cell.row);

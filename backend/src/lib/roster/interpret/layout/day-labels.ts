@@ -19,6 +19,9 @@ export type LabelReader = (cells: Cell[], hasDateHeading?: boolean) => LabeledCe
 
 const MAX_LABEL_LINES = 3;
 const MIN_TIME_LIKE_STEPS = 3;
+const MAX_LIST_STEP_DAYS = 14;
+// In "2 - C", the letter means "close", although it also abbreviates a weekday in some language.
+const OPEN_ENDED_SHIFT_PATTERN = /^\d+ ?- ?\p{L}/u;
 
 function countDaysBetween(first: DateReading, second: DateReading): number[] {
   if (first.order && second.order && first.order !== second.order) return [];
@@ -148,7 +151,8 @@ function toLabels(entries: ReturnType<ReturnType<typeof createCellParser>>): Lab
     const isDistinctive =
       hasMonth(label) ||
       /^\d+(?:st|nd|rd|th)$/.test(cell.text) ||
-      (weekdayMask > 0 && (hasDay(label) || date.weekdayWord.length > 2));
+      (weekdayMask > 0 && date.weekdayWord.length > 2) ||
+      (weekdayMask > 0 && hasDay(label) && !OPEN_ENDED_SHIFT_PATTERN.test(cell.text));
     return {
       ...label,
       cell,
@@ -168,6 +172,20 @@ function advancesWithWeekdays(labels: DayLabel[]): boolean {
   return pairs.length >= MIN_TIME_LIKE_STEPS && getShare(pairs, agrees) >= 0.7;
 }
 
+/** True if labels such as "4-1" and "24-7", which resemble time ranges, advance as dates do. */
+function advancesAsDates(labels: LabeledCell[]): boolean {
+  const steps = listDaySteps(labels);
+  const hasLabel = (pattern: RegExp) => labels.some(({ cell }) => pattern.test(cell.text));
+  const isAscending = getShare(steps, (step) => step <= MAX_LIST_STEP_DAYS) >= 0.8;
+  // No hour is above 24, and few shifts run from the afternoon to an unpadded hour.
+  if (isAscending && hasLabel(/^(?:2[5-9]|3[01])-\d\d?$/)) return true;
+  if (steps.length < MIN_TIME_LIKE_STEPS) return false;
+  return (
+    getShare(steps, (step) => step === 1) >= 0.8 ||
+    (isAscending && hasLabel(/^(?:1[3-6]|24)-[1-9]\d?$/))
+  );
+}
+
 export function createLabelReader(): LabelReader {
   const parseStrictly = createCellParser(false);
   const parseLeniently = createCellParser(true);
@@ -176,11 +194,8 @@ export function createLabelReader(): LabelReader {
     if (getShare(labels, hasMonth) > 0.8 && labels.length > cells.length / 2) return labels;
     const lenientLabels = toLabels(cells.flatMap(parseLeniently));
     if (countWhere(lenientLabels, hasMonth) <= countWhere(labels, hasMonth)) return labels;
-    // "4-1, 5-1, 6-1, 7-1" are dates because they are consecutive.
-    const steps = listDaySteps(lenientLabels.filter(hasMonth));
-    const isSeries =
-      steps.length >= MIN_TIME_LIKE_STEPS && getShare(steps, (step) => step === 1) >= 0.8;
-    return isSeries || hasDateHeading || advancesWithWeekdays(lenientLabels.filter(hasMonth))
+    const datedLabels = lenientLabels.filter(hasMonth);
+    return hasDateHeading || advancesAsDates(datedLabels) || advancesWithWeekdays(datedLabels)
       ? lenientLabels
       : labels;
   };

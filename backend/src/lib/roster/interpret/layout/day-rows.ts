@@ -1,8 +1,10 @@
+import { classifyField } from "../../grammar/vocabulary";
 import { countDistinct, countWhere, getMedian, getShare, listPairs } from "../collections";
 import type { Cell } from "../grid";
 import {
   getDayStep,
   hasDay,
+  hasMonth,
   joinSplitDates,
   type LabeledCell,
   type LabelReader,
@@ -28,6 +30,9 @@ function trimLabels(candidates: LabeledCell[]): LabeledCell[] {
   const isDistinctiveRow = getShare(candidates, (label) => label.isDistinctive) >= 0.5;
   const labels = candidates.filter((label, index) => {
     const [previous, next] = [candidates[index - 1], candidates[index + 1]];
+    // Before "Mon", the heading "Monday date" is over the date of each week.
+    const repeatsWeekday = next && !hasDay(label) && getDayStep(label, next) === 0;
+    if (repeatsWeekday && classifyField(label.cell.text) === "date") return false;
     const isLinked =
       (previous && getDayStep(previous, label) === 1) || (next && getDayStep(label, next) === 1);
     return label.isDistinctive || !isDistinctiveRow || (isLinked && previous && next);
@@ -79,8 +84,14 @@ function mergeRows(dayRow: DayRow, other: DayRow): LabeledCell[] {
   const unusedLabels = new Set(other.labels);
   const merged = dayRow.labels.map((label) => {
     const otherLabel = findOther(label.cell);
-    if (otherLabel) unusedLabels.delete(otherLabel);
-    return otherLabel ? mergeLabels(label, otherLabel) : label;
+    if (!otherLabel) return label;
+    unusedLabels.delete(otherLabel);
+    // A date can be in any of the columns that its weekday spans.
+    const { column, columnEnd } = otherLabel.cell;
+    const isWithinOther = column <= label.cell.column && columnEnd >= label.cell.columnEnd;
+    const isSameWeek = dayRow.labels.length <= other.labels.length;
+    const cell = isWithinOther && isSameWeek ? { ...label.cell, column, columnEnd } : label.cell;
+    return { ...mergeLabels(label, otherLabel), cell };
   });
   return [...merged, ...unusedLabels].sort(
     (first, second) => first.cell.column - second.cell.column,
@@ -98,7 +109,11 @@ function isAdjacentWeek(partial: DayRow, full: DayRow): boolean {
       difference === 7 || (partial.labels.length > 1 && difference <= -21 && difference >= -24)
     );
   };
-  return getShare(partial.labels, isOneWeekApart) > 0.6;
+  // Hours in a person's row repeat, and have no month where the real dates do.
+  const resemblesDates =
+    countDistinct(partial.labels, ({ cell }) => cell.text) > partial.labels.length / 2 &&
+    (partial.labels.some(hasMonth) || !full.labels.every(hasMonth));
+  return resemblesDates && getShare(partial.labels, isOneWeekApart) > 0.6;
 }
 
 /** Adds the weeks of a calendar that have few days, or several misread day numbers. */

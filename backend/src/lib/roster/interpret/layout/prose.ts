@@ -96,7 +96,8 @@ export function tabulateProse(cells: Cell[], lexicon: Lexicon): Cell[] {
     mentions.forEach((mention, index) => {
       const next = mentions[index + 1];
       const suffix = line.text.slice(mention.end, next?.start);
-      days.push(line.text.slice(mention.start, mention.end));
+      // A date in the next cell is the end date of the same shift.
+      if (!days.at(-1)?.endsWith("| ")) days.push(line.text.slice(mention.start, mention.end));
       if (next && DAY_LIST_PATTERN.test(suffix)) {
         const [mask, nextMask] = [masksByMention.get(mention), masksByMention.get(next)];
         const isRange = DAY_RANGE_PATTERN.test(line.text.slice(mention.start, next.start));

@@ -72,9 +72,10 @@ function listReadings(
     if (isEarlyHours) return 1;
     return hour >= 10 ? 8 : 4;
   };
+  const endsAtStart = range.end?.hasMinutes && toMinutes(range.end) === toMinutes(range.start);
   const listOptions = (clock: Clock) => {
     const literal = { minutes: toMinutes(clock), cost: 0 };
-    if (isUnambiguous(clock)) return [literal];
+    if (isUnambiguous(clock) || (is24Hour && endsAtStart)) return [literal];
     if (
       is24Hour &&
       (clock.notation === "padded" ||

@@ -1,6 +1,6 @@
 import type { RosterContext } from "../../types";
 import type { PrintedName, ShiftDraft } from "../bind/draft";
-import { listGroups } from "../collections";
+import { listGroups, sumBy } from "../collections";
 import type { Day } from "../layout/block";
 import type { ResolvedDay } from "./date-certainty";
 import {
@@ -33,6 +33,23 @@ function isAdjacent(first: Shift, second: Shift): boolean {
     ({ draft }) => draft.sources[0]?.cell.source.rowIndex,
   );
   return Math.abs(firstRow - secondRow) <= 2;
+}
+
+const getCell = ({ draft }: Shift) => draft.sources[0]?.cell;
+
+/** Keeps only the first range of a cell if the others divide it into tasks. */
+function removeSegments(shifts: Shift[]): Shift[] {
+  return listGroups(shifts, getCell).flatMap((cellShifts) => {
+    const [whole, ...segments] = cellShifts;
+    const isDivided =
+      whole &&
+      segments.every(
+        (segment) => segment.times.start >= whole.times.start && getEnd(segment) <= getEnd(whole),
+      ) &&
+      segments.every(({ draft }) => draft.role) &&
+      sumBy(segments, ({ times }) => getShiftMinutes(times)) === getShiftMinutes(whole.times);
+    return isDivided ? whole : cellShifts;
+  });
 }
 
 /** Removes repeats and unlabeled breaks from one person's day, and joins consecutive time slots. */
@@ -70,6 +87,18 @@ function mergeShifts(shifts: Shift[]): Shift[] {
   return merged;
 }
 
+/** The dates of `day`. Those of a date range are uncertain, because it can include days off. */
+function listDays(day: Day, dates: Map<Day, ResolvedDay>): ResolvedDay[] {
+  const first = dates.get(day);
+  if (!first) return [];
+  if (!day.label?.dayCount) return [first];
+  return Array.from({ length: day.label.dayCount }, (_, offset) => ({
+    date: first.date + offset,
+    isCertain: false,
+    alternatives: [],
+  }));
+}
+
 /** Settles the person, the date and the times of each draft that lies on a dated day. */
 export function resolveShifts(
   drafts: ShiftDraft[],
@@ -77,10 +106,9 @@ export function resolveShifts(
   resolvePerson: (name: PrintedName | null) => ResolvedPerson,
   context: RosterContext,
 ): Shift[] {
-  const located = drafts.flatMap((draft) => {
-    const day = dates.get(draft.day);
-    return day ? { draft, day, person: resolvePerson(draft.person) } : [];
-  });
+  const located = drafts.flatMap((draft) =>
+    listDays(draft.day, dates).map((day) => ({ draft, day, person: resolvePerson(draft.person) })),
+  );
   const resolveTimes = createMeridiemResolver(
     located.map(({ draft }) => draft.range),
     context.pastShifts,
@@ -115,7 +143,7 @@ export function resolveShifts(
           .filter(({ start, end }) => start !== times.start || end !== times.end);
         return { draft, day, person, times, otherReadings, overlapsOtherShift: false };
       });
-      return mergeShifts(shifts);
+      return mergeShifts(removeSegments(shifts));
     },
   );
 }
