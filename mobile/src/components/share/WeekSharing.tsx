@@ -7,16 +7,18 @@ import { Banner, Button } from "@/components/ui";
 import { captureView } from "@/lib/device/capture-view";
 import { shareLocalFile } from "@/lib/device/share-file";
 import { SHARE_VERBS, shareText } from "@/lib/device/share-text";
-import { formatSummaryText, type WeekSummary } from "@/lib/share/week-summary";
+import { formatSummaryText, listSummaryRows, type WeekSummary } from "@/lib/share/week-summary";
 import { WeekImagePreview } from "./WeekImagePreview";
 
 // Bounds the bitmap, which a phone allocates at up to three times the image's size.
 const MAX_IMAGE_SHIFT_COUNT = 300;
+const MAX_IMAGE_ROW_COUNT = 60;
 
 export function WeekSharing({ summary }: { summary: WeekSummary }) {
   const imageRef = useRef<View>(null);
   const shiftCount = summary.days.reduce((count, day) => count + day.shifts.length, 0);
-  const fitsInImage = shiftCount <= MAX_IMAGE_SHIFT_COUNT;
+  const fitsInImage =
+    shiftCount <= MAX_IMAGE_SHIFT_COUNT && listSummaryRows(summary).length <= MAX_IMAGE_ROW_COUNT;
 
   const imageSharing = useMutation({
     mutationFn: async () =>
@@ -32,7 +34,7 @@ export function WeekSharing({ summary }: { summary: WeekSummary }) {
         <WeekImagePreview summary={summary} captureRef={imageRef} />
       ) : (
         <Banner
-          message={`An image holds up to ${MAX_IMAGE_SHIFT_COUNT} shifts. Share this week as text instead.`}
+          message={`An image holds up to ${MAX_IMAGE_ROW_COUNT} people and ${MAX_IMAGE_SHIFT_COUNT} shifts. Share this week as text instead.`}
         />
       )}
       <View className="flex-row flex-wrap gap-2">
