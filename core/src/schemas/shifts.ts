@@ -1,7 +1,13 @@
 import * as z from "zod";
 import { MAX_NOTES_LENGTH, MAX_ROLE_LABEL_LENGTH, MAX_SHIFT_RANGE_DAYS } from "../limits";
 import { DAY_MS, getDurationMs } from "../time/intervals";
-import { createNullableTextSchema, idSchema, instantInputSchema, instantSchema } from "./common";
+import {
+  createNullableTextSchema,
+  idSchema,
+  instantInputSchema,
+  instantSchema,
+  timeZoneSchema,
+} from "./common";
 
 /** The editable state of a shift, which history records before and after each change. */
 export const shiftStateSchema = z.object({
@@ -45,6 +51,8 @@ const shiftInputSchema = z.object({
 export const createShiftSchema = shiftInputSchema.extend({
   id: idSchema.optional(),
   teamId: idSchema,
+  /** The team's zone when the times were entered. If it has changed, clock times are kept. */
+  entryTimeZone: timeZoneSchema.optional(),
 });
 export type CreateShiftInput = z.infer<typeof createShiftSchema>;
 

@@ -65,7 +65,7 @@ function createDevice(api) {
 
 function buildEdit(type, shiftId, visibleShift, notes) {
   if (!visibleShift)
-    return buildCreateEdit({ teamId: TEAM.id }, buildShift({ id: shiftId, notes }));
+    return buildCreateEdit({ teamId: TEAM.id }, buildShift({ id: shiftId, notes }), TEAM.timezone);
   if (type === "delete") return buildDeleteEdit(visibleShift);
   return buildUpdateEdit(visibleShift, { ...visibleShift, notes });
 }

@@ -44,10 +44,11 @@ export async function getShiftTeamId({ db }: UserContext, shiftId: string): Prom
 /** A client-supplied `id` also serves as the idempotency key, so repeating the call is safe. */
 export function createShift(
   context: UserContext,
-  { id, teamId, ...state }: CreateShiftInput,
+  { id, teamId, entryTimeZone, ...state }: CreateShiftInput,
   idempotencyKey = id,
 ): Promise<Shift> {
-  return applyManualWrite(context, teamId, { type: "create", id, state }, idempotencyKey);
+  const write: ShiftWrite = { type: "create", id, state, entryTimeZone };
+  return applyManualWrite(context, teamId, write, idempotencyKey);
 }
 
 export async function updateShift(

@@ -2,12 +2,21 @@ import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import type { Shift, ShiftChange, ShiftState } from "@rotapin/core/schemas/shifts";
 import { getShiftIntervalError } from "@rotapin/core/shifts/rules";
+import { resolveShiftInterval } from "@rotapin/core/shifts/wall-time";
+import type { Interval } from "@rotapin/core/time/intervals";
+import { toWallInterval } from "@rotapin/core/time/zones";
 import { ConflictError, NotFoundError, ValidationError } from "../errors";
 
 type NewShiftState = Pick<ShiftState, "start" | "end"> & Partial<ShiftState>;
 
 export type ShiftWrite =
-  | { type: "create"; id?: string; state: NewShiftState; importJobId?: string }
+  | {
+      type: "create";
+      id?: string;
+      state: NewShiftState;
+      importJobId?: string;
+      entryTimeZone?: string;
+    }
   | { type: "update"; id: string; version: number; state: Partial<ShiftState> }
   | { type: "delete"; id: string; version: number }
   | { type: "restore"; id: string; version: number; state?: Partial<ShiftState> };
@@ -25,6 +34,7 @@ export interface AppliedShiftChange {
 
 export interface WriteScope {
   teamId: string;
+  timeZone: string;
   /** An ISO instant. */
   now: string;
   /** Display names of the active members, by user id. */
@@ -77,11 +87,22 @@ function validateState(scope: WriteScope, state: ShiftState, current?: Shift) {
   return { ...state, assigneeName: resolveAssigneeName(scope, state, current) };
 }
 
+/** An offline device may send a new shift after the team's time zone has changed. */
+function convertToTeamZone(
+  scope: WriteScope,
+  interval: Interval,
+  entryTimeZone = scope.timeZone,
+): Interval {
+  if (entryTimeZone === scope.timeZone) return interval;
+  return resolveShiftInterval(toWallInterval(interval, entryTimeZone), scope.timeZone);
+}
+
 function planCreation(scope: WriteScope, write: ShiftWrite & { type: "create" }): Shift {
+  const interval = convertToTeamZone(scope, write.state, write.entryTimeZone);
   return {
     id: write.id ?? randomUUID(),
     teamId: scope.teamId,
-    ...validateState(scope, mergeState(write.state)),
+    ...validateState(scope, mergeState(write.state, interval)),
     source: write.importJobId ? "import" : "manual",
     importJobId: write.importJobId ?? null,
     version: 1,

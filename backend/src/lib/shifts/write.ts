@@ -72,6 +72,7 @@ export async function writeShifts(
   const members = await listActiveMembers(db, team.id);
   const scope = {
     teamId: team.id,
+    timeZone: team.timezone,
     now: now.toISOString(),
     memberNames: new Map(members.map(({ userId, displayName }) => [userId, displayName])),
   };

@@ -12,6 +12,8 @@ export const queuedEditSchema = z.object({
   /** The shift as it is after this edit. Its `version` is the one that the edit is based on. */
   shift: shiftSchema,
   changedFields: z.array(z.enum(EDITABLE_FIELDS)),
+  /** For a new shift, the team's zone when it was entered. An update is guarded by its version. */
+  entryTimeZone: z.string().optional(),
   /** The server's reason for refusing the edit; null while the edit is pending. */
   refusal: z.object({ status: z.int(), code: z.string(), message: z.string() }).nullable(),
 });

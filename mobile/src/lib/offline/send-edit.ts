@@ -12,7 +12,12 @@ function requestEdit(edit: QueuedEdit): Promise<Shift> {
   const config = { headers: { "Idempotency-Key": edit.id } };
   switch (edit.kind) {
     case "create":
-      return api.post("/shifts", shiftSchema, { id, teamId, ...getChangedValues(edit) }, config);
+      return api.post(
+        "/shifts",
+        shiftSchema,
+        { id, teamId, entryTimeZone: edit.entryTimeZone, ...getChangedValues(edit) },
+        config,
+      );
     case "update":
       return api.patch(
         `/shifts/${id}`,

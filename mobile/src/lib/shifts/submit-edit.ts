@@ -15,7 +15,11 @@ const RESPONSE_TIMEOUT_MS = 5_000;
 type NamedValues = EditableValues & Pick<Shift, "assigneeName">;
 export type NewEdit = Omit<QueuedEdit, "id" | "refusal">;
 
-export function buildCreateEdit(ids: Pick<Shift, "id" | "teamId">, values: NamedValues): NewEdit {
+export function buildCreateEdit(
+  ids: Pick<Shift, "id" | "teamId">,
+  values: NamedValues,
+  entryTimeZone: string,
+): NewEdit {
   const shift: Shift = {
     ...ids,
     ...values,
@@ -27,7 +31,7 @@ export function buildCreateEdit(ids: Pick<Shift, "id" | "teamId">, values: Named
     deletedAt: null,
     updatedAt: new Date().toISOString(),
   };
-  return { kind: "create", shift, changedFields: [...EDITABLE_FIELDS] };
+  return { kind: "create", shift, changedFields: [...EDITABLE_FIELDS], entryTimeZone };
 }
 
 export function buildUpdateEdit(base: Shift, values: NamedValues): NewEdit {

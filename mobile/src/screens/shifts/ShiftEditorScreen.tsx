@@ -43,7 +43,11 @@ function ShiftEditor({ params, shift, refusedEdit }: ShiftEditorProps) {
 }
 
 export function ShiftEditorScreen({ route: { params = {} } }: RootScreenProps<"ShiftEditor">) {
-  const { data: shift, error, refetch } = useShift(params.shiftId);
+  const { data: cachedShift, error, refetch } = useShift(params.shiftId);
+  // A time zone change empties the cache, which must not unmount the form and its unsaved text.
+  const [loadedShift, setLoadedShift] = useState(cachedShift);
+  if (cachedShift && cachedShift.id !== loadedShift?.id) setLoadedShift(cachedShift);
+  const shift = loadedShift?.id === params.shiftId ? loadedShift : undefined;
   const refusedEdit = useQueuedEdits().find((edit) => edit.id === params.editId);
   const currentTeam = useCurrentTeam();
   // A notification can select another team while the editor is open below its screen.

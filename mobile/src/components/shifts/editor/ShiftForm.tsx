@@ -88,7 +88,7 @@ export function ShiftForm({ shift, defaultValues, replacedEditId }: ShiftFormPro
     };
     const edit = baseShift
       ? buildUpdateEdit(baseShift, namedValues)
-      : buildCreateEdit({ id: shiftId, teamId: team.id }, namedValues);
+      : buildCreateEdit({ id: shiftId, teamId: team.id }, namedValues, team.timezone);
     save.mutate(edit, { onSuccess: openSavedShift });
   });
 
