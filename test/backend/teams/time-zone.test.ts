@@ -37,3 +37,15 @@ test("the preview counts moved shifts and those in a skipped hour, and writes no
 test("an unknown zone is rejected", async () => {
   expect((await changeTimeZone("Mars/Olympus")).status).toBe(400);
 });
+
+test("a shift that was entered offline in the previous zone keeps its wall-clock times", async () => {
+  await changeTimeZone("America/New_York");
+  const shift = await createShift(admin, team, {
+    date: "2027-03-09",
+    entryTimeZone: "Europe/London",
+  });
+  expect(shift).toMatchObject({
+    start: "2027-03-09T14:00:00.000Z",
+    end: "2027-03-09T22:00:00.000Z",
+  });
+});
