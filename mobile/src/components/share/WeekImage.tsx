@@ -1,11 +1,11 @@
 import type { Shift } from "@rotapin/core/schemas/shifts";
 import { formatDate, type TimeDisplay } from "@rotapin/core/time/format";
 import { StyleSheet, View } from "react-native";
-import { buildPersonWeeks } from "@/lib/planning/person-weeks";
 import {
   formatShiftHours,
   formatSummarySubtitle,
   formatSummaryTitle,
+  listSummaryRows,
   type WeekSummary,
 } from "@/lib/share/week-summary";
 import { getHue } from "@/theme/colors";
@@ -83,9 +83,7 @@ function PersonRows({ days, display }: WeekSummary) {
 }
 
 function TeamRows({ days, display }: WeekSummary) {
-  const personWeeks = buildPersonWeeks(days, [], [])
-    .filter(({ shiftCount }) => shiftCount > 0)
-    .sort((first, second) => first.name.localeCompare(second.name));
+  const personWeeks = listSummaryRows({ days });
   return (
     <>
       <View style={styles.row}>

@@ -2,6 +2,7 @@ import type { Shift } from "@rotapin/core/schemas/shifts";
 import { addDays } from "@rotapin/core/time/calendar";
 import { formatDate, formatTimeRange, type TimeDisplay } from "@rotapin/core/time/format";
 import { formatTimeZone, joinDetails } from "@/lib/format";
+import { buildPersonWeeks, type PersonWeek } from "@/lib/planning/person-weeks";
 import { isOvernight, type ScheduleDay } from "@/lib/schedule/days";
 
 /** The content of a shared week. It leaves the app, so it has no join code and no shift notes. */
@@ -12,6 +13,13 @@ export interface WeekSummary {
   weekStart: string;
   days: ScheduleDay[];
   display: TimeDisplay;
+}
+
+/** One row for each person who has a shift in the week. */
+export function listSummaryRows({ days }: Pick<WeekSummary, "days">): PersonWeek[] {
+  return buildPersonWeeks(days, [], [])
+    .filter(({ shiftCount }) => shiftCount > 0)
+    .sort((first, second) => first.name.localeCompare(second.name));
 }
 
 export function formatSummaryTitle({ teamName, personName }: WeekSummary): string {
