@@ -1,3 +1,4 @@
+import { MAX_INTERPRETED_ENTRIES } from "@rotapin/backend/lib/roster/limits";
 import { describe, expect, it } from "vitest";
 import {
   formatRows,
@@ -38,6 +39,12 @@ describe("the dates of a list", () => {
     );
   });
 
+  it("cover every day of a range that prints its month once", () => {
+    expect(formatRows(readTable("Name|Dates|Shift\nAnna|8 - 10 March|9-5"))).toEqual(
+      ANNA_THREE_DAYS,
+    );
+  });
+
   it("give one shift for a night that ends on the next date", () => {
     const table = "Name|Start date|End date|Shift\nAnna|8/3/2027|9/3/2027|22:00-06:00";
     expect(formatRows(readTable(table))).toEqual(["Anna 03-08 22:00-06:00"]);
@@ -52,6 +59,10 @@ describe("the days of a grid", () => {
       "Anna 03-10 16:00-? missingEnd",
       "Ben 03-08 09:00-17:00",
     ]);
+  });
+
+  it("are not taken from a row of codes such as 12D", () => {
+    expect(formatRows(readTable(`${HEADER}\nBen|8D|10N|12D\nAnna|9-5`))).toEqual([ANNA_MONDAY]);
   });
 
   it("are not taken from hours that lie a week from the date above", () => {
@@ -98,6 +109,17 @@ describe("text that is not a shift", () => {
 
   it("includes the tasks that divide a shift", () => {
     expect(formatRows(readCell("9am-5pm⏎9am-1pm Bar⏎1pm-5pm Kitchen"))).toEqual([ANNA_MONDAY]);
+  });
+});
+
+describe("a sheet", () => {
+  it("keeps a first name that is typed in lower case", () => {
+    const { rows } = readTable("|Mon 8|Tue 9|Wed 10\n9-5|Anna|devi Rao");
+    expect(rows.map(({ rawName }) => rawName)).toEqual(["Anna", "devi Rao"]);
+  });
+
+  it("is rejected if it has too many entries to interpret", () => {
+    expect(() => readTable("a|".repeat(MAX_INTERPRETED_ENTRIES + 1))).toThrow("80,000 entries");
   });
 });
 

@@ -1,16 +1,4 @@
-export function groupBy<Item, Key>(
-  items: Iterable<Item>,
-  getKey: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
+import { groupBy } from "@rotapin/core/collections";
 
 /** The groups of `groupBy`, in order of first appearance. */
 export function listGroups<Item>(items: Iterable<Item>, getKey: (item: Item) => unknown): Item[][] {

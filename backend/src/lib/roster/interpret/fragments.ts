@@ -76,17 +76,21 @@ function readLine(line: TextLine, cell: Cell, tokenize: (text: string) => Token[
     : toFragments(readings[0]?.tokens ?? [], line.confidence);
 }
 
+/** Removes the breaks that a cell lists after its shift, each with its label on another line. */
+function removeLabeledBreaks(fragments: Fragment[]): Fragment[] {
+  const shift = fragments.find(isTimed);
+  return fragments.filter((fragment) => {
+    if (fragment === shift || fragment.kind !== "range") return true;
+    const { lines } = fragment.cell;
+    const index = lines.indexOf(fragment.line);
+    return !isLabeledBreak(fragment, [lines[index - 1]?.text ?? "", lines[index + 1]?.text ?? ""]);
+  });
+}
+
 export function createClassifier(lexicon: Lexicon): Classifier {
   const tokenize = memoize((text: string) => tokenizeLine(text, lexicon));
   const readCell = memoize((cell: Cell) =>
-    cell.lines.flatMap((line, index) => {
-      const adjacentLines = [index - 1, index + 1].flatMap(
-        (other) => cell.lines[other]?.text ?? [],
-      );
-      return readLine(line, cell, tokenize).filter(
-        (token) => !isLabeledBreak(token, adjacentLines),
-      );
-    }),
+    removeLabeledBreaks(cell.lines.flatMap((line) => readLine(line, cell, tokenize))),
   );
   return { ...lexicon, tokenize, readCell };
 }

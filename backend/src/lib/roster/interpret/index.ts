@@ -1,11 +1,12 @@
 import { splitWords } from "@rotapin/core/names/normalize";
 import { DAY_MS } from "@rotapin/core/time/intervals";
+import { RosterFileError } from "../errors";
 import { NON_ROSTER, ROSTER } from "../grammar/vocabulary";
-import { MAX_PARSED_LINE_LENGTH } from "../limits";
+import { MAX_INTERPRETED_ENTRIES, MAX_PARSED_LINE_LENGTH } from "../limits";
 import type { ExtractedDocument, Sheet } from "../sheet";
 import type { RosterContext, RosterResult, UnreadCell } from "../types";
 import { readBlocks } from "./blocks";
-import { countDistinct, getMedian } from "./collections";
+import { countDistinct, getMedian, sumBy } from "./collections";
 import { createClassifier } from "./fragments";
 import { listCells } from "./grid";
 import { hasDay } from "./layout/day-labels";
@@ -22,6 +23,14 @@ import type { Page } from "./titles";
 const TITLE_CELL_COUNT = 12;
 const MAX_APPOINTMENT_MINUTES = 100;
 const CLOSED_PATTERN = /^(?:closed|geschlossen|ruhetag|cerrado|ferm[eé]|chiuso|gesloten|fechado)$/i;
+
+function checkEntryCount(entryCount: number): void {
+  if (entryCount <= MAX_INTERPRETED_ENTRIES) return;
+  throw new RosterFileError(
+    "FILE_TOO_LARGE",
+    `This file has more than ${MAX_INTERPRETED_ENTRIES.toLocaleString("en-US")} entries. Keep only the weeks you need.`,
+  );
+}
 
 function toPage({ name, tables, captions }: Sheet, context: RosterContext): Page {
   const captionCells = captions.map((line, rowIndex) => ({
@@ -75,8 +84,10 @@ export function interpretDocument(
   document: ExtractedDocument,
   context: RosterContext,
 ): RosterResult {
-  const { pageImages } = document;
-  const sourcePages = document.sheets.map((sheet) => toPage(sheet, context));
+  const { sheets, pageImages } = document;
+  const tableCells = sheets.flatMap(({ tables }) => tables).flatMap(({ cells }) => cells);
+  checkEntryCount(sumBy(tableCells, ({ lines }) => lines.length));
+  const sourcePages = sheets.map((sheet) => toPage(sheet, context));
   const { legend, legendCells } = readLegend(
     sourcePages.flatMap(({ captions }) => captions),
     sourcePages.flatMap(({ tables }) => tables),
@@ -93,6 +104,7 @@ export function interpretDocument(
 
   const blocks = readBlocks(pages, classifier);
   const drafts = blocks.flatMap((block) => block.shifts);
+  checkEntryCount(sumBy(drafts, ({ day }) => day.label?.dayCount ?? 1));
   const unread = blocks.flatMap((block) => block.unread).filter(({ day }) => day.label);
   // A shift that lies between days, such as one with an unreadable date, has no row to become.
   for (const {

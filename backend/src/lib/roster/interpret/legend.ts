@@ -1,10 +1,11 @@
+import { groupBy } from "@rotapin/core/collections";
 import { splitWords } from "@rotapin/core/names/normalize";
 import { findMonths } from "../grammar/calendar-names";
 import { parseLeadingDate } from "../grammar/dates";
 import { type PrintedRange, repairDigits, scanTimes } from "../grammar/times";
 import { BREAK, DAY_OFF, findDayPart, isLeave, ROLE } from "../grammar/vocabulary";
 import { MAX_PARSED_LINE_LENGTH } from "../limits";
-import { countDistinct, groupBy, listGroups, listPairs, memoize } from "./collections";
+import { countDistinct, listGroups, listPairs, memoize } from "./collections";
 import { type Cell, getConfidence } from "./grid";
 import { getCodeKey, type Legend, type Lexicon } from "./lexicon";
 

@@ -79,13 +79,11 @@ function segmentWords(text: string, lexicon: Lexicon): Token[] | undefined {
       : undefined);
 
   const [, leadingRemark, name, trailingRemark] = REMARK_PATTERN.exec(text) ?? [];
+  const remarkWords = splitWords(leadingRemark ?? trailingRemark ?? "");
   if (
     name &&
-    (leadingRemark ?? trailingRemark) &&
-    (leadingRemark ||
-      name.includes(" ") ||
-      ROLE.covers(splitWords(trailingRemark ?? "")) ||
-      lexicon.isMember(name))
+    remarkWords.length > 0 &&
+    (name.includes(" ") || ROLE.covers(remarkWords) || lexicon.isMember(name))
   ) {
     const readRemark = (remark = ""): Token[] =>
       remark ? (readPart(remark.trim()) ?? [{ kind: "text", text: remark.trim() }]) : [];

@@ -1,14 +1,7 @@
+import { groupBy } from "@rotapin/core/collections";
 import { splitWords } from "@rotapin/core/names/normalize";
 import { ROLE } from "../../grammar/vocabulary";
-import {
-  countDistinct,
-  countWhere,
-  getShare,
-  groupBy,
-  listGroups,
-  maxBy,
-  sumBy,
-} from "../collections";
+import { countDistinct, countWhere, getShare, listGroups, maxBy, sumBy } from "../collections";
 import { type Classifier, isDefiniteTime, isMemberName } from "../fragments";
 import type { Block } from "../layout/block";
 import type { Entry } from "./draft";

@@ -15,13 +15,11 @@ function isBreakdown({ range: upper }: ShiftDraft, { range: lower }: ShiftDraft)
   );
 }
 
+const hasSeconds = ({ range }: ShiftDraft) => /\d:\d\d:\d\d/.test(range.fragments[0].text);
+
 /** True for a lone value such as "14:15:00" beside the name of a department. */
-function isSubtotal({ range, person }: ShiftDraft, lexicon: Lexicon): boolean {
-  return (
-    range.end === null &&
-    /^\d+:\d\d:\d\d$/.test(range.fragments[0].text) &&
-    !lexicon.isMember(person?.text ?? "")
-  );
+function isSubtotal(shift: ShiftDraft, lexicon: Lexicon): boolean {
+  return !shift.range.end && hasSeconds(shift) && !lexicon.isMember(shift.person?.text ?? "");
 }
 
 /** Removes the rows of subtotals, and those with the paid hours and the break under each shift. */
@@ -35,12 +33,15 @@ export function removeDurationRows(shifts: ShiftDraft[], lexicon: Lexicon): Shif
       )
       .map(([, lower]) => lower),
   );
+  const omitsSeconds = shifts.some((shift) => shift.range.end && !hasSeconds(shift));
   const durations = new Set(
     listGroups(shifts, ({ range }) => range.fragments[0].cell.row)
       .filter(
         (row) =>
           row.length > 1 &&
-          row.every((shift) => breakdowns.has(shift) || isSubtotal(shift, lexicon)),
+          row.every(
+            (shift) => breakdowns.has(shift) || (omitsSeconds && isSubtotal(shift, lexicon)),
+          ),
       )
       .flat(),
   );

@@ -1,6 +1,7 @@
+import { groupBy } from "@rotapin/core/collections";
 import type { Clock } from "../../grammar/times";
 import { type Field, findDayPart } from "../../grammar/vocabulary";
-import { countDistinct, getShare, groupBy, listGroups, listPairs } from "../collections";
+import { countDistinct, getShare, listGroups, listPairs } from "../collections";
 import { type Classifier, type Fragment, isMemberName, isTimed } from "../fragments";
 import { type Cell, listRows, transposeCell } from "../grid";
 import type { Block } from "../layout/block";

@@ -1,6 +1,7 @@
+import { groupBy } from "@rotapin/core/collections";
 import { splitWords } from "@rotapin/core/names/normalize";
 import { BREAK, NON_ROSTER, UNASSIGNED } from "../../grammar/vocabulary";
-import { countWhere, groupBy, listGroups, memoize } from "../collections";
+import { countWhere, listGroups, memoize } from "../collections";
 import { type Classifier, isDefiniteTime, isMemberName, isTimed } from "../fragments";
 import { type Cell, isRecognized, listRows } from "../grid";
 import { type Block, getPageRow } from "../layout/block";

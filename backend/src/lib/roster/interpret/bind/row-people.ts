@@ -1,6 +1,7 @@
+import { groupBy } from "@rotapin/core/collections";
 import { splitWords } from "@rotapin/core/names/normalize";
 import { ROLE, UNASSIGNED } from "../../grammar/vocabulary";
-import { countDistinct, countWhere, getShare, groupBy, maxBy } from "../collections";
+import { countDistinct, countWhere, getShare, maxBy } from "../collections";
 import { type Classifier, type Fragment, isDefiniteTime, isMemberName } from "../fragments";
 import { type Cell, getConfidence, replaceText } from "../grid";
 import type { Block } from "../layout/block";

@@ -1,5 +1,6 @@
+import { groupBy } from "@rotapin/core/collections";
 import { parsePeriod } from "../../grammar/periods";
-import { getMedian, getShare, groupBy, listGroups, listPairs } from "../collections";
+import { getMedian, getShare, listGroups, listPairs } from "../collections";
 import { type Classifier, isDefiniteTime } from "../fragments";
 import { type Cell, isRecognized, listRows, transposeCell } from "../grid";
 import type { Block, Day } from "./block";

@@ -1,16 +1,9 @@
+import { groupBy } from "@rotapin/core/collections";
 import { findMonths } from "../../grammar/calendar-names";
 import { parseLeadingDate } from "../../grammar/dates";
 import { parsePeriod } from "../../grammar/periods";
 import { type Field, findDayPart } from "../../grammar/vocabulary";
-import {
-  countDistinct,
-  countWhere,
-  getShare,
-  groupBy,
-  listPairs,
-  maxBy,
-  sumBy,
-} from "../collections";
+import { countDistinct, countWhere, getShare, listPairs, maxBy, sumBy } from "../collections";
 import type { Classifier } from "../fragments";
 import { type Cell, replaceLines } from "../grid";
 import type { DayLabel } from "./block";

@@ -45,7 +45,18 @@ function trimLabels(candidates: LabeledCell[]): LabeledCell[] {
   return labels.slice(Math.max(0, links.indexOf(true)), links.lastIndexOf(true) + 2);
 }
 
+/** True for codes such as "8D" and "12N", each of which is also a day and a weekday's initial. */
+function areShiftCodes(labels: LabeledCell[]): boolean {
+  const advancesDaily = ([first, second]: [LabeledCell, LabeledCell]) =>
+    getDayStep(first, second) === 1 && getDayStep({ ...first, readings: [] }, second) === 1;
+  return (
+    labels.every(({ cell }) => /^\d+ ?\p{L}$/u.test(cell.text)) &&
+    getShare(listPairs(labels), advancesDaily) <= 0.5
+  );
+}
+
 function isDaySeries(labels: LabeledCell[], candidateCount: number): boolean {
+  if (areShiftCodes(labels)) return false;
   const steps = listDaySteps(labels);
   if (getShare(labels, (label) => label.isDistinctive) >= 0.5) {
     if (steps.length === 1)

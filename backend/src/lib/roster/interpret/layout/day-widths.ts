@@ -1,4 +1,5 @@
-import { getShare, groupBy } from "../collections";
+import { groupBy } from "@rotapin/core/collections";
+import { getShare } from "../collections";
 import { type Classifier, isDefiniteTime } from "../fragments";
 import type { Cell } from "../grid";
 import { type DayLabel, UNREAD_LABEL } from "./block";

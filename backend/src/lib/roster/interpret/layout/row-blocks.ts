@@ -1,8 +1,9 @@
-import { countWhere, groupBy, listPairs } from "../collections";
+import { groupBy } from "@rotapin/core/collections";
+import { countWhere, listPairs } from "../collections";
 import { type Classifier, isDefiniteTime, isMemberName, isTimed } from "../fragments";
 import { type Cell, isRecognized, transposeCell } from "../grid";
 import { type Block, type DayLabel, UNCERTAIN_LABEL_CONFIDENCE, UNREAD_LABEL } from "./block";
-import { joinDateParts } from "./date-parts";
+import { joinDateParts, repeatSharedMonth } from "./date-parts";
 import { alignDateHeadings, type DayColumn, findDayColumns } from "./day-columns";
 import { getDayStep, type LabelReader } from "./day-labels";
 import { assignRows } from "./ownership";
@@ -176,7 +177,7 @@ export function findRowBlocks(
   readLabels: LabelReader,
   classifier: Classifier,
 ): Block[] {
-  const cells = alignDateHeadings(joinDateParts(tableCells), readLabels);
+  const cells = alignDateHeadings(joinDateParts(tableCells).map(repeatSharedMonth), readLabels);
   const dayColumns = findDayColumns(cells, readLabels, classifier);
   const firstColumn = cells.reduce((first, { column }) => Math.min(first, column), Infinity);
   const indent = (dayColumns[0]?.column ?? 0) - firstColumn;

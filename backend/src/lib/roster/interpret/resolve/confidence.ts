@@ -1,7 +1,8 @@
+import { groupBy } from "@rotapin/core/collections";
 import { LOW_CONFIDENCE_THRESHOLD } from "@rotapin/core/limits";
 import type { Uncertainty } from "@rotapin/core/schemas/roster";
 import { isTruncated } from "../../grammar/times";
-import { groupBy, maxBy } from "../collections";
+import { maxBy } from "../collections";
 import { isRecognized } from "../grid";
 import type { ShiftTimes } from "./meridiem";
 import { getShiftMinutes, type Shift } from "./shifts";

@@ -1,9 +1,10 @@
+import { groupBy } from "@rotapin/core/collections";
 import { matchNames } from "@rotapin/core/names/match";
 import { getNameKey } from "@rotapin/core/names/normalize";
 import { distance } from "fastest-levenshtein";
 import type { PersonMatch, RosterContext } from "../../types";
 import type { PrintedName } from "../bind/draft";
-import { getShare, groupBy, maxBy, memoize } from "../collections";
+import { getShare, maxBy, memoize } from "../collections";
 import type { Lexicon } from "../lexicon";
 
 export interface ResolvedPerson {

@@ -1,4 +1,5 @@
-import { getShare, groupBy, maxBy, sumBy } from "../collections";
+import { groupBy } from "@rotapin/core/collections";
+import { getShare, maxBy, sumBy } from "../collections";
 import { getShiftMinutes, type Shift } from "./shifts";
 
 const TOLERANCE_MINUTES = 4;
