@@ -45,10 +45,11 @@ function showNotifications(alerts: Alert[]): Promise<void> {
 /** The system may suppress a notification, so only the app's own toast makes an alert seen. */
 async function announceInForeground(alerts: Alert[]): Promise<void> {
   if (AppState.currentState !== "active") return;
-  const [newest, ...older] = alerts.filter(({ id }) => !announcedIds.has(id));
-  if (newest) {
-    showToast(older.length > 0 ? `${newest.title} (+${older.length} more)` : newest.title, "info");
-  }
+  const newAlerts = alerts.filter(({ id }) => !announcedIds.has(id));
+  const title = (newAlerts.find(({ content }) => content.ownChangeCount > 0) ?? newAlerts[0])
+    ?.title;
+  const otherCount = newAlerts.length - 1;
+  if (title) showToast(otherCount > 0 ? `${title} (+${otherCount} more)` : title, "info");
   const alertIds = alerts.map(({ id }) => id);
   for (const id of alertIds) announcedIds.add(id);
   await markAlerts("seen", alertIds);
