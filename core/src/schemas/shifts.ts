@@ -91,6 +91,8 @@ export const shiftChangeSchema = z.object({
     "memberDeparture",
     "timeZoneChange",
   ]),
+  /** True if the actor made the change by approving a request, possibly their own. */
+  isApproval: z.boolean(),
   before: namedShiftStateSchema.nullable(),
   after: namedShiftStateSchema.nullable(),
   at: instantSchema,

@@ -5,8 +5,12 @@ const before = buildShift();
 const theo = { assigneeId: MEMBERS[1].userId, assigneeName: "Theo" };
 const sana = { assigneeId: "sana", assigneeName: "Sana" };
 
-const edit = (fields) => ({ kind: "edited", after: { ...before, ...fields } });
-const reassign = (fields, cause = "manual") => ({ ...edit(fields), kind: "reassigned", cause });
+const buildEdit = (fields) => ({ kind: "edited", after: { ...before, ...fields } });
+const buildReassignment = (fields, cause = "manual") => ({
+  ...edit(fields),
+  kind: "reassigned",
+  cause,
+});
 
 test.each([
   [
@@ -16,18 +20,25 @@ test.each([
   ["Theo deleted this shift", { kind: "deleted", after: null }],
   [
     "Theo moved it 1 hour 30 minutes earlier",
-    edit({ start: "2027-03-09T07:30:00.000Z", end: "2027-03-09T15:30:00.000Z" }),
+    buildEdit({ start: "2027-03-09T07:30:00.000Z", end: "2027-03-09T15:30:00.000Z" }),
   ],
   [
     "Theo moved it to Wed 10 Mar",
-    edit({ start: "2027-03-10T09:00:00.000Z", end: "2027-03-10T17:00:00.000Z" }),
+    buildEdit({ start: "2027-03-10T09:00:00.000Z", end: "2027-03-10T17:00:00.000Z" }),
   ],
-  ["Theo changed the end time", edit({ end: "2027-03-09T18:00:00.000Z" })],
-  ["Theo changed the role", edit({ roleLabel: "Bar" })],
-  ["Theo gave this shift to Sana", reassign(sana)],
-  ["Theo took this shift", reassign(theo)],
-  ["Sana took this shift as cover, approved by Theo", reassign(sana, "cover")],
-  ["Theo got this shift in a swap, confirmed by Theo", reassign(theo, "swap")],
+  ["Theo changed the end time", buildEdit({ end: "2027-03-09T18:00:00.000Z" })],
+  ["Theo changed the role", buildEdit({ roleLabel: "Bar" })],
+  ["Theo gave this shift to Sana", buildReassignment(sana)],
+  ["Theo took this shift", buildReassignment(theo)],
+  [
+    "Sana took this shift as cover, approved by Theo",
+    { ...reassign(sana, "cover"), isApproval: true },
+  ],
+  [
+    "Theo got this shift in a swap, approved by Theo",
+    { ...reassign(theo, "swap"), isApproval: true },
+  ],
+  ["Theo got this shift in a swap, confirmed by Theo", buildReassignment(theo, "swap")],
 ])("describes a change as: %s", (expected, overrides) => {
   const change = {
     actorId: theo.assigneeId,

@@ -1,6 +1,7 @@
 import {
   shiftChangeSchema,
   shiftStateSchema,
+  type Shift,
   type ShiftChange,
   type ShiftState,
 } from "@rotapin/core/schemas/shifts";
@@ -9,13 +10,26 @@ import { getShift } from "./queries";
 
 const storedStateSchema = shiftStateSchema.nullable();
 
+/** An approval and the changes that it makes share their transaction's time. */
+async function listApprovalTimes({ db }: UserContext, { id, teamId }: Shift) {
+  const requests = await db.swapRequest.findMany({
+    where: {
+      teamId,
+      status: "approved",
+      OR: [{ shiftId: id }, { targetShiftId: id }, { partShiftId: id }],
+    },
+    select: { completedAt: true },
+  });
+  return requests.map(({ completedAt }) => completedAt?.getTime());
+}
+
 /** Newest first. Names are resolved on read, so a renamed or deleted account is shown as such. */
 export async function listShiftChanges(
   context: UserContext,
   shiftId: string,
 ): Promise<ShiftChange[]> {
   const { db } = context;
-  await getShift(context, shiftId);
+  const shift = await getShift(context, shiftId);
   const records = await db.shiftChange.findMany({
     where: { shiftId },
     orderBy: { version: "desc" },
@@ -36,8 +50,10 @@ export async function listShiftChanges(
   const addAssigneeName = (state: ShiftState | null) =>
     state && { ...state, assigneeName: names.get(state.assigneeId) ?? null };
 
+  const approvalTimes = await listApprovalTimes(context, shift);
   return changes.map((change) => ({
     ...change,
+    isApproval: approvalTimes.includes(change.at.getTime()),
     actorName: names.get(change.actorId) ?? "",
     cause: shiftChangeSchema.shape.cause.parse(change.cause),
     before: addAssigneeName(change.before),

@@ -97,12 +97,15 @@ function queueApprovalNotice(
     cover: `${takerName} offered to cover for ${requesterName}.`,
     openShift: `${takerName} offered to take an open shift.`,
   };
-  queueNotice(transaction, adminIds, {
-    title: "A request needs your approval",
-    detail: details[request.type],
-    ...getNoticeShift(request),
-    target: { screen: "swaps", tab: "approval" },
-  });
+  for (const adminId of adminIds) {
+    queueNotice(transaction, [adminId], {
+      title: "A request needs your approval",
+      detail: details[request.type],
+      ...getNoticeShift(request, adminId),
+      isAboutOwnShift: request.type !== "openShift" && listPartyIds(request).includes(adminId),
+      target: { screen: "swaps", tab: "approval" },
+    });
+  }
 }
 
 /** Notifies the parties of `request` as it stands after `action`, and admins if approval is due. */

@@ -47,9 +47,7 @@ export function describeChange(change: ShiftChange, viewerId: string, timeZone: 
   const actor = getName(actorId, change.actorName, "You");
   const assignee = after && getName(after.assigneeId, after.assigneeName, "You");
   // The actor of a request is whoever completed it: the taker, or the admin who approved it.
-  const isApprover =
-    change.kind === "reassigned" && actorId !== before?.assigneeId && actorId !== after?.assigneeId;
-  const confirmation = `${isApprover ? "approved" : "confirmed"} by ${getName(actorId, change.actorName, "you")}`;
+  const confirmation = `${change.isApproval ? "approved" : "confirmed"} by ${getName(actorId, change.actorName, "you")}`;
 
   switch (cause) {
     case "swap":
