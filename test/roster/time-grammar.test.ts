@@ -3,9 +3,9 @@ import { createMeridiemResolver } from "@rotapin/backend/lib/roster/interpret/re
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-const pad = (value) => String(value).padStart(2, "0");
+const padNumber = (value) => String(value).padStart(2, "0");
 const formatMinutes = (minutes) =>
-  minutes === null ? "?" : `${pad(Math.floor(minutes / 60))}:${pad(minutes % 60)}`;
+  minutes === null ? "?" : `${padNumber(Math.floor(minutes / 60))}:${padNumber(minutes % 60)}`;
 
 function readRanges(text) {
   const ranges = scanTimes(text).flatMap((token) => token.range ?? []);
@@ -16,14 +16,14 @@ function readRanges(text) {
 }
 
 const CLOCK_FORMATS = [
-  (hour, minute) => `${pad(hour)}:${pad(minute)}`,
-  (hour, minute) => `${pad(hour)}.${pad(minute)}`,
-  (hour, minute) => `${pad(hour)}${pad(minute)}`,
-  (hour, minute) => `${hour}:${pad(minute)}:00`,
-  (hour, minute) => `${hour}h${minute ? pad(minute) : ""}`,
-  (hour, minute) => `${hour % 12 || 12}:${pad(minute)} ${hour < 12 ? "AM" : "PM"}`,
-  (hour, minute) => `${hour % 12 || 12}.${pad(minute)} ${hour < 12 ? "a.m." : "p.m."}`,
-  (hour, minute) => `${hour % 12 || 12}${minute ? pad(minute) : ""}${hour < 12 ? "a" : "p"}`,
+  (hour, minute) => `${padNumber(hour)}:${padNumber(minute)}`,
+  (hour, minute) => `${padNumber(hour)}.${padNumber(minute)}`,
+  (hour, minute) => `${padNumber(hour)}${padNumber(minute)}`,
+  (hour, minute) => `${hour}:${padNumber(minute)}:00`,
+  (hour, minute) => `${hour}h${minute ? padNumber(minute) : ""}`,
+  (hour, minute) => `${hour % 12 || 12}:${padNumber(minute)} ${hour < 12 ? "AM" : "PM"}`,
+  (hour, minute) => `${hour % 12 || 12}.${padNumber(minute)} ${hour < 12 ? "a.m." : "p.m."}`,
+  (hour, minute) => `${hour % 12 || 12}${minute ? padNumber(minute) : ""}${hour < 12 ? "a" : "p"}`,
 ];
 
 describe("scanTimes", () => {

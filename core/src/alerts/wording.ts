@@ -68,7 +68,7 @@ function listItems(alert: AlertSource, uses24HourClock: boolean): AlertItem[] {
 }
 
 /** Returns null if the first item's heading serves as the title. */
-function summarize(content: AlertContent): string | null {
+function getSummaryTitle(content: AlertContent): string | null {
   const { cause, timeZone, ownChangeCount, newShiftCount, teamChanges } = content;
   if (getLeadingNotice(content)) return null;
   if (cause === "timeZoneChange") {
@@ -104,7 +104,7 @@ function formatItem({ heading, current, previous, details, update }: AlertItem):
 export function describeAlert(alert: AlertSource, uses24HourClock: boolean): AlertText {
   const { content } = alert;
   const allItems = listItems(alert, uses24HourClock);
-  const summary = summarize(content);
+  const summary = getSummaryTitle(content);
   const title = summary ?? allItems[0]?.heading ?? "";
   const hasOnlyNewShifts =
     content.cause !== "nudge" && content.newShiftCount === content.ownChangeCount;

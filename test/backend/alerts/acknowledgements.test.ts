@@ -15,7 +15,7 @@ beforeEach(async () => {
 const listUnconfirmed = () => admin.get(`/teams/${team.id}/unconfirmed-changes`);
 const listUnconfirmedNames = async () =>
   (await listUnconfirmed()).map(({ displayName }) => displayName).sort();
-const nudge = (...users) =>
+const nudgeMembers = (...users) =>
   admin.request("POST", `/teams/${team.id}/nudges`, { userIds: users.map(({ id }) => id) });
 
 async function confirmChange(user, historyIndex = 0) {
@@ -119,7 +119,7 @@ describe("the admins' list", () => {
 describe("a nudge", () => {
   test("repeats the net change", async () => {
     await moveShift(admin, shift, 2);
-    await nudge(theo);
+    await nudgeMembers(theo);
     expect((await theo.get("/alerts"))[0]).toMatchObject({
       title: "Please confirm a change to your shift",
       body: "Your shift starts 3 h later. Now Tue 9 Mar, 12:00 – 20:00. Was Tue 9 Mar, 09:00 – 17:00.",
@@ -128,19 +128,19 @@ describe("a nudge", () => {
   });
 
   test("is limited to one an hour for each person", async () => {
-    const responses = await Promise.all([nudge(theo), nudge(theo)]);
+    const responses = await Promise.all([nudgeMembers(theo), nudgeMembers(theo)]);
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 429]);
     server.clock.advance(HOUR_MS);
-    expect((await nudge(theo)).status).toBe(200);
+    expect((await nudgeMembers(theo)).status).toBe(200);
   });
 
   test("to several people skips those who were just nudged", async () => {
     await createShift(admin, team, { assignee: priya, date: TOMORROW });
-    await nudge(theo);
-    expect((await nudge(theo, priya)).data).toEqual({ userIds: [priya.id] });
+    await nudgeMembers(theo);
+    expect((await nudgeMembers(theo, priya)).data).toEqual({ userIds: [priya.id] });
   });
 
   test("is refused if nothing is left to confirm", async () => {
-    expect((await nudge(priya)).error.code).toBe("NOTHING_TO_CONFIRM");
+    expect((await nudgeMembers(priya)).error.code).toBe("NOTHING_TO_CONFIRM");
   });
 });

@@ -35,8 +35,8 @@ export function runAsAdmin(server, { team, admin }, operation) {
 }
 
 export async function writeBatch(server, cafe, writes, cause = "import") {
-  const write = (transaction) => writeShifts(transaction, writes, cause);
-  return (await runAsAdmin(server, cafe, write)).shifts;
+  const applyWrites = (transaction) => writeShifts(transaction, writes, cause);
+  return (await runAsAdmin(server, cafe, applyWrites)).shifts;
 }
 
 export async function listAlertTitles(user) {

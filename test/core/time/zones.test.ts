@@ -70,8 +70,9 @@ test.each([
   [["08:00", "12:00"], ["12:00", "16:00"], false],
   [["09:00", "17:00"], ["16:00", "20:00"], true],
 ])("overlap of %j and %j on one date is %s", (first, second, expected) => {
-  const resolve = ([start, end]) => resolveWallInterval({ date: "2027-03-08", start, end }, "UTC");
-  expect(isOverlapping(resolve(first), resolve(second))).toBe(expected);
+  const resolveInterval = ([start, end]) =>
+    resolveWallInterval({ date: "2027-03-08", start, end }, "UTC");
+  expect(isOverlapping(resolveInterval(first), resolveInterval(second))).toBe(expected);
 });
 
 test.each([

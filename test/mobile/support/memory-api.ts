@@ -2,8 +2,11 @@ import { isOverlapping } from "@rotapin/core/time/intervals";
 import { AxiosError } from "axios";
 import { buildShift, MEMBERS, TEAM, USER } from "./records";
 
-const succeed = (data) => ({ status: 200, data: { data } });
-const fail = (status, code, message) => ({ status, data: { error: { code, message } } });
+const buildSuccessResponse = (data) => ({ status: 200, data: { data } });
+const buildErrorResponse = (status, code, message) => ({
+  status,
+  data: { error: { code, message } },
+});
 
 /**
  * An in-memory stand-in for the server, as an axios adapter. Like the server, it refuses a stale
@@ -46,16 +49,16 @@ export function createMemoryApi(initialShifts = []) {
   function writeShift({ method, data, params, headers }, current) {
     const { version, ...fields } = { ...params, ...JSON.parse(data ?? "{}") };
     if (method === "post" && shifts.has(fields.id))
-      return fail(409, "DUPLICATE_ID", "Duplicate id");
-    if (method !== "post" && !current) return fail(404, "NOT_FOUND", "Not found");
+      return buildErrorResponse(409, "DUPLICATE_ID", "Duplicate id");
+    if (method !== "post" && !current) return buildErrorResponse(404, "NOT_FOUND", "Not found");
     if (current && (current.version !== version || current.deletedAt)) {
-      return fail(409, "VERSION_CONFLICT", "This shift was changed by someone else");
+      return buildErrorResponse(409, "VERSION_CONFLICT", "This shift was changed by someone else");
     }
     const deletedAt = method === "delete" ? new Date().toISOString() : null;
     const shift = buildShift({ ...current, ...fields, deletedAt, version: (version ?? 0) + 1 });
     shifts.set(shift.id, shift);
     api.appliedKeys.push(headers["Idempotency-Key"]);
-    return succeed(shift);
+    return buildSuccessResponse(shift);
   }
 
   function writeShiftOnce(request, current) {
@@ -63,21 +66,24 @@ export function createMemoryApi(initialShifts = []) {
     const fingerprint = JSON.stringify([request.url, request.data, request.params]);
     const record = idempotencyRecords.get(key);
     if (record?.fingerprint === fingerprint) return record.response;
-    if (record) return fail(409, "IDEMPOTENCY_KEY_REUSED", "Key reused with another request");
+    if (record)
+      return buildErrorResponse(409, "IDEMPOTENCY_KEY_REUSED", "Key reused with another request");
     const response = writeShift(request, current);
     if (response.status === 200) idempotencyRecords.set(key, { fingerprint, response });
     return response;
   }
 
   function routeRequest(request) {
-    if (api.isTokenRevoked) return fail(401, "UNAUTHORIZED", "Please sign in");
+    if (api.isTokenRevoked) return buildErrorResponse(401, "UNAUTHORIZED", "Please sign in");
     const handler = api.routes[`${request.method.toUpperCase()} ${request.url}`];
-    if (handler) return succeed(handler(request));
+    if (handler) return buildSuccessResponse(handler(request));
 
     const shiftPath = /^\/shifts(?:\/([^/]+))?$/.exec(request.url);
     const current = shifts.get(shiftPath?.[1]);
     if (shiftPath && request.method !== "get") return writeShiftOnce(request, current);
-    return current ? succeed(current) : fail(404, "NOT_FOUND", "Not found");
+    return current
+      ? buildSuccessResponse(current)
+      : buildErrorResponse(404, "NOT_FOUND", "Not found");
   }
 
   return api;

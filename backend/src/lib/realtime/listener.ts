@@ -20,7 +20,7 @@ export async function startListener(
   let isStopped = false;
 
   /** Never rejects: after a failure, `ended` is already resolved. */
-  async function connect() {
+  async function connectListener() {
     const client = new Client({
       connectionString: settings.DATABASE_URL,
       application_name: "rotapin-listener",
@@ -46,14 +46,14 @@ export async function startListener(
     return { client, ended: ended.then(() => clearTimeout(healthCheck)) };
   }
 
-  let connection = await connect();
+  let connection = await connectListener();
 
   async function reconnectUntilStopped() {
     while (!isStopped) {
       await connection.ended;
       await sleep(RECONNECT_DELAY_MS, undefined, { ref: false });
       if (isStopped) return;
-      connection = await connect();
+      connection = await connectListener();
       onNotificationsMissed();
     }
     await connection.client.end();

@@ -18,9 +18,10 @@ export function refreshQueries(
     if (!isAffected(String(query.queryKey[0]))) continue;
     const filters = { predicate: (other: Query) => other === query };
     // Without cancelRefetch, a burst of events shares one refetch.
-    const invalidate = () => void queryClient.invalidateQueries(filters, { cancelRefetch: false });
-    if (isFetching(query)) runAfterFetch(query, invalidate);
-    else invalidate();
+    const invalidateQuery = () =>
+      void queryClient.invalidateQueries(filters, { cancelRefetch: false });
+    if (isFetching(query)) runAfterFetch(query, invalidateQuery);
+    else invalidateQuery();
   }
 }
 
