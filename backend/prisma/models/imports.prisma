@@ -26,6 +26,7 @@ model ImportJob {
   leaseExpiresAt  DateTime?    @db.Timestamptz(3)
   /// The parsed rows and the admin's edits: a versioned document, defined in lib/imports/draft.ts.
   draft           Json?
+  publishedAt     DateTime?    @db.Timestamptz(3)
   publishedCounts Json?
   /// The history entries that publishing wrote, which an undo reverts.
   shiftChangeIds  String[]     @db.Uuid

@@ -1,7 +1,7 @@
 import { getNameKey } from "../names/normalize";
 import type { WallShift } from "../schemas/imports";
 import { isSameShift } from "./merge";
-import type { GetPersonKey } from "./people";
+import { hasSameName, type GetPersonKey } from "./people";
 import type { SheetRow, StoredShift } from "./types";
 
 type ShiftSide = "baseline" | "current";
@@ -30,6 +30,14 @@ function isMovable({ baseline, resolution }: StoredShift): boolean {
   return baseline !== null && resolution !== "both";
 }
 
+function isReplaceable(shift: StoredShift): boolean {
+  return !shift.isManual && isMovable(shift);
+}
+
+function isUnedited({ current, baseline }: StoredShift): boolean {
+  return !baseline || isSameShift(current, baseline);
+}
+
 function listCandidates(shifts: StoredShift[], side: ShiftSide): Candidate[] {
   return shifts.flatMap((shift) => (shift[side] ? { shift, state: shift[side] } : []));
 }
@@ -49,10 +57,8 @@ function listRounds(
 
   const liveShifts = shifts.filter(({ isDeleted }) => !isDeleted);
   const deletedShifts = shifts.filter(({ isDeleted }) => isDeleted);
-  const uneditedShifts = liveShifts.filter(
-    ({ current, baseline }) => !baseline || isSameShift(current, baseline),
-  );
-  const replaceableShifts = liveShifts.filter((shift) => !shift.isManual && isMovable(shift));
+  const uneditedShifts = liveShifts.filter(isUnedited);
+  const replaceableShifts = liveShifts.filter(isReplaceable);
   // Separate rounds keep a row from taking a shift to which a later row has a stronger claim.
   const tiers = [
     listCandidates(
@@ -111,6 +117,39 @@ export function pairRows(
         break;
       }
     }
+  }
+  return pairs;
+}
+
+/** Maps each key to its only item, or to null if several items share the key. */
+function indexUniqueItems<Item>(items: Item[], getKey: (item: Item) => string) {
+  const itemsByKey = new Map<string, Item | null>();
+  for (const item of items) {
+    const key = getKey(item);
+    itemsByKey.set(key, itemsByKey.has(key) ? null : item);
+  }
+  return itemsByKey;
+}
+
+/**
+ * Pairs a member's row with the unlisted shift of another person that has the same date, times and
+ * role. Ambiguous matches stay unpaired, so that notes never move to the wrong person.
+ */
+export function pairReassignedRows(
+  unpairedRows: SheetRow[],
+  unlistedShifts: StoredShift[],
+): Map<SheetRow, StoredShift> {
+  const getKey = ({ date, start, end, roleLabel }: WallShift) =>
+    `${date} ${start} ${end} ${roleLabel ?? ""}`;
+  const shiftsByKey = indexUniqueItems(
+    unlistedShifts.filter((shift) => isReplaceable(shift) && isUnedited(shift)),
+    ({ current }) => getKey(current),
+  );
+  const pairs = new Map<SheetRow, StoredShift>();
+  for (const [key, row] of indexUniqueItems(unpairedRows, getKey)) {
+    const shift = shiftsByKey.get(key);
+    // `applyRow` would keep the assignee if both members have the same display name.
+    if (row?.memberId && shift && !hasSameName(row, shift.current)) pairs.set(row, shift);
   }
   return pairs;
 }

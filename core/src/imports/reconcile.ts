@@ -1,8 +1,8 @@
 import type { Comparison, Outcome, OutcomeCounts, WallShift } from "../schemas/imports";
 import { applyRow, hasSameTimes, isSameShift, mergeShift } from "./merge";
-import { pairRows } from "./pairing";
+import { pairReassignedRows, pairRows } from "./pairing";
 import { createPersonKeyGetter } from "./people";
-import type { Sheet, SheetRow, StoredShift } from "./types";
+import type { ReconcileOptions, Sheet, SheetRow, StoredShift } from "./types";
 
 function describeShift({ id, version, isDeleted, current, resolution }: StoredShift) {
   return { shift: { ...current, id, version, isDeleted }, resolution };
@@ -86,20 +86,49 @@ export function countOutcomes(comparisons: Comparison[]): OutcomeCounts {
   return counts;
 }
 
+/** The unpaired shifts of the sheet's people and dates, and the parts covered by anyone else. */
+function listUnlistedShifts(sheet: Sheet, shifts: StoredShift[], pairedShifts: Set<StoredShift>) {
+  const isInScope = createScopeTest(sheet);
+  const shiftsById = new Map(shifts.map((shift) => [shift.id, shift]));
+  const reviewedShifts = new Set([
+    ...pairedShifts,
+    ...shifts.filter(
+      ({ current, baseline }) => isInScope(current) || (baseline && isInScope(baseline)),
+    ),
+  ]);
+  // The iteration also visits the parts that it adds, which may have been split again.
+  for (const { partShiftIds } of reviewedShifts) {
+    for (const id of partShiftIds) {
+      const part = shiftsById.get(id);
+      if (part?.baseline === null) reviewedShifts.add(part);
+    }
+  }
+  return shifts.filter(
+    (shift) => reviewedShifts.has(shift) && !shift.isDeleted && !pairedShifts.has(shift),
+  );
+}
+
 /**
  * Compares a sheet with the stored shifts, three ways: what the earlier sheet said, what the app
  * holds now, and what this sheet says. Returns one comparison per row, in order, followed by one
  * for each shift of the sheet's people and dates that the sheet does not list.
  */
-export function reconcileSheet(sheet: Sheet, shifts: StoredShift[]): Comparison[] {
-  const isInScope = createScopeTest(sheet);
+export function reconcileSheet(
+  sheet: Sheet,
+  shifts: StoredShift[],
+  { canReassign }: ReconcileOptions = { canReassign: true },
+): Comparison[] {
   const pairs = choosePairing(sheet, shifts);
-  const pairedShifts = new Set(pairs.values());
-  const unlistedShifts = shifts
-    .filter((shift) => !shift.isDeleted && !pairedShifts.has(shift))
-    .filter(({ current, baseline }) => isInScope(current) || (baseline && isInScope(baseline)));
+  const unlistedShifts = listUnlistedShifts(sheet, shifts, new Set(pairs.values()));
+  const unpairedRows = sheet.rows.filter((row) => !pairs.has(row));
+  const reassignments = pairReassignedRows(unpairedRows, canReassign ? unlistedShifts : []);
+  const reassignedShifts = new Set(reassignments.values());
   return [
-    ...sheet.rows.map((row) => compareRow(row, pairs.get(row))),
-    ...unlistedShifts.map(compareUnlistedShift),
+    ...sheet.rows.map((row) =>
+      reassignments.has(row)
+        ? { ...compareRow(row, reassignments.get(row)), canKeepBoth: true }
+        : compareRow(row, pairs.get(row)),
+    ),
+    ...unlistedShifts.filter((shift) => !reassignedShifts.has(shift)).map(compareUnlistedShift),
   ];
 }

@@ -29,5 +29,12 @@ export interface StoredShift {
   baseline: WallShift | null;
   /** True if a person entered the shift, rather than a sheet or a copy. */
   isManual: boolean;
+  /** The shifts that partial covers split off this one. */
+  partShiftIds: string[];
   resolution: Resolution | null;
+}
+
+export interface ReconcileOptions {
+  /** If false, a row that differs from a shift only by its person is an addition and a removal. */
+  canReassign: boolean;
 }

@@ -98,7 +98,7 @@ const comparisonSchema = z.object({
   result: wallShiftSchema.nullable(),
   /** True if `result` differs from the sheet because the app's version takes precedence. */
   keepsAppEdit: z.boolean(),
-  /** True if the row was paired by person and date only, so it may be a separate shift. */
+  /** True if the row was paired despite other times or another person, so it may be separate. */
   canKeepBoth: z.boolean(),
   resolution: resolutionSchema.nullable(),
 });

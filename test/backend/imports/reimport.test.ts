@@ -15,6 +15,7 @@ import {
 const SHEET = [buildRow("Theo Brask", 0), buildRow("Theo Brask", 1), buildRow("Sana Khan", 2)];
 const SHEET_WITHOUT_FIRST_ROW = SHEET.slice(1);
 const CORRECTED_SHEET = [buildRow("Theo Brask", 0, "10:00", "18:00"), ...SHEET_WITHOUT_FIRST_ROW];
+const REASSIGNED_SHEET = [buildRow("Sana Khan", 0), ...SHEET_WITHOUT_FIRST_ROW];
 
 const server = setUpImportServer();
 let cafe, admin, theo, sana, firstShift;
@@ -189,4 +190,48 @@ test("a declined removal is not proposed again", async () => {
     kept: 1,
     unchanged: 2,
   });
+});
+
+test("an admin can remove a covered part whose taker is not on the sheet", async () => {
+  await coverFirstShift(getFirstDayInterval("13:00", "17:00"));
+  const job = await cafe.importSheet(SHEET.slice(0, 2));
+  const [remainder, , part] = job.review.comparisons;
+  expect(part).toMatchObject({ outcome: "kept", shift: { memberId: sana.id, start: "13:00" } });
+
+  await cafe.editReview(job, buildResolutionEdit(remainder, "sheet"));
+  await publishReviewed(admin, await cafe.editReview(job, buildResolutionEdit(part, "sheet")));
+
+  expect(await cafe.describeSchedule()).toEqual([
+    "Sana Khan 2 09:00-17:00",
+    "Theo Brask 0 09:00-17:00",
+    "Theo Brask 1 09:00-17:00",
+  ]);
+});
+
+test("a review shows a covered part that starts after the sheet's last date", async () => {
+  const sheet = [buildRow("Theo Brask", 6, "22:00", "06:00")];
+  await cafe.publishSheet(sheet);
+  const part = buildInterval(cafe.team, getSheetDate(7), "03:00", "06:00");
+  const request = await requestCover(theo, (await listShifts(admin, cafe.team)).at(-1), { part });
+  await sana.post(`/swaps/${request.id}/offer`);
+
+  expect(getCounts(await cafe.importSheet(sheet))).toEqual({ kept: 2 });
+});
+
+test("a corrected person keeps the shift's identity and notes", async () => {
+  await admin.patch(`/shifts/${firstShift.id}`, { version: 1, notes: "Bring keys" });
+
+  const { publishedCounts } = await cafe.publishSheet(REASSIGNED_SHEET);
+
+  expect(publishedCounts).toMatchObject({ added: 0, changed: 1, removed: 0 });
+  expect(await getFirstShift()).toMatchObject({ assigneeId: sana.id, notes: "Bring keys" });
+});
+
+test("a publish without a fingerprint adds a shift instead of reassigning one", async () => {
+  const job = await cafe.importSheet(REASSIGNED_SHEET);
+
+  const { publishedCounts } = await admin.post(`/imports/${job.id}/publish`);
+
+  expect(publishedCounts).toMatchObject({ added: 1, changed: 0, removed: 0 });
+  expect(await getFirstShift()).toMatchObject({ assigneeId: theo.id, deletedAt: null });
 });

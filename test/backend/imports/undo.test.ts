@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from "vitest";
 import { listShifts } from "../../support/factories";
-import { buildRow, createImportTeam, getCounts, setUpImportServer } from "./support";
+import { publishReviewed } from "../../support/imports";
+import { buildRow, createImportTeam, getCounts, getSheetDate, setUpImportServer } from "./support";
 
 const SHEET = [buildRow("Theo Brask", 0), buildRow("Theo Brask", 1)];
 const CORRECTED_SHEET = [buildRow("Theo Brask", 0, "10:00"), buildRow("Theo Brask", 2)];
@@ -66,4 +67,36 @@ test("refuses a second undo", async () => {
   await undoImport(firstJob);
 
   await expect(undoImport(firstJob)).rejects.toThrow("NOT_PUBLISHED");
+});
+
+test("refuses to delete shifts that a later sheet still lists", async () => {
+  await cafe.publishSheet([...SHEET, buildRow("Theo Brask", 2)]);
+
+  await expect(undoImport(firstJob)).rejects.toThrow("IMPORT_SUPERSEDED");
+
+  expect(await cafe.describeSchedule()).toHaveLength(3);
+});
+
+test("refuses to restore a shift that a later sheet added again", async () => {
+  const job = await cafe.publishSheet(SHEET.slice(1));
+  await cafe.publishSheet(SHEET);
+
+  await expect(undoImport(job)).rejects.toThrow("IMPORT_SUPERSEDED");
+});
+
+test("orders imports by publication, not by upload", async () => {
+  const earlierUpload = await cafe.importSheet(CORRECTED_SHEET);
+  const laterUpload = await cafe.publishSheet(CORRECTED_SHEET);
+  await publishReviewed(cafe.admin, await cafe.admin.get(`/imports/${earlierUpload.id}`));
+
+  await expect(undoImport(laterUpload)).rejects.toThrow("IMPORT_SUPERSEDED");
+});
+
+test.each([
+  ["people", [buildRow("Maya Okoro", 0)]],
+  ["dates", { firstDate: getSheetDate(7), rows: [buildRow("Theo Brask", 7)] }],
+])("is not blocked by a later sheet of other %s", async (_difference, sheet) => {
+  await cafe.publishSheet(sheet);
+
+  expect(await undoImport(firstJob)).toEqual({ revertedCount: 2, skippedShifts: [] });
 });

@@ -50,6 +50,7 @@ function buildShift(fields, index) {
     version: 1,
     isDeleted: false,
     isManual: false,
+    partShiftIds: [],
     resolution: null,
     ...fields,
   };
@@ -181,4 +182,58 @@ test("recognizes an exported shift whose name fits two members", () => {
   expect(
     reconcileRows([{ ...ANA_DAY, ...unmatchedAna }], [shift], { people: [unmatchedAna] }),
   ).toMatchObject([{ outcome: "unchanged" }]);
+});
+
+const BEN_DAY = { ...ANA_DAY, ...MEMBERS[1] };
+const CY_DAY = { ...ANA_DAY, ...MEMBERS[2] };
+const ANA_SHIFT = buildShift({ baseline: ANA_DAY, current: ANA_DAY }, 0);
+
+const listOutcomes = (comparisons) => comparisons.map(({ outcome }) => outcome);
+
+test("reassigns a shift when only its person differs", () => {
+  expect(reconcileRows([BEN_DAY], [ANA_SHIFT])).toMatchObject([
+    { outcome: "changed", shift: { id: ANA_SHIFT.id }, result: BEN_DAY, canKeepBoth: true },
+  ]);
+});
+
+test("does not reassign a shift when the admin keeps both", () => {
+  const comparisons = reconcileRows([BEN_DAY], [{ ...ANA_SHIFT, resolution: "both" }]);
+
+  expect(listOutcomes(comparisons)).toEqual(["added", "kept"]);
+});
+
+test.each([
+  ["is not on the sheet", { people: [MEMBERS[1]] }],
+  ["has an unread cell", { unreadCells: [ANA_DAY] }],
+])("does not reassign the shift of a person who %s", (_condition, scope) => {
+  expect(listOutcomes(reconcileRows([BEN_DAY], [ANA_SHIFT], scope))).toEqual(["added"]);
+});
+
+test("does not reassign a shift that fits two rows", () => {
+  const comparisons = reconcileRows([BEN_DAY, CY_DAY], [ANA_SHIFT]);
+
+  expect(listOutcomes(comparisons)).toEqual(["added", "added", "removed"]);
+});
+
+test("lists the parts that successive covers split off a listed shift", () => {
+  const shifts = [
+    { ...ANA_SHIFT, partShiftIds: ["shift-1"] },
+    { baseline: null, current: BEN_DAY, isManual: true, partShiftIds: ["shift-2"] },
+    { baseline: null, current: CY_DAY, isManual: true },
+  ].map(buildShift);
+
+  const comparisons = reconcileRows([ANA_DAY], shifts, { people: [MEMBERS[0]] });
+
+  expect(listOutcomes(comparisons)).toEqual(["unchanged", "kept", "kept"]);
+});
+
+test("does not remove a covered part that another sheet lists", () => {
+  const shifts = [
+    { ...ANA_SHIFT, partShiftIds: ["shift-1"] },
+    { baseline: BEN_DAY, current: BEN_DAY },
+  ].map(buildShift);
+
+  const comparisons = reconcileRows([ANA_DAY], shifts, { people: [MEMBERS[0]] });
+
+  expect(listOutcomes(comparisons)).toEqual(["unchanged"]);
 });

@@ -29,8 +29,8 @@ function assertRowsComplete({ rows, review }: ReviewPlan) {
 }
 
 /**
- * Writes the review's shifts. Removals happen only with the `fingerprint` of the review that showed
- * them; if the review has changed since, nothing is published.
+ * Writes the review's shifts. Removals and reassignments happen only with the `fingerprint` of the
+ * review that showed them; if the review has changed since, nothing is published.
  */
 export async function publishImport(
   context: UserContext,
@@ -39,9 +39,9 @@ export async function publishImport(
 ): Promise<ImportJob> {
   await runImportTransaction(context, jobId, async (transaction, record) => {
     const draft = getReviewDraft(record);
-    const plan = await buildReview(transaction, draft);
-    const { review } = plan;
     const isConfirmed = fingerprint !== undefined;
+    const plan = await buildReview(transaction, draft, { canReassign: isConfirmed });
+    const { review } = plan;
     if (isConfirmed && fingerprint !== review.fingerprint) {
       const message =
         "The schedule changed while you were reviewing. Check it, then publish again.";
@@ -69,6 +69,7 @@ export async function publishImport(
       where: { id: jobId },
       data: {
         status: "published",
+        publishedAt: transaction.now,
         publishedCounts: countOutcomes(comparisons),
         shiftChangeIds: changes.map(({ id }) => id),
       },

@@ -10,6 +10,7 @@ import { writeShifts } from "../../shifts/write";
 import { listActiveMembers } from "../../teams/members";
 import type { MemberTransaction } from "../../teams/transaction";
 import { runImportTransaction } from "../access";
+import { assertNotSuperseded } from "./later-imports";
 
 interface PublishedChange {
   shiftId: string;
@@ -52,6 +53,7 @@ export function undoImport(context: UserContext, jobId: string): Promise<UndoRes
     if (record.status !== "published") {
       throw new ConflictError("NOT_PUBLISHED", "This import isn't published");
     }
+    await assertNotSuperseded(transaction, record);
     const { writes, skippedShifts } = await planReversal(transaction, record.shiftChangeIds);
     const { shifts } = await writeShifts(transaction, writes, "importUndo");
 
@@ -64,7 +66,12 @@ export function undoImport(context: UserContext, jobId: string): Promise<UndoRes
         OR ("jobId" = ${jobId}::uuid AND "shiftId" <> ALL(${skippedIds}::uuid[]))`;
     await db.importJob.updateMany({
       where: { id: jobId },
-      data: { status: "ready", publishedCounts: Prisma.DbNull, shiftChangeIds: [] },
+      data: {
+        status: "ready",
+        publishedAt: null,
+        publishedCounts: Prisma.DbNull,
+        shiftChangeIds: [],
+      },
     });
     return { revertedCount: writes.length, skippedShifts };
   });

@@ -27,7 +27,10 @@ function listKeyedEntries({ entries }: Draft): [string, DraftEntry][] {
   });
 }
 
-/** Repeats the corrections and deletions that were published for cells that read the same again. */
+/**
+ * Repeats the corrections and deletions that were published for cells that read the same again.
+ * Entries that are already corrected or deleted in `draft` stay as they are.
+ */
 export async function applyEarlierCorrections(
   db: DatabaseClient,
   teamId: string,
@@ -46,6 +49,7 @@ export async function applyEarlierCorrections(
     records.reverse().flatMap((record) => listKeyedEntries(draftSchema.parse(record.draft))),
   );
   const entries = listKeyedEntries(draft).map(([key, entry]) => {
+    if (entry.correction || entry.isDeleted) return entry;
     const { correction, isDeleted } = earlierEntries.get(key) ?? entry;
     return { ...entry, correction, isDeleted };
   });

@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
 import { countOutcomes, isWrite, reconcileSheet } from "@rotapin/core/imports/reconcile";
-import type { Sheet, StoredShift } from "@rotapin/core/imports/types";
+import type { ReconcileOptions, Sheet, StoredShift } from "@rotapin/core/imports/types";
 import type { Review } from "@rotapin/core/schemas/imports";
 import type { Draft } from "../draft";
 import { loadTeamMemory } from "../memory/queries";
@@ -40,6 +40,7 @@ function toSheet({ rows, names, unreadCells }: ResolvedDraft, dates: string[]): 
 export async function buildReview(
   { db, team }: Pick<ReviewScope, "db" | "team">,
   draft: Draft,
+  options?: ReconcileOptions,
 ): Promise<ReviewPlan> {
   const memory = await loadTeamMemory(db, team.id);
   const resolvedDraft = resolveDraft(draft, memory, team.timezone);
@@ -49,7 +50,7 @@ export async function buildReview(
   const dates = [...new Set([...draft.dates, ...rows.map(({ date }) => date)])].sort();
   const scope = { db, team, members: memory.members };
   const storedShifts = await loadStoredShifts(scope, dates, draft.resolutions);
-  const comparisons = reconcileSheet(sheet, storedShifts);
+  const comparisons = reconcileSheet(sheet, storedShifts, options);
 
   const review = {
     ...questions,

@@ -9,6 +9,7 @@ import { assertNotPublished, getReviewDraft, runImportTransaction } from "../acc
 import { draftSchema, type Draft } from "../draft";
 import { saveNameAliases, saveTerm } from "../memory/store";
 import { getImport } from "../queries";
+import { applyEarlierCorrections } from "../reading/earlier-corrections";
 
 function saveRow(draft: Draft, id: string, correction: RowValues) {
   const entry = draft.entries.find((entry) => entry.id === id);
@@ -25,8 +26,9 @@ function setRowDeleted(draft: Draft, id: string, isDeleted: boolean) {
   entry.isDeleted = isDeleted;
 }
 
-function moveDates(draft: Draft, firstDate: string) {
+async function moveDates({ db, team }: MemberTransaction, draft: Draft, firstDate: string) {
   const dayCount = countDaysBetween(draft.dates[0] ?? firstDate, firstDate);
+  if (dayCount === 0) return;
   draft.dates = draft.dates.map((date) => addDays(date, dayCount));
   for (const { reading, correction } of draft.entries) {
     for (const dated of [reading, correction, ...(reading?.uncertainty?.alternatives ?? [])]) {
@@ -35,6 +37,8 @@ function moveDates(draft: Draft, firstDate: string) {
   }
   const [issue] = draftSchema.safeParse(draft).error?.issues ?? [];
   if (issue) throw new ValidationError(issue.message);
+  // Earlier corrections are matched by date, so other ones apply after the move.
+  draft.entries = (await applyEarlierCorrections(db, team.id, draft)).entries;
 }
 
 function mapNames(
@@ -69,7 +73,7 @@ async function applyEdit(transaction: MemberTransaction, draft: Draft, edit: Rev
     case "setRowDeleted":
       return setRowDeleted(draft, edit.rowId, edit.isDeleted);
     case "moveDates":
-      return moveDates(draft, edit.firstDate);
+      return moveDates(transaction, draft, edit.firstDate);
     case "defineTerm":
       return saveTerm(transaction, edit.term);
     case "mapNames":

@@ -3,6 +3,7 @@ import type { NamedMember } from "@rotapin/core/names/match";
 import type { WallShift } from "@rotapin/core/schemas/imports";
 import type { Shift, ShiftChange, ShiftState } from "@rotapin/core/schemas/shifts";
 import { countDaysBetween } from "@rotapin/core/time/calendar";
+import type { Interval } from "@rotapin/core/time/intervals";
 import { getDaysInterval, toWallInterval } from "@rotapin/core/time/zones";
 import type { DatabaseClient } from "../../database/client";
 import { findShiftsByIds } from "../../shifts/queries";
@@ -22,13 +23,16 @@ interface ShiftOrigin {
   creationState: ShiftState | null;
   /** The member to whom the shift's printed name was linked. */
   linkedMemberId: string | null;
+  timeZoneChanges: { before: Interval; after: Interval }[];
+  partShiftIds: string[];
 }
 
 /** Covers the shifts that start on the given dates, or did according to an earlier sheet. */
 function findShiftOrigins({ db, team }: ReviewScope, firstDate: string, lastDate: string) {
+  // The covered part of an overnight shift can start on the day after `lastDate`.
   const range = getDaysInterval(
     firstDate,
-    countDaysBetween(firstDate, lastDate) + 1,
+    countDaysBetween(firstDate, lastDate) + 2,
     team.timezone,
   );
   return db.$queryRaw<ShiftOrigin[]>`
@@ -42,7 +46,15 @@ function findShiftOrigins({ db, team }: ReviewScope, firstDate: string, lastDate
       (
         SELECT after->>'assigneeId' FROM "ShiftChange"
         WHERE "shiftId" = candidate.id AND cause = 'nameLink' ORDER BY version DESC LIMIT 1
-      ) AS "linkedMemberId"
+      ) AS "linkedMemberId",
+      (
+        SELECT coalesce(jsonb_agg(jsonb_build_object('before', before, 'after', after)), '[]')
+        FROM "ShiftChange" WHERE "shiftId" = candidate.id AND cause = 'timeZoneChange'
+      ) AS "timeZoneChanges",
+      (
+        SELECT coalesce(jsonb_agg("partShiftId"), '[]')
+        FROM "SwapRequest" WHERE "shiftId" = candidate.id AND "partShiftId" IS NOT NULL
+      ) AS "partShiftIds"
     FROM (
       SELECT id FROM "Shift"
       WHERE "teamId" = ${team.id}::uuid AND "deletedAt" IS NULL
@@ -52,6 +64,18 @@ function findShiftOrigins({ db, team }: ReviewScope, firstDate: string, lastDate
       WHERE "teamId" = ${team.id}::uuid AND date BETWEEN ${firstDate} AND ${lastDate}
     ) candidate
     LEFT JOIN "ShiftChange" creation ON creation."shiftId" = candidate.id AND creation.version = 1`;
+}
+
+/** Offsets `state` as `changes` offset the shift, which preserves its wall-clock times. */
+function applyTimeZoneChanges(state: ShiftState, changes: ShiftOrigin["timeZoneChanges"]) {
+  function offsetInstant(field: keyof Interval) {
+    const offsetMs = changes.reduce(
+      (sum, { before, after }) => sum + Date.parse(after[field]) - Date.parse(before[field]),
+      0,
+    );
+    return new Date(Date.parse(state[field]) + offsetMs).toISOString();
+  }
+  return { ...state, start: offsetInstant("start"), end: offsetInstant("end") };
 }
 
 /** Loads the shifts that a sheet of the ascending `dates` may refer to, with their baselines. */
@@ -82,9 +106,11 @@ export async function loadStoredShifts(
   }
 
   function getBaseline(shift: Shift, origin: ShiftOrigin): WallShift | null {
-    const { sheetRecord, creationCause, creationState } = origin;
+    const { sheetRecord, creationCause, creationState, timeZoneChanges } = origin;
     if (sheetRecord?.isListed) return sheetRecord;
-    return creationCause === "cover" ? null : toWallShift(creationState ?? shift, shift);
+    if (creationCause === "cover") return null;
+    const state = creationState ? applyTimeZoneChanges(creationState, timeZoneChanges) : shift;
+    return toWallShift(state, shift);
   }
 
   return shifts.flatMap((shift) => {
@@ -103,6 +129,7 @@ export async function loadStoredShifts(
         memberId: getActiveId(baseline.memberId ?? origin.linkedMemberId),
       },
       isManual: origin.sheetRecord ? !origin.sheetRecord.isListed : origin.creationCause !== "copy",
+      partShiftIds: origin.partShiftIds,
       resolution: choice?.version === shift.version ? choice.resolution : null,
     };
   });
