@@ -11,6 +11,29 @@ import { runInEachTeam, runUserTransaction } from "./transaction";
 
 const FORMER_MEMBER_NAME = "Former member";
 
+/** Replaces the printed name that a shift carried until that name was matched to `userId`. */
+async function anonymizePrintedNames(db: DatabaseClient, userId: string) {
+  const replacement = JSON.stringify({ printedName: FORMER_MEMBER_NAME });
+  await db.$executeRaw`
+    WITH link AS (
+      SELECT change."shiftId", change.version, change.before ->> 'printedName' AS name
+      FROM "Membership" membership
+      JOIN "Shift" shift USING ("teamId")
+      JOIN "ShiftChange" change ON change."shiftId" = shift.id
+      WHERE membership."userId" = ${userId}::uuid AND change.after ->> 'assigneeId' = ${userId}
+        AND (change.cause = 'nameLink' OR lower(change.before ->> 'printedName') IN (
+          SELECT lower(name) FROM "ImportedShift"
+          WHERE "shiftId" = shift.id AND "memberId" = ${userId}::uuid
+        ))
+    )
+    UPDATE "ShiftChange" change SET
+      before = CASE WHEN before ->> 'printedName' = link.name
+        THEN before || ${replacement}::jsonb ELSE before END,
+      after = CASE WHEN after ->> 'printedName' = link.name
+        THEN after || ${replacement}::jsonb ELSE after END
+    FROM link WHERE change."shiftId" = link."shiftId" AND change.version <= link.version`;
+}
+
 async function anonymizeUser(db: DatabaseClient, userId: string, now: Date) {
   const { email, phoneNumber } = await db.user.findUniqueOrThrow({ where: { id: userId } });
   await db.verification.deleteMany({ where: { identifier: `sign-in-otp-${email}` } });
@@ -22,6 +45,7 @@ async function anonymizeUser(db: DatabaseClient, userId: string, now: Date) {
       SELECT teammate."userId" FROM "Membership" own JOIN "Membership" teammate USING ("teamId")
       WHERE own."userId" = ${userId}::uuid
     )`;
+  await anonymizePrintedNames(db, userId);
   await db.user.update({
     where: { id: userId },
     data: {
