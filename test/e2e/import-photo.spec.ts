@@ -14,9 +14,10 @@ function createSampleTeam(server) {
   return createTeam(server, { adminName, memberNames });
 }
 
+/** Null while the image is not laid out. */
 async function getPhotoScale(page) {
-  const { width } = await page.getByRole("dialog").getByRole("img").boundingBox();
-  return width / page.viewportSize().width;
+  const box = await page.getByRole("dialog").getByRole("img").boundingBox();
+  return box && box.width / page.viewportSize().width;
 }
 
 test("a clear photo is reviewed and published as a matching number of shifts", async ({

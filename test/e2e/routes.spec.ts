@@ -86,6 +86,16 @@ function listOverflowingText(page) {
   );
 }
 
+/** A media query's change event fires on the next frame, and React renders after that. */
+function waitForRender(page) {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() => requestIdleCallback(() => resolve(), { timeout: 2000 })),
+      ),
+  );
+}
+
 async function auditScreen(page, path, loadedText) {
   await test.step(path, async () => {
     await expect(getVisibleText(page, loadedText).first()).toBeVisible();
@@ -93,6 +103,7 @@ async function auditScreen(page, path, loadedText) {
     expect.soft(await listOverflowingText(page), `Overflow at ${path}`).toEqual([]);
     for (const colorScheme of ["light", "dark"]) {
       await page.emulateMedia({ colorScheme });
+      await waitForRender(page);
       expect.soft(await listAccessibilityViolations(page), `${path} in ${colorScheme}`).toEqual([]);
     }
   });
