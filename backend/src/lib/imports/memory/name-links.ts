@@ -1,7 +1,7 @@
 import { getNameKey } from "@rotapin/core/names/normalize";
 import type { UnlinkedName } from "@rotapin/core/schemas/import-memory";
 import type { UserContext } from "../../../context";
-import { groupBy } from "../../roster/interpret/collections";
+import { groupBy } from "@rotapin/core/collections";
 import { writeShifts } from "../../shifts/write";
 import type { MemberTransaction } from "../../teams/transaction";
 import { resolveNames } from "./name-matching";

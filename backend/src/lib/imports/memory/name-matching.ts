@@ -1,7 +1,7 @@
 import { matchNames, type NameMatch } from "@rotapin/core/names/match";
 import { getNameKey } from "@rotapin/core/names/normalize";
 import type { ImportName } from "@rotapin/core/schemas/imports";
-import { groupBy } from "../../roster/interpret/collections";
+import { groupBy } from "@rotapin/core/collections";
 import type { TeamMemory } from "./queries";
 
 type ResolvedName = Omit<ImportName, "rowCount">;

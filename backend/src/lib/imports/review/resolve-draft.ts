@@ -6,7 +6,7 @@ import type {
   SheetSource,
   UnknownTerm,
 } from "@rotapin/core/schemas/imports";
-import { groupBy } from "../../roster/interpret/collections";
+import { groupBy } from "@rotapin/core/collections";
 import { getCodeKey } from "../../roster/interpret/lexicon";
 import type { Draft, DraftEntry, Reading } from "../draft";
 import { resolveNames } from "../memory/name-matching";
