@@ -1,6 +1,7 @@
 import { MAX_IMAGE_PIXELS, MAX_UPLOAD_BYTES } from "@rotapin/core/limits";
 import { fileTypeFromBuffer } from "file-type";
 import sharp from "sharp";
+import { LockQueue } from "../database/lock-queue";
 import { ApiError } from "../errors";
 
 // A 12-megapixel photo keeps its full size, and so does a long, narrow screenshot.
@@ -8,6 +9,9 @@ const MAX_STORED_PIXELS = 16_000_000;
 const MAX_JPEG_EDGE_PIXELS = 65_500;
 // Full-resolution chroma keeps small coloured text legible.
 const JPEG_OPTIONS = { quality: 92, chromaSubsampling: "4:4:4" };
+
+// One photo at a time, so that simultaneous uploads leave the other cores to requests.
+const encodingQueue = new LockQueue();
 
 interface SanitizedPhoto {
   bytes: Uint8Array<ArrayBuffer>;
@@ -51,10 +55,9 @@ export async function sanitizePhoto(
   const scale = Math.sqrt(MAX_STORED_PIXELS / (width * height));
   const edgePixels = Math.min(maxEdgePixels, Math.floor(Math.max(width, height) * scale));
   image.resize(edgePixels, edgePixels, { fit: "inside", withoutEnlargement: true });
-  const { data, info } = await (
-    contentType === "image/png" ? image.png() : image.jpeg(JPEG_OPTIONS)
-  )
-    .toBuffer({ resolveWithObject: true })
-    .catch(rejectCorruptPhoto);
+  const encoder = contentType === "image/png" ? image.png() : image.jpeg(JPEG_OPTIONS);
+  const { data, info } = await encodingQueue.runExclusively("photo", () =>
+    encoder.toBuffer({ resolveWithObject: true }).catch(rejectCorruptPhoto),
+  );
   return { bytes: new Uint8Array(data), contentType, width: info.width, height: info.height };
 }
