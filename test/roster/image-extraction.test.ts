@@ -59,6 +59,16 @@ describe("extractImageDocument", () => {
     },
   );
 
+  it("has low confidence in text that is under 7 pixels high", async () => {
+    const scale = 6 / (960 * nameRegion.height);
+    const thumbnail = await sharp(bytes)
+      .resize(Math.round(1280 * scale))
+      .toBuffer();
+    const lines = listLines(await extractImageDocument(thumbnail, NO_HINTS));
+    expect(lines).not.toHaveLength(0);
+    expect(lines.filter(({ confidence }) => confidence >= 0.7)).toEqual([]);
+  });
+
   it("marks only the text that a pen stroke crosses out", async () => {
     const { left, top, width, height } = nameRegion;
     const stroke = `<svg width="1280" height="960"><path d="M${1280 * left - 4} ${960 * (top + height / 2)} h${1280 * width + 8}" stroke="#223" stroke-width="3"/></svg>`;

@@ -155,3 +155,12 @@ describe("insertDashes", () => {
     expect(decodeWithBars("16:_30-22")).toBe("16:30-22");
   });
 });
+
+describe("a bullet before the text", () => {
+  it("neither appears in the reading nor lowers its confidence", () => {
+    expect(decodeFrames(createFrames({ "●": 0.6, "": 0.4 }, "9-5"))).toMatchObject({
+      text: "9-5",
+      confidence: expect.closeTo(1),
+    });
+  });
+});

@@ -40,8 +40,8 @@ const FIXED_TIME_WORDS: TimeWords = new Map([
 
 const DIGITS = String.raw`\d{1,2}(?: ?[:;] ?|[.,'hu]| h )\d\d(?::\d\d(?:\.\d+)?)?(?!\d)|\d{1,2}[.,]\d(?![\d:-]\d*[:.]\d\d)|\d+`;
 const SUFFIX = String.raw`(?: ?(?:[ap]\.? ?m\.?|noon|midnight|mn|uhr|uur|hrs?|hs|h)|[apnu])(?!\p{L})|[ap]m?(?=to ?\d)|h(?=[aà]\d)`;
-// Dates, phone numbers and amounts are matched so that their digits are not read as times.
-const NON_TIME = String.raw`\d+(?:-\d+){4}|\w+_\d+_\w+|\d{4}-\d\d-\d\dT?|\d{1,4}/\d{1,2}/\d{2,4}|\d{1,2}[.-]\d{1,2}[.-]20\d\d(?!\d)|\d\d\.\d\d\.\d\d(?![\d.])|\(?\d{3}[-). ]+\d{3}[-. ]\d{4}|[1-9]\d\d-0\d{3}|[$€£#] ?[\d.,]+|[\d.,]+ ?[%€]`;
+// UUIDs, dates, phone numbers and amounts are matched so that their digits are not read as times.
+const NON_TIME = String.raw`[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}|\d+(?:-\d+){4}|\w+_\d+_\w+|\d{4}-\d\d-\d\dT?|\d{1,4}/\d{1,2}/\d{2,4}|\d{1,2}[.-]\d{1,2}[.-]20\d\d(?!\d)|\d\d\.\d\d\.\d\d(?![\d.])|\(?\d{3}[-). ]+\d{3}[-. ]\d{4}|[1-9]\d\d-0\d{3}|[$€£#] ?[\d.,]+|[\d.,]+ ?[%€]`;
 const ATOM_PATTERN = new RegExp(`(${NON_TIME})|(${DIGITS})(${SUFFIX})?|\\p{L}+|\\?+`, "giu");
 const CONNECTOR_PATTERN =
   /^[\s.]*(?:-+>?|[~>→_]|to|till?|until|thru|bis|[aà]|[aà]s|a las|alle|au|hasta|tot|do|до)[\s.]*$/iu;

@@ -46,6 +46,7 @@ export const MEAL = new WordSet(lists.MEAL_WORDS);
 export const UNASSIGNED = new WordSet(lists.UNASSIGNED_WORDS);
 export const ROSTER = new WordSet(lists.ROSTER_WORDS);
 export const NON_ROSTER = new WordSet(lists.NON_ROSTER_WORDS);
+export const COMMAND = new WordSet(lists.COMMAND_WORDS);
 /** Roles, departments and names of shifts. */
 export const ROLE = new WordSet(
   lists.ROLE_WORDS,
@@ -108,6 +109,12 @@ export function isLeave(words: string[]): boolean {
 
 export function findDayPart(text: string): DayPart | null {
   const words = splitWords(text);
+  // "Open/close" names both ends of the day.
+  if (
+    words.some((word) => word.startsWith("open")) &&
+    words.some((word) => word.startsWith("clos"))
+  )
+    return null;
   const matches = DAY_PARTS.filter(([, set]) => set.occursIn(words));
   return matches.length === 1 ? (matches[0]?.[0] ?? null) : null;
 }

@@ -33,8 +33,8 @@ export const EVENING_WORDS = `
   laat popoludnie kvall aften ilta вечер`;
 
 export const NIGHT_WORDS = `
-  night nights overnight graveyard nacht nachtdienst nachtschicht noche nuit notte noite noc nocna
-  natt ночь`;
+  night nights overnight ovn graveyard nacht nachtdienst nachtschicht noche nuit notte noite noc
+  nocna natt ночь`;
 
 export const ROLE_WORDS = `
   manager managers management mgr mod assistant asst deputy supervisor supervisors lead leader
@@ -107,6 +107,13 @@ export const IGNORED_FIELD_WORDS = `
   birth dob hire hired opening_hours opening_times store_hours business_hours trading_hours
   open_hours legend key telefon telefono saldo soll ist uberstunden offnungszeiten unterschrift
   legende leyenda firma podpis swap offer`;
+
+/** The first words of buttons and links in screenshots. */
+export const COMMAND_WORDS = `
+  add edit delete remove save cancel publish approve decline accept confirm request export import
+  download upload print share search filter view show hide select create copy refresh logout log_out
+  sign_out clock_in clock_out bearbeiten speichern loschen drucken editar guardar eliminar agregar
+  anadir ajouter modifier supprimer enregistrer aggiungi modifica toevoegen opslaan`;
 
 export const ROSTER_WORDS = `
   rota roster shift shifts staff crew employee employees work_schedule my_schedule your_schedule

@@ -12,6 +12,7 @@ import {
 } from "../table/geometry";
 import { getFraction, getMedian, getQuantile } from "../table/statistics";
 import { findColumnPencil, findRowPencil, linkRowNeighbors } from "./alignment";
+import { hasDrawnFrames } from "./drawn-frames";
 import { isReliableEdge, TEXT_DEVIATION, traceEdgeGuides } from "./guides";
 import { fitDisplacement } from "./mesh";
 import {
@@ -170,7 +171,10 @@ export async function rectifySheet(source: GrayImage, survey: TextSurvey): Promi
     padRectangle(getBounds(getEndpoints(lines)), TRACING_MARGIN.x, TRACING_MARGIN.y),
     getBounds(corners),
   );
-  const edges = await traceEdgeGuides(source, deskew.toImage, tracingArea, lines);
+  const tracedEdges = await traceEdgeGuides(source, deskew.toImage, tracingArea, lines);
+  const edges = hasDrawnFrames(tracedEdges.horizontal, lines, deskew.toImage)
+    ? { horizontal: [], vertical: [] }
+    : tracedEdges;
   const { toSheet, toImage } = fitSheetTransform(edges, lines);
 
   // Rules extend the area to cells whose text the survey missed.

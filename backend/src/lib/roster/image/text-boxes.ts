@@ -9,11 +9,15 @@ import {
   mergeIntervals,
 } from "../table/geometry";
 import { TEXT_HEIGHT, type TextBox } from "../table/layout";
+import { getMedian } from "../table/statistics";
 import { getWordGaps, insertDashes, insertSpaces } from "./omissions";
 import { decodePasses, recognizeSegments, type SegmentPasses, type SheetPixels } from "./passes";
 import type { Segment } from "./segments";
 
 const TRUNCATED_CONFIDENCE = 0.5;
+/** In pixels of the picture. On smaller text, the recognizer misreads digits with high confidence. */
+const MIN_RELIABLE_TEXT_HEIGHT = 7.5;
+const SMALL_TEXT_CONFIDENCE = 0.65;
 
 interface RecognizedSegment extends SegmentPasses {
   maxConfidence: number;
@@ -62,6 +66,12 @@ function touchesFrame(segment: Segment, { source, view }: SheetPixels): boolean 
   );
 }
 
+function getSourceHeight({ left, top, bottom }: Segment, { view }: SheetPixels): number {
+  const from = view.toSource({ x: left, y: top });
+  const to = view.toSource({ x: left, y: bottom });
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
 /** Specks and icons: marks that do not read as text and that the detector did not take for text. */
 function isNoise(box: TextBox, segment: Segment): boolean {
   const hasContent = /[\p{L}\d?/-]/u.test(box.text);
@@ -83,6 +93,12 @@ export async function readSegments(
   segments: Segment[],
   lexicon: Lexicon,
 ): Promise<TextBox[]> {
+  const textHeight = getMedian(
+    segments
+      .filter(({ isDetected }) => isDetected)
+      .map((segment) => getSourceHeight(segment, pixels)),
+  );
+  const sheetConfidence = textHeight < MIN_RELIABLE_TEXT_HEIGHT ? SMALL_TEXT_CONFIDENCE : 1;
   return (await recognizeSegments(pixels, segments, lexicon)).flatMap(({ segment, passes }) => {
     const box = createTextBox(
       {
@@ -90,7 +106,7 @@ export async function readSegments(
         passes: passes.map((pass) =>
           insertSpaces(insertDashes(pass, segment, pixels.view.image), segment),
         ),
-        maxConfidence: touchesFrame(segment, pixels) ? TRUNCATED_CONFIDENCE : 1,
+        maxConfidence: touchesFrame(segment, pixels) ? TRUNCATED_CONFIDENCE : sheetConfidence,
       },
       lexicon,
     );

@@ -4,6 +4,7 @@ import { isPrintStamp } from "../grammar/periods";
 import { type Clock, type PrintedRange, scanTimes, type TimeToken } from "../grammar/times";
 import {
   BREAK,
+  COMMAND,
   DAY_OFF,
   isLeave,
   MEAL,
@@ -139,8 +140,9 @@ function classifyPiece(text: string, lexicon: Lexicon): Token {
   const isProse =
     countWhere(text.split(" "), (word) => /^\p{Ll}{3}/u.test(word)) >=
     (/^\p{Lu}/u.test(text) && words.length < 4 ? 2 : 3);
+  const isCommand = [1, 2].some((count) => COMMAND.equals(words.slice(0, count)));
   const isName =
-    (isMember || !namesWeekday(words)) &&
+    (isMember || !(namesWeekday(words) || isCommand)) &&
     NAME_PATTERN.test(text) &&
     words.length <= 5 &&
     !isHeading &&

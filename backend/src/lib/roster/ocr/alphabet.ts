@@ -1,7 +1,7 @@
 /** The recognizer's output classes that can occur in Latin text.  */
 export type Alphabet = { classIndex: number; character: string }[];
 
-const LATIN_CHARACTER = /^[\p{Script=Latin}\d !"#%&'()*+,\-./:;<=>?@[\]|]$/u;
+const LATIN_CHARACTER = /^[\p{Script=Latin}\d !"#%&'()*+,\-./:;<=>?@[\]|●]$/u;
 
 /** The model was trained mostly on Chinese, so it often outputs these for Latin glyphs. */
 const HOMOGLYPHS: Record<string, string> = {

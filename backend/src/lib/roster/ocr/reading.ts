@@ -22,11 +22,13 @@ function resolveBars({ text, probability }: Hypothesis): Hypothesis[] {
 }
 
 /**
- * Normalizes spacing, removes the punctuation that specks add around a short code, and settles
- * lookalikes by their context: "0", "I" and "l" in a word, and "b" and "q" in a handwritten number.
+ * Normalizes spacing, removes a leading bullet and the punctuation that specks add around a short
+ * code, and settles lookalikes by their context: "0", "I" and "l" in a word, and "b" and "q" in a
+ * handwritten number.
  */
 function cleanText(text: string): string {
   return text
+    .replace(/^[●.]*●[.\s]*(?=[\p{L}\d])/u, "")
     .replace(/\s+|(?<=[,;])(?=\p{L})/gu, " ")
     .replace(/^[\s.,:;'"]*(\p{Lu}[\d.]?)[\s.,:;'"]*$/u, "$1")
     .replace(/^0(?=\p{Ll}{3})/u, "O")

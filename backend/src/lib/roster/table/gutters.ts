@@ -124,17 +124,21 @@ export function addClearGutters(boxes: TextBox[], known: Separator[]): Separator
   return [...known, ...gutters].sort(comparePositions);
 }
 
+function selectWideBands(bands: TextBox[][]): TextBox[][] {
+  const typicalWidth = getMedian(bands.map(getUnion).map(getWidth));
+  return bands.filter((band) => getWidth(getUnion(band)) > 1.7 * typicalWidth);
+}
+
 /** Adds the boundaries that have no rule to the `ruled` columns. `rows` holds the boxes of each row. */
 export function addUnruledColumns(rows: TextBox[][], ruled: Separator[]): Separator[] {
   const boxes = rows.flat();
   const bands = groupByBand(boxes, ruled, getCenterX).filter((band) => band.length > 0);
-  const typicalWidth = getMedian(bands.map(getUnion).map(getWidth));
+  const wideBands = selectWideBands(bands);
   // Apps draw each person's initials in an avatar beside the name.
   const hasAvatars = (band: TextBox[]) =>
     getFraction(band, ({ text }) => /^\W?\p{Lu}{2}\W?$/u.test(text)) > 0.2;
   const divisibleBands = bands.filter(
-    (band, index) =>
-      getWidth(getUnion(band)) > 1.7 * typicalWidth || (index === 0 && hasAvatars(band)),
+    (band, index) => wideBands.includes(band) || (index === 0 && hasAvatars(band)),
   );
   // Gaps inside multi-line cells, as between a name and a time in a calendar, are not columns.
   const lineGroups = rows.map(groupTextRows).filter((lines) => lines.length > 0);
@@ -143,4 +147,31 @@ export function addUnruledColumns(rows: TextBox[][], ruled: Separator[]): Separa
     divisibleBands.flat(),
     addGutters(singleLines, ruled, Math.max(3, 0.4 * lineGroups.length)),
   );
+}
+
+/** The wide gap that most of `rows` have within `band`, even if a banner above them crosses it. */
+function findSharedGutter(rows: TextBox[][], band: Set<TextBox>): Separator | null {
+  const cells = rows
+    .map((row) => row.filter((box) => band.has(box)))
+    .filter((cell) => cell.length > 0);
+  const gaps = cells.flatMap((cell) =>
+    getGaps(mergeIntervals(cell.map(getXRange), 2 * TEXT_HEIGHT)),
+  );
+  const countGaps = (x: number) => gaps.filter((gap) => gap.start < x && x < gap.end).length;
+  const position = maxBy(
+    gaps.map((gap) => gap.end - TEXT_HEIGHT),
+    countGaps,
+  );
+  return position !== undefined && countGaps(position) >= Math.max(4, 0.5 * cells.length)
+    ? { position, rules: [] }
+    : null;
+}
+
+/** Divides each unusually wide column at the gap that its `rows` share, as between names and times. */
+export function addSharedGutters(rows: TextBox[][], known: Separator[]): Separator[] {
+  const bands = groupByBand(rows.flat(), known, getCenterX).filter((band) => band.length > 0);
+  const gutters = selectWideBands(bands).flatMap(
+    (band) => findSharedGutter(rows, new Set(band)) ?? [],
+  );
+  return [...known, ...gutters].sort(comparePositions);
 }

@@ -18,7 +18,7 @@ import {
   type Rectangle,
 } from "./geometry";
 import { findRuledBlocks, type Block } from "./grids";
-import { addUnruledColumns } from "./gutters";
+import { addSharedGutters, addUnruledColumns } from "./gutters";
 import { TEXT_HEIGHT, type Layout, type Rules, type TextBox } from "./layout";
 import { findRowSeparators } from "./rows";
 import { dropEmptyMargins, groupByBand, type Separator } from "./separators";
@@ -79,12 +79,10 @@ function createAxis(separators: Separator[], centers: number[], text: Interval):
 
 function createTable(block: Block, rules: Rules, getRegion: RegionLocator): Table {
   const rows = findRowSeparators(block.boxes, block.columns, rules.horizontal, block.isRuled);
+  const rowBoxes = groupByBand(block.boxes, rows, getCenterY);
   const columns = block.isRuled
-    ? addUnruledColumns(
-        groupByBand(block.boxes, rows, getCenterY),
-        dropEmptyMargins(block.columns, block.boxes.map(getCenterX)),
-      )
-    : block.columns;
+    ? addUnruledColumns(rowBoxes, dropEmptyMargins(block.columns, block.boxes.map(getCenterX)))
+    : addSharedGutters(rowBoxes, block.columns);
   const boxes = splitAcrossColumns(block.boxes, columns);
   const text = padRectangle(getUnion(boxes), TEXT_HEIGHT / 4);
   const axes = {

@@ -1,3 +1,4 @@
+import { countWhere } from "../collections";
 import { isDefiniteTime } from "../fragments";
 import { isRecognized } from "../grid";
 import type { Entry, ShiftDraft } from "./draft";
@@ -37,7 +38,17 @@ export function findConflict(rangeEntry: RangeEntry, neighbors: Entry[]): ShiftD
     PUBLIC_HOLIDAY_PATTERN.test(other.text) ||
     qualifiesRange(other, rangeEntry) ||
     touchesRange(other, rangeEntry);
-  return spansDayParts || others.some(castsDoubt) ? "unclearTime" : null;
+  // One "Off" beside a start and an end may cancel them; two are the other half of a split shift.
+  const isMarkedOff =
+    parts.length > 1 &&
+    countWhere(
+      neighbors,
+      ({ kind, text, cell }) =>
+        kind === "dayOff" &&
+        /^off$/i.test(text) &&
+        parts.every((part) => part.cell.row === cell.row),
+    ) === 1;
+  return spansDayParts || isMarkedOff || others.some(castsDoubt) ? "unclearTime" : null;
 }
 
 /** True if `other` is a further column of the record that holds a start and an end. */

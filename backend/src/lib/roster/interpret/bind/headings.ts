@@ -41,7 +41,8 @@ function readHeading(cells: Cell[], fieldCells: Cell[], classifier: Classifier):
   const isAbsence = ({ kind, text }: Fragment) =>
     kind === "leave" || (kind === "dayOff" && /\p{L}{2}/u.test(text));
   const words = fragments.filter((fragment) => !isTimed(fragment));
-  const dayPart = findDayPart(words.map(({ text }) => text).join(" "));
+  // "Day notes" is not the heading of a day shift.
+  const dayPart = field === "notes" ? null : findDayPart(words.map(({ text }) => text).join(" "));
   return {
     field:
       fieldCells.flatMap(classifier.readCell).some(isAbsence) && field !== "end"

@@ -7,6 +7,7 @@ import { isLeaveRange } from "./conflicts";
 import type { BoundBlock, Entry, PrintedName, UnreadDraft } from "./draft";
 import { type Item, type Pair, pairItems } from "./pairing";
 import { assembleRanges, pairTimes, preferPrintedRanges, type RangeEntry } from "./ranges";
+import { realignPairs } from "./realignment";
 import { createDraft, isShiftContent } from "./shift-details";
 
 // More entries than this in one row of one day are not one record; the limit keeps the cost linear.
@@ -185,7 +186,7 @@ export function bindNamedCells(
       : bodyItems.filter(({ rangeEntry }) => rangeEntry);
   const items = usesTitleName ? titledItems : bodyItems;
 
-  const { pairs, unpaired: unpairedItems } = pairItems(items, block);
+  const { pairs, unpaired: unpairedItems } = realignPairs(pairItems(items, block), items, block);
   // Where each time heads a row of names, a time without names is an empty band and not a shift.
   const rowPairs = pairs.filter(
     ({ name, rangeEntry }) =>

@@ -1,4 +1,5 @@
 import { groupBy } from "@rotapin/core/collections";
+import { parseLeadingDate } from "../../grammar/dates";
 import { parsePeriod } from "../../grammar/periods";
 import { getMedian, getShare, listGroups, listPairs } from "../collections";
 import { type Classifier, isDefiniteTime } from "../fragments";
@@ -89,9 +90,15 @@ function createBlocks(
   const fieldColumns = new Set(
     cornerCells.filter(({ text }) => classifier.findField(text)).map(({ column }) => column),
   );
+  const hasDateLine = (cell: Cell) =>
+    cell.lines.some(({ text }) => parseLeadingDate(text.slice(0, 40))?.readings[0]?.month);
   const isUnreadDay = (column: number) =>
     !fieldColumns.has(column) &&
-    heading.some(({ lines }) => lines.some(isRecognized)) &&
+    heading.some(
+      (cell) =>
+        cell.lines.some(isRecognized) ||
+        (cell.column === column && cell.lines.length > 1 && hasDateLine(cell)),
+    ) &&
     [column, days[0]?.start ?? 0].every(
       (index) => getKindShare(index, width > 1 ? "time" : "range") >= 0.25,
     );

@@ -35,11 +35,10 @@ function isHeaderRow({ cells, hasOwnLabel }: Row, classifier: Classifier): boole
   if (!fragments.some(isDefiniteTime))
     return fieldCount >= Math.max(2, cells.length * (hasOwnLabel ? 0.8 : 0.3));
   const bandCount = countWhere(cells, (cell) => classifier.readCell(cell).some(isDefiniteTime));
+  const cornerField = classifier.findField(cells[0]?.text ?? "");
+  // After "Start", "End" or "Break", the times are values and not bands.
   return (
-    !hasOwnLabel &&
-    bandCount >= 2 &&
-    classifier.findField(cells[0]?.text ?? "") !== null &&
-    !/start|end/.test(classifier.findField(cells[0]?.text ?? "") ?? "")
+    !hasOwnLabel && bandCount >= 2 && cornerField !== null && !/start|end|ignored/.test(cornerField)
   );
 }
 

@@ -54,7 +54,7 @@ function getDurationCost(minutes: number): number {
 function getDayPartCost(dayPart: DayPart, startHour: number): number {
   if (dayPart === "morning") return startHour >= 15 ? 5 : 0;
   // A late shift can start before noon.
-  return startHour >= 1 && startHour < (dayPart === "night" ? 12 : 10) ? 6 : 0;
+  return startHour >= 1 && startHour < (dayPart === "night" ? 13 : 10) ? 6 : 0;
 }
 
 function listReadings(
