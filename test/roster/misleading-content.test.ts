@@ -53,6 +53,26 @@ describe("text that resembles a part of a shift", () => {
     ]);
   });
 
+  it.each(["Monday⏎Monday, March 8, 2027", "Monday Monday, March 8, 2027", "Monday, March 8,2027"])(
+    "reads the heading %s as one day",
+    (heading) => {
+      const table = `${heading}\nAnna Berg|9:00 am|5:00 pm\nTuesday, March 9, 2027\nBen Cole|9:00 am|5:00 pm`;
+      expect(readPhotoTable(table)).toMatchObject({
+        dates: ["2027-03-08", "2027-03-09"],
+        rows: [{ date: "2027-03-08" }, { date: "2027-03-09" }],
+      });
+    },
+  );
+
+  it("pairs the times under End with those under an illegible heading", () => {
+    const table =
+      "Name|Date|Cl i Ctrt|Shift End\nAnna|8 Mar 2027|9:00 am|5:00 pm\nBen|9 Mar 2027|1:00 pm|9:00 pm";
+    expect(formatRows(readPhotoTable(table))).toEqual([
+      "Anna 03-08 09:00-17:00",
+      "Ben 03-09 13:00-21:00",
+    ]);
+  });
+
   it("does not take a button for a person", () => {
     const table = "Mon 8 Mar|09:00-17:00|View Details\nTue 9 Mar|10:00-18:00|Add Expense";
     expect(formatRows(readPhotoTable(table))).toEqual(["03-08 09:00-17:00", "03-09 10:00-18:00"]);

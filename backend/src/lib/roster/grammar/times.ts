@@ -216,6 +216,7 @@ const toDigits = (text: string) =>
 export function repairDigits(text: string): string {
   return text
     .replace(/(?<=[\dm] ?)t0(?= ?\d)/g, "to")
+    .replace(/(?<=\p{L} \d\d?),(?=20\d\d$)/gu, ", ")
     .replace(/(\d[:.]\d) (?=\d(?!\d))/g, "$1")
     .replace(/(?<=^\d\d?) (?=[03]0 ?-)|(?<=- ?\d\d?) (?=[03]0$)/g, ":")
     .replace(/(?<=^|\d\d|[^\d:.])0(?=[ck]t|ut|ff)/gi, "O")

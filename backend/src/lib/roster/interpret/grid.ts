@@ -1,6 +1,6 @@
 import { addDays } from "@rotapin/core/time/calendar";
 import { toWallTime } from "@rotapin/core/time/zones";
-import { findMonths } from "../grammar/calendar-names";
+import { findMonths, findWeekdays } from "../grammar/calendar-names";
 import type { TableCell, TextLine } from "../sheet";
 import type { RosterContext } from "../types";
 
@@ -60,6 +60,15 @@ function localizeInstant(text: string, timezone: string): string {
   });
 }
 
+/** Reports can print a weekday before a date that includes it: "Monday Monday, March 8". */
+function removeRepeatedWeekday(lines: TextLine[]): TextLine[] {
+  const [first, second] = lines;
+  const [, weekday] = /^(\p{L}{6,12}) \1,/u.exec(`${first?.text} ${second?.text}`) ?? [];
+  if (!first || !weekday || !findWeekdays(weekday)) return lines;
+  const text = first.text.slice(weekday.length + 1);
+  return text ? [{ ...first, text, alternatives: [] }, ...lines.slice(1)] : lines.slice(1);
+}
+
 /** Normalizes each line, and joins a time range that wraps onto the next line. */
 function normalizeLines(sourceLines: TextLine[], timezone: string): TextLine[] {
   const lines: TextLine[] = [];
@@ -79,7 +88,7 @@ function normalizeLines(sourceLines: TextLine[], timezone: string): TextLine[] {
       lines.push(line);
     }
   }
-  return lines;
+  return removeRepeatedWeekday(lines);
 }
 
 /** Removes the dashes and stray characters that OCR finds in dirt beside a cell's real text. */

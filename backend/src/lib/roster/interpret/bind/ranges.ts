@@ -129,19 +129,21 @@ function pairByPosition(entries: Entry[], block: Block, spansCells: boolean): [T
  * start and an end in different cells without headings. `unusedTimes` are in no range.
  */
 export function assembleRanges(entries: Entry[], block: Block, spansCells: boolean) {
-  const hasFields = entries.some(
-    ({ heading }) => heading.field === "start" || heading.field === "end",
-  );
+  // An "End" heading alone, as when "Start" is illegible, leaves the times to be paired by position.
+  const hasStartField = entries.some(({ heading }) => heading.field === "start");
   const isUnlabeled = ({ heading: { field } }: Entry) =>
     field === null || field === "time" || field === "date";
-  const fieldPairs = hasFields ? pairByField(entries) : [];
+  const fieldPairs = hasStartField ? pairByField(entries) : [];
   const pairs = fieldPairs.some(([, end]) => end)
     ? fieldPairs
     : [
         ...pairByPosition(
-          entries.filter((entry) => isUnlabeled(entry) || entry.heading.field === "start"),
+          entries.filter(
+            (entry) =>
+              isUnlabeled(entry) || entry.heading.field === (hasStartField ? "start" : "end"),
+          ),
           block,
-          spansCells && !hasFields,
+          spansCells && !hasStartField,
         ),
       ];
   if (pairs.length === 0) pairs.push(...fieldPairs);
