@@ -7,7 +7,7 @@ const sana = { assigneeId: "sana", assigneeName: "Sana" };
 
 const buildEdit = (fields) => ({ kind: "edited", after: { ...before, ...fields } });
 const buildReassignment = (fields, cause = "manual") => ({
-  ...edit(fields),
+  ...buildEdit(fields),
   kind: "reassigned",
   cause,
 });
@@ -32,11 +32,11 @@ test.each([
   ["Theo took this shift", buildReassignment(theo)],
   [
     "Sana took this shift as cover, approved by Theo",
-    { ...reassign(sana, "cover"), isApproval: true },
+    { ...buildReassignment(sana, "cover"), isApproval: true },
   ],
   [
     "Theo got this shift in a swap, approved by Theo",
-    { ...reassign(theo, "swap"), isApproval: true },
+    { ...buildReassignment(theo, "swap"), isApproval: true },
   ],
   ["Theo got this shift in a swap, confirmed by Theo", buildReassignment(theo, "swap")],
 ])("describes a change as: %s", (expected, overrides) => {
