@@ -1,7 +1,5 @@
 import { groupBy } from "@rotapin/core/collections";
 
-export { groupBy };
-
 /** The groups of `groupBy`, in order of first appearance. */
 export function listGroups<Item>(items: Iterable<Item>, getKey: (item: Item) => unknown): Item[][] {
   return [...groupBy(items, getKey).values()];
