@@ -36,6 +36,14 @@ describe("a CSV file", () => {
     ]);
   });
 
+  it.each(["utf-8", "utf-16", "windows-1252"])(
+    "keeps the accents of one name in %s",
+    async (encoding) => {
+      const content = iconv.encode("Name,Date,Shift\nŠárka O’Neill,8 March,9–5", encoding);
+      expect(formatRows(await readFile(content))).toEqual(["Šárka O’Neill 03-08 09:00-17:00"]);
+    },
+  );
+
   it("with an unclosed quotation mark is refused with its row", async () => {
     await expect(readFile(CSV.replace("Ben", '"Ben'))).rejects.toThrow(
       "Row 3 has a quotation mark",

@@ -1,4 +1,3 @@
-import { extractCsvDocument } from "./files/csv";
 import { detectRosterFileType } from "./files/file-type";
 import { interpretDocument } from "./interpret";
 import { readOwnExport } from "./interpret/own-export";
@@ -19,7 +18,7 @@ async function extractDocument(
     case "xlsx":
       return (await import("./files/xlsx")).extractXlsxDocument(bytes);
     case "csv":
-      return extractCsvDocument(bytes);
+      return (await import("./files/csv")).extractCsvDocument(bytes);
   }
 }
 

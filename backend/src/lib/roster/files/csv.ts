@@ -1,14 +1,15 @@
+import "./text-decoder-polyfill";
+import { ensureString } from "ensure-string";
 import Papa from "papaparse";
 import { RosterFileError } from "../errors";
 import type { ExtractedDocument } from "../sheet";
 import { createCellCounter, createSheet, type SpreadsheetCell } from "./cells";
-import { decodeText } from "./text";
 
 // The comma is last because it also occurs in names and decimals of files with other delimiters.
 const DELIMITERS = ["\t", ";", "|", ","];
 
 export function extractCsvDocument(bytes: Uint8Array): ExtractedDocument {
-  const content = decodeText(bytes).replace(/\r\n?/g, "\n");
+  const content = ensureString(bytes).replace(/\r\n?/g, "\n");
   // Empty rows would distort the choice of delimiter, but they count in cell references.
   const { delimiter } = Papa.parse(content, {
     delimitersToGuess: DELIMITERS,

@@ -1,6 +1,6 @@
+import { ensureString } from "ensure-string";
 import { fileTypeFromBuffer } from "file-type";
 import { RosterFileError } from "../errors";
-import { decodeText } from "./text";
 
 export type RosterFileType = "jpeg" | "png" | "pdf" | "xlsx" | "csv";
 
@@ -30,7 +30,7 @@ export async function detectRosterFileType(bytes: Uint8Array): Promise<RosterFil
   const fileType = FILE_TYPES_BY_EXTENSION[extension];
   if (fileType) return fileType;
   // Text has no signature, and its first letters can equal one, such as "BM" for a bitmap.
-  const sample = decodeText(bytes.subarray(0, TEXT_SAMPLE_BYTES));
+  const sample = ensureString(bytes.subarray(0, TEXT_SAMPLE_BYTES));
   if (!BINARY_OR_MARKUP_PATTERN.test(sample)) return "csv";
   throw new RosterFileError(
     "UNSUPPORTED_FILE",
