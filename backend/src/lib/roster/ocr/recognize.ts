@@ -12,20 +12,20 @@ const MIN_CHARACTER_PROBABILITY = 0.003;
 const FOREIGN_TRANSFER = 0.7;
 
 /**
- * Restricts a frame to the Latin alphabet. Handwriting often resembles Chinese characters to the
- * model, so most of their probability passes to the Latin characters in proportion to their own.
+ * `probabilities` lists the blank and then `alphabet`. Handwriting often resembles Chinese characters
+ * to the model, so most of the remainder passes to the Latin characters in proportion to their own.
  */
 function readFrame(probabilities: Float32Array, alphabet: Alphabet): Frame {
   const blank = probabilities[0]!;
   let latinTotal = Number.MIN_VALUE;
-  for (const { classIndex } of alphabet) latinTotal += probabilities[classIndex]!;
+  for (let index = 1; index <= alphabet.length; index++) latinTotal += probabilities[index]!;
   const total = latinTotal + FOREIGN_TRANSFER * Math.max(0, 1 - blank - latinTotal);
   const frame: Frame = new Map([["", Math.max(blank, Number.EPSILON)]]);
-  for (const { classIndex, character } of alphabet) {
-    const probability = (probabilities[classIndex]! / latinTotal) * total;
+  alphabet.forEach(({ character }, index) => {
+    const probability = (probabilities[index + 1]! / latinTotal) * total;
     if (probability >= MIN_CHARACTER_PROBABILITY)
       frame.set(character, (frame.get(character) ?? 0) + probability);
-  }
+  });
   return frame;
 }
 
