@@ -6,13 +6,10 @@ import { Prisma } from "../../generated/prisma/client";
 import { queryPrepared, type DatabaseClient } from "../database/client";
 import { ForbiddenError, NotFoundError, ValidationError } from "../errors";
 import { requireMember } from "../teams/access";
+import { SHIFT_JSON } from "./shift-json";
 
 const ROLE_LABEL_LOOKBACK_DAYS = 90;
 const MAX_ROLE_LABEL_COUNT = 50;
-
-const INSTANT_COLUMNS = ["start", "end", "changedAt", "deletedAt", "updatedAt"]
-  .map((name) => `to_char(shift."${name}", 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "${name}"`)
-  .join(", ");
 
 export class TooManyShiftsError extends ValidationError {
   constructor(maxCount: number) {
@@ -30,10 +27,10 @@ interface ShiftsRow {
 function buildShiftsQuery(condition: Prisma.Sql, maxCount?: number): Prisma.Sql {
   const limit = Prisma.raw(maxCount === undefined ? "NULL" : String(maxCount + 1));
   return Prisma.sql`
-    SELECT CASE WHEN count(*) = ${limit} THEN NULL ELSE coalesce(json_agg(record), '[]')::text END AS json
+    SELECT CASE WHEN count(*) = ${limit} THEN NULL
+      ELSE concat('[', string_agg("shiftJson", ','), ']') END AS json
     FROM (
-      SELECT shift.id, "teamId", "assigneeId", assignee.name AS "assigneeName", "roleLabel", notes,
-        "printedName", source, "importJobId", version, ${Prisma.raw(INSTANT_COLUMNS)}
+      SELECT ${SHIFT_JSON} AS "shiftJson"
       FROM "Shift" shift LEFT JOIN "User" assignee ON assignee.id = "assigneeId"
       WHERE ${condition}
       ORDER BY shift.start, shift."end", shift.id LIMIT ${limit}
