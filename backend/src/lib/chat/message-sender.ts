@@ -6,7 +6,7 @@ import { buildNewMessage, checkSendRow, type MessageInput, type SendResult } fro
 import { buildSendStatement, type NewMessage, type SendRow } from "./send-statement";
 
 /** While several sockets are sending, this pause lets the next batch grow. */
-const BUSY_PAUSE_MS = 20;
+const BUSY_PAUSE_MS = 50;
 
 export type MessageSender = (authorId: string, input: MessageInput) => Promise<SendResult>;
 
