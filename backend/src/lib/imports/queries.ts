@@ -6,10 +6,11 @@ import {
 import type { UserContext } from "../../context";
 import type { DatabaseClient } from "../database/client";
 import { assertAdmin, requireMember } from "../teams/access";
-import { getImportRecord, requireImportAdmin, type ImportRecord } from "./access";
+import { getImportRecord, type ImportRecord } from "./access";
 import { draftSchema, type Draft } from "./draft";
+import { IMPORT_TIMEOUT_MS } from "./limits";
 import { loadTeamMemory } from "./memory/queries";
-import { failOverdueImports } from "./reading/queue";
+import { failOverdueImports, UNREAD_STATUSES } from "./reading/queue";
 import { buildReview } from "./review/build-review";
 import { resolveDraft } from "./review/resolve-draft";
 
@@ -25,18 +26,33 @@ async function loadRows(db: DatabaseClient, { teamId, status }: ImportRecord, dr
   return { rows, review: null };
 }
 
+/** The time limit holds for a polling client even if no job runner is working. */
+async function applyTimeout(context: UserContext, record: ImportRecord): Promise<ImportRecord> {
+  const ageMs = context.clock.now().getTime() - record.createdAt.getTime();
+  if (!UNREAD_STATUSES.includes(record.status) || ageMs < IMPORT_TIMEOUT_MS) return record;
+  await failOverdueImports(context);
+  return getImportRecord(context.db, record.id);
+}
+
+function listPageSizes(db: DatabaseClient, jobId: string) {
+  return db.importPage.findMany({
+    where: { jobId },
+    select: { width: true, height: true },
+    orderBy: { pageIndex: "asc" },
+  });
+}
+
 export async function getImport(context: UserContext, id: string): Promise<ImportJob> {
   const { db } = context;
-  const teamId = await requireImportAdmin(context, id);
-  // The time limit holds for a polling client even if no job runner is working.
-  await failOverdueImports(context);
-  const record = await getImportRecord(db, id);
+  const storedRecord = await getImportRecord(db, id);
+  assertAdmin(await requireMember(context, storedRecord.teamId));
+  const record = await applyTimeout(context, storedRecord);
   const draft = draftSchema.nullable().parse(record.draft);
   const { rows, review } = await loadRows(db, record, draft);
 
   return {
     id,
-    teamId,
+    teamId: record.teamId,
     uploaderId: record.uploaderId,
     status: record.status,
     error: record.error,
@@ -44,11 +60,7 @@ export async function getImport(context: UserContext, id: string): Promise<Impor
     firstDate: draft?.dates[0] ?? null,
     lastDate: draft?.dates.at(-1) ?? null,
     createdAt: record.createdAt.toISOString(),
-    pages: await db.importPage.findMany({
-      where: { jobId: id },
-      select: { width: true, height: true },
-      orderBy: { pageIndex: "asc" },
-    }),
+    pages: draft ? await listPageSizes(db, id) : [],
     rows: rows.map((row) => ({ ...row, jobId: id })),
     review,
     publishedCounts: outcomeCountsSchema.nullable().parse(record.publishedCounts),

@@ -1,3 +1,4 @@
+import type { Shift } from "@rotapin/core/schemas/shifts";
 import { DAY_MS } from "@rotapin/core/time/intervals";
 import { toWallInterval, toWallTime } from "@rotapin/core/time/zones";
 import type { DatabaseClient } from "../../database/client";
@@ -8,6 +9,20 @@ import { loadTeamMemory } from "../memory/queries";
 const PAST_SHIFT_LOOKBACK_DAYS = 56;
 const MAX_PAST_SHIFTS = 1000;
 
+type PastShift = Pick<Shift, "assigneeId" | "start" | "end">;
+
+/** Selects one JSON value, because Prisma blocks the event loop while it maps this many rows. */
+async function listPastShifts(db: DatabaseClient, teamId: string, now: Date): Promise<PastShift[]> {
+  const since = new Date(now.getTime() - PAST_SHIFT_LOOKBACK_DAYS * DAY_MS);
+  const [{ json }] = await db.$queryRaw<[{ json: string }]>`
+    SELECT coalesce(json_agg(shift), '[]')::text AS json FROM (
+      SELECT "assigneeId", start, "end" FROM "Shift"
+      WHERE "teamId" = ${teamId}::uuid AND "deletedAt" IS NULL AND start > ${since}::timestamptz
+      ORDER BY start DESC LIMIT ${MAX_PAST_SHIFTS}
+    ) shift`;
+  return JSON.parse(json);
+}
+
 export async function loadRosterContext(
   db: DatabaseClient,
   teamId: string,
@@ -15,13 +30,7 @@ export async function loadRosterContext(
 ): Promise<RosterContext> {
   const { timezone } = await db.team.findUniqueOrThrow({ where: { id: teamId } });
   const { members, aliases, terms } = await loadTeamMemory(db, teamId);
-  const since = new Date(uploadedAt.getTime() - PAST_SHIFT_LOOKBACK_DAYS * DAY_MS);
-  const pastShifts = await db.shift.findMany({
-    where: { teamId, deletedAt: null, start: { gt: since } },
-    select: { assigneeId: true, start: true, end: true },
-    orderBy: { start: "desc" },
-    take: MAX_PAST_SHIFTS,
-  });
+  const pastShifts = await listPastShifts(db, teamId, uploadedAt);
 
   return {
     today: toWallTime(uploadedAt, timezone).date,
@@ -35,8 +44,7 @@ export async function loadRosterContext(
     ),
     nameAliases: getMemberAliases(aliases),
     pastShifts: pastShifts.map((shift) => {
-      const interval = { start: shift.start.toISOString(), end: shift.end.toISOString() };
-      const { start, end } = toWallInterval(interval, timezone);
+      const { start, end } = toWallInterval(shift, timezone);
       return { memberId: shift.assigneeId, start, end };
     }),
   };
