@@ -9,6 +9,13 @@ describe("a cell", () => {
     ]);
   });
 
+  it.each(["9-5 holiday cover", "9-5 leave early", "9-5 Personal Care"])(
+    "with %s is a shift",
+    (text) => {
+      expect(formatRows(readCell(text))).toEqual(["Anna 03-08 09:00-17:00"]);
+    },
+  );
+
   it("gives its role and its place on the sheet", () => {
     expect(readCell("9-5⏎Shift Lead").rows).toMatchObject([
       { roleLabel: "Shift Lead", rawText: "9-5", cellReference: "B2" },
@@ -56,6 +63,9 @@ describe("a cell", () => {
     ["1500-2{0.99}", "unclearTime"],
     ["9 or 10-5", "unclearTime"],
     ["9-5 TBC", "unclearTime"],
+    ["OFF 9-5", "unclearTime"],
+    ["4pm-12pm", "unclearTime"],
+    ["7-3AMDEL", "unclearTime"],
     ["9-5 (Ben)", "unclearName"],
     ["06:00-23:00", "unusualDuration"],
     ["~9-5⏎10-6", "struckOut"],
@@ -77,7 +87,7 @@ describe("a cell", () => {
     });
   });
 
-  it.each(["OFF", "-", "A/L", "Holiday 9-5", "Urlaub", "U"])(
+  it.each(["OFF", "-", "A/L", "Holiday 9-5", "Personal⏎9am-5pm", "00:00-00:00", "Urlaub", "U"])(
     "with %s is neither a shift nor a question",
     (text) => {
       expect(readCell(text, { legend: { U: null } })).toMatchObject({

@@ -1,4 +1,5 @@
-import { repairDigits, scanTimes } from "@rotapin/backend/lib/roster/grammar/times";
+import { repairDigits } from "@rotapin/backend/lib/roster/grammar/ocr-repair";
+import { scanTimes } from "@rotapin/backend/lib/roster/grammar/times";
 import { createMeridiemResolver } from "@rotapin/backend/lib/roster/interpret/resolve/meridiem";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
@@ -73,18 +74,44 @@ describe("scanTimes", () => {
     ["9-12,14-18", ["09:00-12:00", "14:00-18:00"]],
     ["09:00-13:0017:00-21:00", ["09:00-13:00", "17:00-21:00"]],
     ["Till 2 - 9:00-17:00", ["09:00-17:00"]],
+    ["1 - 07:00-15:00", ["07:00-15:00"]],
+    ["9h/17h", ["09:00-17:00"]],
+    ["18H19H", ["18:00-19:00"]],
+    ["10h/14h - 17h/21h", ["10:00-14:00", "17:00-21:00"]],
+    ["10h-14h / 17h-21h", ["10:00-14:00", "17:00-21:00"]],
+    ["10-14;17-21", ["10:00-14:00", "17:00-21:00"]],
+    ["1130-7301130-730", ["11:30-19:30", "11:30-19:30"]],
+    ["9 30-17 45", ["09:30-17:45"]],
+    ["9-00 - 17-30", ["09:00-17:30"]],
+    ["9½-17".normalize("NFKC"), ["09:30-17:00"]],
+    ["12NN-8PM", ["12:00-20:00"]],
+    ["4-mid", ["16:00-00:00"]],
+    ["4pm-12pm", ["16:00-00:00"]],
+    ["9-5N", ["09:00-17:00"]],
+    ["7-11PMDEL", ["19:00-23:00"]],
+    ["7-3AMDEL", ["19:00-03:00"]],
+    ["7-3Amy", ["07:00-15:00"]],
+    ["5/CL", ["17:00-?"]],
     ["5-close", ["17:00-?"]],
     ["8-??", ["08:00-?"]],
   ])("reads %s", (text, expected) => {
     expect(readRanges(text)).toEqual(expected);
   });
 
-  it.each(["555-0130", "212-555-1230", "2027-03-08", "2026-2027", "$9-$15", "25-30"])(
-    "finds no range in %s",
-    (text) => {
-      expect(readRanges(text)).toEqual([]);
-    },
-  );
+  it.each([
+    "555-0130",
+    "212-555-1230",
+    "2027-03-08",
+    "2026-2027",
+    "$9-$15",
+    "25-30",
+    "06.12.-11.12.",
+    "12/3-15/3",
+    "3/12 - 3/15",
+    "4 au 17 mars",
+  ])("finds no range in %s", (text) => {
+    expect(readRanges(text)).toEqual([]);
+  });
 });
 
 describe("repairDigits", () => {
@@ -92,6 +119,10 @@ describe("repairDigits", () => {
     ["l0:3O-I8:00", "10:30-18:00"],
     ["3:3 0 t0 10", "3:30 to 10"],
     ["26 0ctober", "26 October"],
+    ["Mon 90ct", "Mon 9Oct"],
+    ["SABAD0 12/10", "SABADO 12/10"],
+    ["o9ho0-15ho0", "09h00-15h00"],
+    ["gam-5pm", "9am-5pm"],
     ["Olli 9-5", "Olli 9-5"],
   ])("turns %s into %s", (text, expected) => {
     expect(repairDigits(text)).toBe(expected);

@@ -1,19 +1,8 @@
 import { foldText } from "@rotapin/core/names/normalize";
+import { findMonths } from "./calendar-names";
+import { type Clock, createResolvedClock, parseClock } from "./clocks";
+import { normalizeTimes } from "./time-spellings";
 import type { DayPart } from "./vocabulary";
-
-/** A time of day as printed, before a missing am or pm is resolved. */
-export interface Clock {
-  /** From 0 to 24. If `notation` is "resolved", this is on the 24-hour clock. */
-  hour: number;
-  minute: number;
-  /** "resolved" has am, pm or a known meaning; "padded" has a leading zero. */
-  notation: "resolved" | "padded" | "plain";
-  /** True for digits that can also be an amount, such as "8" or "7.5". */
-  isBareNumber: boolean;
-  hasMinutes: boolean;
-  /** True if the digits are probably wrong, as in the typing error "17015". */
-  isSuspect: boolean;
-}
 
 export interface PrintedRange {
   start: Clock;
@@ -39,29 +28,36 @@ const FIXED_TIME_WORDS: TimeWords = new Map([
 ]);
 
 const DIGITS = String.raw`\d{1,2}(?: ?[:;] ?|[.,'hu]| h )\d\d(?::\d\d(?:\.\d+)?)?(?!\d)|\d{1,2}[.,]\d(?![\d:-]\d*[:.]\d\d)|\d+`;
-const SUFFIX = String.raw`(?: ?(?:[ap]\.? ?m\.?|noon|midnight|mn|uhr|uur|hrs?|hs|h)|[apnu])(?!\p{L})|[ap]m?(?=to ?\d)|h(?=[aà]\d)`;
-// UUIDs, dates, phone numbers and amounts are matched so that their digits are not read as times.
-const NON_TIME = String.raw`[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}|\d+(?:-\d+){4}|\w+_\d+_\w+|\d{4}-\d\d-\d\dT?|\d{1,4}/\d{1,2}/\d{2,4}|\d{1,2}[.-]\d{1,2}[.-]20\d\d(?!\d)|\d\d\.\d\d\.\d\d(?![\d.])|\(?\d{3}[-). ]+\d{3}[-. ]\d{4}|[1-9]\d\d-0\d{3}|[$€£#] ?[\d.,]+|[\d.,]+ ?[%€]`;
+const SUFFIX = String.raw`(?: ?(?:[ap]\.? ?m\.?|noon|midnight|mn|uhr|uur|hrs?|hs|h)|[apu]|(?<=12|12:00)n)(?!\p{L})|pm|[ap]m?(?=to ?\d)|h(?=[aà]\d)`;
+const MONTH = String.raw`(?:0?[1-9]|1[0-2])`;
+// These are matched so that their digits are not read as times.
+const NON_TIME = [
+  // Identifiers
+  String.raw`[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}|\d+(?:-\d+){4}|\w+_\d+_\w+`,
+  // Dates
+  String.raw`\d{4}-\d\d-\d\dT?|\d{1,4}/\d{1,2}/\d{2,4}|\d{1,2}[.-]\d{1,2}[.-]20\d\d(?!\d)|\d\d\.\d\d\.\d\d(?![\d.])`,
+  // Periods: "6.12.-11.12.", "12/3-15/3" and "3/12-3/15"
+  String.raw`\d\d?\.(?:${MONTH}\.)? ?- ?\d\d?\.${MONTH}\.\d*`,
+  String.raw`\d\d?/${MONTH} ?- ?\d\d?/${MONTH}(?![\d:.])|${MONTH}/\d\d? ?- ?${MONTH}/\d\d?(?![\d:.])`,
+  // Phone numbers
+  String.raw`\(?\d{3}[-). ]+\d{3}[-. ]\d{4}(?!-)|[1-9]\d\d-0\d{3}`,
+  // Amounts
+  String.raw`[$€£#] ?[\d.,]+|[\d.,]+ ?(?:[%€]|°[CF])`,
+].join("|");
 const ATOM_PATTERN = new RegExp(`(${NON_TIME})|(${DIGITS})(${SUFFIX})?|\\p{L}+|\\?+`, "giu");
 const CONNECTOR_PATTERN =
-  /^[\s.]*(?:-+>?|[~>→_]|to|till?|until|thru|bis|[aà]|[aà]s|a las|alle|au|hasta|tot|do|до)[\s.]*$/iu;
+  /^[\s.]*(?:-+>?|=>|[~>→➔➜⇒÷_]|to|'?till?|until|thru|through|t\/m|s\/d|at[eé]|a[zž]|bis|[aà]|[aà]s|a las|alle|au|hasta|tot|do|до)[\s.]*$/iu;
 const ZONE_PATTERN = /(?<=:\d\d|\d ?[AaPp][Mm]) (?:[PMCE][SD]T|BST|GMT|CES?T|IST|AE[SD]T)\b/g;
 const OPEN_END_PATTERN =
-  /^(?:\?+|c|cl|cls|clo|close[ds]?|closing|f|fin|finish|end|ende|late|l|tb[acd]|bd|cut|vol|cierre|fermeture|chiusura|schluss|sluit|fecho)$/;
-
-export function createResolvedClock(time: string): Clock {
-  const [hour = 0, minute = 0] = time.split(":").map(Number);
-  return {
-    hour,
-    minute,
-    notation: "resolved",
-    isBareNumber: false,
-    hasMinutes: true,
-    isSuspect: false,
-  };
-}
+  /^(?:\?+|c|cl|cls|clo|close[ds]?|closing|f|fin|finish|end|ende|late|l|tb[acd]|bd|cut|vol|cierre|fermeture|chiusura|schluss|sluit|fecho|last)$/;
+const START_PREFIX_PATTERN = /(?:^@|(?:^|[ (])(?:from|ab|vanaf|dalle|desde|od|fra|från|dès)) ?$/i;
+const MIN_IMPLAUSIBLE_HOURS = 19;
 
 export const isOpenEndWord = (word: string) => OPEN_END_PATTERN.test(foldText(word));
+
+export function markSuspect(range: PrintedRange): PrintedRange {
+  return { ...range, start: { ...range.start, isSuspect: true } };
+}
 
 /** True for "07:00-1": whoever prints zero minutes on one side prints minutes on the other. */
 export function isTruncated({ start, end }: PrintedRange): boolean {
@@ -73,51 +69,7 @@ export function isTruncated({ start, end }: PrintedRange): boolean {
   );
 }
 
-function splitDigits(digits: string): { hour: number; minute: number } | null {
-  const [whole = "", fraction] = digits.split(/\D+/);
-  if (fraction !== undefined) {
-    // "9.5" and "9.75" are decimal hours; "9.3" is 9.30 without its trailing zero.
-    const decimalMinutes: Record<string, number> = { 0: 0, 3: 30, 5: 30, 75: 45 };
-    const isDecimal = /[.,](?:\d|75)$/.test(digits);
-    const minute = isDecimal ? decimalMinutes[fraction] : Number(fraction);
-    return minute === undefined ? null : { hour: Number(whole), minute };
-  }
-  if (whole.length <= 2) return { hour: Number(whole), minute: 0 };
-  if (whole.length > 5) return null;
-  const minute = Number(whole.slice(-2));
-  // Other digit runs are ids and years more often than times.
-  if (minute % 5 !== 0 && minute !== 59 && !whole.startsWith("0")) return null;
-  return { hour: Number(whole.slice(0, Math.min(2, whole.length - 2))), minute };
-}
-
-function parseClock(digits: string, suffix: string): Clock | null {
-  const parts = splitDigits(digits);
-  if (!parts || parts.hour > 24 || parts.minute > 59) return null;
-  const marker = suffix.trim().toLowerCase()[0] ?? "";
-  const hasMeridiem = /[apnm]/.test(marker) && parts.hour <= 12;
-  if (/[nm]/.test(marker) && parts.hour !== 12) return null;
-  const unresolvedNotation = digits.startsWith("0") ? "padded" : "plain";
-  return {
-    hour: hasMeridiem ? (parts.hour % 12) + (/[pn]/.test(marker) ? 12 : 0) : parts.hour,
-    minute: parts.minute,
-    notation: hasMeridiem ? "resolved" : unresolvedNotation,
-    isBareNumber: !hasMeridiem && (/^\d+(?:[.,]\d+)?$/.test(digits) || /hr/i.test(suffix)),
-    hasMinutes: digits.length > 2,
-    isSuspect: /^\d{5}$/.test(digits),
-  };
-}
-
-/** Restores the separators that people and OCR omit between two times. */
-function separateTimes(text: string): string {
-  return text
-    .replace(/(\d:\d\d)(?=\d{1,2}[:.]\d\d)|(-\d\d?\.\d\d)(?=\d\d?\.\d\d-)/g, "$1$2 ")
-    .replace(/(?<![\d:.])(\d\d?[:.]\d\d)[:.](?=\d\d?[:.]\d\d(?!\d))/g, "$1-")
-    .replace(/^([012]\d[0-5][05])([012]\d[0-5][05])$/, "$1-$2")
-    .replace(/(-\d{4})(?=\d{4}-)/g, "$1 ")
-    .replace(/(?<!,\d)(\d-\d{1,2}),(?=\d{1,2}(?::\d\d)?-\d)/g, "$1, ")
-    .replace(/(\d) ?([ap]) ?- ?([\d:]+) ([ap])\b/gi, "$1$2-$3$4");
-}
-
+/** A time, or a word that can end a range, with its offsets in the line. */
 interface Atom {
   text: string;
   start: number;
@@ -126,12 +78,25 @@ interface Atom {
   isEndWord?: boolean;
 }
 
+interface Line {
+  text: string;
+  atoms: Atom[];
+  /** False if the line has only numbers, units of time and punctuation. */
+  hasWords: boolean;
+}
+
 function listAtoms(text: string, timeWords?: TimeWords): Atom[] {
   return [...text.matchAll(ATOM_PATTERN)].flatMap((match) => {
     const [atomText, nonTime, digits, suffix = ""] = match;
     const position = { text: atomText, start: match.index, end: match.index + atomText.length };
     if (nonTime) return [];
-    if (digits) return { ...position, clock: parseClock(digits, suffix) };
+    if (digits) {
+      // "7-3AMDEL" ends at 3 am, unless the letters are a name such as AMBER.
+      const isAmJoined = !suffix && /^AM\p{Lu}{2,4}$/u.test(text.slice(position.end));
+      if (!isAmJoined) return { ...position, clock: parseClock(digits, suffix) };
+      const clock = parseClock(digits, "am");
+      return { ...position, end: position.end + 2, clock: clock && { ...clock, isSuspect: true } };
+    }
     const word = foldText(atomText);
     const time = timeWords?.get(word) ?? FIXED_TIME_WORDS.get(word);
     if (time) return { ...position, clock: createResolvedClock(time) };
@@ -140,92 +105,126 @@ function listAtoms(text: string, timeWords?: TimeWords): Atom[] {
       isOpenEndWord(word) ||
       /^[\d:]+ - \p{L}{1,2}$/u.test(text) ||
       (/^\p{Ll}{4,}$/u.test(text.slice(match.index)) &&
-        /[\dm]-$|(?:\d\d|[ap]m) - $/.test(text.slice(0, match.index)));
+        /[\dm]-$|(?:\d\d|[ap]m) (?:-|to|till?|bis|tot) $/.test(text.slice(0, match.index)));
     return isEndWord ? { ...position, clock: null, isEndWord } : [];
   });
 }
 
+/** The text between the time at `index` and the next atom; null if either is missing. */
+function getSeparator({ text, atoms }: Line, index: number): string | null {
+  const [atom, next] = [atoms[index], atoms[index + 1]];
+  return atom?.clock && next ? text.slice(atom.end, next.start) : null;
+}
+
+const hasConnector = (line: Line, index: number) =>
+  CONNECTOR_PATTERN.test(getSeparator(line, index) ?? "");
+
+/** True for "09:00/17:00" and "9h 17h", whose separators can also divide two ranges. */
+function hasWeakConnector(line: Line, index: number): boolean {
+  const pair = line.atoms.slice(index, index + 2);
+  const separator = getSeparator(line, index)?.trim();
+  if (pair.every(({ text }) => /^\d+h\d*$/i.test(text)))
+    return separator === "/" || separator === "";
+  return separator === "/" && pair.every(({ clock }) => clock?.isBareNumber === false);
+}
+
+/** The atom that ends the range which starts at `index`, if any. */
+function findRangeEnd(line: Line, index: number): Atom | undefined {
+  const [atom, next, following] = line.atoms.slice(index, index + 3);
+  if (next?.clock) {
+    const isNextFree = !hasConnector(line, index + 1) || hasWeakConnector(line, index + 2);
+    return hasConnector(line, index) || (hasWeakConnector(line, index) && isNextFree)
+      ? next
+      : undefined;
+  }
+  if (!next?.isEndWord) return undefined;
+  // In "2 - Close 4pm-11pm", "Close" is the name of the shift.
+  const isShiftName =
+    atom?.clock?.isBareNumber &&
+    hasConnector(line, index + 2) &&
+    !/[,/;&]/.test(line.text.slice(next.end, following?.start));
+  // "5cl", "5/CL" and "5 close"
+  const isJoinedClose =
+    /^cl/i.test(next.text) &&
+    (getSeparator(line, index) === "" || /^[\d:apm]+[ /]\p{L}+$/iu.test(line.text));
+  return !isShiftName && (hasConnector(line, index) || isJoinedClose) ? next : undefined;
+}
+
+/** Corrects "4pm-12pm" and "12am-8pm", in which noon and midnight are confused. */
+function correctTwelve(start: Clock, end: Clock): { start: Clock; end: Clock } {
+  const isTooLong = (end.hour - start.hour + 24) % 24 >= MIN_IMPLAUSIBLE_HOURS;
+  if (!isTooLong || [start, end].some(({ notation }) => notation !== "resolved"))
+    return { start, end };
+  const correct = (clock: Clock) =>
+    clock.hour % 12 === 0 ? { ...clock, hour: 12 - clock.hour, isSuspect: true } : clock;
+  return { start: correct(start), end: correct(end) };
+}
+
+function createRange(start: Clock, { clock, text }: Atom): PrintedRange {
+  if (clock) return { ...correctTwelve(start, clock), endWord: null };
+  return { start, end: null, endWord: text.startsWith("?") ? null : text };
+}
+
+/** True for "4 au 17 mars". A capitalized month can be a name, as in "9-17 April". */
+function isDayRange(rangeText: string, textAfter: string): boolean {
+  const word = /^ (?:de )?(\p{Ll}{4,})/u.exec(textAfter)?.[1];
+  return word !== undefined && /^\d\d?\D+\d\d?$/.test(rangeText) && findMonths(word).length > 0;
+}
+
+/** The range or time that starts with the atom at `index`; null if the atom belongs to the text. */
+function readTimeToken(line: Line, index: number): TimeToken | null {
+  const { text, atoms, hasWords } = line;
+  const atom = atoms[index];
+  if (!atom?.clock) return null;
+  const { clock } = atom;
+  // In "Till 2 - 9:00-17:00", the first number belongs to the text.
+  const precedesRange = hasConnector(line, index + 1) && !hasConnector(line, index + 2);
+  const isLabel = hasWords || (!clock.hasMinutes && /^\d+(?::| -) /.test(text.slice(atom.start)));
+  if (clock.isBareNumber && precedesRange && isLabel) return null;
+
+  const end = findRangeEnd(line, index);
+  if (end) {
+    const rangeText = text.slice(atom.start, end.end);
+    return isDayRange(rangeText, text.slice(end.end))
+      ? null
+      : { kind: "range", range: createRange(clock, end), text: rangeText };
+  }
+  const [before, after] = [text.slice(0, atom.start), text.slice(atom.end)];
+  const startClock = { ...clock, isBareNumber: false };
+  if (/^ ?[-+]$/.test(after)) return { kind: "time", clock: startClock, text: atom.text + after };
+  if (START_PREFIX_PATTERN.test(before) && /^\)?$/.test(after))
+    return { kind: "time", clock: startClock, text: atom.text };
+  // "930 Bar" and "9 (bar)" are starts, but "8 hours" is an amount.
+  const isLeadingStart =
+    !before &&
+    (clock.hasMinutes ? /^ / : /^ [(\p{Ll}]/u).test(after) &&
+    !/^ (?:h|min|std)/.test(after);
+  return !clock.isBareNumber || !hasWords || isLeadingStart
+    ? { kind: "time", clock, text: atom.text }
+    : null;
+}
+
 /** Splits one line into time ranges, single times and the text between them, in order. */
-export function scanTimes(line: string, timeWords?: TimeWords): TimeToken[] {
-  const text = separateTimes(line.replace(ZONE_PATTERN, ""));
-  const atoms = listAtoms(text, timeWords);
-  const isLinked = (index: number) => {
-    const [atom, next] = [atoms[index], atoms[index + 1]];
-    return Boolean(atom?.clock && next && CONNECTOR_PATTERN.test(text.slice(atom.end, next.start)));
+export function scanTimes(lineText: string, timeWords?: TimeWords): TimeToken[] {
+  const text = /\d/.test(lineText) ? normalizeTimes(lineText) : lineText;
+  const line = {
+    text,
+    atoms: listAtoms(text, timeWords),
+    hasWords: /\p{L}/u.test(text.replace(/(?<=\d) ?(?:h|u|uhr|uur|hrs?)\b/gi, "")),
   };
-  const hasWords = /\p{L}/u.test(text.replace(/(?<=\d) ?(?:h|u|uhr|uur|hrs?)\b/gi, ""));
   const tokens: TimeToken[] = [];
   let consumedLength = 0;
-  const addTextBefore = (end: number) => {
-    const between = text.slice(consumedLength, end).trim();
+  const addTextBefore = (offset: number) => {
+    const between = text.slice(consumedLength, offset).trim();
     if (between) tokens.push({ kind: "text", text: between });
   };
-  const addToken = (start: number, token: TimeToken) => {
+  line.atoms.forEach(({ start }, index) => {
+    const token = start < consumedLength ? null : readTimeToken(line, index);
+    if (!token) return;
     addTextBefore(start);
     tokens.push(token);
     consumedLength = start + token.text.length;
-  };
-
-  atoms.forEach(({ clock, start, end, text: atomText }, index) => {
-    if (!clock || start < consumedLength) return;
-    const next = atoms[index + 1];
-    // In "Till 2 - 9:00-17:00", the first number belongs to the text.
-    if (clock.isBareNumber && hasWords && isLinked(index + 1) && !isLinked(index + 2)) return;
-    // In "2 - Close 4pm-11pm", "Close" is the name of the shift.
-    const isOpenEnd =
-      next?.isEndWord &&
-      !(
-        clock.isBareNumber &&
-        isLinked(index + 2) &&
-        !/[,/;&]/.test(text.slice(next.end, atoms[index + 2]?.start))
-      ) &&
-      (isLinked(index) || (next.start === end && /^cl/i.test(next.text)));
-    if (next && (isOpenEnd || (next.clock && isLinked(index)))) {
-      const endWord = next.clock || next.text.startsWith("?") ? null : next.text;
-      const range = { start: clock, end: next.clock, endWord };
-      addToken(start, { kind: "range", range, text: text.slice(start, next.end) });
-    } else if (/^ ?[-+]$/.test(text.slice(end))) {
-      addToken(start, {
-        kind: "time",
-        clock: { ...clock, isBareNumber: false },
-        text: text.slice(start),
-      });
-    } else if (
-      !clock.isBareNumber ||
-      !hasWords ||
-      (start === 0 &&
-        (clock.hasMinutes ? /^ / : /^ [(\p{Ll}]/u).test(text.slice(end)) &&
-        !/^ (?:h|min|std)/.test(text.slice(end)))
-    ) {
-      addToken(start, { kind: "time", clock, text: atomText });
-    }
   });
   addTextBefore(text.length);
   return tokens;
-}
-
-const DIGITS_BY_LOOKALIKE: Record<string, string> = Object.fromEntries(
-  ["OoQD", "lI|i!t", "Zz", "", "", "Ss", "bG", "T", "B", "gq"].flatMap((letters, digit) =>
-    [...letters].map((letter) => [letter, String(digit)]),
-  ),
-);
-const toDigits = (text: string) =>
-  text.replace(/\D/g, (letter) => DIGITS_BY_LOOKALIKE[letter] ?? letter);
-
-/** Corrects OCR output where only one reading is possible: "1O:3 0" and "0ctober". */
-export function repairDigits(text: string): string {
-  return text
-    .replace(/(?<=[\dm] ?)t0(?= ?\d)/g, "to")
-    .replace(/(?<=\p{L} \d\d?),(?=20\d\d$)/gu, ", ")
-    .replace(/(\d[:.]\d) (?=\d(?!\d))/g, "$1")
-    .replace(/(?<=^\d\d?) (?=[03]0 ?-)|(?<=- ?\d\d?) (?=[03]0$)/g, ":")
-    .replace(/(?<=^|\d\d|[^\d:.])0(?=[ck]t|ut|ff)/gi, "O")
-    .replace(/(?<![\p{L}\d])[\dOolI][\dOolI:.-]*(?=$|[^\p{L}]|[ap]m?\b|[AP]M\b|h)/gu, (run) =>
-      /\d/.test(run) && !/^O\d$/.test(run) ? toDigits(run) : run,
-    );
-}
-
-/** Replaces every letter that resembles a digit. The result is a guess. */
-export function guessDigits(text: string): string {
-  return toDigits(text);
 }

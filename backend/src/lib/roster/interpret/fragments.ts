@@ -1,4 +1,6 @@
-import { guessDigits, repairDigits } from "../grammar/times";
+import { splitWords } from "@rotapin/core/names/normalize";
+import { guessDigits, repairDigits } from "../grammar/ocr-repair";
+import { NON_SHIFT_LABEL } from "../grammar/vocabulary";
 import type { TextLine } from "../sheet";
 import { memoize } from "./collections";
 import { type Cell, isRecognized, normalizeText } from "./grid";
@@ -87,10 +89,22 @@ function removeLabeledBreaks(fragments: Fragment[]): Fragment[] {
   });
 }
 
+/** Classifies a label such as "Personal" as leave if its cell also has a range. */
+function markTimeOff(fragments: Fragment[]): Fragment[] {
+  if (!fragments.some(({ kind }) => kind === "range")) return fragments;
+  const isLabel = (fragment: Fragment) =>
+    !isTimed(fragment) &&
+    !isMemberName(fragment) &&
+    NON_SHIFT_LABEL.equals(splitWords(fragment.text));
+  return fragments.map((fragment) =>
+    isLabel(fragment) ? { ...fragment, kind: "leave" } : fragment,
+  );
+}
+
 export function createClassifier(lexicon: Lexicon): Classifier {
   const tokenize = memoize((text: string) => tokenizeLine(text, lexicon));
   const readCell = memoize((cell: Cell) =>
-    removeLabeledBreaks(cell.lines.flatMap((line) => readLine(line, cell, tokenize))),
+    markTimeOff(removeLabeledBreaks(cell.lines.flatMap((line) => readLine(line, cell, tokenize)))),
   );
   return { ...lexicon, tokenize, readCell };
 }

@@ -1,6 +1,7 @@
 import { createMemberFinder, type MemberCandidates } from "@rotapin/core/names/match";
 import { foldText } from "@rotapin/core/names/normalize";
-import { createResolvedClock, type PrintedRange, type TimeWords } from "../grammar/times";
+import { createResolvedClock } from "../grammar/clocks";
+import type { PrintedRange, TimeWords } from "../grammar/times";
 import { classifyField, type Field } from "../grammar/vocabulary";
 import type { RosterContext } from "../types";
 import { MAX_PARSED_LINE_LENGTH } from "../limits";

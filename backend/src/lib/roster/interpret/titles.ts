@@ -1,6 +1,6 @@
 import { findWeekdays } from "../grammar/calendar-names";
 import { parsePeriod, type Period } from "../grammar/periods";
-import { repairDigits } from "../grammar/times";
+import { repairDigits } from "../grammar/ocr-repair";
 import { MAX_PARSED_LINE_LENGTH } from "../limits";
 import type { BoundBlock } from "./bind/draft";
 import { listGroups, memoize } from "./collections";

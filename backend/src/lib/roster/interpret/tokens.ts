@@ -1,7 +1,8 @@
 import { splitWords } from "@rotapin/core/names/normalize";
 import { findWeekdays } from "../grammar/calendar-names";
 import { isPrintStamp } from "../grammar/periods";
-import { type Clock, type PrintedRange, scanTimes, type TimeToken } from "../grammar/times";
+import type { Clock } from "../grammar/clocks";
+import { markSuspect, type PrintedRange, scanTimes, type TimeToken } from "../grammar/times";
 import {
   BREAK,
   COMMAND,
@@ -43,6 +44,12 @@ const namesWeekday = (words: string[]) =>
   words.some((word) =>
     word.length > 4 ? findWeekdays(word) : /^(?:mon|tue|wed|fri|sat)$/.test(word),
   );
+/** True for "holiday cover" and "leave early", which describe a shift. */
+const mentionsLeave = (text: string) =>
+  /cover|\bfor\b|leave (?:early|at|by)/i.test(text) && isLeave(splitWords(text));
+/** Spreadsheets and apps print a day without a shift as "00:00-00:00". */
+const isEmptyRange = ({ start, end }: PrintedRange) =>
+  [start, end].every((clock) => clock?.hour === 0 && clock.minute === 0);
 const trimPunctuation = (text: string) => text.replace(/^[\s,.;:|'"*-]+|[\s,;:|'"*-]+$/g, "");
 
 function readCode(text: string, lexicon: Lexicon): Token[] | undefined {
@@ -72,7 +79,7 @@ function readKnownText(text: string, lexicon: Lexicon): Token[] | undefined {
 /** Splits text that has only spaces between a name and a role, a code or another name. */
 function segmentWords(text: string, lexicon: Lexicon): Token[] | undefined {
   const words = text.split(" ");
-  if (words.length > MAX_SEGMENTED_WORDS) return undefined;
+  if (words.length > MAX_SEGMENTED_WORDS || mentionsLeave(text)) return undefined;
   const readPart = (part: string): Token[] | undefined =>
     readKnownText(part, lexicon) ??
     (/^\S\S/.test(part) && ROLE.covers(splitWords(part))
@@ -129,9 +136,8 @@ function classifyPiece(text: string, lexicon: Lexicon): Token {
   const isMember = lexicon.isMember(text);
   const isNumbered = /\p{L}{4}[ _-]?(?:\d+|\b\p{Lu})$/u.test(text);
   if (ROLE.covers(words)) return { kind: "role", text };
-  // "Cover for Ben's leave" describes a shift.
   if (isLeave(words))
-    return { kind: words.length > 4 || /cover|\bfor\b/i.test(text) ? "text" : "leave", text };
+    return { kind: words.length > 4 || mentionsLeave(text) ? "text" : "leave", text };
   // A short heading word such as "Fran" or "Van" is also a first name.
   const isHeading =
     (lexicon.findField(text) || ROSTER.occursIn(words)) &&
@@ -239,7 +245,10 @@ export function tokenizeLine(text: string, lexicon: Lexicon): Token[] {
     if (token.kind === "text")
       return BREAK.occursIn(splitWords(token.text)) ? [] : readWords(token.text, lexicon);
     if (isBreak(token, [timeTokens[index - 1], timeTokens[index + 1]])) return [];
-    if (token.kind === "range") return { ...token, isCode: false, isInSentence };
-    return isInSentence ? { kind: "text", text: token.text } : token;
+    if (token.kind === "time") return isInSentence ? { kind: "text", text: token.text } : token;
+    if (isEmptyRange(token.range)) return { kind: "dayOff", text: token.text };
+    // "OFF 9-5" is either time off or a shift beside another day's text.
+    const range = /^(?:off|n\/a)$/i.test(prose.join(" ")) ? markSuspect(token.range) : token.range;
+    return { ...token, range, isCode: false, isInSentence };
   });
 }

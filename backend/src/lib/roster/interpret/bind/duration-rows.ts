@@ -1,4 +1,4 @@
-import type { Clock } from "../../grammar/times";
+import type { Clock } from "../../grammar/clocks";
 import { listGroups, listPairs } from "../collections";
 import type { Lexicon } from "../lexicon";
 import type { ShiftDraft } from "./draft";

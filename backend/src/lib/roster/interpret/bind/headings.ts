@@ -1,5 +1,5 @@
 import { groupBy } from "@rotapin/core/collections";
-import type { Clock } from "../../grammar/times";
+import type { Clock } from "../../grammar/clocks";
 import { type Field, findDayPart } from "../../grammar/vocabulary";
 import { countDistinct, getShare, listGroups, listPairs } from "../collections";
 import { type Classifier, type Fragment, isMemberName, isTimed } from "../fragments";

@@ -1,6 +1,6 @@
 import { resolveWeekdayMasks, shiftWeekdayMask } from "../../grammar/calendar-names";
 import { type DateReading, parseLeadingDate, toEpochDay } from "../../grammar/dates";
-import { repairDigits } from "../../grammar/times";
+import { repairDigits } from "../../grammar/ocr-repair";
 import { MAX_PARSED_LINE_LENGTH } from "../../limits";
 import { countWhere, getShare, listPairs, memoize } from "../collections";
 import { type Cell, getConfidence, isRecognized, replaceLines } from "../grid";

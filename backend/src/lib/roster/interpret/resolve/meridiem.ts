@@ -1,4 +1,5 @@
-import { type Clock, createResolvedClock, type PrintedRange } from "../../grammar/times";
+import { type Clock, createResolvedClock } from "../../grammar/clocks";
+import type { PrintedRange } from "../../grammar/times";
 import type { DayPart } from "../../grammar/vocabulary";
 import type { RosterContext } from "../../types";
 import { countWhere, getShare } from "../collections";
