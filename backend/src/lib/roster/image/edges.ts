@@ -2,40 +2,73 @@ import type { Point } from "../table/geometry";
 import { getFraction, getMedian } from "../table/statistics";
 import type { GrayImage } from "./raster";
 
+// Horizontal edges are traced and returned transposed, so the code speaks only of vertical ones.
+
+export type EdgeDirection = "horizontal" | "vertical";
+
 export interface EdgePoint extends Point {
   /** The signed horizontal gradient, in gray levels over two pixels. */
   gradient: number;
-  /** False in the ringing beside a far stronger edge, and on the soft edge of a shadow. */
-  isDistinct: boolean;
 }
 
 /** A near-vertical edge, top to bottom, with one point in each strip that it crosses. */
 export type Edge = EdgePoint[];
 
-/** Rows are averaged in strips of this height, which suppresses noise but not vertical edges. */
+/** A gradient peak in one strip, which is the last of a chain of `length` peaks. */
+interface Peak {
+  x: number;
+  column: number;
+  stripIndex: number;
+  length: number;
+  previous: Peak | null;
+  isContinued: boolean;
+}
+
+/** Rows are summed in strips of this height, which suppresses noise but not vertical edges. */
 export const STRIP_HEIGHT = 4;
-const MIN_GRADIENT = 2.5;
+const MIN_GRADIENT = 2.5 * STRIP_HEIGHT;
 const NOISE_MULTIPLE = 3.5;
 const RINGING_RADIUS = 5;
 const FLANK_OFFSET = 3;
 const SLOPE_WINDOW = 5;
 
-function computeStripGradients({ width, height, pixels }: GrayImage): Float32Array[] {
-  return Array.from({ length: Math.floor(height / STRIP_HEIGHT) }, (_, stripIndex) => {
-    const gradients = new Float32Array(width);
-    const offset = stripIndex * STRIP_HEIGHT * width;
-    for (let x = 1; x < width - 1; x++) {
-      let sum = 0;
-      for (let row = 0, index = offset + x; row < STRIP_HEIGHT; row++, index += width) {
-        sum += pixels[index + 1]! - pixels[index - 1]!;
-      }
-      gradients[x] = sum / STRIP_HEIGHT;
-    }
+function computeStripGradients(
+  { width, height, pixels }: GrayImage,
+  direction: EdgeDirection,
+): Int16Array[] {
+  const [columnCount, rowCount, columnStep, rowStep] =
+    direction === "vertical" ? [width, height, 1, width] : [height, width, width, 1];
+  const stripCount = Math.floor(rowCount / STRIP_HEIGHT);
+  const buffer = new Int16Array(stripCount * columnCount);
+  return Array.from({ length: stripCount }, (_, stripIndex) => {
+    const gradients = buffer.subarray(stripIndex * columnCount, (stripIndex + 1) * columnCount);
+    const strip = pixels.subarray(stripIndex * STRIP_HEIGHT * rowStep);
+    fillGradients(gradients, strip, columnStep, rowStep);
     return gradients;
   });
 }
 
-function estimateNoise(strips: Float32Array[]): number {
+function fillGradients(
+  gradients: Int16Array,
+  strip: Uint8Array,
+  columnStep: number,
+  rowStep: number,
+): void {
+  let leftSum = 0;
+  let middleSum = 0;
+  for (let column = 0, index = 0; column < gradients.length; column++, index += columnStep) {
+    const rightSum =
+      strip[index]! +
+      strip[index + rowStep]! +
+      strip[index + 2 * rowStep]! +
+      strip[index + 3 * rowStep]!;
+    if (column >= 2) gradients[column - 1] = rightSum - leftSum;
+    leftSum = middleSum;
+    middleSum = rightSum;
+  }
+}
+
+function estimateNoise(strips: Int16Array[]): number {
   const samples: number[] = [];
   for (const gradients of strips) {
     for (let x = 1; x < gradients.length; x += 53) samples.push(Math.abs(gradients[x]!));
@@ -43,72 +76,97 @@ function estimateNoise(strips: Float32Array[]): number {
   return getMedian(samples);
 }
 
-function findPeaks(gradients: Float32Array, y: number, threshold: number): EdgePoint[] {
-  const peaks: EdgePoint[] = [];
-  for (let x = 1; x < gradients.length - 1; x++) {
-    const gradient = gradients[x]!;
+function findPeaks(gradients: Int16Array, stripIndex: number, threshold: number): Peak[] {
+  const peaks: Peak[] = [];
+  for (let column = 1; column < gradients.length - 1; column++) {
+    const gradient = gradients[column]!;
     if (Math.abs(gradient) < threshold) continue;
-    const rise = gradient - gradients[x - 1]!;
-    const fall = gradient - gradients[x + 1]!;
-    if (rise * gradient <= 0 || fall * gradient < 0) continue;
-    let strongest = 0;
-    const end = Math.min(gradients.length - 1, x + RINGING_RADIUS);
-    for (let index = Math.max(0, x - RINGING_RADIUS); index <= end; index++) {
-      strongest = Math.max(strongest, Math.abs(gradients[index]!));
-    }
-    const flanks = (gradients[x - FLANK_OFFSET] ?? 0) + (gradients[x + FLANK_OFFSET] ?? 0);
-    const isDistinct = strongest < 3.5 * Math.abs(gradient) && flanks / gradient < 1.1;
+    const rise = gradient - gradients[column - 1]!;
+    const fall = gradient - gradients[column + 1]!;
+    if (gradient > 0 ? rise <= 0 || fall < 0 : rise >= 0 || fall > 0) continue;
     // The vertex of the parabola through the three samples gives the subpixel position.
-    peaks.push({
-      x: x + rise / (rise + fall),
-      y,
-      gradient,
-      isDistinct,
-    });
+    const x = column + rise / (rise + fall);
+    peaks.push({ x, column, stripIndex, length: 1, previous: null, isContinued: false });
   }
   return peaks;
 }
 
-function predictNextX(edge: Edge): number {
-  const last = edge[edge.length - 1]!;
-  const stepCount = Math.min(SLOPE_WINDOW, edge.length - 1);
-  return stepCount < 2
-    ? last.x
-    : last.x + (last.x - edge[edge.length - 1 - stepCount]!.x) / stepCount;
+/** False in the ringing beside a far stronger edge, and on the soft edge of a shadow. */
+function isDistinct(gradients: Int16Array, column: number): boolean {
+  const gradient = gradients[column]!;
+  const end = Math.min(gradients.length - 1, column + RINGING_RADIUS);
+  for (let index = Math.max(0, column - RINGING_RADIUS); index <= end; index++) {
+    if (Math.abs(gradients[index]!) >= 3.5 * Math.abs(gradient)) return false;
+  }
+  const flanks = (gradients[column - FLANK_OFFSET] ?? 0) + (gradients[column + FLANK_OFFSET] ?? 0);
+  return flanks / gradient < 1.1;
+}
+
+function predictNextX(last: Peak): number {
+  if (last.length < 3) return last.x;
+  let first = last;
+  while (first.previous && last.length - first.length < SLOPE_WINDOW) first = first.previous;
+  return last.x + (last.x - first.x) / (last.length - first.length);
+}
+
+function listChain(last: Peak): Peak[] {
+  const chain = [];
+  for (let peak: Peak | null = last; peak; peak = peak.previous) chain.push(peak);
+  return chain.reverse();
 }
 
 /**
- * Traces the unbroken near-vertical edges of at least `minLength` pixels: both sides of rules and
- * the boundaries of fills. An edge may deviate from its course by `tolerance` pixels per strip.
+ * Traces the unbroken edges of at least `minLength` pixels: both sides of rules and the boundaries
+ * of fills. An edge may deviate from its course by `tolerance` pixels per strip.
  */
-export function traceVerticalEdges(image: GrayImage, minLength: number, tolerance: number): Edge[] {
-  const strips = computeStripGradients(image);
-  const threshold = Math.max(MIN_GRADIENT, NOISE_MULTIPLE * estimateNoise(strips));
-  const minPointCount = Math.ceil(minLength / STRIP_HEIGHT);
-  const edges: Edge[] = [];
-  let openEdges: Edge[] = [];
+export function traceEdges(
+  image: GrayImage,
+  direction: EdgeDirection,
+  minLength: number,
+  tolerance: number,
+): Edge[] {
+  const strips = computeStripGradients(image, direction);
+  const threshold = Math.ceil(Math.max(MIN_GRADIENT, NOISE_MULTIPLE * estimateNoise(strips)));
+  const getGradient = ({ stripIndex, column }: Peak) => strips[stripIndex]![column]!;
+  const longChainPeaks: Peak[] = [];
+  let previousPeaks: Peak[] = [];
   strips.forEach((gradients, stripIndex) => {
-    const peaks = findPeaks(gradients, (stripIndex + 0.5) * STRIP_HEIGHT, threshold);
-    const predecessors = new Array<Edge | undefined>(peaks.length);
+    const peaks = findPeaks(gradients, stripIndex, threshold);
     let firstIndex = 0;
-    for (const edge of openEdges) {
-      const last = edge[edge.length - 1]!;
-      const expectedX = predictNextX(edge);
+    for (const last of previousPeaks) {
+      const expectedX = predictNextX(last);
       while (firstIndex < peaks.length && peaks[firstIndex]!.x < last.x - STRIP_HEIGHT)
         firstIndex++;
       for (let index = firstIndex; index < peaks.length; index++) {
         const peak = peaks[index]!;
         if (peak.x > expectedX + tolerance) break;
-        if (peak.x < expectedX - tolerance || peak.gradient * last.gradient < 0) continue;
-        if (edge.length > (predecessors[index]?.length ?? 0)) predecessors[index] = edge;
+        if (peak.x < expectedX - tolerance || getGradient(peak) * getGradient(last) < 0) continue;
+        if (last.length >= peak.length) {
+          peak.previous = last;
+          peak.length = last.length + 1;
+        }
         break;
       }
     }
-    openEdges = peaks.map((peak, index) => {
-      const edge = predecessors[index] ?? [];
-      if (edge.push(peak) === minPointCount) edges.push(edge);
-      return edge;
-    });
+    for (const peak of peaks) {
+      if (peak.previous) peak.previous.isContinued = true;
+      if (peak.length * STRIP_HEIGHT >= minLength) longChainPeaks.push(peak);
+    }
+    previousPeaks = peaks;
   });
-  return edges.filter((edge) => getFraction(edge, (point) => point.isDistinct) > 0.4);
+  return longChainPeaks
+    .filter((peak) => !peak.isContinued)
+    .map(listChain)
+    .filter(
+      (chain) =>
+        getFraction(chain, ({ stripIndex, column }) => isDistinct(strips[stripIndex]!, column)) >
+        0.4,
+    )
+    .map((chain) =>
+      chain.map((peak) => ({
+        x: peak.x,
+        y: (peak.stripIndex + 0.5) * STRIP_HEIGHT,
+        gradient: getGradient(peak) / STRIP_HEIGHT,
+      })),
+    );
 }

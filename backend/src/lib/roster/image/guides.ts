@@ -11,7 +11,7 @@ import {
   type Rectangle,
 } from "../table/geometry";
 import { getFraction, sumBy } from "../table/statistics";
-import { STRIP_HEIGHT, traceVerticalEdges } from "./edges";
+import { STRIP_HEIGHT, traceEdges, type EdgeDirection } from "./edges";
 import type { Guide } from "./perspective";
 import {
   createImage,
@@ -19,7 +19,6 @@ import {
   fillRectangle,
   getLevel,
   getLevelQuantile,
-  transposeImage,
   type GrayImage,
 } from "./raster";
 import { renderView } from "./view";
@@ -53,11 +52,10 @@ export async function traceEdgeGuides(
   const toPixels = ({ x, y }: Point) => ({ x: (x - area.left) * scale, y: (y - area.top) * scale });
   const toUnits = ({ x, y }: Point) => ({ x: area.left + x / scale, y: area.top + y / scale });
 
-  const traceEdges = (image: GrayImage) => traceVerticalEdges(image, MIN_EDGE_LENGTH * scale, 1.3);
-  const horizontalEdges = traceEdges(transposeImage(view.image)).map((edge) =>
-    edge.map(transposePoint),
-  );
-  const verticalEdges = traceEdges(view.image);
+  const traceView = (direction: EdgeDirection) =>
+    traceEdges(view.image, direction, MIN_EDGE_LENGTH * scale, 1.3);
+  const horizontalEdges = traceView("horizontal").map((edge) => edge.map(transposePoint));
+  const verticalEdges = traceView("vertical");
 
   // Near text, the mask holds the level of the paper, which tells it from the wall behind it.
   const sheetMask = createImage(view.image);

@@ -34,6 +34,12 @@ export function getLevel({ width, pixels }: GrayImage, { x, y }: Point): number 
   return pixels[Math.floor(y) * width + Math.floor(x)] ?? 0;
 }
 
+/** `Math.max` for integers without its branch, which the CPU cannot predict on sensor noise. */
+export function getMaxLevel(first: number, second: number): number {
+  const difference = first - second;
+  return first - (difference & (difference >> 31));
+}
+
 /** Mixes luma with the brightest channel, which lightens highlighter and dark colored fills. */
 export function convertToGray(image: ColorImage): GrayImage {
   const { pixels, channels } = image;
@@ -43,7 +49,8 @@ export function convertToGray(image: ColorImage): GrayImage {
     const red = pixels[offset]!;
     const green = pixels[offset + 1]!;
     const blue = pixels[offset + 2]!;
-    output[index] = (48 * red + 94 * green + 18 * blue + 96 * Math.max(red, green, blue)) >> 8;
+    const brightest = getMaxLevel(getMaxLevel(red, green), blue);
+    output[index] = (48 * red + 94 * green + 18 * blue + 96 * brightest) >> 8;
   }
   return gray;
 }
@@ -64,15 +71,6 @@ export async function resizeImage(image: GrayImage, { width, height }: Size): Pr
     .raw()
     .toBuffer();
   return { width, height, pixels: new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.length) };
-}
-
-export function transposeImage({ width, height, pixels }: GrayImage): GrayImage {
-  const transposed = createImage({ width: height, height: width });
-  const output = transposed.pixels;
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) output[x * height + y] = pixels[y * width + x]!;
-  }
-  return transposed;
 }
 
 function sampleBilinear({ width, height, pixels }: GrayImage, x: number, y: number): number {
@@ -176,8 +174,9 @@ export function joinImages(left: GrayImage, right: GrayImage): GrayImage {
 
 export function fillRectangle(image: GrayImage, rectangle: Rectangle, level: number): void {
   const { left, top, right, bottom } = snapToPixels(rectangle, image);
+  const { width, pixels } = image;
   for (let y = top; y < bottom; y++) {
-    for (let x = left; x < right; x++) image.pixels[y * image.width + x] = level;
+    for (let x = left; x < right; x++) pixels[y * width + x] = level;
   }
 }
 

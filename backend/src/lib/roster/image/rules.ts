@@ -8,14 +8,13 @@ import {
 } from "../table/geometry";
 import { TEXT_HEIGHT, type Rule, type Rules } from "../table/layout";
 import { getFraction, getMedian, groupLinked } from "../table/statistics";
-import { STRIP_HEIGHT, traceVerticalEdges, type Edge, type EdgePoint } from "./edges";
-import { createImage, fillRectangle, transposeImage, type GrayImage } from "./raster";
+import { STRIP_HEIGHT, traceEdges, type Edge, type EdgeDirection, type EdgePoint } from "./edges";
+import type { GrayImage } from "./raster";
 import { getFractionInside, selectRules, type EdgeGroup } from "./rule-filter";
+import { createRuleMask, type RuleMask } from "./rule-mask";
 
 export interface RuleMasks {
-  /** Nonzero on the pixels of horizontal rules. */
-  horizontalMask: GrayImage;
-  verticalMask: GrayImage;
+  mask: RuleMask;
 }
 
 const MIN_EDGE_LENGTH = 1.5 * TEXT_HEIGHT;
@@ -72,9 +71,10 @@ function belongToOneRule(first: Edge, second: Edge): boolean {
   );
 }
 
-function findVerticalRules(image: GrayImage, textAreas: Rectangle[]): EdgeGroup[] {
+/** For the horizontal `direction`, `textAreas` and the result are transposed. */
+function traceRules(image: GrayImage, direction: EdgeDirection, textAreas: Rectangle[]): EdgeGroup[] {
   const paddedAreas = textAreas.map((area) => padRectangle(area, 2));
-  const edges = traceVerticalEdges(image, MIN_EDGE_LENGTH, 1).filter(
+  const edges = traceEdges(image, direction, MIN_EDGE_LENGTH, 1).filter(
     (edge) =>
       Math.abs(edge.at(-1)!.x - edge[0]!.x) <= 1 + 0.08 * edge.length * STRIP_HEIGHT &&
       hasSteadyContrast(edge) &&
@@ -118,20 +118,13 @@ function trimOverhangs(
   return points.length > 0 ? createEdgeGroup(points) : group;
 }
 
-function drawMask(
-  image: GrayImage,
-  groups: EdgeGroup[],
-  orient: (rectangle: Rectangle) => Rectangle,
-): GrayImage {
-  const mask = createImage(image);
-  for (const { points } of groups) {
-    points.slice(1).forEach((point, index) => {
-      const link = getBounds([points[index]!, point]);
-      if (getWidth(link) <= MAX_RULE_THICKNESS)
-        fillRectangle(mask, orient(padRectangle(link, 0.5, STRIP_HEIGHT / 2)), 1);
-    });
-  }
-  return mask;
+/** Rectangles that cover the pixels of a rule. */
+function listLinks({ points }: EdgeGroup): Rectangle[] {
+  return points
+    .slice(1)
+    .map((point, index) => getBounds([points[index]!, point]))
+    .filter((link) => getWidth(link) <= MAX_RULE_THICKNESS)
+    .map((link) => padRectangle(link, 0.5, STRIP_HEIGHT / 2));
 }
 
 /** Finds the rules of a rectified sheet. `textAreas` approximate the ink of its text lines. */
@@ -139,16 +132,16 @@ export function findRules(sheet: GrayImage, textAreas: Rectangle[]): Rules & Rul
   const transposedAreas = textAreas.map(transposeRectangle);
   // A line along the middle of text is a strikeout or a fold.
   const middleBands = transposedAreas.map((area) => padRectangle(area, -0.25 * getWidth(area), 0));
-  const horizontal = findVerticalRules(transposeImage(sheet), transposedAreas).filter(
+  const horizontal = traceRules(sheet, "horizontal", transposedAreas).filter(
     (group) => getFractionInside(group.points, middleBands) < 0.2,
   );
-  const vertical = findVerticalRules(sheet, textAreas).map((group) =>
+  const vertical = traceRules(sheet, "vertical", textAreas).map((group) =>
     trimOverhangs(group, horizontal, textAreas),
   );
-  return {
-    horizontal,
-    vertical,
-    horizontalMask: drawMask(sheet, horizontal, transposeRectangle),
-    verticalMask: drawMask(sheet, vertical, (rectangle) => rectangle),
-  };
+  const mask = createRuleMask(
+    sheet,
+    horizontal.flatMap(listLinks).map(transposeRectangle),
+    vertical.flatMap(listLinks),
+  );
+  return { horizontal, vertical, mask };
 }

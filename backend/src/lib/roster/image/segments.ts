@@ -18,6 +18,7 @@ import { findComponents } from "./components";
 import { findTextBand } from "./profiles";
 import { cropImage, fillRectangle, getLevelQuantile, snapToPixels, type GrayImage } from "./raster";
 import { MAX_GLYPH_HEIGHT, MIN_STROKE_LEVEL, refineCore } from "./refine-core";
+import { eraseRules } from "./rule-mask";
 import type { RuleMasks } from "./rules";
 import { computeStrokeMap, padUpToRules } from "./strokes";
 
@@ -106,12 +107,7 @@ function belongToOneSegment(first: Segment, second: Segment, masks: RuleMasks): 
 /** Locates the text of a rectified sheet, cutting the detector's lines at the rules. */
 export function findSegments(sheet: GrayImage, textMap: GrayImage, masks: RuleMasks): Segment[] {
   const strokes = computeStrokeMap(sheet, masks);
-  const cutMap = { ...textMap, pixels: textMap.pixels.slice() };
-  for (const { pixels } of [masks.horizontalMask, masks.verticalMask]) {
-    for (let index = 0; index < pixels.length; index++)
-      if (pixels[index] !== 0) cutMap.pixels[index] = 0;
-  }
-  const candidates = findTextCores(cutMap).flatMap((core) => refineCore(strokes, core, masks));
+  const candidates = findTextCores(eraseRules(textMap, masks.mask)).flatMap((core) => refineCore(strokes, core, masks));
   const peaks = candidates.map((segment) => measurePeak(strokes, segment));
   const typicalPeak = getMedian(peaks);
   // Cutting leaves slivers of a core beside a rule, which hold only noise.

@@ -1,5 +1,6 @@
 import { getCenterX, getCenterY, type Rectangle } from "../table/geometry";
-import { createImage, snapToPixels, type GrayImage } from "./raster";
+import { createImage, getMaxLevel, snapToPixels, type GrayImage } from "./raster";
+import { BESIDE_HORIZONTAL_RULE, BESIDE_VERTICAL_RULE, ON_HORIZONTAL_RULE, ON_RULE, ON_VERTICAL_RULE } from "./rule-mask";
 import type { RuleMasks } from "./rules";
 
 /**
@@ -7,28 +8,20 @@ import type { RuleMasks } from "./rules";
  * dark and light ink alike and ignores shading. Beside a rule only the gradient across the rule is
  * dropped, so a glyph that touches it survives.
  */
-export function computeStrokeMap(sheet: GrayImage, masks: RuleMasks): GrayImage {
+export function computeStrokeMap(sheet: GrayImage, { mask }: RuleMasks): GrayImage {
   const { width, pixels } = sheet;
-  const horizontal = masks.horizontalMask.pixels;
-  const vertical = masks.verticalMask.pixels;
+  const maskPixels = mask.pixels;
   const strokes = createImage(sheet);
   const output = strokes.pixels;
   for (let index = 3 * width; index < pixels.length - 3 * width; index++) {
-    let gradientX = Math.abs(pixels[index + 1]! - pixels[index - 1]!);
-    let gradientY = Math.abs(pixels[index + width]! - pixels[index - width]!);
-    if (gradientX > 3 && isNearRule(vertical, index, 1)) gradientX = 0;
-    if (gradientY > 3 && isNearRule(horizontal, index, width)) gradientY = 0;
-    if (horizontal[index] === 0 && vertical[index] === 0)
-      output[index] = Math.max(gradientX, gradientY);
+    const flags = maskPixels[index]!;
+    if (flags & ON_RULE) continue;
+    output[index] = getMaxLevel(
+      flags & BESIDE_VERTICAL_RULE ? 0 : Math.abs(pixels[index + 1]! - pixels[index - 1]!),
+      flags & BESIDE_HORIZONTAL_RULE ? 0 : Math.abs(pixels[index + width]! - pixels[index - width]!),
+    );
   }
   return strokes;
-}
-
-function isNearRule(mask: Uint8Array, index: number, step: number): boolean {
-  for (let offset = step; offset <= 3 * step; offset += step) {
-    if (mask[index - offset] !== 0 || mask[index + offset] !== 0) return true;
-  }
-  return false;
 }
 
 /** The number of pixels above `threshold` in each row and in each column of `patch`. */
@@ -52,27 +45,26 @@ export function projectStrokes(
 export function padUpToRules(
   rectangle: Rectangle,
   padding: { x: number; y: number },
-  masks: RuleMasks,
+  { mask }: RuleMasks,
   clearance = 0,
 ): Rectangle {
-  const { horizontalMask, verticalMask } = masks;
-  const { width } = horizontalMask;
-  const { left, top, right, bottom } = snapToPixels(rectangle, horizontalMask);
+  const { width, pixels } = mask;
+  const { left, top, right, bottom } = snapToPixels(rectangle, mask);
   const rowOffset = Math.floor(getCenterY(rectangle)) * width;
   const column = Math.floor(getCenterX(rectangle));
-  const measureSpace = (mask: GrayImage, firstIndex: number, step: number, limit: number) => {
+  const measureSpace = (flag: number, firstIndex: number, step: number, limit: number) => {
+    const isClear = (distance: number) => !((pixels[firstIndex + distance * step] ?? flag) & flag);
     let distance = 0;
-    while (distance < limit + clearance && mask.pixels[firstIndex + distance * step] === 0)
-      distance++;
+    while (distance < limit + clearance && isClear(distance)) distance++;
     return Math.max(0, distance - clearance);
   };
   return snapToPixels(
     {
-      left: left - measureSpace(verticalMask, rowOffset + left - 1, -1, padding.x),
-      right: right + measureSpace(verticalMask, rowOffset + right, 1, padding.x),
-      top: top - measureSpace(horizontalMask, (top - 1) * width + column, -width, padding.y),
-      bottom: bottom + measureSpace(horizontalMask, bottom * width + column, width, padding.y),
+      left: left - measureSpace(ON_VERTICAL_RULE, rowOffset + left - 1, -1, padding.x),
+      right: right + measureSpace(ON_VERTICAL_RULE, rowOffset + right, 1, padding.x),
+      top: top - measureSpace(ON_HORIZONTAL_RULE, (top - 1) * width + column, -width, padding.y),
+      bottom: bottom + measureSpace(ON_HORIZONTAL_RULE, bottom * width + column, width, padding.y),
     },
-    horizontalMask,
+    mask,
   );
 }

@@ -71,7 +71,14 @@ export function getBounds(points: Point[]): Rectangle {
 }
 
 export function getUnion(rectangles: Rectangle[]): Rectangle {
-  return getBounds(rectangles.flatMap(getCorners));
+  const union = getBounds([]);
+  for (const { left, top, right, bottom } of rectangles) {
+    union.left = Math.min(union.left, left);
+    union.top = Math.min(union.top, top);
+    union.right = Math.max(union.right, right);
+    union.bottom = Math.max(union.bottom, bottom);
+  }
+  return union;
 }
 
 export function getIntersection(first: Rectangle, second: Rectangle): Rectangle {
