@@ -84,14 +84,19 @@ describe("fitDisplacement", () => {
   it.each([
     ["curl", (x) => 0.004 * x * x],
     ["fold", (x) => 0.08 * Math.abs(x)],
+    ["raised flap", (x) => 0.35 * Math.max(0, x - 12)],
   ])("levels the rows of a sheet with a %s", (_, getOffset) => {
     const toImage = ({ x, y }) => ({ x, y: y + getOffset(x) });
-    const getDisplacement = fitDisplacement(createRowGuides(toImage), {
-      left: -24,
-      top: -24,
-      right: 24,
-      bottom: 24,
-    });
+    const getDisplacement = fitDisplacement(
+      createRowGuides(toImage),
+      {
+        left: -24,
+        top: -24,
+        right: 24,
+        bottom: 24,
+      },
+      0.48,
+    );
     const levels = OFFSETS.map((x) => toImage({ x, y: 2 })).map(
       (point) => point.y + getDisplacement(point),
     );

@@ -6,20 +6,15 @@ import {
   createCellBox,
   createCellBoxes,
   createGridRules,
+  createWeekBoxes,
   findCell,
   getCellTexts,
   recoverLayout,
   ROW_HEIGHT,
+  WEEK,
 } from "./support/layouts";
 
 const PROPERTY_OPTIONS = { seed: 11, numRuns: 40 };
-const WEEK = [
-  ["Name", "Mon", "Tue", "Wed"],
-  ["Anna Berg", "9:00-17:00", "OFF", "9:00-17:00"],
-  ["Ben Cole", "", "14:00-22:00", "6:00-14:00"],
-  ["Cara Diaz", "6:00-14:00", "6:00-14:00", ""],
-  ["Dev Rao", "OFF", "9:00-17:00", "14:00-22:00"],
-];
 
 const weekArbitrary = fc.integer({ min: 3, max: 7 }).chain((dayCount) =>
   fc
@@ -35,13 +30,6 @@ const weekArbitrary = fc.integer({ min: 3, max: 7 }).chain((dayCount) =>
       ...rows.map((row, index) => [WEEK[1 + (index % 4)][0], ...row]),
     ]),
 );
-
-/** `WEEK` without the cells at the given [row, column] positions. */
-function createWeekBoxes(...omitted) {
-  const rows = structuredClone(WEEK);
-  for (const [rowIndex, columnIndex] of omitted) rows[rowIndex][columnIndex] = "";
-  return createCellBoxes(rows);
-}
 
 describe("recoverSheet", () => {
   it.each([

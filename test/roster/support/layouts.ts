@@ -5,6 +5,14 @@ export const CHARACTER_WIDTH = 10;
 export const COLUMN_WIDTH = 160;
 export const ROW_HEIGHT = 56;
 
+export const WEEK = [
+  ["Name", "Mon", "Tue", "Wed"],
+  ["Anna Berg", "9:00-17:00", "OFF", "9:00-17:00"],
+  ["Ben Cole", "", "14:00-22:00", "6:00-14:00"],
+  ["Cara Diaz", "6:00-14:00", "6:00-14:00", ""],
+  ["Dev Rao", "OFF", "9:00-17:00", "14:00-22:00"],
+];
+
 /** A text box in a monospaced font. */
 export function createBox(text, left, centerY) {
   const getX = (index) => left + index * CHARACTER_WIDTH;
@@ -45,6 +53,13 @@ export function createCellBoxes(rows) {
   return rows.flatMap((row, rowIndex) =>
     row.flatMap((text, columnIndex) => (text ? [createCellBox(text, rowIndex, columnIndex)] : [])),
   );
+}
+
+/** `WEEK` without the cells at the given [row, column] positions. */
+export function createWeekBoxes(...omitted) {
+  const rows = structuredClone(WEEK);
+  for (const [rowIndex, columnIndex] of omitted) rows[rowIndex][columnIndex] = "";
+  return createCellBoxes(rows);
 }
 
 export function createGridRules(rowCount, columnCount) {

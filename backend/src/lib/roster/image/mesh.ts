@@ -8,14 +8,14 @@ type Terms = { node: number; factor: number }[];
 // Lengths are in text heights. Curl and folds bend a row quickly along its length, while adjacent
 // rows bend alike, so nodes are denser along x.
 const NODE_SPACING = { x: 4, y: 8 };
-const MAX_NODE_COUNT = { x: 32, y: 12 };
+const MAX_NODE_COUNT = { x: 32, y: 16 };
 /** Prior standard deviations of the finite differences between nodes. */
 const BEND_DEVIATION = 0.06;
 const TWIST_DEVIATION = 0.06;
 const STRETCH_DEVIATION = 1;
 const OFFSET_DEVIATION = 10;
-/** The slope error at which a guide loses most of its weight, for each reweighting pass. */
-const OUTLIER_SLOPES = [0.12, 0.06, 0.03];
+/** The slope error at which a guide loses most of its weight in the last reweighting pass. */
+const MIN_OUTLIER_SLOPE = 0.03;
 
 /** Normal equations with a symmetric band matrix, of which the upper half is stored. */
 class BandedSystem {
@@ -86,8 +86,15 @@ function addSmoothnessPrior(system: BandedSystem, columnCount: number, rowCount:
   }
 }
 
-/** Fits a smooth field d over `area` such that y + d is equal at both ends of each guide. */
-export function fitDisplacement(guides: Guide[], area: Rectangle): (point: Point) => number {
+/**
+ * Fits a smooth field d over `area` such that y + d is equal at both ends of each guide. A guide
+ * that is much steeper than `maxSlope` counts as an outlier.
+ */
+export function fitDisplacement(
+  guides: Guide[],
+  area: Rectangle,
+  maxSlope: number,
+): (point: Point) => number {
   const columnCount = clamp(Math.ceil(getWidth(area) / NODE_SPACING.x), 2, MAX_NODE_COUNT.x);
   const rowCount = clamp(Math.ceil(getHeight(area) / NODE_SPACING.y), 2, MAX_NODE_COUNT.y);
   const interpolate = ({ x, y }: Point, sign: number): Terms => {
@@ -115,7 +122,7 @@ export function fitDisplacement(guides: Guide[], area: Rectangle): (point: Point
 
   let values: Float64Array = new Float64Array(columnCount * rowCount);
   const evaluate = (terms: Terms) => sumBy(terms, ({ node, factor }) => values[node]! * factor);
-  for (const outlierSlope of OUTLIER_SLOPES) {
+  for (let outlierSlope = maxSlope; outlierSlope >= MIN_OUTLIER_SLOPE; outlierSlope /= 2) {
     const system = new BandedSystem(values.length, bandwidth);
     addSmoothnessPrior(system, columnCount, rowCount);
     for (const { guide, terms } of equations) {

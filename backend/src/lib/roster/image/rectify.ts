@@ -9,6 +9,7 @@ import {
   transposePoint,
   type Point,
   type PointTransform,
+  type Rectangle,
 } from "../table/geometry";
 import { getFraction, getMedian, getQuantile } from "../table/statistics";
 import { findColumnPencil, findRowPencil, linkRowNeighbors } from "./alignment";
@@ -35,6 +36,9 @@ const MIN_BODY_LINE_COUNT = 20;
 const MIN_DIRECTED_LINE_LENGTH = 3;
 /** In radians. Screenshots and scans within this of a right angle are not resampled at a slant. */
 const SNAP_ANGLE = 0.01;
+const MAX_CURL_SLOPE = 0.12;
+/** Many rules outvote a stray edge, so a ruled sheet may bend more than an unruled one. */
+const MAX_FOLD_SLOPE = 0.48;
 
 const getEndpoints = (guides: Guide[]) => guides.flatMap(({ from, to }) => [from, to]);
 
@@ -82,6 +86,18 @@ function determinesPencil(guides: Guide[]): boolean {
   );
 }
 
+/** Fits the offsets that level the rows of a sheet with few or no rules. */
+function fitTextRows(edges: Guide[], lines: Guide[], area: Rectangle): (point: Point) => number {
+  const guides = [...edges, ...lines.filter(isDirected)];
+  let getOffset = fitDisplacement(guides, area, MAX_CURL_SLOPE);
+  // Each fit brings more cells of a row level, and their links then constrain the next fit.
+  for (let iteration = 0; iteration < 2; iteration++) {
+    const links = linkRowNeighbors(lines, (point) => point.y + getOffset(point));
+    getOffset = fitDisplacement([...guides, ...links], area, MAX_CURL_SLOPE);
+  }
+  return getOffset;
+}
+
 /** Removes the curl and folds that remain after the homography. `verticalEdges` are transposed. */
 function fitFlattening(
   horizontalEdges: Guide[],
@@ -90,15 +106,15 @@ function fitFlattening(
 ): InvertibleTransform {
   const points = getEndpoints([...horizontalEdges, ...lines]);
   const area = padRectangle(getBounds(points), SHEET_MARGIN);
-  const rowGuides = [...horizontalEdges, ...lines.filter(isDirected)];
-  let getOffsetY = fitDisplacement(rowGuides, area);
-  // Each fit brings more cells of a row level, and their links then constrain the next fit.
-  for (let iteration = 0; iteration < (determinesPencil(horizontalEdges) ? 0 : 2); iteration++) {
-    const links = linkRowNeighbors(lines, (point) => point.y + getOffsetY(point));
-    getOffsetY = fitDisplacement([...rowGuides, ...links], area);
-  }
+  const getOffsetY = determinesPencil(horizontalEdges)
+    ? fitDisplacement([...horizontalEdges, ...lines.filter(isDirected)], area, MAX_FOLD_SLOPE)
+    : fitTextRows(horizontalEdges, lines, area);
   const transposedArea = padRectangle(getBounds(points.map(transposePoint)), SHEET_MARGIN);
-  const getTransposedOffset = fitDisplacement(verticalEdges.filter(isReliableEdge), transposedArea);
+  const getTransposedOffset = fitDisplacement(
+    verticalEdges.filter(isReliableEdge),
+    transposedArea,
+    MAX_CURL_SLOPE,
+  );
   const getOffsetX = (point: Point) => getTransposedOffset(transposePoint(point));
   return {
     toSheet: (point) => ({ x: point.x + getOffsetX(point), y: point.y + getOffsetY(point) }),

@@ -72,7 +72,11 @@ function belongToOneRule(first: Edge, second: Edge): boolean {
 }
 
 /** For the horizontal `direction`, `textAreas` and the result are transposed. */
-function traceRules(image: GrayImage, direction: EdgeDirection, textAreas: Rectangle[]): EdgeGroup[] {
+function traceRules(
+  image: GrayImage,
+  direction: EdgeDirection,
+  textAreas: Rectangle[],
+): EdgeGroup[] {
   const paddedAreas = textAreas.map((area) => padRectangle(area, 2));
   const edges = traceEdges(image, direction, MIN_EDGE_LENGTH, 1).filter(
     (edge) =>

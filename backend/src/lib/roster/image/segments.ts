@@ -12,7 +12,7 @@ import {
   type Interval,
   type Rectangle,
 } from "../table/geometry";
-import { checkTextCount, TEXT_HEIGHT } from "../table/layout";
+import { checkTextCount, TEXT_HEIGHT, type Rule, type Rules } from "../table/layout";
 import { getMedian, groupLinked, maxBy } from "../table/statistics";
 import { findComponents } from "./components";
 import { findTextBand } from "./profiles";
@@ -87,6 +87,22 @@ function findUndetectedSegments(
     .map((bounds) => ({ ...bounds, inkRuns: [getXRange(bounds)], isDetected: false, angle: 0 }));
 }
 
+/** True for the arc that joins the ends of two sides of a card. */
+function isRoundCorner(bounds: Rectangle, { horizontal, vertical }: Rules): boolean {
+  const area = padRectangle(bounds, 0.25 * TEXT_HEIGHT);
+  const contains = ({ start, end }: Interval, value: number) => start <= value && value <= end;
+  const hasEndWithin = (rules: Rule[], along: Interval, across: Interval) =>
+    rules.some(
+      ({ position, start, end }) =>
+        contains(across, position) && contains(along, start) !== contains(along, end),
+    );
+  return (
+    hasEndWithin(horizontal, getXRange(area), getYRange(area)) &&
+    hasEndWithin(vertical, getYRange(area), getXRange(area)) &&
+    getHeight(bounds) < 1.3 * getWidth(bounds)
+  );
+}
+
 /** True for overlapping segments and for a fragment, such as a dash, next to the rest of its line. */
 function belongToOneSegment(first: Segment, second: Segment, masks: RuleMasks): boolean {
   const gap = Math.max(first.left, second.left) - Math.min(first.right, second.right);
@@ -105,9 +121,15 @@ function belongToOneSegment(first: Segment, second: Segment, masks: RuleMasks): 
 }
 
 /** Locates the text of a rectified sheet, cutting the detector's lines at the rules. */
-export function findSegments(sheet: GrayImage, textMap: GrayImage, masks: RuleMasks): Segment[] {
+export function findSegments(
+  sheet: GrayImage,
+  textMap: GrayImage,
+  masks: Rules & RuleMasks,
+): Segment[] {
   const strokes = computeStrokeMap(sheet, masks);
-  const candidates = findTextCores(eraseRules(textMap, masks.mask)).flatMap((core) => refineCore(strokes, core, masks));
+  const candidates = findTextCores(eraseRules(textMap, masks.mask)).flatMap((core) =>
+    refineCore(strokes, core, masks),
+  );
   const peaks = candidates.map((segment) => measurePeak(strokes, segment));
   const typicalPeak = getMedian(peaks);
   // Cutting leaves slivers of a core beside a rule, which hold only noise.
@@ -117,7 +139,8 @@ export function findSegments(sheet: GrayImage, textMap: GrayImage, masks: RuleMa
       (getHeight(segment) > 0.45 * TEXT_HEIGHT || isDash(segment)) &&
       (getWidth(segment) > TEXT_HEIGHT || peaks[index]! > 0.25 * typicalPeak),
   );
-  const segments = [...detected, ...findUndetectedSegments(strokes, detected, typicalPeak)];
+  const undetected = findUndetectedSegments(strokes, detected, typicalPeak);
+  const segments = [...detected, ...undetected.filter((segment) => !isRoundCorner(segment, masks))];
   checkTextCount(segments.length);
   return groupLinked(
     segments,

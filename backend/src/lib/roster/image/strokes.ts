@@ -1,6 +1,12 @@
 import { getCenterX, getCenterY, type Rectangle } from "../table/geometry";
 import { createImage, getMaxLevel, snapToPixels, type GrayImage } from "./raster";
-import { BESIDE_HORIZONTAL_RULE, BESIDE_VERTICAL_RULE, ON_HORIZONTAL_RULE, ON_RULE, ON_VERTICAL_RULE } from "./rule-mask";
+import {
+  BESIDE_HORIZONTAL_RULE,
+  BESIDE_VERTICAL_RULE,
+  ON_HORIZONTAL_RULE,
+  ON_RULE,
+  ON_VERTICAL_RULE,
+} from "./rule-mask";
 import type { RuleMasks } from "./rules";
 
 /**
@@ -18,7 +24,9 @@ export function computeStrokeMap(sheet: GrayImage, { mask }: RuleMasks): GrayIma
     if (flags & ON_RULE) continue;
     output[index] = getMaxLevel(
       flags & BESIDE_VERTICAL_RULE ? 0 : Math.abs(pixels[index + 1]! - pixels[index - 1]!),
-      flags & BESIDE_HORIZONTAL_RULE ? 0 : Math.abs(pixels[index + width]! - pixels[index - width]!),
+      flags & BESIDE_HORIZONTAL_RULE
+        ? 0
+        : Math.abs(pixels[index + width]! - pixels[index - width]!),
     );
   }
   return strokes;

@@ -72,8 +72,20 @@ function findFirstLine(box: TextBox, boxes: TextBox[], axes: Axes): TextBox {
   const row = { start: rowIndex, end: rowIndex + 1 };
   const open = findOpenRange(axes.rows, row, getXRange(box));
   if (open.start === rowIndex) return box;
+  // A fill hides the rule above a time that is level with the other times of its row.
+  const isLevelTime = (other: TextBox) =>
+    Math.abs(getCenterY(other) - getCenterY(box)) < 0.3 * TEXT_HEIGHT && isTime(other);
+  if (
+    isTime(box) &&
+    boxes.some(
+      (other) =>
+        isLevelTime(other) && findOpenRange(axes.rows, row, getXRange(other)).start === rowIndex,
+    )
+  )
+    return box;
   const extent = getBandExtent(axes.rows, open);
-  const maxPitch = Math.min(2.2 * TEXT_HEIGHT, (0.85 * getLength(extent)) / getLength(open));
+  const rowPitch = getLength(getBandExtent(axes.rows, { ...row, start: rowIndex - 1 })) / 2;
+  const maxPitch = Math.min(2.2 * TEXT_HEIGHT, 0.85 * rowPitch);
   const previous = boxes.find((other) => {
     const pitch = getCenterY(box) - getCenterY(other);
     return (

@@ -46,6 +46,21 @@ export function containsPoint(rectangle: Rectangle, { x, y }: Point): boolean {
   return x >= rectangle.left && x < rectangle.right && y >= rectangle.top && y < rectangle.bottom;
 }
 
+/** The `rectangles` whose centers lie in `area`. */
+export function selectInside<Item extends Rectangle>(rectangles: Item[], area: Rectangle): Item[] {
+  return rectangles.filter((rectangle) => containsPoint(area, getCenter(rectangle)));
+}
+
+/** The larger of the horizontal and the vertical gap; negative for overlapping rectangles. */
+export function getDistance(first: Rectangle, second: Rectangle): number {
+  return Math.max(
+    first.left - second.right,
+    second.left - first.right,
+    first.top - second.bottom,
+    second.top - first.bottom,
+  );
+}
+
 export function getCorners({ left, top, right, bottom }: Rectangle): Point[] {
   return [
     { x: left, y: top },

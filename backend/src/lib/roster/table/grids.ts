@@ -1,26 +1,22 @@
 import { splitStacked } from "./adjoining";
-import { getLevelFraction } from "./asides";
 import {
   containsPoint,
   getCenter,
   getCenterX,
+  getDistance,
   getHeight,
   getOverlap,
   getUnion,
   getYRange,
+  selectInside,
   type Rectangle,
 } from "./geometry";
-import { addGutters, getCrossedSeparators } from "./gutters";
+import { addGutters } from "./gutters";
 import { TEXT_HEIGHT, type Layout, type Rule, type Rules, type TextBox } from "./layout";
-import {
-  comparePositions,
-  getBandIndex,
-  groupByBand,
-  groupRules,
-  type Separator,
-} from "./separators";
-import { getFraction, groupLinked } from "./statistics";
-import { groupTextRows } from "./text-rows";
+import { comparePositions, groupByBand, groupRules, type Separator } from "./separators";
+import { groupLinked, sumBy } from "./statistics";
+import { includeAdjacentColumns, includeAdjacentRows, includeHeadingBar } from "./surroundings";
+import { groupPhrases, groupTextRows } from "./text-rows";
 
 /** The text of one table, with its column boundaries. */
 export interface Block {
@@ -29,26 +25,13 @@ export interface Block {
   isRuled: boolean;
 }
 
-interface Grid extends Rectangle {
+export interface Grid extends Rectangle {
   columns: Separator[];
 }
 
 const MAX_JUNCTION_GAP = 0.8 * TEXT_HEIGHT;
 const MIN_COLUMN_COVERAGE = 0.3;
 const MAX_SECTION_GAP = 8 * TEXT_HEIGHT;
-const MAX_ADJACENT_ROW_GAP = 2.5 * TEXT_HEIGHT;
-const MAX_ENTRY_LENGTH = 28;
-
-const selectInside = (boxes: TextBox[], area: Rectangle) =>
-  boxes.filter((box) => containsPoint(area, getCenter(box)));
-
-const getDistance = (first: Rectangle, second: Rectangle) =>
-  Math.max(
-    first.left - second.right,
-    second.left - first.right,
-    first.top - second.bottom,
-    second.top - first.bottom,
-  );
 
 /** Groups the rules that touch each other. */
 function findRuleNetworks({
@@ -100,11 +83,12 @@ function createGrid(area: Rectangle, allBoxes: TextBox[], verticalRules: Rule[])
     getYRange(getUnion(bodyRows.flatMap((row) => row.boxes))),
     MIN_COLUMN_COVERAGE,
   );
-  const neighbors = bodyRows.flatMap((row) => {
-    const indices = row.boxes.map((box) => getBandIndex(columns, getCenterX(box)));
-    return indices.slice(1).map((columnIndex, index) => columnIndex !== indices[index]);
-  });
-  const ruledFraction = getFraction(neighbors, Boolean);
+  const rowCells = bodyRows.map((row) =>
+    groupByBand(row.boxes, columns, getCenterX).filter((cell) => cell.length > 0),
+  );
+  const ruledGapCount = sumBy(rowCells, (cells) => cells.length - 1);
+  const unruledGapCount = sumBy(rowCells.flat(), (cell) => groupPhrases(cell).length - 1);
+  const ruledFraction = ruledGapCount / Math.max(1, ruledGapCount + unruledGapCount);
   const innerCount = columns.filter(
     ({ position }) => position > text.left && position < text.right,
   ).length;
@@ -125,56 +109,6 @@ function areSections(first: Grid, second: Grid): boolean {
   const sharesColumns =
     sharedCount >= Math.max(0.8 * fewer.columns.length, 0.45 * more.columns.length);
   return getDistance(first, second) < (sharesColumns ? MAX_SECTION_GAP : 0);
-}
-
-/** Extends `grid` over columns that stand outside its rules, such as names without borders. */
-function includeAdjacentColumns<Area extends Rectangle>(grid: Area, boxes: TextBox[]): Area {
-  const rows = groupTextRows(selectInside(boxes, grid));
-  const sides = [
-    { ...grid, left: -Infinity, right: grid.left },
-    { ...grid, left: grid.right, right: Infinity },
-  ];
-  const adjacent = sides
-    .map((side) => selectInside(boxes, side))
-    .filter(
-      (side) =>
-        side.length >= Math.max(2, 0.12 * rows.length) &&
-        getLevelFraction(side, rows, 0.9 * TEXT_HEIGHT) >= 0.75 &&
-        getFraction(side, (box) => box.text.length <= MAX_ENTRY_LENGTH) >= 0.75,
-    );
-  return { ...grid, ...getUnion([grid, ...adjacent.flat()]) };
-}
-
-/** Extends `grid` over the rows above and below its rules that fill its columns, such as headings. */
-function includeAdjacentRows(grid: Grid, boxes: TextBox[], gridBoxCount: number): Grid {
-  const above = groupTextRows(
-    selectInside(boxes, { ...grid, top: -Infinity, bottom: grid.top }),
-  ).reverse();
-  const below = groupTextRows(selectInside(boxes, { ...grid, top: grid.bottom, bottom: Infinity }));
-  const isConfined = (box: TextBox) => getCrossedSeparators(box, grid.columns).length === 0;
-  // Rules around only a header or one section leave the rest of the table outside the grid.
-  const continuations = [above, below]
-    .map((rows) => rows.flatMap((row) => row.boxes))
-    .filter(
-      (side) =>
-        side.length > Math.max(8, 0.7 * gridBoxCount) && getFraction(side, isConfined) > 0.8,
-    );
-  let area = getUnion([grid, ...continuations.flat()]);
-  for (const rows of [above, below]) {
-    for (const row of rows) {
-      const filledCount = groupByBand(
-        row.boxes.filter(isConfined),
-        grid.columns,
-        getCenterX,
-      ).filter((band) => band.length > 0).length;
-      const fillsColumns =
-        filledCount >= Math.max(3, 0.6 * (grid.columns.length - 1)) ||
-        (rows === above && row.boxes.length >= 5);
-      if (!fillsColumns || getDistance(area, getUnion(row.boxes)) > MAX_ADJACENT_ROW_GAP) break;
-      area = getUnion([area, ...row.boxes]);
-    }
-  }
-  return { ...grid, ...area };
 }
 
 /** Adds the gutters of the text that lies outside the first and the last ruled column boundary. */
@@ -198,13 +132,13 @@ export function findRuledBlocks({ boxes, rules }: Layout): Block[] {
   );
   const sections = grids.map((grid) =>
     includeAdjacentRows(
-      includeAdjacentColumns(grid, boxes),
+      includeHeadingBar(includeAdjacentColumns(grid, boxes, rules.horizontal), boxes),
       looseBoxes,
       selectInside(boxes, grid).length,
     ),
   );
   const areas = groupLinked(sections, areSections).map((group) =>
-    includeAdjacentColumns(getUnion(group), looseBoxes),
+    includeAdjacentColumns(getUnion(group), looseBoxes, rules.horizontal),
   );
   let remaining = boxes;
   return areas

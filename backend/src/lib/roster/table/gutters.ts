@@ -10,9 +10,9 @@ import {
 } from "./geometry";
 import { TEXT_HEIGHT, type TextBox } from "./layout";
 import { comparePositions, getBandIndex, groupByBand, type Separator } from "./separators";
-import { getFraction, getMedian, maxBy, sumBy } from "./statistics";
+import { maxBy, sumBy } from "./statistics";
 import { MAX_DASH_GAP, mayBeSpeck, meetAtDash } from "./text-kinds";
-import { groupTextRows, type TextRow } from "./text-rows";
+import type { TextRow } from "./text-rows";
 
 // A gutter is a column boundary that only white space marks.
 
@@ -22,6 +22,8 @@ const CROSSING_VOTE = -1.5;
 const LONE_CROSSING_VOTE = -0.25;
 const WEAK_VOTE = 0.3;
 const WORD_GAP_VOTE = 0.1;
+const MAX_HEADING_ROW_COUNT = 3;
+const MAX_TOTAL_ROW_COUNT = 2;
 
 /** How much `row` supports a new boundary at `x`, given the `separators` found so far. */
 function getVote({ boxes }: TextRow, x: number, separators: Separator[]): number {
@@ -74,17 +76,29 @@ export function findGutterRange(rows: TextRow[]): Interval {
   return maxBy(ranges, (range) => range.score) ?? { start: 0, end: 0 };
 }
 
+/** How much `rows` together support a new boundary at `x`. */
+export function scoreBoundary(rows: TextRow[], x: number, separators: Separator[]): number {
+  const votes = rows.map((row) => getVote(row, x, separators));
+  const clearCount = votes.filter((vote) => vote === 1).length;
+  const weakCount = votes.filter((vote) => vote > 0 && vote < 1).length;
+  // Aligned spaces, as in "9:00 AM - 5:00 PM" on every row, are not a column boundary.
+  if (clearCount < Math.max(1, 0.15 * weakCount)) return 0;
+  // Headings and totals span the columns of a body that no other text crosses.
+  const bodyVotes = votes.slice(
+    Math.min(votes.indexOf(1), MAX_HEADING_ROW_COUNT),
+    -MAX_TOTAL_ROW_COUNT,
+  );
+  const isBodyClear = clearCount >= 2 && bodyVotes.every((vote) => vote >= 0);
+  return Math.max(
+    sumBy(votes, (vote) => vote),
+    isBodyClear ? 1 : -Infinity,
+  );
+}
+
 /** Adds gutters to `known`, best supported first, while their votes reach `minScore`. */
 export function addGutters(rows: TextRow[], known: Separator[], minScore: number): Separator[] {
   const separators = [...known];
-  const scorePosition = (x: number) => {
-    const votes = rows.map((row) => getVote(row, x, separators));
-    const clearCount = votes.filter((vote) => vote === 1).length;
-    const weakVotes = votes.filter((vote) => vote > 0 && vote < 1);
-    // Aligned spaces, as in "9:00 AM - 5:00 PM" on every row, are not a column boundary.
-    if (clearCount < Math.max(1, 0.15 * weakVotes.length)) return 0;
-    return sumBy(votes, (vote) => vote);
-  };
+  const scorePosition = (x: number) => scoreBoundary(rows, x, separators);
   let candidates = listCandidatePositions(rows).map((x) => ({ x, score: scorePosition(x) }));
   for (;;) {
     candidates = candidates.filter(({ score }) => score >= minScore);
@@ -112,7 +126,9 @@ export function getCrossedSeparators(box: TextBox, separators: Separator[]): Sep
 
 /** Adds the gaps that run through a whole column, where the text on both sides is never level. */
 export function addClearGutters(boxes: TextBox[], known: Separator[]): Separator[] {
-  const confined = boxes.filter((box) => getCrossedSeparators(box, known).length === 0);
+  const confined = boxes.filter(
+    (box) => !mayBeSpeck(box) && getCrossedSeparators(box, known).length === 0,
+  );
   const gutters = groupByBand(confined, known, getCenterX).flatMap((band) =>
     getGaps(mergeIntervals(band.map(getXRange), 0.7 * TEXT_HEIGHT))
       .filter((gap) => {
@@ -120,58 +136,6 @@ export function addClearGutters(boxes: TextBox[], known: Separator[]): Separator
         return Math.min(leftCount, band.length - leftCount) >= 3;
       })
       .map((gap) => ({ position: getMidpoint(gap), rules: [] })),
-  );
-  return [...known, ...gutters].sort(comparePositions);
-}
-
-function selectWideBands(bands: TextBox[][]): TextBox[][] {
-  const typicalWidth = getMedian(bands.map(getUnion).map(getWidth));
-  return bands.filter((band) => getWidth(getUnion(band)) > 1.7 * typicalWidth);
-}
-
-/** Adds the boundaries that have no rule to the `ruled` columns. `rows` holds the boxes of each row. */
-export function addUnruledColumns(rows: TextBox[][], ruled: Separator[]): Separator[] {
-  const boxes = rows.flat();
-  const bands = groupByBand(boxes, ruled, getCenterX).filter((band) => band.length > 0);
-  const wideBands = selectWideBands(bands);
-  // Apps draw each person's initials in an avatar beside the name.
-  const hasAvatars = (band: TextBox[]) =>
-    getFraction(band, ({ text }) => /^\W?\p{Lu}{2}\W?$/u.test(text)) > 0.2;
-  const divisibleBands = bands.filter(
-    (band, index) => wideBands.includes(band) || (index === 0 && hasAvatars(band)),
-  );
-  // Gaps inside multi-line cells, as between a name and a time in a calendar, are not columns.
-  const lineGroups = rows.map(groupTextRows).filter((lines) => lines.length > 0);
-  const singleLines = lineGroups.filter((lines) => lines.length === 1).flat();
-  return addClearGutters(
-    divisibleBands.flat(),
-    addGutters(singleLines, ruled, Math.max(3, 0.4 * lineGroups.length)),
-  );
-}
-
-/** The wide gap that most of `rows` have within `band`, even if a banner above them crosses it. */
-function findSharedGutter(rows: TextBox[][], band: Set<TextBox>): Separator | null {
-  const cells = rows
-    .map((row) => row.filter((box) => band.has(box)))
-    .filter((cell) => cell.length > 0);
-  const gaps = cells.flatMap((cell) =>
-    getGaps(mergeIntervals(cell.map(getXRange), 2 * TEXT_HEIGHT)),
-  );
-  const countGaps = (x: number) => gaps.filter((gap) => gap.start < x && x < gap.end).length;
-  const position = maxBy(
-    gaps.map((gap) => gap.end - TEXT_HEIGHT),
-    countGaps,
-  );
-  return position !== undefined && countGaps(position) >= Math.max(4, 0.5 * cells.length)
-    ? { position, rules: [] }
-    : null;
-}
-
-/** Divides each unusually wide column at the gap that its `rows` share, as between names and times. */
-export function addSharedGutters(rows: TextBox[][], known: Separator[]): Separator[] {
-  const bands = groupByBand(rows.flat(), known, getCenterX).filter((band) => band.length > 0);
-  const gutters = selectWideBands(bands).flatMap(
-    (band) => findSharedGutter(rows, new Set(band)) ?? [],
   );
   return [...known, ...gutters].sort(comparePositions);
 }

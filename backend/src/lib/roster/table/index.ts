@@ -1,16 +1,14 @@
 import type { PageRegion } from "@rotapin/core/schemas/roster";
 import type { Sheet, Table, TextLine } from "../sheet";
 import { splitSideBySide } from "./adjoining";
-import { getLevelFraction, removeAsides } from "./asides";
+import { removeAsides } from "./asides";
 import { createGridCells, getCellBounds, getPositionConfidence, type Axis } from "./cells";
+import { addSharedGutters, addUnruledColumns, findRuledColumns } from "./columns";
 import {
-  containsPoint,
-  getCenter,
   getCenterX,
   getCenterY,
   getHeight,
   getUnion,
-  getWidth,
   getXRange,
   getYRange,
   padRectangle,
@@ -18,13 +16,13 @@ import {
   type Rectangle,
 } from "./geometry";
 import { findRuledBlocks, type Block } from "./grids";
-import { addSharedGutters, addUnruledColumns } from "./gutters";
-import { TEXT_HEIGHT, type Layout, type Rules, type TextBox } from "./layout";
+import { joinBoxes, TEXT_HEIGHT, type Layout, type Rules, type TextBox } from "./layout";
+import { removeStrayMarks } from "./marks";
 import { findRowSeparators } from "./rows";
-import { dropEmptyMargins, groupByBand, type Separator } from "./separators";
-import { splitAcrossColumns, splitCodeRuns } from "./split";
+import { groupByBand, type Separator } from "./separators";
+import { joinSpanningWords, splitAcrossColumns, splitCodeRuns } from "./split";
 import { groupConsecutive } from "./statistics";
-import { MAX_DASH_GAP, mayBeSpeck, meetAtDash } from "./text-kinds";
+import { MAX_DASH_GAP, meetAtDash } from "./text-kinds";
 import { groupTextRows } from "./text-rows";
 import { findUnruledBlocks } from "./unruled";
 
@@ -33,24 +31,6 @@ type RegionLocator = (rectangle: Rectangle) => PageRegion;
 /** In line heights. Boxes further apart on one line stay separate lines of their cell. */
 const MAX_JOINED_GAP = 1.3;
 const MIN_UNRULED_ROW_COUNT = 3;
-
-function joinBoxes(boxes: TextBox[], getRegion: RegionLocator): TextLine {
-  const joinTexts = (getText: (box: TextBox) => string) => boxes.map(getText).join(" ").trim();
-  return {
-    text: joinTexts((box) => box.text),
-    confidence: Math.min(...boxes.map((box) => box.confidence)),
-    alternatives: boxes
-      .flatMap((varied) =>
-        varied.alternatives.map(({ text, confidence }) => ({
-          text: joinTexts((box) => (box === varied ? text : box.text)),
-          confidence,
-        })),
-      )
-      .sort((a, b) => b.confidence - a.confidence),
-    isStruckOut: boxes.some((box) => box.isStruckOut),
-    region: getRegion(getUnion(boxes)),
-  };
-}
 
 /** The lines that `boxes` form, in reading order. */
 function createLines(boxes: TextBox[], getRegion: RegionLocator): TextLine[] {
@@ -61,7 +41,11 @@ function createLines(boxes: TextBox[], getRegion: RegionLocator): TextLine[] {
         Math.max(getHeight(previous), getHeight(box));
   return groupTextRows(boxes)
     .flatMap((row) => groupConsecutive(row.boxes, isContinuation))
-    .map((phrase) => joinBoxes(phrase, getRegion));
+    .map(joinBoxes)
+    .map((box) => {
+      const { text, confidence, alternatives, isStruckOut } = box;
+      return { text, confidence, alternatives, isStruckOut, region: getRegion(box) };
+    });
 }
 
 /** Drops the empty bands before the first and after the last of `centers`. */
@@ -78,12 +62,13 @@ function createAxis(separators: Separator[], centers: number[], text: Interval):
 }
 
 function createTable(block: Block, rules: Rules, getRegion: RegionLocator): Table {
-  const rows = findRowSeparators(block.boxes, block.columns, rules.horizontal, block.isRuled);
+  const knownColumns = block.isRuled ? findRuledColumns(block, rules.vertical) : block.columns;
+  const rows = findRowSeparators(block.boxes, knownColumns, rules.horizontal, block.isRuled);
   const rowBoxes = groupByBand(block.boxes, rows, getCenterY);
   const columns = block.isRuled
-    ? addUnruledColumns(rowBoxes, dropEmptyMargins(block.columns, block.boxes.map(getCenterX)))
-    : addSharedGutters(rowBoxes, block.columns);
-  const boxes = splitAcrossColumns(block.boxes, columns);
+    ? addUnruledColumns(rowBoxes, knownColumns)
+    : addSharedGutters(rowBoxes, knownColumns);
+  const boxes = joinSpanningWords(splitAcrossColumns(block.boxes, columns), columns);
   const text = padRectangle(getUnion(boxes), TEXT_HEIGHT / 4);
   const axes = {
     rows: createAxis(rows, boxes.map(getCenterY), getYRange(text)),
@@ -125,18 +110,6 @@ function groupBySide(boxes: TextBox[], areas: Rectangle[]): TextBox[][] {
   return [...groups.values()];
 }
 
-/** Specks and scratches read as punctuation; a printed dash or a scrawl is level with other text. */
-function removeStrayMarks(boxes: TextBox[]): TextBox[] {
-  const isText = (box: TextBox) => /[\p{L}\d]/u.test(box.text) && !mayBeSpeck(box);
-  const rows = groupTextRows(boxes.filter(isText));
-  const bounds = getUnion(boxes.filter(isText));
-  const isScrawl = (box: TextBox) =>
-    getWidth(box) > 2 * TEXT_HEIGHT && containsPoint(bounds, getCenter(box));
-  return boxes.filter(
-    (box) => isText(box) || isScrawl(box) || getLevelFraction([box], rows, 0.4 * TEXT_HEIGHT) > 0,
-  );
-}
-
 /** Recovers the tables of a page from its text boxes and rules. */
 export function recoverSheet(layout: Layout, getRegion: RegionLocator): Sheet {
   const selectOutside = (boxes: TextBox[], blocks: Block[]) => {
@@ -144,7 +117,7 @@ export function recoverSheet(layout: Layout, getRegion: RegionLocator): Sheet {
     return boxes.filter((box) => !members.has(box));
   };
   const { rules } = layout;
-  const pageBoxes = splitCodeRuns(removeStrayMarks(layout.boxes));
+  const pageBoxes = splitCodeRuns(removeStrayMarks(layout));
   const bodyBoxes = removeAsides({ boxes: pageBoxes, rules });
   const ruledBlocks = findRuledBlocks({ boxes: bodyBoxes, rules });
   const unruledBlocks = groupBySide(

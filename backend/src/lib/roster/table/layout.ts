@@ -1,6 +1,6 @@
 import { RosterFileError } from "../errors";
 import type { TextLine } from "../sheet";
-import type { Interval, Rectangle } from "./geometry";
+import { getGaps, getUnion, getXRange, type Interval, type Rectangle } from "./geometry";
 
 // The input of table recovery, in coordinates where rows are horizontal and columns vertical.
 
@@ -13,6 +13,32 @@ export interface TextBox extends Rectangle, Omit<TextLine, "region"> {
   wordGaps: Interval[];
   /** The part of the text within an x range, or null if there is none. */
   slice(range: Interval): TextBox | null;
+}
+
+/** One box for `boxes`, which follow each other on a line. */
+export function joinBoxes(boxes: TextBox[]): TextBox {
+  const joinTexts = (getText: (box: TextBox) => string) => boxes.map(getText).join(" ").trim();
+  return {
+    ...getUnion(boxes),
+    text: joinTexts((box) => box.text),
+    confidence: Math.min(...boxes.map((box) => box.confidence)),
+    alternatives: boxes
+      .flatMap((varied) =>
+        varied.alternatives.map(({ text, confidence }) => ({
+          text: joinTexts((box) => (box === varied ? text : box.text)),
+          confidence,
+        })),
+      )
+      .sort((a, b) => b.confidence - a.confidence),
+    isStruckOut: boxes.some((box) => box.isStruckOut),
+    wordGaps: [...boxes.flatMap((box) => box.wordGaps), ...getGaps(boxes.map(getXRange))].sort(
+      (a, b) => a.start - b.start,
+    ),
+    slice(range) {
+      const parts = boxes.flatMap((box) => box.slice(range) ?? []);
+      return parts.length > 0 ? joinBoxes(parts) : null;
+    },
+  };
 }
 
 /** A ruled line or the boundary of a fill, which extends from `start` to `end` at `position`. */

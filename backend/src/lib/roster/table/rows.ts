@@ -1,5 +1,13 @@
 import { classifyField } from "../grammar/vocabulary";
-import { getCenterX, getCenterY, getHeight, getUnion, getWidth, getXRange } from "./geometry";
+import {
+  getCenterX,
+  getCenterY,
+  getCoverage,
+  getHeight,
+  getUnion,
+  getWidth,
+  getXRange,
+} from "./geometry";
 import { TEXT_HEIGHT, type Rule, type TextBox } from "./layout";
 import {
   comparePositions,
@@ -10,7 +18,7 @@ import {
   type Separator,
 } from "./separators";
 import { getFraction, getMedian, groupConsecutive } from "./statistics";
-import { isDayNumber, isLabel, isSingleTime, isValue } from "./text-kinds";
+import { isDay, isDayNumber, isLabel, isSingleTime, isTime, isValue } from "./text-kinds";
 import { groupTextRows, type TextRow } from "./text-rows";
 
 const MIN_ROW_COVERAGE = 0.35;
@@ -20,6 +28,13 @@ const MAX_BORDER_DISTANCE = 8 * TEXT_HEIGHT;
 const MAX_INTERLOCK_DISTANCE = 1.05 * TEXT_HEIGHT;
 const MAX_INTERLOCKED_LINES = 7;
 const MIN_SUBDIVIDED_CELLS = 3;
+/** One day may take two lines: its weekday and its date. */
+const MIN_DAY_SERIES_LENGTH = 3;
+/** Names and dates stand in this many leading columns. */
+const STUB_COLUMN_COUNT = 3;
+
+const areInterlocked = (upper: TextRow, lower: TextRow) =>
+  lower.y - upper.y < MAX_INTERLOCK_DISTANCE;
 
 /** Groups the lines that overlap vertically but occupy different columns. */
 function groupInterlockedLines(lines: TextRow[], columns: Separator[]): TextRow[][] {
@@ -28,7 +43,7 @@ function groupInterlockedLines(lines: TextRow[], columns: Separator[]): TextRow[
   const groups = groupConsecutive(
     lines,
     (previous, line) =>
-      line.y - previous.y < MAX_INTERLOCK_DISTANCE &&
+      areInterlocked(previous, line) &&
       !getColumnIndices(line).some((columnIndex) =>
         getColumnIndices(previous).includes(columnIndex),
       ),
@@ -82,6 +97,10 @@ function holdsSeveralRecords(
   const stub = cells[0]!;
   if (boxes.length > 0.6 * tableBoxCount && stub.length >= 3) return true;
 
+  const listsDays = (cell: TextRow[]) =>
+    cell.filter((line) => isDay(line.boxes[0]!)).length >= MIN_DAY_SERIES_LENGTH;
+  if (cells.slice(0, STUB_COLUMN_COUNT).some(listsDays)) return true;
+
   // A rule that is too faint to find leaves lines that are a whole row apart.
   const lines = groupTextRows(boxes);
   const isRowPitch = (line: TextRow, index: number) =>
@@ -96,8 +115,65 @@ function holdsSeveralRecords(
       const others = line!.boxes.filter((box) => box.left > label!.right);
       return isLabel(label!) && getFraction(others, isValue) >= 0.5;
     });
-    return recordLines.length >= Math.max(minRecordCount, 0.6 * cell.length);
+    const recordCount = groupConsecutive(recordLines, areInterlocked).length;
+    return recordCount >= Math.max(minRecordCount, 0.6 * cell.length);
   });
+}
+
+/**
+ * True for a short rule that divides the labels of the leading columns and whose extension passes
+ * between the lines of `band`. Cell fills hide the rest of such a gridline.
+ */
+function dividesStub(
+  { position, rules }: Separator,
+  band: TextBox[],
+  columns: Separator[],
+): boolean {
+  const isCrossed = (box: TextBox) => Math.abs(getCenterY(box) - position) < 0.3 * getHeight(box);
+  if (getFraction(band, isCrossed) > 0.1) return false;
+  return groupByBand(band, columns, getCenterX)
+    .map((cell, index) => ({
+      cell,
+      start: columns[index - 1]?.position ?? getUnion(cell).left,
+      end: columns[index]?.position ?? Infinity,
+    }))
+    .filter(({ cell }) => cell.length > 0)
+    .slice(0, STUB_COLUMN_COUNT)
+    .some(
+      ({ cell, ...extent }) =>
+        !cell.some(isTime) &&
+        getCoverage(rules, extent) > 0.95 &&
+        band.some((box) => getCenterY(box) < position) &&
+        cell.some((box) => getCenterY(box) > position),
+    );
+}
+
+function findRuledRows(
+  boxes: TextBox[],
+  columns: Separator[],
+  horizontalRules: Rule[],
+): Separator[] {
+  const text = getUnion(boxes);
+  const nearbyRules = horizontalRules.filter(
+    (rule) =>
+      rule.position > text.top - MAX_BORDER_DISTANCE &&
+      rule.position < text.bottom + MAX_BORDER_DISTANCE &&
+      rule.end > text.left &&
+      rule.start < text.right,
+  );
+  const candidates = groupRules(nearbyRules, getXRange(text), 0);
+  const long = candidates.filter(
+    ({ rules }) => getCoverage(rules, getXRange(text)) >= MIN_ROW_COVERAGE,
+  );
+  const bands = groupByBand(boxes, long, getCenterY);
+  return dropEmptyMargins(
+    candidates.filter(
+      (candidate) =>
+        long.includes(candidate) ||
+        dividesStub(candidate, bands[getBandIndex(long, candidate.position)]!, columns),
+    ),
+    boxes.map(getCenterY),
+  );
 }
 
 function separateGroups(groups: TextRow[][]): Separator[] {
@@ -115,18 +191,7 @@ export function findRowSeparators(
   horizontalRules: Rule[],
   isRuled: boolean,
 ): Separator[] {
-  const text = getUnion(boxes);
-  const nearbyRules = horizontalRules.filter(
-    (rule) =>
-      rule.position > text.top - MAX_BORDER_DISTANCE &&
-      rule.position < text.bottom + MAX_BORDER_DISTANCE &&
-      rule.end > text.left &&
-      rule.start < text.right,
-  );
-  const ruled = dropEmptyMargins(
-    groupRules(nearbyRules, getXRange(text), MIN_ROW_COVERAGE),
-    boxes.map(getCenterY),
-  );
+  const ruled = findRuledRows(boxes, columns, horizontalRules);
   const bands = groupByBand(boxes, ruled, getCenterY);
   const typicalHeight = getMedian(
     ruled

@@ -1,15 +1,17 @@
 import { getCenterX, getHeight, getLength, getMidpoint, type Interval } from "./geometry";
 import { getCrossedSeparators } from "./gutters";
-import { TEXT_HEIGHT, type TextBox } from "./layout";
-import type { Separator } from "./separators";
-import { maxBy } from "./statistics";
-import { isTime } from "./text-kinds";
+import { joinBoxes, TEXT_HEIGHT, type TextBox } from "./layout";
+import { groupByBand, type Separator } from "./separators";
+import { getFraction, maxBy } from "./statistics";
+import { getPattern, isLabel, isTime } from "./text-kinds";
+import { groupPhrases, groupTextRows } from "./text-rows";
 
 /** A gap of this width is more than a space between two words. */
 const MIN_CELL_GAP = 0.7 * TEXT_HEIGHT;
 const MIN_CODE_GAP = 0.35 * TEXT_HEIGHT;
 /** Longer than a shift such as "9 am to 5 pm". */
 const MIN_CODE_RUN_LENGTH = 6;
+const MIN_ALIGNED_COUNT = 4;
 const ALIGNMENT_TOLERANCE = 0.35 * TEXT_HEIGHT;
 
 function areAligned(first: TextBox, second: TextBox): boolean {
@@ -21,19 +23,18 @@ function areAligned(first: TextBox, second: TextBox): boolean {
   return offsets.some((offset) => Math.abs(offset) < ALIGNMENT_TOLERANCE);
 }
 
-/** Equal for texts such as "Mon 3" and "Tue 14". */
-const getPattern = ({ text }: TextBox) =>
-  text
-    .replace(/\p{L}+/gu, "a")
-    .replace(/\d+/g, "9")
-    .replace(/\s/g, "");
-
 function sliceAtGaps(box: TextBox, gaps: Interval[]): TextBox[] {
   const cuts = [-Infinity, ...gaps.map(getMidpoint), Infinity];
   return cuts.slice(1).flatMap((end, index) => box.slice({ start: cuts[index]!, end }) ?? []);
 }
 
-function splitBox(box: TextBox, crossed: Separator[], confinedBoxes: TextBox[]): TextBox[] {
+/** `isInBody` is true if nearly all other boxes of the row keep to their columns. */
+function splitBox(
+  box: TextBox,
+  crossed: Separator[],
+  confinedBoxes: TextBox[],
+  isInBody: boolean,
+): TextBox[] {
   const gaps = crossed.map(({ position }) => {
     const nearbyGaps = box.wordGaps.filter(
       (gap) => Math.abs(getMidpoint(gap) - position) < (getLength(gap) + TEXT_HEIGHT) / 2,
@@ -55,7 +56,14 @@ function splitBox(box: TextBox, crossed: Separator[], confinedBoxes: TextBox[]):
   const bordersOnTimes = parts
     .slice(1)
     .every((part, index) => isTime(part) || (hasGaps && isTime(parts[index]!)));
+  const startsColumn = ({ left }: TextBox) =>
+    confinedBoxes.filter((other) => Math.abs(other.left - left) < ALIGNMENT_TOLERANCE).length >=
+    MIN_ALIGNED_COUNT;
   return hasWideGaps ||
+    (isInBody &&
+      parts.every(startsColumn) &&
+      parts.every(({ text }) => /^[\p{Lu}\d]/u.test(text)) &&
+      hasGaps) ||
     bordersOnTimes ||
     (repeatsPattern && (hasGaps || /a9|9a/.test(getPattern(box))))
     ? parts
@@ -65,9 +73,36 @@ function splitBox(box: TextBox, crossed: Separator[], confinedBoxes: TextBox[]):
 /** Splits the boxes that join the text of adjacent cells; a heading over several columns stays whole. */
 export function splitAcrossColumns(boxes: TextBox[], separators: Separator[]): TextBox[] {
   const confinedBoxes = boxes.filter((box) => getCrossedSeparators(box, separators).length === 0);
-  return boxes.flatMap((box) => {
-    const crossed = getCrossedSeparators(box, separators);
-    return crossed.length > 0 ? splitBox(box, crossed, confinedBoxes) : [box];
+  const confined = new Set(confinedBoxes);
+  return groupTextRows(boxes).flatMap((row) => {
+    const isInBody = getFraction(row.boxes, (box) => confined.has(box)) >= 0.7;
+    return row.boxes.flatMap((box) =>
+      confined.has(box)
+        ? [box]
+        : splitBox(box, getCrossedSeparators(box, separators), confinedBoxes, isInBody),
+    );
+  });
+}
+
+/** Joins the words of a title or heading over several columns, which the detector may have split. */
+export function joinSpanningWords(boxes: TextBox[], separators: Separator[]): TextBox[] {
+  const fitsColumn = (box: TextBox) =>
+    boxes.filter((other) => areAligned(box, other)).length >= MIN_ALIGNED_COUNT;
+  return groupTextRows(boxes).flatMap((row) => {
+    const drawn = separators.filter(({ rules }) =>
+      rules.some(({ start, end }) => start < row.y && row.y < end),
+    );
+    const phrases = groupByBand(row.boxes, drawn, getCenterX).flatMap(groupPhrases);
+    return phrases.flatMap((words) => {
+      if (words.length === 1) return words;
+      const phrase = joinBoxes(words);
+      const isHeading = phrases.length === 1 || (words.length === 2 && words.every(isLabel));
+      const isSpanning =
+        isHeading &&
+        getCrossedSeparators(phrase, separators).length > 0 &&
+        !words.every(fitsColumn);
+      return isSpanning ? [phrase] : words;
+    });
   });
 }
 

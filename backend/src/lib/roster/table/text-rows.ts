@@ -1,6 +1,9 @@
 import { getCenterY, getHeight, getWidth, type Rectangle } from "./geometry";
 import { TEXT_HEIGHT, type TextBox } from "./layout";
-import { getMedian, sumBy } from "./statistics";
+import { getMedian, groupConsecutive } from "./statistics";
+
+/** The space between two words is narrower than this, also in a monospaced font. */
+const MAX_SPACE_WIDTH = 1.15 * TEXT_HEIGHT;
 
 /** Boxes that are level with each other, left to right. */
 export interface TextRow<Box = TextBox> {
@@ -10,13 +13,18 @@ export interface TextRow<Box = TextBox> {
 
 /** Groups boxes around the most populated y values first, so stray text cannot chain two rows. */
 export function groupTextRows<Box extends Rectangle>(boxes: Box[]): TextRow<Box>[] {
-  const getDensity = (box: Box) =>
-    sumBy(boxes, (other) =>
-      Math.max(0, 1 - Math.abs(getCenterY(other) - getCenterY(box)) / (0.5 * TEXT_HEIGHT)),
-    );
-  const seeds = boxes
-    .map((box) => ({ box, density: getDensity(box) }))
-    .sort((a, b) => b.density - a.density || getWidth(b.box) - getWidth(a.box));
+  const sorted = boxes.toSorted((a, b) => getCenterY(a) - getCenterY(b));
+  const seeds = sorted.map((box) => ({ box, y: getCenterY(box), density: 0 }));
+  seeds.forEach((seed, index) => {
+    for (let otherIndex = index + 1; otherIndex < seeds.length; otherIndex++) {
+      const other = seeds[otherIndex]!;
+      const weight = 1 - (other.y - seed.y) / (0.5 * TEXT_HEIGHT);
+      if (weight <= 0) break;
+      seed.density += weight;
+      other.density += weight;
+    }
+  });
+  seeds.sort((a, b) => b.density - a.density || getWidth(b.box) - getWidth(a.box));
   const unassigned = new Set(boxes);
   const rows: TextRow<Box>[] = [];
   for (const { box: seed } of seeds) {
@@ -33,4 +41,14 @@ export function groupTextRows<Box extends Rectangle>(boxes: Box[]): TextRow<Box>
     });
   }
   return rows.sort((a, b) => a.y - b.y);
+}
+
+/** The runs of the level `boxes` that only a space may separate. */
+export function groupPhrases(boxes: TextBox[]): TextBox[][] {
+  return groupConsecutive(
+    boxes,
+    (previous, box) =>
+      previous.isStruckOut === box.isStruckOut &&
+      box.left - previous.right < Math.max(MAX_SPACE_WIDTH, 0.8 * getHeight(box)),
+  );
 }

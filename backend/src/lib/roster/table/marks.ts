@@ -1,0 +1,78 @@
+import { getLevelFraction } from "./asides";
+import {
+  containsPoint,
+  getCenter,
+  getHeight,
+  getUnion,
+  getWidth,
+  transposePoint,
+  type Point,
+} from "./geometry";
+import { TEXT_HEIGHT, type Layout, type Rule, type Rules, type TextBox } from "./layout";
+import { isLabel, mayBeSpeck } from "./text-kinds";
+import { groupTextRows } from "./text-rows";
+
+// Ink that is read as text but is not: specks, pieces of rules, icons and color markers.
+
+const MAX_REMNANT_OFFSET = 0.35 * TEXT_HEIGHT;
+const MAX_REMNANT_OVERSHOOT = 1.5 * TEXT_HEIGHT;
+const MAX_DASH_WIDTH = 4 * TEXT_HEIGHT;
+const MAX_ICON_CONFIDENCE = 0.65;
+const MIN_ICON_COUNT = 3;
+
+const isText = (box: TextBox) => /[\p{L}\d]/u.test(box.text) && !mayBeSpeck(box);
+
+/** True for a kink in a rule that was drawn by hand, and for a dashed border. */
+function isRuleRemnant(box: TextBox, { horizontal, vertical }: Rules): boolean {
+  if (isText(box) && (box.text.length > 1 || box.confidence > 0.8)) return false;
+  const liesOn = (rules: Rule[], { x, y }: Point) =>
+    rules.some(
+      ({ position, start, end }) =>
+        Math.abs(position - x) < MAX_REMNANT_OFFSET &&
+        y > start - MAX_REMNANT_OVERSHOOT &&
+        y < end + MAX_REMNANT_OVERSHOOT,
+    );
+  const center = getCenter(box);
+  if (getWidth(box) < 0.8 * TEXT_HEIGHT && liesOn(vertical, center)) return true;
+  return (
+    getHeight(box) < 0.8 * TEXT_HEIGHT &&
+    (getWidth(box) > MAX_DASH_WIDTH || liesOn(horizontal, transposePoint(center)))
+  );
+}
+
+/** Doubtful single characters that recur beside words, in the same cell. */
+function findIcons({ boxes, rules }: Layout): TextBox[] {
+  const shareCell = (left: TextBox, right: TextBox, maxGap: number) =>
+    right.left - left.right < maxGap &&
+    !rules.vertical.some(
+      ({ position, start, end }) =>
+        position > left.right && position < right.left && start < left.bottom && end > left.top,
+    );
+  const icons = groupTextRows(boxes).flatMap((row) =>
+    row.boxes.filter((box, index) => {
+      if (box.text.length > 1 || box.confidence > MAX_ICON_CONFIDENCE) return false;
+      const isIllegible = box.confidence < 0.2 && getWidth(box) < 1.5 * getHeight(box);
+      // A legible letter beside a name is an initial.
+      if (!isIllegible && /\p{L}/u.test(box.text)) return false;
+      const [previous, next] = [row.boxes[index - 1], row.boxes[index + 1]];
+      return (
+        (next && isLabel(next) && shareCell(box, next, 1.5 * TEXT_HEIGHT)) ||
+        (previous && isLabel(previous) && isIllegible && shareCell(previous, box, Infinity))
+      );
+    }),
+  );
+  return icons.length >= MIN_ICON_COUNT ? icons : [];
+}
+
+/** Specks and scratches read as punctuation; a printed dash or a scrawl is level with other text. */
+export function removeStrayMarks(layout: Layout): TextBox[] {
+  const icons = new Set(findIcons(layout));
+  const boxes = layout.boxes.filter((box) => !icons.has(box) && !isRuleRemnant(box, layout.rules));
+  const rows = groupTextRows(boxes.filter(isText));
+  const bounds = getUnion(boxes.filter(isText));
+  const isScrawl = (box: TextBox) =>
+    getWidth(box) > 2 * TEXT_HEIGHT && containsPoint(bounds, getCenter(box));
+  return boxes.filter(
+    (box) => isText(box) || isScrawl(box) || getLevelFraction([box], rows, 0.4 * TEXT_HEIGHT) > 0,
+  );
+}

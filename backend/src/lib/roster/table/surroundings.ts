@@ -1,0 +1,112 @@
+import { getLevelFraction } from "./asides";
+import {
+  getCenterX,
+  getCenterY,
+  getDistance,
+  getUnion,
+  getXRange,
+  mergeIntervals,
+  selectInside,
+  type Rectangle,
+} from "./geometry";
+import type { Grid } from "./grids";
+import { getCrossedSeparators } from "./gutters";
+import { TEXT_HEIGHT, type Rule, type TextBox } from "./layout";
+import { groupByBand, groupRules } from "./separators";
+import { getFraction } from "./statistics";
+import { groupTextRows } from "./text-rows";
+
+// The parts of a table that lie outside its rules.
+
+const MAX_ADJACENT_ROW_GAP = 2.5 * TEXT_HEIGHT;
+const MAX_HEADING_GAP = 6 * TEXT_HEIGHT;
+const MAX_ENTRY_LENGTH = 28;
+const MAX_LABEL_LINE_COUNT = 3;
+
+/** False for the menu or side panel of an app, whose lines ignore the rows of the grid beside it. */
+function followsRows(
+  side: TextBox[],
+  grid: Rectangle,
+  boxes: TextBox[],
+  horizontalRules: Rule[],
+): boolean {
+  const rows = groupTextRows(selectInside(boxes, grid));
+  const crowded = groupByBand(side, groupRules(horizontalRules, getXRange(grid), 0.5), getCenterY)
+    .filter((band) => groupTextRows(band).length > MAX_LABEL_LINE_COUNT)
+    .flat();
+  const strayCount = crowded.length * (1 - getLevelFraction(crowded, rows, 0.35 * TEXT_HEIGHT));
+  return (
+    side.length >= Math.max(2, 0.12 * rows.length) &&
+    strayCount < 0.35 * side.length &&
+    getLevelFraction(side, rows, 0.9 * TEXT_HEIGHT) >= 0.75 &&
+    getFraction(side, (box) => box.text.length <= MAX_ENTRY_LENGTH) >= 0.75
+  );
+}
+
+/** Extends `grid` over columns that stand outside its rules, such as names without borders. */
+export function includeAdjacentColumns<Area extends Rectangle>(
+  grid: Area,
+  boxes: TextBox[],
+  horizontalRules: Rule[],
+): Area {
+  const left = selectInside(boxes, { ...grid, left: -Infinity, right: grid.left });
+  const right = selectInside(boxes, { ...grid, left: grid.right, right: Infinity });
+  // A menu may stand to the left of the names, so the outer columns are left out one by one.
+  const leftCandidates = mergeIntervals(left.map(getXRange), TEXT_HEIGHT).map(({ start }) =>
+    left.filter((box) => box.left >= start),
+  );
+  const adjacent = [leftCandidates, [right]].flatMap(
+    (candidates) =>
+      candidates.find((side) => followsRows(side, grid, boxes, horizontalRules)) ?? [],
+  );
+  return { ...grid, ...getUnion([grid, ...adjacent]) };
+}
+
+const isConfined = (box: TextBox, grid: Grid) =>
+  getCrossedSeparators(box, grid.columns).length === 0;
+
+function countFilledColumns(boxes: TextBox[], grid: Grid): number {
+  const confined = boxes.filter((box) => isConfined(box, grid));
+  return groupByBand(confined, grid.columns, getCenterX).filter((band) => band.length > 0).length;
+}
+
+/** Extends `grid` to a row with one heading for each column, which apps draw in a separate bar. */
+export function includeHeadingBar(grid: Grid, boxes: TextBox[]): Grid {
+  const columnCount = countFilledColumns(selectInside(boxes, grid), grid);
+  const row = groupTextRows(
+    selectInside(boxes, { ...grid, top: grid.top - MAX_HEADING_GAP, bottom: grid.top }),
+  ).at(-1);
+  const isHeadingRow =
+    row &&
+    columnCount >= 4 &&
+    row.boxes.length <= columnCount + 1 &&
+    countFilledColumns(row.boxes, grid) >= Math.max(4, columnCount - 1);
+  return isHeadingRow ? { ...grid, ...getUnion([grid, ...row.boxes]) } : grid;
+}
+
+/** Extends `grid` over the rows above and below its rules that fill its columns, such as headings. */
+export function includeAdjacentRows(grid: Grid, boxes: TextBox[], gridBoxCount: number): Grid {
+  const above = groupTextRows(
+    selectInside(boxes, { ...grid, top: -Infinity, bottom: grid.top }),
+  ).reverse();
+  const below = groupTextRows(selectInside(boxes, { ...grid, top: grid.bottom, bottom: Infinity }));
+  // Rules around only a header or one section leave the rest of the table outside the grid.
+  const continuations = [above, below]
+    .map((rows) => rows.flatMap((row) => row.boxes))
+    .filter(
+      (side) =>
+        side.length > Math.max(8, 0.7 * gridBoxCount) &&
+        getFraction(side, (box) => isConfined(box, grid)) > 0.8,
+    );
+  let area = getUnion([grid, ...continuations.flat()]);
+  for (const rows of [above, below]) {
+    for (const row of rows) {
+      const fillsColumns =
+        countFilledColumns(row.boxes, grid) >= Math.max(3, 0.6 * (grid.columns.length - 1)) ||
+        (rows === above && row.boxes.length >= 5);
+      if (!fillsColumns || getDistance(area, getUnion(row.boxes)) > MAX_ADJACENT_ROW_GAP) break;
+      area = getUnion([area, ...row.boxes]);
+    }
+  }
+  return { ...grid, ...area };
+}

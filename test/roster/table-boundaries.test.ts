@@ -1,0 +1,114 @@
+import { describe, expect, it } from "vitest";
+import {
+  COLUMN_WIDTH,
+  createBox,
+  createCellBox,
+  createCellBoxes,
+  createGridRules,
+  createWeekBoxes,
+  findCell,
+  getCellTexts,
+  recoverLayout,
+  ROW_HEIGHT,
+  WEEK,
+} from "./support/layouts";
+
+const recoverTexts = (boxes, rules) => recoverLayout(boxes, rules).tables.map(getCellTexts);
+
+describe("column boundaries", () => {
+  it("ignores a fold that runs through the text of a column", () => {
+    const rules = createGridRules(5, 4);
+    rules.vertical.push({ position: 2.3 * COLUMN_WIDTH, start: 0, end: 2 * ROW_HEIGHT });
+    expect(recoverTexts(createWeekBoxes(), rules)).toEqual([WEEK]);
+  });
+
+  it("extends a gridline that fills hide below the heading", () => {
+    const rules = createGridRules(5, 7);
+    rules.vertical[3].end = ROW_HEIGHT;
+    const boxes = [0, 1, 2, 3, 4].flatMap((rowIndex) =>
+      [0, 1, 2, 3, 4, 5, 6].flatMap((columnIndex) => [
+        createCellBox("9:00", rowIndex - 0.2, columnIndex),
+        createCellBox("17:00", rowIndex + 0.2, columnIndex),
+      ]),
+    );
+    expect(recoverLayout(boxes, rules).tables).toMatchObject([{ columnCount: 7 }]);
+  });
+
+  it("keeps the ruled columns where every word was detected separately", () => {
+    const boxes = [0, 1, 2].flatMap((rowIndex) =>
+      [0, 1, 2, 3].flatMap((columnIndex) =>
+        ["Ida", "9am", "5pm"].map((word, index) =>
+          createBox(
+            word,
+            columnIndex * COLUMN_WIDTH + 10 + 42 * index,
+            (rowIndex + 0.5) * ROW_HEIGHT,
+          ),
+        ),
+      ),
+    );
+    expect(recoverTexts(boxes, createGridRules(3, 4)).flat(2)).toEqual(
+      new Array(12).fill("Ida 9am 5pm"),
+    );
+  });
+
+  it("keeps the words of a name over two unruled columns together", () => {
+    const times = createCellBoxes([[], ...new Array(4).fill(["Mon", "9:00", "17:00"])]);
+    const name = [createBox("Anna", 270, ROW_HEIGHT / 2), createBox("Berg", 322, ROW_HEIGHT / 2)];
+    expect(recoverTexts([...name, ...times]).flat(2)).toContain("Anna Berg");
+  });
+});
+
+describe("row boundaries", () => {
+  it("extends the gridlines that show only between the names", () => {
+    const rows = WEEK.map(([name]) => [name, "Early", "Late", "Night"]);
+    const rules = createGridRules(5, 4);
+    for (const index of [2, 4]) rules.horizontal[index].end = COLUMN_WIDTH;
+    expect(recoverTexts(createCellBoxes(rows), rules)).toEqual([rows]);
+  });
+
+  it("gives each date a row where only the weeks are ruled", () => {
+    const rows = Array.from({ length: 21 }, (_, index) => [
+      `2027-03-${10 + index}`,
+      index % 3 === 0 ? "9:00-17:00" : "",
+    ]);
+    const horizontal = createGridRules(21, 2).horizontal.filter((_, index) => index % 7 === 0);
+    expect(recoverTexts(createCellBoxes(rows), { horizontal })).toEqual([rows]);
+  });
+});
+
+describe("the surroundings of a grid", () => {
+  it("leaves out a side panel whose lines ignore the rows", () => {
+    const rules = createGridRules(8, 4);
+    rules.horizontal = rules.horizontal.filter((_, index) => index % 4 === 0);
+    const panel = Array.from({ length: 16 }, (_, index) =>
+      createBox("Reports", -150, 15 + 27 * index),
+    );
+    const { tables } = recoverLayout(
+      [...createCellBoxes(new Array(8).fill(WEEK[1])), ...panel],
+      rules,
+    );
+    expect(tables.find((table) => findCell(table, "OFF")).columnCount).toBe(4);
+  });
+
+  it("includes headings that stand in a bar well above the rules", () => {
+    const headings = WEEK[0].map((text, index) => createCellBox(text, -2, index));
+    expect(
+      recoverTexts([...headings, ...createCellBoxes(WEEK.slice(1))], createGridRules(4, 4)),
+    ).toEqual([WEEK]);
+  });
+});
+
+describe("marks that are not text", () => {
+  it("drops a kink of a rule that was read as a digit", () => {
+    const kink = { ...createCellBox("1", 2, 1.5), confidence: 0.6 };
+    expect(recoverTexts([...createWeekBoxes(), kink], createGridRules(5, 4))).toEqual([WEEK]);
+  });
+
+  it("drops the color markers before names", () => {
+    const markers = [1, 2, 3].map((rowIndex) => ({
+      ...createCellBox("0", rowIndex, -0.36),
+      confidence: 0.55,
+    }));
+    expect(recoverTexts([...createWeekBoxes(), ...markers], createGridRules(5, 4))).toEqual([WEEK]);
+  });
+});
