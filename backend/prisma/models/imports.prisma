@@ -28,6 +28,8 @@ model ImportJob {
   draft           Json?
   publishedAt     DateTime?    @db.Timestamptz(3)
   publishedCounts Json?
+  /// The team's zone at `publishedAt`.
+  publishedZone   String?
   /// The history entries that publishing wrote, which an undo reverts.
   shiftChangeIds  String[]     @db.Uuid
   createdAt       DateTime     @db.Timestamptz(3)

@@ -1,12 +1,9 @@
 import { groupBy } from "../collections";
 import type { CopySummary, CopyWeekInput } from "../schemas/planning";
 import type { Shift, ShiftState } from "../schemas/shifts";
-import { resolveShiftInterval } from "../shifts/wall-time";
+import { moveShiftInterval } from "../shifts/wall-time";
 import { toWallInterval } from "../time/zones";
 import { addDays, countDaysBetween } from "../time/calendar";
-import { getDurationMs, HOUR_MS } from "../time/intervals";
-
-const MAX_CLOCK_CHANGE_MS = 2 * HOUR_MS;
 
 /** A shift to copy, and the date on which the copy starts. */
 export interface CopyRequest {
@@ -42,15 +39,6 @@ export function listWeekCopyRequests(
   });
 }
 
-function resolveCopyInterval({ source, date }: CopyRequest, timeZone: string) {
-  const interval = resolveShiftInterval({ ...toWallInterval(source, timeZone), date }, timeZone);
-  const sourceDurationMs = getDurationMs(source);
-  if (Math.abs(getDurationMs(interval) - sourceDurationMs) <= MAX_CLOCK_CHANGE_MS) return interval;
-  // Two clock times cannot describe this source: 24 hours across a clock change read 09:00–10:00.
-  const end = new Date(Date.parse(interval.start) + sourceDurationMs).toISOString();
-  return { start: interval.start, end, isAdjusted: true };
-}
-
 /** A person works a given time once, whatever the role. Shifts without a person differ by role. */
 function getIdentityKey({ assigneeId, printedName, roleLabel, start, end }: ShiftState): string {
   const person = assigneeId ?? printedName;
@@ -63,9 +51,9 @@ function getIdentityKey({ assigneeId, printedName, roleLabel, start, end }: Shif
  */
 export function planShiftCopies(requests: CopyRequest[], target: CopyTarget): ShiftCopy[] {
   const unmatchedShifts = groupBy(target.existingShifts, getIdentityKey);
-  return requests.map((request) => {
-    const { assigneeId, roleLabel, notes, printedName } = request.source;
-    const { isAdjusted, ...interval } = resolveCopyInterval(request, target.timeZone);
+  return requests.map(({ source, date }) => {
+    const { assigneeId, roleLabel, notes, printedName } = source;
+    const { isAdjusted, ...interval } = moveShiftInterval(source, target.timeZone, { date });
     const state = {
       ...interval,
       assigneeId: assigneeId && target.activeMemberIds.has(assigneeId) ? assigneeId : null,
@@ -74,7 +62,7 @@ export function planShiftCopies(requests: CopyRequest[], target: CopyTarget): Sh
       printedName,
     };
     const identicalShift = unmatchedShifts.get(getIdentityKey(state))?.pop();
-    return { ...request, state, isAdjusted, isDuplicate: identicalShift !== undefined };
+    return { source, date, state, isAdjusted, isDuplicate: identicalShift !== undefined };
   });
 }
 

@@ -100,3 +100,13 @@ test.each([
 
   expect(await undoImport(firstJob)).toEqual({ revertedCount: 2, skippedShifts: [] });
 });
+
+test("restores wall-clock times after the team's time zone has changed", async () => {
+  const scheduleBefore = await cafe.describeSchedule();
+  const job = await cafe.publishSheet(CORRECTED_SHEET);
+  cafe.team.timezone = "America/New_York";
+  await cafe.admin.patch(`/teams/${cafe.team.id}`, { timezone: cafe.team.timezone });
+  await undoImport(job);
+
+  expect(await cafe.describeSchedule()).toEqual(scheduleBefore);
+});

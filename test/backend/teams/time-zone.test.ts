@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from "vitest";
-import { createShift, createTeam } from "../../support/factories";
+import { addMember, createShift, createTeam } from "../../support/factories";
+import { requestSwap } from "../../support/swap-factories";
 import { setUpTestServer } from "../../support/test-server";
 
 const server = setUpTestServer();
@@ -48,4 +49,24 @@ test("a shift that was entered offline in the previous zone keeps its wall-clock
     start: "2027-03-09T14:00:00.000Z",
     end: "2027-03-09T22:00:00.000Z",
   });
+});
+
+test("24 hours that read 09:00–10:00 across a clock change stay 24 hours", async () => {
+  const interval = { start: "2027-03-27T09:00:00Z", end: "2027-03-28T09:00:00Z" };
+  await admin.patch(`/shifts/${futureShift.id}`, { version: 1, ...interval });
+  await changeTimeZone("America/New_York");
+
+  expect(await admin.get(`/shifts/${futureShift.id}`)).toMatchObject({
+    start: "2027-03-27T13:00:00.000Z",
+    end: "2027-03-28T13:00:00.000Z",
+  });
+});
+
+test("the preview does not count a swap that has expired", async () => {
+  const member = await addMember(server, team, "Theo Brask");
+  await requestSwap(member, await createShift(member, team, { date: "2027-03-10" }), futureShift);
+  server.clock.set(futureShift.start);
+
+  const preview = await admin.get(`/teams/${team.id}/timezone-preview?timezone=America/New_York`);
+  expect(preview).toMatchObject({ shiftCount: 1, cancelledRequestCount: 0 });
 });

@@ -2,9 +2,7 @@ import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import type { Shift, ShiftChange, ShiftState } from "@rotapin/core/schemas/shifts";
 import { getShiftIntervalError } from "@rotapin/core/shifts/rules";
-import { resolveShiftInterval } from "@rotapin/core/shifts/wall-time";
-import type { Interval } from "@rotapin/core/time/intervals";
-import { toWallInterval } from "@rotapin/core/time/zones";
+import { moveShiftInterval } from "@rotapin/core/shifts/wall-time";
 import { ConflictError, NotFoundError, ValidationError } from "../errors";
 
 type NewShiftState = Pick<ShiftState, "start" | "end"> & Partial<ShiftState>;
@@ -32,7 +30,7 @@ export interface AppliedShiftChange {
   shift: Shift;
 }
 
-export interface WriteScope {
+interface WriteScope {
   teamId: string;
   timeZone: string;
   /** An ISO instant. */
@@ -87,22 +85,16 @@ function validateState(scope: WriteScope, state: ShiftState, current?: Shift) {
   return { ...state, assigneeName: resolveAssigneeName(scope, state, current) };
 }
 
-/** An offline device may send a new shift after the team's time zone has changed. */
-function convertToTeamZone(
-  scope: WriteScope,
-  interval: Interval,
-  entryTimeZone = scope.timeZone,
-): Interval {
-  if (entryTimeZone === scope.timeZone) return interval;
-  return resolveShiftInterval(toWallInterval(interval, entryTimeZone), scope.timeZone);
-}
-
 function planCreation(scope: WriteScope, write: ShiftWrite & { type: "create" }): Shift {
-  const interval = convertToTeamZone(scope, write.state, write.entryTimeZone);
+  const { state, entryTimeZone } = write;
+  // An offline device may send a new shift after the team's time zone has changed.
+  const interval = entryTimeZone
+    ? moveShiftInterval(state, entryTimeZone, { timeZone: scope.timeZone })
+    : state;
   return {
     id: write.id ?? randomUUID(),
     teamId: scope.teamId,
-    ...validateState(scope, mergeState(write.state, interval)),
+    ...validateState(scope, mergeState(state, interval)),
     source: write.importJobId ? "import" : "manual",
     importJobId: write.importJobId ?? null,
     version: 1,

@@ -3,7 +3,7 @@ import { emitEvent } from "../events/emit";
 import type { AppliedShiftChange } from "../shifts/plan-write";
 import type { MemberTransaction } from "../teams/transaction";
 import { queuePartyNotices, REQUEST_NOUNS } from "./notices";
-import { buildUnfinishedFilter, findRequests, toRequests } from "./queries";
+import { buildUnfinishedFilter, findRequests, findRequestsOnShifts } from "./queries";
 
 type CancelReason = NonNullable<SwapRequest["cancelReason"]>;
 
@@ -35,30 +35,13 @@ async function cancelRequests(
   emitEvent(transaction, { type: "swaps.changed" });
 }
 
-/** Filters in memory: a team's unfinished requests are capped, but a batch of changes is not. */
-async function findAffectedRequests(
-  { db, team, now }: MemberTransaction,
-  changes: AppliedShiftChange[],
-) {
-  const shiftIds = new Set<string | null>(
-    changes.filter(({ kind }) => kind !== "created").map(({ shift }) => shift.id),
-  );
-  if (shiftIds.size === 0) return [];
-  const records = await db.swapRequest.findMany({ where: buildUnfinishedFilter(team.id, now) });
-  return toRequests(
-    db,
-    records.filter(
-      ({ shiftId, targetShiftId }) => shiftIds.has(shiftId) || shiftIds.has(targetShiftId),
-    ),
-  );
-}
-
 /** Cancels every unfinished request that has a changed shift on either side. */
 export async function cancelRequestsOnShifts(
   transaction: MemberTransaction,
   changes: AppliedShiftChange[],
 ): Promise<void> {
-  const requests = await findAffectedRequests(transaction, changes);
+  const shiftIds = changes.filter(({ kind }) => kind !== "created").map(({ shift }) => shift.id);
+  const requests = await findRequestsOnShifts(transaction, shiftIds);
   const deletedShiftIds = new Set<string | null>(
     changes.filter(({ kind }) => kind === "deleted").map(({ shift }) => shift.id),
   );

@@ -48,10 +48,7 @@ export async function toRequest(db: DatabaseClient, record: RequestRecord): Prom
   return serializeRequest(record, await findUserNames(db, [record]));
 }
 
-export async function toRequests(
-  db: DatabaseClient,
-  records: RequestRecord[],
-): Promise<SwapRequest[]> {
+async function toRequests(db: DatabaseClient, records: RequestRecord[]): Promise<SwapRequest[]> {
   if (records.length === 0) return [];
   const names = await findUserNames(db, records);
   return records.map((record) => serializeRequest(record, names));
@@ -63,6 +60,25 @@ export async function findRequests(
   where: Prisma.SwapRequestWhereInput,
 ): Promise<SwapRequest[]> {
   return toRequests(db, await db.swapRequest.findMany({ where }));
+}
+
+/** Filters in memory: a team's unfinished requests are capped, but `shiftIds` is not. */
+export async function findRequestsOnShifts(
+  { db, team, now }: { db: DatabaseClient; team: { id: string }; now: Date },
+  shiftIds: string[],
+): Promise<SwapRequest[]> {
+  if (shiftIds.length === 0) return [];
+  const shiftIdSet = new Set<string | null>(shiftIds);
+  const candidates = await db.swapRequest.findMany({
+    where: buildUnfinishedFilter(team.id, now),
+    select: { id: true, shiftId: true, targetShiftId: true },
+  });
+  const requestIds = candidates
+    .filter(
+      ({ shiftId, targetShiftId }) => shiftIdSet.has(shiftId) || shiftIdSet.has(targetShiftId),
+    )
+    .map(({ id }) => id);
+  return requestIds.length > 0 ? findRequests(db, { id: { in: requestIds } }) : [];
 }
 
 export async function getRequestRecord(db: DatabaseClient, id: string): Promise<RequestRecord> {

@@ -1,11 +1,11 @@
 import type { Team, TimeZonePreview, UpdateTeamInput } from "@rotapin/core/schemas/teams";
-import { resolveShiftInterval } from "@rotapin/core/shifts/wall-time";
-import { toWallInterval } from "@rotapin/core/time/zones";
+import { moveShiftInterval } from "@rotapin/core/shifts/wall-time";
 import type { UserContext } from "../../context";
 import type { DatabaseClient } from "../database/client";
 import { emitEvent } from "../events/emit";
 import { findFutureShifts } from "../shifts/queries";
 import { writeShifts } from "../shifts/write";
+import { findRequestsOnShifts } from "../swaps/queries";
 import { assertAdmin } from "./access";
 import { replaceJoinCode } from "./join-codes";
 import { getTeam } from "./queries";
@@ -20,8 +20,9 @@ async function planTimeZoneChange(
 ) {
   const shifts = await findFutureShifts(db, { teamId: team.id }, now);
   return shifts.flatMap((shift) => {
-    const wallInterval = toWallInterval(shift, team.timezone);
-    const { isAdjusted, ...interval } = resolveShiftInterval(wallInterval, newTimeZone);
+    const { isAdjusted, ...interval } = moveShiftInterval(shift, team.timezone, {
+      timeZone: newTimeZone,
+    });
     const isUnchanged = interval.start === shift.start && interval.end === shift.end;
     return isUnchanged ? [] : [{ id: shift.id, version: shift.version, interval, isAdjusted }];
   });
@@ -35,15 +36,14 @@ export async function previewTimeZoneChange(
   const { db, clock } = context;
   const team = await getTeam(context, teamId);
   assertAdmin(team);
-  const moves = await planTimeZoneChange(db, team, newTimeZone, clock.now());
-  const movedIds = new Set<string | null>(moves.map(({ id }) => id));
-  const openRequests = await db.swapRequest.findMany({ where: { teamId, closedAt: null } });
+  const now = clock.now();
+  const moves = await planTimeZoneChange(db, team, newTimeZone, now);
+  const movedIds = moves.map(({ id }) => id);
+  const cancelledRequests = await findRequestsOnShifts({ db, team, now }, movedIds);
   return {
     shiftCount: moves.length,
     adjustedShiftCount: moves.filter(({ isAdjusted }) => isAdjusted).length,
-    cancelledRequestCount: openRequests.filter(
-      ({ shiftId, targetShiftId }) => movedIds.has(shiftId) || movedIds.has(targetShiftId),
-    ).length,
+    cancelledRequestCount: cancelledRequests.length,
   };
 }
 

@@ -70,6 +70,7 @@ export async function publishImport(
       data: {
         status: "published",
         publishedAt: transaction.now,
+        publishedZone: transaction.team.timezone,
         publishedCounts: countOutcomes(comparisons),
         shiftChangeIds: changes.map(({ id }) => id),
       },

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import type { UndoResult } from "@rotapin/core/schemas/imports";
 import type { Shift, ShiftState } from "@rotapin/core/schemas/shifts";
+import { moveShiftInterval } from "@rotapin/core/shifts/wall-time";
 import type { UserContext } from "../../../context";
 import { Prisma } from "../../../generated/prisma/client";
 import { ConflictError } from "../../errors";
@@ -9,7 +10,7 @@ import { findShiftsByIds } from "../../shifts/queries";
 import { writeShifts } from "../../shifts/write";
 import { listActiveMembers } from "../../teams/members";
 import type { MemberTransaction } from "../../teams/transaction";
-import { runImportTransaction } from "../access";
+import { runImportTransaction, type ImportRecord } from "../access";
 import { assertNotSuperseded } from "./later-imports";
 
 interface PublishedChange {
@@ -18,11 +19,19 @@ interface PublishedChange {
   after: ShiftState | null;
 }
 
-async function planReversal({ db, team, now }: MemberTransaction, shiftChangeIds: string[]) {
+async function planReversal({ db, team, now }: MemberTransaction, record: ImportRecord) {
+  const { shiftChangeIds, publishedZone } = record;
   const changes = await db.$queryRaw<PublishedChange[]>`
     SELECT "shiftId", before, after FROM "ShiftChange" WHERE id = ANY(${shiftChangeIds}::uuid[])`;
   const changesByShiftId = new Map(changes.map((change) => [change.shiftId, change]));
   const memberIds = new Set((await listActiveMembers(db, team.id)).map(({ userId }) => userId));
+
+  /** A change of the team's zone since the publish kept the wall-clock times of future shifts. */
+  function convertToTeamZone(state: ShiftState | null = null): ShiftState | null {
+    if (!state || !publishedZone || state.start <= now.toISOString()) return state;
+    const { start, end } = moveShiftInterval(state, publishedZone, { timeZone: team.timezone });
+    return { ...state, start, end };
+  }
 
   function toReverseWrite(shift: Shift, before: ShiftState | null): ShiftWrite {
     const { id, version } = shift;
@@ -37,7 +46,9 @@ async function planReversal({ db, team, now }: MemberTransaction, shiftChangeIds
   const writes: ShiftWrite[] = [];
   const skippedShifts: Shift[] = [];
   for (const shift of await findShiftsByIds(db, [...changesByShiftId.keys()])) {
-    const { before = null, after = null } = changesByShiftId.get(shift.id) ?? {};
+    const change = changesByShiftId.get(shift.id);
+    const before = convertToTeamZone(change?.before);
+    const after = convertToTeamZone(change?.after);
     const state = shift.deletedAt ? null : getShiftState(shift);
     // States are compared instead of versions, so that successive imports can be undone in turn.
     if (isDeepStrictEqual(state, after)) writes.push(toReverseWrite(shift, before));
@@ -54,7 +65,7 @@ export function undoImport(context: UserContext, jobId: string): Promise<UndoRes
       throw new ConflictError("NOT_PUBLISHED", "This import isn't published");
     }
     await assertNotSuperseded(transaction, record);
-    const { writes, skippedShifts } = await planReversal(transaction, record.shiftChangeIds);
+    const { writes, skippedShifts } = await planReversal(transaction, record);
     const { shifts } = await writeShifts(transaction, writes, "importUndo");
 
     // A deleted shift that kept a baseline would look like a deletion made in the app.
@@ -69,6 +80,7 @@ export function undoImport(context: UserContext, jobId: string): Promise<UndoRes
       data: {
         status: "ready",
         publishedAt: null,
+        publishedZone: null,
         publishedCounts: Prisma.DbNull,
         shiftChangeIds: [],
       },
