@@ -1,6 +1,6 @@
 import { MAX_SHIFTS_PER_RANGE } from "@rotapin/core/limits";
 import { beforeAll, expect, test } from "vitest";
-import { createTeam } from "../../support/factories";
+import { createShift, createTeam } from "../../support/factories";
 import { setUpTestServer } from "../../support/test-server";
 
 const FULL_RANGE = "from=2027-03-08T00:00:00Z&to=2027-03-09T00:00:00Z";
@@ -31,4 +31,11 @@ test.each(["/teams/{id}/shifts", "/me/shifts"])("%s refuses one shift more", asy
     400,
     "These days have more than 50,000 shifts. Choose fewer days.",
   ]);
+});
+
+test("a shift is repeated across days that have more shifts than one read may list", async () => {
+  const { id, version } = await createShift(admin, team, { assignee: null, date: "2027-03-06" });
+  const dates = ["2027-03-07", "2027-03-09"];
+
+  expect((await admin.post(`/shifts/${id}/repeat`, { version, dates })).createdCount).toBe(2);
 });

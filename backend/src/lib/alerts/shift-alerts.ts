@@ -7,20 +7,20 @@ import {
 } from "@rotapin/core/alerts/recipients";
 import { MAX_SHIFT_HOURS } from "@rotapin/core/limits";
 import type { ShiftChange } from "@rotapin/core/schemas/shifts";
-import { DAY_MS, HOUR_MS, type Interval } from "@rotapin/core/time/intervals";
+import { countDaysBetween, listDates } from "@rotapin/core/time/calendar";
+import { HOUR_MS, type Interval } from "@rotapin/core/time/intervals";
+import { toWallTime } from "@rotapin/core/time/zones";
+import { buildShiftsOnDatesQuery } from "../shifts/dates-query";
 import type { AppliedShiftChange } from "../shifts/plan-write";
 import { listAdminIds } from "../teams/members";
 import type { MemberTransaction } from "../teams/transaction";
 import { requestAcknowledgements } from "./acknowledgements";
 
-/** The UTC days on which a shift that overlaps one of `intervals` can start. */
-function listCandidateDays(intervals: Interval[]): string[] {
-  const dayNumbers = new Set<number>();
-  for (const { start, end } of intervals) {
-    const firstDay = Math.floor((Date.parse(start) - MAX_SHIFT_HOURS * HOUR_MS) / DAY_MS);
-    for (let day = firstDay; day * DAY_MS < Date.parse(end); day++) dayNumbers.add(day);
-  }
-  return [...dayNumbers].map((day) => new Date(day * DAY_MS).toISOString());
+/** The dates on which a shift that overlaps `interval` can start. */
+function listCandidateDates({ start, end }: Interval, timeZone: string): string[] {
+  const earliestStart = new Date(Date.parse(start) - MAX_SHIFT_HOURS * HOUR_MS);
+  const firstDate = toWallTime(earliestStart, timeZone).date;
+  return listDates(firstDate, countDaysBetween(firstDate, toWallTime(end, timeZone).date) + 1);
 }
 
 /** Reads by day, so that moving a shift by a year does not load the year in between. */
@@ -29,13 +29,10 @@ async function findNearbyShifts(
   intervals: Interval[],
 ): Promise<AssignedInterval[]> {
   if (intervals.length === 0) return [];
+  const dates = intervals.flatMap((interval) => listCandidateDates(interval, team.timezone));
   const rows = await db.$queryRaw<{ assigneeId: string; start: Date; end: Date }[]>`
-    SELECT shift.* FROM unnest(${listCandidateDays(intervals)}::timestamptz[]) AS day_start,
-    LATERAL (
-      SELECT DISTINCT "assigneeId", start, "end" FROM "Shift"
-      WHERE "teamId" = ${team.id}::uuid AND "deletedAt" IS NULL AND "assigneeId" IS NOT NULL
-        AND start >= day_start AND start < day_start + interval '24 hours'
-    ) shift`;
+    SELECT DISTINCT "assigneeId", start, "end" FROM (${buildShiftsOnDatesQuery(team, dates)}) shift
+    WHERE "assigneeId" IS NOT NULL`;
   return rows.map(({ assigneeId, start, end }) => ({
     assigneeId,
     start: start.toISOString(),

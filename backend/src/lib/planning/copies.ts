@@ -13,9 +13,10 @@ import { getDaysInterval } from "@rotapin/core/time/zones";
 import type { UserContext } from "../../context";
 import { ForbiddenError, ValidationError } from "../errors";
 import type { RateLimit } from "../rate-limiter";
+import { buildShiftsOnDatesQuery } from "../shifts/dates-query";
 import { getShiftTeamId } from "../shifts/editing";
 import { VersionConflictError } from "../shifts/plan-write";
-import { findShiftsInRange, getShift } from "../shifts/queries";
+import { findShiftsByIds, findShiftsInRange, getShift } from "../shifts/queries";
 import { writeShifts } from "../shifts/write";
 import { listActiveMembers } from "../teams/members";
 import {
@@ -26,21 +27,36 @@ import {
 
 const COPY_RATE_LIMIT: RateLimit = { name: "shiftCopies", maxCount: 300, windowSeconds: 3600 };
 
-function findShiftsOnDays({ db, team }: MemberTransaction, startDate: string, dayCount: number) {
-  const { start, end } = getDaysInterval(startDate, dayCount, team.timezone);
+function findWeekShifts({ db, team }: MemberTransaction, weekStart: string) {
+  const { start, end } = getDaysInterval(weekStart, 7, team.timezone);
   return findShiftsInRange(db, team.id, { from: start, to: end });
+}
+
+/** Reads by day, so that a repeat over a year does not load the days in between. */
+async function findPossibleDuplicates(
+  { db, team }: MemberTransaction,
+  requests: CopyRequest[],
+): Promise<Shift[]> {
+  const dates = requests.map(({ date }) => date);
+  const assigneeIds = new Set(requests.flatMap(({ source }) => source.assigneeId ?? []));
+  const rows = await db.$queryRaw<{ id: string }[]>`
+    SELECT id FROM (${buildShiftsOnDatesQuery(team, dates)}) shift
+    WHERE "assigneeId" IS NULL OR "assigneeId" = ANY(${[...assigneeIds]}::uuid[])`;
+  return findShiftsByIds(
+    db,
+    rows.map(({ id }) => id),
+  );
 }
 
 async function createCopies(
   transaction: MemberTransaction,
   requests: CopyRequest[],
-  existingShifts: Shift[],
 ): Promise<CopySummary> {
   const { db, team } = transaction;
   const members = await listActiveMembers(db, team.id);
   const copies = planShiftCopies(requests, {
     timeZone: team.timezone,
-    existingShifts,
+    existingShifts: await findPossibleDuplicates(transaction, requests),
     activeMemberIds: new Set(members.map(({ userId }) => userId)),
   });
   const newCopies = copies.filter(({ isDuplicate }) => !isDuplicate);
@@ -60,15 +76,14 @@ export async function copyWeek(
   await context.rateLimiter.consume(COPY_RATE_LIMIT, context.userId);
   return runAdminTransaction(context, teamId, async (transaction) => {
     const excludedIds = new Set(input.excludedShiftIds);
-    const sourceShifts = await findShiftsOnDays(transaction, input.sourceWeekStart, 7);
+    const sourceShifts = await findWeekShifts(transaction, input.sourceWeekStart);
     const includedShifts = sourceShifts.filter(({ id }) => !excludedIds.has(id));
     const requests = listWeekCopyRequests(includedShifts, input, transaction.team.timezone);
     if (requests.length > MAX_SHIFTS_PER_BATCH) {
       const limit = MAX_SHIFTS_PER_BATCH.toLocaleString("en-US");
       throw new ValidationError(`No more than ${limit} shifts can be copied at once`);
     }
-    const existingShifts = await findShiftsOnDays(transaction, input.targetWeekStart, 7);
-    return createCopies(transaction, requests, existingShifts);
+    return createCopies(transaction, requests);
   });
 }
 
@@ -91,7 +106,6 @@ export async function repeatShift(
     if (!canManageShift(transaction.actor, source)) throw new ForbiddenError();
     if (source.version !== version || source.deletedAt) throw new VersionConflictError();
     const requests = [...new Set(dates)].map((date) => ({ source, date }));
-    const existingShifts = await findShiftsOnDays(transaction, startDate, dayCount);
-    return createCopies(transaction, requests, existingShifts);
+    return createCopies(transaction, requests);
   });
 }
