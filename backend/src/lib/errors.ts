@@ -43,11 +43,15 @@ export class ConflictError extends ApiError {
   }
 }
 
+function formatDelay(seconds: number): string {
+  const minutes = Math.ceil(seconds / 60);
+  if (minutes <= 1) return "a minute";
+  return minutes <= 60 ? `${minutes} minutes` : `${Math.ceil(minutes / 60)} hours`;
+}
+
 export class RateLimitError extends ApiError {
   constructor(readonly retryAfterSeconds: number) {
-    const minutes = Math.ceil(retryAfterSeconds / 60);
-    const delay = minutes <= 1 ? "a minute" : `${minutes} minutes`;
-    super(429, "RATE_LIMITED", `Too many tries. Try again in ${delay}.`);
+    super(429, "RATE_LIMITED", `Too many tries. Try again in ${formatDelay(retryAfterSeconds)}.`);
   }
 }
 

@@ -3,19 +3,10 @@ import type { RequestCodeInput, Session } from "@rotapin/core/schemas/users";
 import { isAPIError } from "better-auth/api";
 import type { ServerContext } from "../../context";
 import { ApiError } from "../errors";
-import type { RateLimit } from "../rate-limiter";
 import { getUser } from "../users/profile";
 import { createSmsCode } from "./codes";
 import { parseContact, sendToContact, type Contact } from "./contacts";
-
-// Per-address limits leave room for a large team that signs in on one Wi-Fi network.
-const RATE_LIMITS = {
-  codesPerContact: { name: "codesPerContact", maxCount: 6, windowSeconds: 600 },
-  codesPerAddress: { name: "codesPerAddress", maxCount: 600, windowSeconds: 600 },
-  smsPerAddress: { name: "smsPerAddress", maxCount: 300, windowSeconds: 3600 },
-  failuresPerContact: { name: "failuresPerContact", maxCount: 15, windowSeconds: 3600 },
-  failuresPerAddress: { name: "failuresPerAddress", maxCount: 600, windowSeconds: 600 },
-} satisfies Record<string, RateLimit>;
+import { limitCodeRequests, limitWrongCodes } from "./sign-in-limits";
 
 /** Does the same work whether or not the account exists, so the response reveals neither. */
 export async function sendSignInCode(
@@ -25,9 +16,7 @@ export async function sendSignInCode(
 ): Promise<void> {
   const { auth, rateLimiter } = context;
   const contact = parseContact(input, context.smsSender !== null);
-  await rateLimiter.consume(RATE_LIMITS.codesPerAddress, clientAddress);
-  await rateLimiter.consume(RATE_LIMITS.codesPerContact, contact.address);
-  if (contact.kind === "phone") await rateLimiter.consume(RATE_LIMITS.smsPerAddress, clientAddress);
+  await limitCodeRequests(rateLimiter, { contact, clientAddress });
 
   const code =
     contact.kind === "email"
@@ -73,12 +62,9 @@ export async function verifySignInCode(
 ): Promise<Session> {
   const { rateLimiter } = context;
   const contact = parseContact(input, context.smsSender !== null);
-  // A resend resets a code's own attempt count, so failures are also limited across codes.
-  await rateLimiter.consume(RATE_LIMITS.failuresPerAddress, clientAddress);
-  await rateLimiter.consume(RATE_LIMITS.failuresPerContact, contact.address);
-  const { headers, response } = await createSession(context, contact, input.code);
-  await rateLimiter.refund(RATE_LIMITS.failuresPerAddress, clientAddress);
-  await rateLimiter.refund(RATE_LIMITS.failuresPerContact, contact.address);
+  const { headers, response } = await limitWrongCodes(rateLimiter, { contact, clientAddress }, () =>
+    createSession(context, contact, input.code),
+  );
 
   const token = headers.get("set-auth-token");
   if (!token) throw new Error("Better Auth returned no set-auth-token header");
