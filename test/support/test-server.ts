@@ -51,10 +51,10 @@ export async function startTestServer({ services = {}, settings = {}, database }
     clock,
     outbox,
     logLines,
-    runJob: (name, payload = {}) =>
+    runJob: (name) =>
       jobDefinitions
         .find((job) => job.name === name)
-        .run(server.context, payload, new AbortController().signal),
+        .run(server.context, new AbortController().signal),
     async stop() {
       await server.stop();
       await ownDatabase?.drop();

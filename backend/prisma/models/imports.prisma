@@ -65,7 +65,8 @@ model ImportedShift {
   /// False if the sheet no longer listed the shift.
   isListed  Boolean
   memberId  String? @db.Uuid
-  name      String
+  /// Null once the account of the person whom it named is deleted.
+  name      String?
   date      String
   start     String
   end       String

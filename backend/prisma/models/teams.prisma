@@ -9,17 +9,19 @@ enum MemberStatus {
 }
 
 model Team {
-  id              String   @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
+  id              String    @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
   name            String
-  joinCode        String   @unique
-  requireApproval Boolean  @default(false)
+  joinCode        String    @unique
+  requireApproval Boolean   @default(false)
   timezone        String
-  weekStartsOn    Int      @default(1)
-  minRestHours    Int?     @default(11)
-  maxWeeklyHours  Int?     @default(48)
+  weekStartsOn    Int       @default(1)
+  minRestHours    Int?      @default(11)
+  maxWeeklyHours  Int?      @default(48)
   /// The latest event's number. The lock on this row makes number order equal commit order.
-  eventSequence   Int      @default(0)
-  createdAt       DateTime @default(now()) @db.Timestamptz(3)
+  eventSequence   Int       @default(0)
+  createdAt       DateTime  @default(now()) @db.Timestamptz(3)
+  /// A deleted team has no active member, and waits for the purge job.
+  deletedAt       DateTime? @db.Timestamptz(3)
 
   memberships   Membership[]
   events        TeamEvent[]
@@ -31,6 +33,8 @@ model Team {
   nameAliases   NameAlias[]
   sheetTerms    SheetTerm[]
   timeOff       TimeOff[]
+
+  @@index([deletedAt])
 }
 
 model Membership {

@@ -14,7 +14,7 @@ import {
   describeResponses,
   idParamsSchema,
 } from "../lib/http/router";
-import { deleteTeam } from "../lib/teams/departure";
+import { deleteTeam } from "../lib/teams/deletion";
 import { createTeam, joinTeam } from "../lib/teams/enrollment";
 import { getTeam, listTeams } from "../lib/teams/queries";
 import { previewTimeZoneChange, regenerateJoinCode, updateTeam } from "../lib/teams/settings";

@@ -19,6 +19,11 @@ interface PairingRound {
   isEligible?(row: SheetRow, state: WallShift): boolean;
 }
 
+/** Equal for two shifts that differ at most by their person. */
+function getSlotKey({ date, start, end, roleLabel }: WallShift): string {
+  return `${date} ${start} ${end} ${roleLabel ?? ""}`;
+}
+
 /** For two shifts that start on the same date. */
 function hasOverlappingTimes(first: WallShift, second: WallShift): boolean {
   const endsAfter = ({ start, end }: WallShift, time: string) => end <= start || end > time;
@@ -59,6 +64,7 @@ function listRounds(
   const deletedShifts = shifts.filter(({ isDeleted }) => isDeleted);
   const uneditedShifts = liveShifts.filter(isUnedited);
   const replaceableShifts = liveShifts.filter(isReplaceable);
+  const erasedShifts = liveShifts.filter(({ isNameErased }) => isNameErased);
   // Separate rounds keep a row from taking a shift to which a later row has a stronger claim.
   const tiers = [
     listCandidates(
@@ -83,6 +89,12 @@ function listRounds(
       isEligible: hasOverlappingTimes,
     })),
     { candidates: listCandidates(replaceableShifts, "baseline"), getKey: getDayKey },
+    // Any name that matches no member may be the one that was erased.
+    {
+      candidates: listCandidates(erasedShifts, "baseline"),
+      getKey: getSlotKey,
+      isEligible: ({ memberId }) => memberId === null,
+    },
   ];
 }
 
@@ -139,14 +151,12 @@ export function pairReassignedRows(
   unpairedRows: SheetRow[],
   unlistedShifts: StoredShift[],
 ): Map<SheetRow, StoredShift> {
-  const getKey = ({ date, start, end, roleLabel }: WallShift) =>
-    `${date} ${start} ${end} ${roleLabel ?? ""}`;
   const shiftsByKey = indexUniqueItems(
     unlistedShifts.filter((shift) => isReplaceable(shift) && isUnedited(shift)),
-    ({ current }) => getKey(current),
+    ({ current }) => getSlotKey(current),
   );
   const pairs = new Map<SheetRow, StoredShift>();
-  for (const [key, row] of indexUniqueItems(unpairedRows, getKey)) {
+  for (const [key, row] of indexUniqueItems(unpairedRows, getSlotKey)) {
     const shift = shiftsByKey.get(key);
     // `applyRow` would keep the assignee if both members have the same display name.
     if (row?.memberId && shift && !hasSameName(row, shift.current)) pairs.set(row, shift);

@@ -29,6 +29,8 @@ export interface StoredShift {
   baseline: WallShift | null;
   /** True if a person entered the shift, rather than a sheet or a copy. */
   isManual: boolean;
+  /** True if the baseline's name was erased with its person's account. */
+  isNameErased: boolean;
   /** The shifts that partial covers split off this one. */
   partShiftIds: string[];
   resolution: Resolution | null;

@@ -37,6 +37,15 @@ test("erases the display name from every table", async () => {
   expect(await findTablesContaining("Quillon")).toEqual([]);
 });
 
+test("erases the display name from a team that the user has left", async () => {
+  await member.patch("/me", { displayName: "Ysolde Marchetti" });
+  await createShift(admin, team, { assignee: member });
+  await member.post(`/teams/${team.id}/leave`);
+  await member.delete("/me");
+
+  expect(await findTablesContaining("Ysolde")).toEqual([]);
+});
+
 test("ends the session", async () => {
   await member.delete("/me");
   expect((await member.request("GET", "/me")).status).toBe(401);
@@ -65,7 +74,7 @@ test("lets the same contact start a new, empty account", async () => {
 test("deletes a team that has no other member", async () => {
   const { id } = await member.post("/teams", { name: "Solo", timezone: "UTC" });
   await member.delete("/me");
-  expect(await server.db.team.count({ where: { id } })).toBe(0);
+  await expect.poll(() => server.db.team.count({ where: { id } })).toBe(0);
 });
 
 test("changes nothing if a team would lose its last admin", async () => {

@@ -1,6 +1,7 @@
 import { alertContentSchema } from "@rotapin/core/schemas/alerts";
 import type { DatabaseClient } from "../database/client";
 import type { MemberTransaction } from "../teams/transaction";
+import { FORMER_MEMBER_NAME } from "../users/anonymization";
 import { replaceMention, type Mentions } from "./mentions";
 
 export async function deleteMemberAlertData(
@@ -24,7 +25,7 @@ async function eraseMentions(db: DatabaseClient, userId: string) {
     notices: alertContentSchema
       .parse(content)
       .notices.map((notice) =>
-        replaceMention(notice, mentions, { userId, replacement: "Former member" }),
+        replaceMention(notice, mentions, { userId, replacement: FORMER_MEMBER_NAME }),
       ),
   }));
   await db.$executeRaw`

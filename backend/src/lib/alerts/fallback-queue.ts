@@ -19,7 +19,7 @@ const CLOCK_SKEW_MS = 1000;
 /** The periodic run of the same job covers a wake-up that is lost. */
 function enqueueWakeUp(db: DatabaseClient, now: Date, delayMs: number) {
   const runAt = new Date(now.getTime() + delayMs + CLOCK_SKEW_MS);
-  return enqueueJob(db, FALLBACK_JOB_NAME, {}, { runAt, maxAttempts: 1 });
+  return enqueueJob(db, FALLBACK_JOB_NAME, { runAt, maxAttempts: 1 });
 }
 
 export async function scheduleFallbacks(

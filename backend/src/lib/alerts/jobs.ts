@@ -10,7 +10,7 @@ export const alertJobs: JobDefinition[] = [
   {
     name: FALLBACK_JOB_NAME,
     cron: "* * * * *",
-    run: (context, _payload, signal) => sendDueFallbacks(context, signal),
+    run: (context, signal) => sendDueFallbacks(context, signal),
   },
   {
     name: "pruneAlerts",

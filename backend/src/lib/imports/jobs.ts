@@ -7,7 +7,7 @@ import { readQueuedImports } from "./reading/read-imports";
 export const importJobs: JobDefinition[] = [
   {
     name: READ_JOB_NAME,
-    run: (context, _payload, signal) => readQueuedImports(context, signal),
+    run: (context, signal) => readQueuedImports(context, signal),
   },
   {
     name: "deleteExpiredImports",

@@ -6,7 +6,7 @@ export interface JobDefinition {
   /** A crontab schedule in UTC, for a job that also runs periodically. */
   cron?: string;
   /** `signal` aborts when the server shuts down. A job that throws is retried with backoff. */
-  run(context: ServerContext, payload: unknown, signal: AbortSignal): Promise<void>;
+  run(context: ServerContext, signal: AbortSignal): Promise<void>;
 }
 
 interface JobOptions {
@@ -21,12 +21,11 @@ interface JobOptions {
 export async function enqueueJob(
   db: DatabaseClient,
   name: string,
-  payload: object,
+
   { runAt, maxAttempts = 5 }: JobOptions = {},
 ): Promise<void> {
   await db.$executeRaw`
     SELECT FROM graphile_worker.add_job(
-      ${name}::text, ${JSON.stringify(payload)}::json,
-      run_at => ${runAt ?? null}::timestamptz, max_attempts => ${maxAttempts}::int
+      ${name}::text, run_at => ${runAt ?? null}::timestamptz, max_attempts => ${maxAttempts}::int
     )`;
 }

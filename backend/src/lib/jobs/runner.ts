@@ -4,7 +4,8 @@ import { parseCronItems, run, type Runner, type Task } from "graphile-worker";
 import type { ServerContext } from "../../context";
 import { alertJobs } from "../alerts/jobs";
 import { importJobs } from "../imports/jobs";
-import { swapJobs } from "../swaps/jobs";
+import { expireRequestsJob } from "../swaps/expiry";
+import { purgeTeamsJob } from "../teams/deletion";
 import { pruneJob } from "./prune";
 import type { JobDefinition } from "./queue";
 import { createWorkerLogger } from "./worker-logger";
@@ -12,12 +13,18 @@ import { createWorkerLogger } from "./worker-logger";
 const JOB_CONCURRENCY = 8;
 const RESTART_DELAY_MS = 1000;
 
-export const jobDefinitions: JobDefinition[] = [pruneJob, ...alertJobs, ...importJobs, ...swapJobs];
+export const jobDefinitions: JobDefinition[] = [
+  pruneJob,
+  purgeTeamsJob,
+  expireRequestsJob,
+  ...alertJobs,
+  ...importJobs,
+];
 
 function createRunner(context: ServerContext): Promise<Runner> {
   const tasks = jobDefinitions.map((job): [string, Task] => [
     job.name,
-    (payload, helpers) => job.run(context, payload, helpers.abortSignal),
+    (_payload, helpers) => job.run(context, helpers.abortSignal),
   ]);
   // The next scheduled run is the retry of a periodic job.
   const cronItems = jobDefinitions.flatMap(({ name, cron }) =>

@@ -2,7 +2,6 @@ import type { Member } from "@rotapin/core/schemas/teams";
 import type { UserContext } from "../../context";
 import { deleteMemberAlertData } from "../alerts/cleanup";
 import { queueNotice } from "../alerts/queue";
-import { ConflictError } from "../errors";
 import { emitEvent } from "../events/emit";
 import { notifyUserTeamsChanged } from "../events/membership-signal";
 import { findFutureShifts } from "../shifts/queries";
@@ -10,14 +9,8 @@ import { writeShifts } from "../shifts/write";
 import { cancelRequestsOfMember } from "../swaps/cancellation";
 import { assertAdmin, type Actor } from "./access";
 import { replaceJoinCode } from "./join-codes";
-import {
-  assertNotLastAdmin,
-  countActiveMembers,
-  getActiveMember,
-  listActiveMembers,
-  listAdminIds,
-} from "./members";
-import { runAdminTransaction, runMemberTransaction, type MemberTransaction } from "./transaction";
+import { assertNotLastAdmin, getActiveMember, listActiveMembers, listAdminIds } from "./members";
+import { runMemberTransaction, type MemberTransaction } from "./transaction";
 
 /** Ends a membership, by leaving or removal. The member's future shifts become unassigned. */
 export async function deactivateMembership(
@@ -76,18 +69,5 @@ export function removeMember(
     await deactivateMembership(transaction, await getActiveMember(transaction, userId));
     if (!keepJoinCode) await replaceJoinCode(transaction);
     return listActiveMembers(transaction.db, teamId);
-  });
-}
-
-export function deleteTeam(context: UserContext, teamId: string): Promise<void> {
-  return runAdminTransaction(context, teamId, async ({ db }) => {
-    if ((await countActiveMembers(db, teamId)) > 1) {
-      throw new ConflictError(
-        "TEAM_NOT_EMPTY",
-        "Only a team with no one else in it can be deleted",
-      );
-    }
-    await db.team.delete({ where: { id: teamId } });
-    await notifyUserTeamsChanged(db, context.userId);
   });
 }

@@ -23,9 +23,9 @@ export interface ClaimedImport {
 }
 
 export async function enqueueReading(db: DatabaseClient, now: Date): Promise<void> {
-  await enqueueJob(db, READ_JOB_NAME, {});
+  await enqueueJob(db, READ_JOB_NAME);
   for (const delayMs of RECOVERY_DELAYS_MS) {
-    await enqueueJob(db, READ_JOB_NAME, {}, { runAt: new Date(now.getTime() + delayMs) });
+    await enqueueJob(db, READ_JOB_NAME, { runAt: new Date(now.getTime() + delayMs) });
   }
 }
 
@@ -64,7 +64,7 @@ export async function requeueImport({ db }: ServerContext, id: string): Promise<
     where: { id, status: "processing" },
     data: { status: "uploaded" },
   });
-  await enqueueJob(db, READ_JOB_NAME, {});
+  await enqueueJob(db, READ_JOB_NAME);
 }
 
 /** Fails the imports that match `where` and have not been read yet. */

@@ -18,7 +18,7 @@ export interface ReviewScope {
 interface ShiftOrigin {
   id: string;
   /** What the latest published sheet said about the shift. */
-  sheetRecord: (WallShift & { isListed: boolean }) | null;
+  sheetRecord: (WallShift & { isListed: boolean; isNameErased: boolean }) | null;
   creationCause: ShiftChange["cause"] | null;
   creationState: ShiftState | null;
   /** The member to whom the shift's printed name was linked. */
@@ -39,7 +39,9 @@ function findShiftOrigins({ db, team }: ReviewScope, firstDate: string, lastDate
     SELECT candidate.id, creation.cause AS "creationCause", creation.after AS "creationState",
       (
         SELECT to_jsonb(record) FROM (
-          SELECT "isListed", "memberId", name, date, start, "end", "roleLabel" FROM "ImportedShift"
+          SELECT "isListed", "memberId", date, start, "end", "roleLabel",
+            coalesce(name, '') AS name, name IS NULL AS "isNameErased"
+          FROM "ImportedShift"
           WHERE "shiftId" = candidate.id ORDER BY id DESC LIMIT 1
         ) record
       ) AS "sheetRecord",
@@ -129,6 +131,7 @@ export async function loadStoredShifts(
         memberId: getActiveId(baseline.memberId ?? origin.linkedMemberId),
       },
       isManual: origin.sheetRecord ? !origin.sheetRecord.isListed : origin.creationCause !== "copy",
+      isNameErased: origin.sheetRecord?.isNameErased ?? false,
       partShiftIds: origin.partShiftIds,
       resolution: choice?.version === shift.version ? choice.resolution : null,
     };

@@ -23,7 +23,7 @@ async function expireTeamRequests(transaction: TeamTransaction) {
 }
 
 /** Reads and actions already treat an overdue request as expired. This stores it and notifies. */
-const expiryJob: JobDefinition = {
+export const expireRequestsJob: JobDefinition = {
   name: "expireSwapRequests",
   cron: "* * * * *",
   async run(context) {
@@ -34,5 +34,3 @@ const expiryJob: JobDefinition = {
     for (const { teamId } of groups) await runTeamTransaction(context, teamId, expireTeamRequests);
   },
 };
-
-export const swapJobs: JobDefinition[] = [expiryJob];
