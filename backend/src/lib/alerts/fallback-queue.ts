@@ -26,12 +26,15 @@ export async function scheduleFallbacks(
   { db, now }: TeamTransaction,
   alerts: (MergedAlert & { id: string })[],
 ): Promise<void> {
-  const data = alerts.flatMap(({ id, userId, fallbackPriority }) =>
+  const rows = alerts.flatMap(({ id, userId, fallbackPriority }) =>
     fallbackPriority
       ? { alertId: id, userId, dueAt: new Date(now.getTime() + DELAY_MS[fallbackPriority]) }
       : [],
   );
-  await db.alertFallback.createMany({ data });
+  await db.$executeRaw`
+    INSERT INTO "AlertFallback" ("alertId", "userId", "dueAt")
+    SELECT "alertId", "userId", "dueAt"
+    FROM jsonb_populate_recordset(NULL::"AlertFallback", ${JSON.stringify(rows)}::jsonb)`;
   if (alerts.some(({ fallbackPriority }) => fallbackPriority === "urgent")) {
     await enqueueWakeUp(db, now, DELAY_MS.urgent);
   }

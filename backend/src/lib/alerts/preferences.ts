@@ -10,9 +10,9 @@ export async function loadPreferences(
   db: DatabaseClient,
   userIds: string[],
 ): Promise<(userId: string) => Preferences> {
-  const records = await db.preference.findMany({
-    where: { userId: { in: [...new Set(userIds)] } },
-  });
+  // Prisma's `in` filter costs several times as much as an array parameter.
+  const records = await db.$queryRaw<{ userId: string }[]>`
+    SELECT * FROM "Preference" WHERE "userId" = ANY(${[...new Set(userIds)]}::uuid[])`;
   const preferencesByUserId = new Map(
     records.map((record) => [record.userId, preferencesSchema.parse(record)]),
   );

@@ -1,26 +1,24 @@
 import { randomUUID } from "node:crypto";
-import { mergeAlertEntries, type AlertEntry } from "@rotapin/core/alerts/merge";
+import { mergeAlertEntries } from "@rotapin/core/alerts/merge";
 import type { Notice } from "@rotapin/core/schemas/alerts";
 import { emitEvent } from "../events/emit";
 import type { TeamTransaction } from "../teams/transaction";
 import { scheduleFallbacks } from "./fallback-queue";
 import { createMentionFinder } from "./mentions";
 import { loadPreferences } from "./preferences";
-import { serializeAlerts } from "./serialize";
-
-export type PendingAlert = AlertEntry;
+import { serializeNewAlerts } from "./serialize";
 
 /** Queues `notice` for `userIds`. The actor and people who are not active members are skipped. */
 export function queueNotice(transaction: TeamTransaction, userIds: string[], notice: Notice): void {
   for (const userId of new Set(userIds)) transaction.pendingAlerts.push({ userId, notice });
 }
 
-/** Includes former members, whom a notice may name. */
+/** Includes former members, whom an alert may name. */
 function listTeamPeople({ db, team }: TeamTransaction) {
   return db.$queryRaw<{ userId: string; displayName: string; isActive: boolean }[]>`
     SELECT "userId", name AS "displayName", status = 'active' AS "isActive"
     FROM "Membership" JOIN "User" ON "User".id = "userId"
-    WHERE "teamId" = ${team.id}::uuid AND "deletedAt" IS NULL`;
+    WHERE "teamId" = ${team.id}::uuid`;
 }
 
 /** Merges everything queued in the transaction into one alert per person. */
@@ -54,7 +52,8 @@ export async function savePendingAlerts(transaction: TeamTransaction): Promise<v
     INSERT INTO "Alert"
     SELECT * FROM jsonb_populate_recordset(NULL::"Alert", ${JSON.stringify(records)}::jsonb)`;
   await scheduleFallbacks(transaction, records);
-  for (const alert of await serializeAlerts(db, records, now)) {
+  const names = new Map(people.map(({ userId, displayName }) => [userId, displayName]));
+  for (const alert of await serializeNewAlerts(transaction, records, { names, getPreferences })) {
     emitEvent(transaction, { type: "alerts.changed", alert }, [alert.userId]);
   }
 }

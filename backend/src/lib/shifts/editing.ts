@@ -10,7 +10,10 @@ import { writeShifts } from "./write";
 /** A member must be the assignee both before and after the write. */
 async function authorizeWrite({ db, actor }: MemberTransaction, write: ShiftWrite) {
   if (write.type !== "create") {
-    const shift = await db.shift.findUniqueOrThrow({ where: { id: write.id } });
+    const shift = await db.shift.findUniqueOrThrow({
+      where: { id: write.id },
+      select: { assigneeId: true },
+    });
     if (!canManageShift(actor, shift)) throw new ForbiddenError();
   }
   const assigneeId = write.type === "delete" ? undefined : write.state?.assigneeId;

@@ -6,6 +6,7 @@ import {
   type ShiftState,
 } from "@rotapin/core/schemas/shifts";
 import type { UserContext } from "../../context";
+import { findDisplayNames } from "../users/display-names";
 import { getShift } from "./queries";
 
 const storedStateSchema = shiftStateSchema.nullable();
@@ -23,7 +24,7 @@ async function listApprovalTimes({ db }: UserContext, { id, teamId }: Shift) {
   return requests.map(({ completedAt }) => completedAt?.getTime());
 }
 
-/** Newest first. Names are resolved on read, so a renamed or deleted account is shown as such. */
+/** Newest first. */
 export async function listShiftChanges(
   context: UserContext,
   shiftId: string,
@@ -42,11 +43,7 @@ export async function listShiftChanges(
 
   // Each `before` is the `after` of an earlier change, so this covers every assignee.
   const userIds = changes.flatMap(({ actorId, after }) => [actorId, after?.assigneeId ?? actorId]);
-  const users = await db.user.findMany({
-    where: { id: { in: [...new Set(userIds)] } },
-    select: { id: true, name: true },
-  });
-  const names = new Map<string | null, string>(users.map(({ id, name }) => [id, name]));
+  const names = await findDisplayNames(db, userIds);
   const addAssigneeName = (state: ShiftState | null) =>
     state && { ...state, assigneeName: names.get(state.assigneeId) ?? null };
 

@@ -10,13 +10,14 @@ import { NotFoundError } from "../errors";
 import { findShiftsByIds } from "../shifts/queries";
 import { requireMember } from "../teams/access";
 import type { TeamTransaction } from "../teams/transaction";
+import { findDisplayNames, type DisplayNames } from "../users/display-names";
 
 /** Matches requests that are unfinished at `now`, whether or not the expiry job has run. */
 export function buildUnfinishedFilter(teamId: string, now: Date): Prisma.SwapRequestWhereInput {
   return { teamId, closedAt: null, expiresAt: { gt: now } };
 }
 
-function serializeRequest(record: RequestRecord, names: Map<string | null, string>): SwapRequest {
+function serializeRequest(record: RequestRecord, names: DisplayNames): SwapRequest {
   const { shiftSnapshot, targetShiftSnapshot, partStart, partEnd, ...fields } = record;
   return {
     ...fields,
@@ -34,14 +35,9 @@ function serializeRequest(record: RequestRecord, names: Map<string | null, strin
   };
 }
 
-/** Names are resolved on read, so a renamed or deleted account is shown as such. */
-async function findUserNames(db: DatabaseClient, records: RequestRecord[]) {
+function findUserNames(db: DatabaseClient, records: RequestRecord[]) {
   const userIds = records.flatMap((record) => listPartyIds(record).concat(record.closedById ?? []));
-  const users = await db.user.findMany({
-    where: { id: { in: [...new Set(userIds)] } },
-    select: { id: true, name: true },
-  });
-  return new Map<string | null, string>(users.map(({ id, name }) => [id, name]));
+  return findDisplayNames(db, userIds);
 }
 
 export async function toRequest(db: DatabaseClient, record: RequestRecord): Promise<SwapRequest> {

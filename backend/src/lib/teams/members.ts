@@ -26,10 +26,7 @@ export function countActiveMembers(db: DatabaseClient, teamId: string): Promise<
 }
 
 export async function listAdminIds(db: DatabaseClient, teamId: string): Promise<string[]> {
-  const admins = await db.membership.findMany({
-    where: { teamId, status: "active", role: "admin" },
-    select: { userId: true },
-  });
+  const admins = await queryMembers(db, teamId, Prisma.sql`status = 'active' AND role = 'admin'`);
   return admins.map(({ userId }) => userId);
 }
 

@@ -1,7 +1,8 @@
+import type { AlertEntry } from "@rotapin/core/alerts/merge";
 import type { ServerContext, UserContext } from "../../context";
 import type { Team as TeamRecord } from "../../generated/prisma/client";
 import type { Clock } from "../../services";
-import { savePendingAlerts, type PendingAlert } from "../alerts/queue";
+import { savePendingAlerts } from "../alerts/queue";
 import type { DatabaseClient } from "../database/client";
 import { ForbiddenError } from "../errors";
 import { savePendingEvents, type PendingEvent } from "../events/emit";
@@ -18,7 +19,7 @@ export interface TeamTransaction {
   /** Null for work that the server starts, such as expiring requests. */
   actor: Actor | null;
   pendingEvents: PendingEvent[];
-  pendingAlerts: PendingAlert[];
+  pendingAlerts: AlertEntry[];
 }
 
 export interface MemberTransaction extends TeamTransaction {

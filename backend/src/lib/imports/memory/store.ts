@@ -16,6 +16,7 @@ export async function saveNameAliases(
   { db, team, now }: TeamTransaction,
   aliases: NameAlias[],
 ): Promise<void> {
+  if (aliases.length === 0) return;
   const teamId = team.id;
   const data = aliases.map(({ printedName, memberId }) => ({
     teamId,

@@ -7,6 +7,7 @@ import type {
   UnknownTerm,
 } from "@rotapin/core/schemas/imports";
 import { groupBy } from "@rotapin/core/collections";
+import { memoizeConversion } from "@rotapin/core/time/memoize";
 import { getCodeKey } from "../../roster/interpret/lexicon";
 import type { Draft, DraftEntry, Reading } from "../draft";
 import { resolveNames } from "../memory/name-matching";
@@ -66,6 +67,8 @@ function listUnknownTerms(entries: DraftEntry[], findTerm: FindTerm): UnknownTer
 
 export function resolveDraft(draft: Draft, memory: TeamMemory, timeZone: string): ResolvedDraft {
   const findTerm = createTermFinder(memory);
+  // A sheet repeats each name in many rows.
+  const getCachedNameKey = memoizeConversion(getNameKey);
   const names = resolveSheetNames(draft, memory);
   const membersById = new Map(memory.members.map((member) => [member.id, member]));
   const isIncluded = (memberId: string | null) =>
@@ -73,7 +76,7 @@ export function resolveDraft(draft: Draft, memory: TeamMemory, timeZone: string)
 
   function resolvePerson({ reading, correction }: DraftEntry) {
     const rawName = (correction ?? reading)?.rawName ?? "";
-    const memberId = correction?.memberId ?? names.get(getNameKey(rawName))?.memberId;
+    const memberId = correction?.memberId ?? names.get(getCachedNameKey(rawName))?.memberId;
     const member = membersById.get(memberId ?? "");
     return { rawName, matchedUserId: member?.id ?? null, name: member?.displayName ?? rawName };
   }
@@ -103,7 +106,9 @@ export function resolveDraft(draft: Draft, memory: TeamMemory, timeZone: string)
     }
   }
 
-  const cellsByName = groupBy([...rows, ...unreadCells], ({ rawName }) => getNameKey(rawName));
+  const cellsByName = groupBy([...rows, ...unreadCells], ({ rawName }) =>
+    getCachedNameKey(rawName),
+  );
   return {
     rows: rows.sort((first, second) =>
       (first.date + first.start).localeCompare(second.date + second.start),
