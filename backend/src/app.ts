@@ -1,6 +1,5 @@
 import type { ServerContext } from "./context";
 import { createRouter } from "./lib/http/router";
-import { limitBodySize } from "./middleware/body-limit";
 import { handleError, handleNotFound } from "./middleware/errors";
 import { logRequest } from "./middleware/request-log";
 import { setSecurityHeaders } from "./middleware/security-headers";
@@ -13,7 +12,7 @@ export function createApp(context: ServerContext, webDirectory?: string) {
     c.set("serverContext", context);
     return next();
   });
-  app.use(logRequest, setSecurityHeaders, limitBodySize);
+  app.use(logRequest, setSecurityHeaders);
   app.route("/", apiRouter);
   if (webDirectory) app.route("/", createWebAppRouter(webDirectory));
   app.notFound(handleNotFound);

@@ -14,7 +14,7 @@ function createBodyLimit(maxSize: number, message: string) {
   });
 }
 
-const limitJsonBody = createBodyLimit(
+export const limitJsonBody = createBodyLimit(
   MAX_JSON_BODY_BYTES,
   `This request is larger than ${MAX_JSON_BODY_BYTES / 1024} KB`,
 );
@@ -23,8 +23,7 @@ const limitUploadBody = createBodyLimit(
   `This file is larger than ${MAX_UPLOAD_BYTES / 1024 / 1024} MB`,
 );
 
-export const limitBodySize: MiddlewareHandler = (c, next) => {
-  if (c.req.method === "GET") return next();
+export const limitJsonOrUploadBody: MiddlewareHandler = (c, next) => {
   const isUpload = c.req.header("Content-Type")?.startsWith("multipart/form-data");
   return isUpload ? limitUploadBody(c, next) : limitJsonBody(c, next);
 };

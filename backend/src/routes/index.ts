@@ -1,4 +1,5 @@
 import { createRouter } from "../lib/http/router";
+import { limitJsonBody, limitJsonOrUploadBody } from "../middleware/body-limit";
 import { requireSession } from "../middleware/session-guard";
 import { accountRouter } from "./account";
 import { alertsRouter } from "./alerts";
@@ -27,14 +28,19 @@ const SESSION_ROUTERS = [
 
 export const apiRouter = createRouter();
 
-// The guard is attached per endpoint, so that web app files and unknown paths need no session.
-const sessionEndpoints = new Map(
-  SESSION_ROUTERS.flatMap(({ routes }) => routes).map((route) => [
-    route.method + route.path,
-    route,
-  ]),
-);
-for (const { method, path } of sessionEndpoints.values()) {
+/** A router lists an endpoint once for each of its handlers. */
+function listEndpoints(routers: (typeof apiRouter)[]) {
+  const routes = routers.flatMap((router) => router.routes);
+  return [...new Map(routes.map((route) => [route.method + route.path, route])).values()];
+}
+
+// The guard is attached per endpoint, so that web app files and unknown paths need no session. It
+// precedes the body limit, which buffers a body that has no Content-Length.
+for (const { method, path } of listEndpoints(SESSION_ROUTERS)) {
   apiRouter.on(method, path, requireSession);
+  if (method !== "GET") apiRouter.on(method, path, limitJsonOrUploadBody);
+}
+for (const { method, path } of listEndpoints(PUBLIC_ROUTERS)) {
+  if (method !== "GET") apiRouter.on(method, path, limitJsonBody);
 }
 for (const router of [...PUBLIC_ROUTERS, ...SESSION_ROUTERS]) apiRouter.route("/", router);

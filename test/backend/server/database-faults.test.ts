@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { createDatabase } from "@rotapin/backend/lib/database/client";
 import { isTransientDatabaseError } from "@rotapin/backend/lib/database/transient-errors";
 import { Client } from "pg";
@@ -53,6 +54,18 @@ test("a query that gets no answer ends in a transient error", async () => {
 
   await expect(transaction).rejects.toSatisfy(isTransientDatabaseError);
   expect(pool.totalCount).toBe(0);
+});
+
+test("a missing Unix socket is a transient error", async () => {
+  const databaseUrl = `postgresql://localhost/rotapin?host=${import.meta.dirname}`;
+  const { db, pool } = createDatabase(databaseUrl, server.context.logger);
+  onTestFinished(() => pool.end());
+
+  await expect(db.user.count()).rejects.toSatisfy(isTransientDatabaseError);
+});
+
+test("a missing file is not a transient error", async () => {
+  await expect(readFile("missing-file")).rejects.not.toSatisfy(isTransientDatabaseError);
 });
 
 test("a deadlock is a transient error", async () => {

@@ -37,6 +37,10 @@ describe("with default settings", () => {
     expect([response.status, response.headers.get("Connection")]).toEqual([413, "close"]);
   });
 
+  test("allows no upload-sized body without a session", async () => {
+    expect((await postText("x".repeat(300_000), "multipart/form-data")).status).toBe(413);
+  });
+
   test("returns the error envelope for an unknown path", async () => {
     const { status, error } = await createApiClient(server.url).request("GET", "/unknown");
     expect([status, error.code]).toEqual([404, "NOT_FOUND"]);
