@@ -201,3 +201,12 @@ test("trusts a confident reading over an earlier correction of an uncertain one"
 
   expect(getCounts(secondJob)).toEqual({ changed: 1 });
 });
+
+test("repeats the correction that was published last, whatever the upload order", async () => {
+  const earlierUpload = await cafe.importSheet([UNCERTAIN_ROW]);
+  await cafe.publishSheet([UNCERTAIN_ROW]);
+  await cafe.editReview(earlierUpload, buildRowEdit(earlierUpload.rows[0], EVENING));
+  await requestPublish(earlierUpload);
+
+  expect((await cafe.importSheet([UNCERTAIN_ROW])).rows).toMatchObject([EVENING]);
+});

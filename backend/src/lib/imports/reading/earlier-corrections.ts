@@ -42,7 +42,7 @@ export async function applyEarlierCorrections(
   const records = await db.importJob.findMany({
     where: { teamId, status: "published" },
     select: { draft: true },
-    orderBy: { createdAt: "desc" },
+    orderBy: { publishedAt: "desc" },
     take: EARLIER_IMPORT_COUNT,
   });
   const earlierEntries = new Map(
