@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { listDates } from "@rotapin/core/time/calendar";
-import { Client } from "pg";
+import { runQuery } from "../../dev/database";
 import { buildInterval, getTeamDate } from "./factories";
 
 /** Requests time off as `user`. By default it is the single day a week from today. */
@@ -27,11 +27,6 @@ export async function insertWeekShifts(
     version: 1,
     updatedAt: new Date(),
   }));
-  const client = new Client(server.database.url);
-  await client.connect();
-  await client
-    .query('INSERT INTO "Shift" SELECT * FROM json_populate_recordset(NULL::"Shift", $1)', [
-      JSON.stringify(rows),
-    ])
-    .finally(() => client.end());
+  const sql = 'INSERT INTO "Shift" SELECT * FROM json_populate_recordset(NULL::"Shift", $1)';
+  await runQuery(server.database.url, sql, [JSON.stringify(rows)]);
 }

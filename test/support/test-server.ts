@@ -4,6 +4,7 @@ import { startServer } from "@rotapin/backend/server";
 import { createServices } from "@rotapin/backend/services";
 import { afterAll, afterEach, beforeAll } from "vitest";
 import { createTestDatabase } from "./database";
+import { AUTH_SECRET } from "./server-process";
 
 /** A running clock that tests can move. */
 function createTestClock() {
@@ -31,7 +32,7 @@ export async function startTestServer({ services = {}, settings = {}, database }
       DATABASE_URL: (database ?? ownDatabase).url,
       PORT: 0,
       PUBLIC_URL: "https://rotapin.example",
-      AUTH_SECRET: "test-secret-0123456789-abcdefghijklmnop",
+      AUTH_SECRET,
       TRUSTED_PROXIES: ["loopback"],
       ...settings,
     },

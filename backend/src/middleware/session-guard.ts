@@ -1,5 +1,5 @@
 import type { MiddlewareHandler } from "hono";
-import { resolveSession } from "../lib/auth/sessions";
+import { getBearerToken, resolveSession } from "../lib/auth/sessions";
 import { UnauthorizedError } from "../lib/errors";
 import type { AppEnv } from "../lib/http/router";
 import type { RateLimit } from "../lib/rate-limiter";
@@ -8,7 +8,7 @@ const WRITES_PER_USER: RateLimit = { name: "writes", maxCount: 20_000, windowSec
 
 export const requireSession: MiddlewareHandler<AppEnv> = async (c, next) => {
   const { serverContext } = c.var;
-  const token = c.env.incoming.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  const token = getBearerToken(c.env.incoming);
   const session = token && (await resolveSession(serverContext, token));
   if (!session) throw new UnauthorizedError();
   if (c.req.method !== "GET") {

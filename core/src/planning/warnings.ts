@@ -13,10 +13,7 @@ export interface PlannedShift extends Interval {
   assigneeId: string | null;
 }
 
-export type WarningRules = Pick<
-  Team,
-  "timezone" | "weekStartsOn" | "minRestHours" | "maxWeeklyHours"
->;
+type WarningRules = Pick<Team, "timezone" | "weekStartsOn" | "minRestHours" | "maxWeeklyHours">;
 
 type WarningDetail =
   | { kind: "overlap"; shift: PlannedShift; otherShift: PlannedShift }

@@ -5,7 +5,7 @@ import { formatDateAndTimeRange, formatTime } from "../time/format";
 import { getReminderFireTime } from "./fire-time";
 
 /** What a device knows and the server does not yet. */
-export interface UnsentState {
+interface UnsentState {
   /** Shifts as they are after the user's unsent edits. `version` is the one that was edited. */
   shifts: Shift[];
   userId: string;

@@ -33,7 +33,6 @@ const sendFrameSchema = z
     messageId: idSchema.optional(),
   })
   .refine(({ body, shiftId }) => body || shiftId, { path: ["body"], error: "Write a message" });
-export type SendFrame = z.infer<typeof sendFrameSchema>;
 
 export const clientFrameSchema = z.discriminatedUnion("type", [
   sendFrameSchema,

@@ -2,7 +2,7 @@ import * as z from "zod";
 import { JOIN_CODE_LENGTH, MAX_TEAM_NAME_LENGTH } from "../limits";
 import { createTextSchema, idSchema, instantSchema, timeZoneSchema } from "./common";
 
-export const memberRoleSchema = z.enum(["admin", "member"]);
+const memberRoleSchema = z.enum(["admin", "member"]);
 export type MemberRole = z.infer<typeof memberRoleSchema>;
 
 /** 0 is Sunday and 6 is Saturday, as in date-fns. */

@@ -13,7 +13,7 @@ export interface RequestActor {
   role: MemberRole;
 }
 
-export type RequestDenial = "wrongActor" | "wrongState";
+type RequestDenial = "wrongActor" | "wrongState";
 
 /** `status` alone is ambiguous: "offered" and "accepted" are final if no approval was required. */
 export type RequestPhase =

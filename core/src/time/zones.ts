@@ -6,7 +6,7 @@ import { getSupportedZoneName } from "./zone-aliases";
 
 // Every conversion between instants and wall-clock time is in this module.
 
-export interface WallTime {
+interface WallTime {
   /** YYYY-MM-DD */
   date: string;
   /** HH:MM */

@@ -1,9 +1,9 @@
 import { queueNotice } from "@rotapin/backend/lib/alerts/queue";
 import { alertSchema } from "@rotapin/core/schemas/alerts";
 import { addDays } from "@rotapin/core/time/calendar";
-import pg from "pg";
-import { beforeEach, describe, expect, test, vi } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
 import { buildInterval, createShift } from "../../support/factories";
+import { countShiftWriteQueries } from "../../support/query-count";
 import { setUpTestServer } from "../../support/test-server";
 import {
   createCafe,
@@ -139,22 +139,6 @@ describe("batches", () => {
     }));
   }
 
-  /** Counts the statements on the connection that locks the team, up to its commit. */
-  async function countQueries(operation) {
-    const spy = vi.spyOn(pg.Client.prototype, "query");
-    await operation();
-    const queries = spy.mock.calls.map(([query], index) => ({
-      text: query.text ?? query,
-      client: spy.mock.contexts[index],
-    }));
-    spy.mockRestore();
-    const lockIndex = queries.findIndex(({ text }) => text.includes("FOR NO KEY UPDATE"));
-    return queries
-      .slice(lockIndex)
-      .filter(({ client }) => client === queries[lockIndex].client)
-      .findIndex(({ text }) => text === "COMMIT");
-  }
-
   async function countMoveQueries(shiftCount) {
     const shifts = await writeBatch(server, cafe, buildCreations(shiftCount));
     const moves = shifts.map(({ id, version, end }) => ({
@@ -163,7 +147,7 @@ describe("batches", () => {
       version,
       state: { end: new Date(Date.parse(end) + 60_000).toISOString() },
     }));
-    return countQueries(() => writeBatch(server, cafe, moves));
+    return countShiftWriteQueries(() => writeBatch(server, cafe, moves));
   }
 
   test("a publish of 120 shifts is one alert per person, nearest shift first", async () => {

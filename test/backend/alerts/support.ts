@@ -4,7 +4,7 @@ import { HOUR_MS } from "@rotapin/core/time/intervals";
 import { createTeam } from "../../support/factories";
 
 // 8 March 2027 is a Monday, and London is on UTC.
-export const NOW = "2027-03-08T12:00:00.000Z";
+const NOW = "2027-03-08T12:00:00.000Z";
 export const TOMORROW = "2027-03-09";
 export const NEXT_WEEK = "2027-03-16";
 

@@ -1,13 +1,10 @@
-import { Client } from "pg";
-import { expect, test, vi } from "vitest";
+import { expect, test } from "vitest";
 import { publishReviewed } from "../../support/imports";
+import { countShiftWriteQueries } from "../../support/query-count";
 import { buildRow, createImportTeam, setUpImportServer } from "./support";
 
 const server = setUpImportServer();
 
-const getSql = ([query]) => query.text ?? query;
-
-/** Counts the statements of the publishing transaction, which background jobs cannot affect. */
 async function countPublishQueries(rowCount) {
   const { admin, importSheet } = await createImportTeam(server);
   const rows = Array.from({ length: rowCount }, (_, index) =>
@@ -15,20 +12,9 @@ async function countPublishQueries(rowCount) {
   );
   const job = await importSheet(rows);
 
-  const querySpy = vi.spyOn(Client.prototype, "query");
-  const { publishedCounts } = await publishReviewed(admin, job);
-  const { calls, contexts } = querySpy.mock;
-  const insertIndex = calls.findIndex((call) =>
-    getSql(call).includes('INSERT INTO "ImportedShift"'),
-  );
-  const statements = calls
-    .filter((_call, index) => contexts[index] === contexts[insertIndex])
-    .map(getSql);
-  querySpy.mockRestore();
-
-  expect(publishedCounts.added).toBe(rowCount);
-  const position = statements.indexOf(getSql(calls[insertIndex]));
-  return statements.indexOf("COMMIT", position) - statements.lastIndexOf("BEGIN", position);
+  return countShiftWriteQueries(async () => {
+    expect((await publishReviewed(admin, job)).publishedCounts.added).toBe(rowCount);
+  });
 }
 
 test("publishes 2,000 rows in as many queries as 200", async () => {

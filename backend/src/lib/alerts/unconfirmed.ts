@@ -8,7 +8,7 @@ import type { UserContext } from "../../context";
 import type { DatabaseClient } from "../database/client";
 import { ConflictError, RateLimitError } from "../errors";
 import { emitEvent } from "../events/emit";
-import { assertAdmin, requireMember } from "../teams/access";
+import { requireAdmin } from "../teams/access";
 import { runAdminTransaction } from "../teams/transaction";
 import { loadPreferences } from "./preferences";
 import { summarizeShiftRecord, type ShiftSummaryRecord } from "./serialize";
@@ -58,7 +58,7 @@ export async function listUnconfirmedMembers(
   teamId: string,
 ): Promise<UnconfirmedMember[]> {
   const { db, clock } = context;
-  assertAdmin(await requireMember(context, teamId));
+  await requireAdmin(context, teamId);
   const members = await findUnconfirmedMembers(db, teamId, clock.now());
   const userIds = members.map(({ userId }) => userId);
   const getPreferences = await loadPreferences(db, userIds);

@@ -1,4 +1,5 @@
 import { createHmac, timingSafeEqual } from "node:crypto";
+import type { IncomingMessage } from "node:http";
 import { DAY_MS, HOUR_MS } from "@rotapin/core/time/intervals";
 import type { ServerContext, UserContext } from "../../context";
 import { Prisma } from "../../generated/prisma/client";
@@ -17,6 +18,10 @@ export interface ActiveSession {
 
 export function getSessionExpiry(lastUsedAt: Date): Date {
   return new Date(lastUsedAt.getTime() + SESSION_TTL_DAYS * DAY_MS);
+}
+
+export function getBearerToken({ headers }: IncomingMessage): string | undefined {
+  return headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
 }
 
 /** A bearer token is Better Auth's signed value: `<session token>.<base64 HMAC-SHA256>`. */

@@ -4,7 +4,7 @@ import { Prisma } from "../../generated/prisma/client";
 import { queueNotice } from "../alerts/queue";
 import { ConflictError, ForbiddenError, ValidationError } from "../errors";
 import { emitEvent } from "../events/emit";
-import { assertAdmin, requireMember } from "../teams/access";
+import { requireAdmin } from "../teams/access";
 import { listAdminIds } from "../teams/members";
 import {
   runAdminTransaction,
@@ -96,7 +96,7 @@ export async function listReportedMessages(
   context: UserContext,
   teamId: string,
 ): Promise<ReportedMessage[]> {
-  assertAdmin(await requireMember(context, teamId));
+  await requireAdmin(context, teamId);
   return context.db.$queryRaw<ReportedMessage[]>`
     SELECT ${MESSAGE_JSON} AS message, kind::text AS "conversationKind",
       json_agg(json_build_object('reporterName', reporter.name, 'reason', reason)

@@ -50,3 +50,9 @@ export function describeResponses<Schema extends z.ZodType>(dataSchema: Schema) 
 }
 
 export const idempotencyHeadersSchema = z.object({ "idempotency-key": idSchema.optional() });
+
+export const BINARY_SCHEMA = { type: "string", format: "binary" } as const;
+
+export function createFileSchema(missingFileMessage: string) {
+  return z.instanceof(File, { error: missingFileMessage }).meta(BINARY_SCHEMA);
+}

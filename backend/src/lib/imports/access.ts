@@ -3,7 +3,7 @@ import type { ImportJob } from "../../generated/prisma/client";
 import type { DatabaseClient } from "../database/client";
 import { ConflictError, NotFoundError } from "../errors";
 import { emitEvent } from "../events/emit";
-import { assertAdmin, requireMember } from "../teams/access";
+import { requireAdmin } from "../teams/access";
 import { listAdminIds } from "../teams/members";
 import {
   runAdminTransaction,
@@ -24,7 +24,7 @@ export async function getImportRecord(db: DatabaseClient, id: string): Promise<I
 export async function requireImportAdmin(context: UserContext, id: string): Promise<string> {
   const record = await context.db.importJob.findUnique({ where: { id }, select: { teamId: true } });
   if (!record) throw new NotFoundError("import");
-  assertAdmin(await requireMember(context, record.teamId));
+  await requireAdmin(context, record.teamId);
   return record.teamId;
 }
 

@@ -4,7 +4,7 @@ import { ApiError } from "../errors";
 import { assertUploadSize, sanitizePhoto } from "../images/sanitize-photo";
 import { RosterFileError } from "../roster/errors";
 import { detectRosterFileType } from "../roster/files/file-type";
-import { assertAdmin, requireMember } from "../teams/access";
+import { requireAdmin } from "../teams/access";
 import { runAdminTransaction } from "../teams/transaction";
 import { emitImportsChanged } from "./access";
 import { saveUpload } from "./file-store";
@@ -48,7 +48,7 @@ async function validateUpload({ bytes, fileName = "", mediaType = "" }: Upload) 
 export async function createImport(context: UserContext, upload: Upload): Promise<{ id: string }> {
   const { teamId } = upload;
   // Decoding an image is expensive, so it follows authorization and the rate limit.
-  assertAdmin(await requireMember(context, teamId));
+  await requireAdmin(context, teamId);
   await context.rateLimiter.consume(UPLOADS_PER_USER, context.userId);
   const { bytes, fileName } = await validateUpload(upload);
 

@@ -8,7 +8,7 @@ import {
 } from "@rotapin/core/schemas/frames";
 import { parseJson } from "@rotapin/core/text/json";
 import type { ServerContext } from "../../context";
-import { resolveSession, type ActiveSession } from "../auth/sessions";
+import { getBearerToken, resolveSession, type ActiveSession } from "../auth/sessions";
 import { readSessionTeams } from "./session-teams";
 
 export interface AcceptedHandshake {
@@ -22,14 +22,14 @@ interface RejectedHandshake {
   reason: string;
 }
 
-function getToken({ headers }: IncomingMessage): string | undefined {
-  const encodedToken = headers["sec-websocket-protocol"]
+function getToken(request: IncomingMessage): string | undefined {
+  const encodedToken = request.headers["sec-websocket-protocol"]
     ?.split(",")
     .map((protocol) => protocol.trim())
     .find((protocol) => protocol.startsWith(TOKEN_PROTOCOL_PREFIX))
     ?.slice(TOKEN_PROTOCOL_PREFIX.length);
   if (encodedToken) return Buffer.from(encodedToken, "base64url").toString();
-  return headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  return getBearerToken(request);
 }
 
 /** Reads all that a socket needs before it opens, so it is subscribed from its first moment. */

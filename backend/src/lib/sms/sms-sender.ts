@@ -1,6 +1,6 @@
 const GATEWAY_TIMEOUT_MS = 10_000;
 
-export interface Sms {
+interface Sms {
   /** An E.164 number. */
   to: string;
   text: string;

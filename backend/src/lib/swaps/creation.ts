@@ -41,7 +41,7 @@ async function assertNoUnfinishedRequest({ db, team, now }: MemberTransaction, s
   }
 }
 
-async function assertBelowTeamLimit({ db, team, now }: MemberTransaction) {
+async function assertBelowRequestLimit({ db, team, now }: MemberTransaction) {
   const requestCount = await db.swapRequest.count({ where: buildUnfinishedFilter(team.id, now) });
   if (requestCount >= MAX_UNFINISHED_REQUESTS_PER_TEAM) {
     const message = `A team can have up to ${MAX_UNFINISHED_REQUESTS_PER_TEAM} requests open at once`;
@@ -105,7 +105,7 @@ export async function createRequest(
     if (denial === "wrongState") throw new ShiftUnavailableError(shift, now);
     assertVersion(shift, input.shiftVersion);
     await assertNoUnfinishedRequest(transaction, shift);
-    await assertBelowTeamLimit(transaction);
+    await assertBelowRequestLimit(transaction);
 
     const fields =
       input.type === "swap"

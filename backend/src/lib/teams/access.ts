@@ -9,6 +9,12 @@ export interface Actor {
   role: MemberRole;
 }
 
+/** The user for whom a read runs. */
+export interface Viewer {
+  db: DatabaseClient;
+  userId: string;
+}
+
 export async function findActor(
   db: DatabaseClient,
   teamId: string,
@@ -22,10 +28,7 @@ export async function findActor(
 }
 
 /** Authorizes a read. Writes use `runMemberTransaction`, which checks under the team's lock. */
-export async function requireMember(
-  { db, userId }: { db: DatabaseClient; userId: string },
-  teamId: string,
-): Promise<Actor> {
+export async function requireMember({ db, userId }: Viewer, teamId: string): Promise<Actor> {
   const actor = await findActor(db, teamId, userId);
   if (!actor) throw new ForbiddenError("NOT_A_MEMBER");
   return actor;
@@ -33,4 +36,8 @@ export async function requireMember(
 
 export function assertAdmin({ role }: { role: MemberRole }): void {
   if (role !== "admin") throw new ForbiddenError();
+}
+
+export async function requireAdmin(viewer: Viewer, teamId: string): Promise<void> {
+  assertAdmin(await requireMember(viewer, teamId));
 }

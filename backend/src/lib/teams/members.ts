@@ -4,7 +4,7 @@ import { Prisma } from "../../generated/prisma/client";
 import type { DatabaseClient } from "../database/client";
 import { ConflictError, NotFoundError } from "../errors";
 import { emitEvent } from "../events/emit";
-import { assertAdmin, findActor, requireMember, type Actor } from "./access";
+import { findActor, requireAdmin, requireMember, type Actor } from "./access";
 import { runAdminTransaction, type TeamTransaction } from "./transaction";
 
 /** The only serializer of people for their teammates. It selects no contact column. */
@@ -37,7 +37,7 @@ export async function listMembers(context: UserContext, teamId: string): Promise
 
 /** People whom an admin removed and who may not rejoin yet. */
 export async function listRemovedMembers(context: UserContext, teamId: string): Promise<Member[]> {
-  assertAdmin(await requireMember(context, teamId));
+  await requireAdmin(context, teamId);
   return queryMembers(context.db, teamId, Prisma.sql`"isRejoinBlocked" AND "deletedAt" IS NULL`);
 }
 

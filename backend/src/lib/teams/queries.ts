@@ -1,12 +1,7 @@
 import type { Team } from "@rotapin/core/schemas/teams";
 import { Prisma } from "../../generated/prisma/client";
-import type { DatabaseClient } from "../database/client";
 import { ForbiddenError } from "../errors";
-
-interface Viewer {
-  db: DatabaseClient;
-  userId: string;
-}
+import type { Viewer } from "./access";
 
 async function queryTeams({ db, userId }: Viewer, condition: Prisma.Sql): Promise<Team[]> {
   const rows = await db.$queryRaw<(Omit<Team, "createdAt"> & { createdAt: Date })[]>`

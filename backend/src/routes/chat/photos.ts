@@ -2,12 +2,16 @@ import { messageBodySchema, messageSchema } from "@rotapin/core/schemas/chat";
 import { idSchema } from "@rotapin/core/schemas/common";
 import * as z from "zod";
 import { getMessagePhoto, getMessagePhotoPreview, sendPhotoMessage } from "../../lib/chat/photos";
-import { createRouter, describeResponses, idParamsSchema } from "../../lib/http/router";
-
-const BINARY_SCHEMA = { type: "string", format: "binary" } as const;
+import {
+  BINARY_SCHEMA,
+  createFileSchema,
+  createRouter,
+  describeResponses,
+  idParamsSchema,
+} from "../../lib/http/router";
 
 const photoFormSchema = z.object({
-  file: z.instanceof(File, { error: "Choose a photo" }).meta(BINARY_SCHEMA),
+  file: createFileSchema("Choose a photo"),
   // Form encoding turns each line break into CRLF.
   body: z
     .string()

@@ -1,5 +1,10 @@
 import * as z from "zod";
-import { createRouter, describeResponses, idParamsSchema } from "../../lib/http/router";
+import {
+  BINARY_SCHEMA,
+  createRouter,
+  describeResponses,
+  idParamsSchema,
+} from "../../lib/http/router";
 import { cropImportPage, getImportPage } from "../../lib/imports/pages";
 
 const JPEG_HEADERS = { "Content-Type": "image/jpeg" };
@@ -17,7 +22,7 @@ const responses = {
   ...describeResponses(z.null()),
   200: {
     description: "The image",
-    content: { "image/jpeg": { schema: { type: "string", format: "binary" } as const } },
+    content: { "image/jpeg": { schema: BINARY_SCHEMA } },
   },
 };
 

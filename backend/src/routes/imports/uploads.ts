@@ -2,15 +2,18 @@ import { unescape } from "node:querystring";
 import { idSchema } from "@rotapin/core/schemas/common";
 import { importJobSchema, importSummarySchema } from "@rotapin/core/schemas/imports";
 import * as z from "zod";
-import { createRouter, describeResponses, idParamsSchema } from "../../lib/http/router";
+import {
+  createFileSchema,
+  createRouter,
+  describeResponses,
+  idParamsSchema,
+} from "../../lib/http/router";
 import { getImport, listImports } from "../../lib/imports/queries";
 import { createImport, createImportFromMessage } from "../../lib/imports/upload";
 
 const uploadFormSchema = z.object({
   teamId: idSchema,
-  file: z
-    .instanceof(File, { error: "Attach a photo or a file" })
-    .meta({ type: "string", format: "binary" }),
+  file: createFileSchema("Attach a photo or a file"),
 });
 
 export const importUploadsRouter = createRouter();

@@ -1,6 +1,6 @@
 import type { ImportMemory, NameAlias, Term } from "@rotapin/core/schemas/import-memory";
 import type { UserContext } from "../../../context";
-import { assertAdmin, requireMember } from "../../teams/access";
+import { requireAdmin } from "../../teams/access";
 import { getActiveMember } from "../../teams/members";
 import { runAdminTransaction, type MemberTransaction } from "../../teams/transaction";
 import { emitImportsChanged } from "../access";
@@ -9,7 +9,7 @@ import { loadTeamMemory } from "./queries";
 import { saveNameAliases, saveTerm } from "./store";
 
 export async function getImportMemory(context: UserContext, teamId: string): Promise<ImportMemory> {
-  assertAdmin(await requireMember(context, teamId));
+  await requireAdmin(context, teamId);
   const memory = await loadTeamMemory(context.db, teamId);
   return {
     aliases: memory.aliases.map(({ id, printedName, userId }) => ({

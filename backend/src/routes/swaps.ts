@@ -11,10 +11,10 @@ import {
   describeJsonBody,
   describeResponses,
   idParamsSchema,
-} from "../../lib/http/router";
-import { performRequestAction } from "../../lib/swaps/actions";
-import { createRequest } from "../../lib/swaps/creation";
-import { getRequest, listRequests } from "../../lib/swaps/queries";
+} from "../lib/http/router";
+import { performRequestAction } from "../lib/swaps/actions";
+import { createRequest } from "../lib/swaps/creation";
+import { getRequest, listRequests } from "../lib/swaps/queries";
 
 const ACTION_SUMMARIES: Record<RequestAction, string> = {
   offer: "Offer to take a cover request or an open shift",
