@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import path from "node:path";
 import { parseEnv } from "./env";
 import { migrateDatabase } from "./lib/database/migrate";
@@ -5,6 +6,8 @@ import { createSmtpMailer } from "./lib/mail/mailer";
 import { createGatewaySmsSender } from "./lib/sms/sms-sender";
 import { startServer } from "./server";
 import { createServices } from "./services";
+
+const WEB_DIRECTORY = path.join(import.meta.dirname, "../dist/web");
 
 async function startProductionServer() {
   const env = parseEnv(process.env);
@@ -16,9 +19,9 @@ async function startProductionServer() {
         : null,
   });
   await migrateDatabase(env.DATABASE_URL, services.logger);
-  const server = await startServer(env, services, {
-    webDirectory: path.join(import.meta.dirname, "../dist/web"),
-  });
+  const webDirectory = existsSync(WEB_DIRECTORY) ? WEB_DIRECTORY : undefined;
+  if (!webDirectory) services.logger.warn({ directory: WEB_DIRECTORY }, "Web app is not built");
+  const server = await startServer(env, services, { webDirectory });
   for (const signal of ["SIGTERM", "SIGINT"]) {
     process.on(signal, () => void server.stop().then(() => process.exit(0)));
   }
