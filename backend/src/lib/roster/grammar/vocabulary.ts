@@ -47,6 +47,7 @@ export const MEAL = new WordSet(lists.MEAL_WORDS);
 export const UNASSIGNED = new WordSet(lists.UNASSIGNED_WORDS);
 export const ROSTER = new WordSet(lists.ROSTER_WORDS);
 export const NON_ROSTER = new WordSet(lists.NON_ROSTER_WORDS);
+export const PLANNING = new WordSet(lists.PLANNING_WORDS);
 export const COMMAND = new WordSet(lists.COMMAND_WORDS);
 /** Roles, departments and names of shifts. */
 export const ROLE = new WordSet(

@@ -144,6 +144,12 @@ export const ROSTER_WORDS = `
   scheduled dienstplan schichtplan arbeitsplan einsatzplan schicht dienst mitarbeiter turno turnos
   turni cuadrante planning personnel escala rooster grafik vaktplan vagtplan arbetsschema график`;
 
+/** Titles of tables that list people and times from which a roster is planned or checked. */
+export const PLANNING_WORDS = `
+  availability availabilities avail unavailability request requests preference preferences wishes
+  demand requirements template verfugbarkeit verfugbarkeiten wunsche vorlage bedarf disponibilidad
+  disponibilite disponibilites disponibilita disponibilidade desiderata beschikbaarheid dyspozycyjnosc`;
+
 export const NON_ROSTER_WORDS = `
   opening_hours opening_times business_hours store_hours office_hours hours_of_operation
   trading_hours visiting_hours we_are_open were_open menu happy_hour timetable classes

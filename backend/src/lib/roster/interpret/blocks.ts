@@ -1,43 +1,49 @@
 import { bindBlock } from "./bind";
-import type { BoundBlock } from "./bind/draft";
+import type { BoundBlock, ShiftDraft } from "./bind/draft";
 import { countDistinct, countWhere, getShare, listGroups, maxBy, sumBy } from "./collections";
 import type { Classifier } from "./fragments";
-import type { Cell } from "./grid";
-import { type Block, UNREAD_LABEL } from "./layout/block";
+import { type Cell, createTextCell } from "./grid";
+import { type Block, type DayLabel, UNREAD_LABEL } from "./layout/block";
 import { findColumnBlocks } from "./layout/column-blocks";
 import { appendContinuation } from "./layout/continuation";
-import { createLabelReader } from "./layout/day-labels";
+import { createLabelReader, getDayStep, hasDay, type LabelReader } from "./layout/day-labels";
+import { splitMergedRows } from "./layout/merged-rows";
 import { tabulateProse } from "./layout/prose";
 import { createSingleDayBlocks, findRowBlocks } from "./layout/row-blocks";
+import { joinSplitColumns } from "./layout/split-columns";
 import type { TitledBlock } from "./resolve/dates";
+import { type BoundTable, listNames, removeTemplates, selectRosterTables } from "./roster-tables";
 import { createTitleReader, listCaptionsAbove, type Page } from "./titles";
 
-interface BoundTable {
-  page: Page;
-  cells: Cell[];
-  blocks: BoundBlock[];
-  score: number;
-}
-
-const MIN_WEEK_LENGTH = 5;
 const MAX_PROSE_CELLS = 1000;
 // Each attempt to join two tables reads both again; this bounds the total work.
 const MAX_REJOINED_CELLS = 40_000;
+const MIN_EVIDENCE_CONFIDENCE = 0.35;
 
-const listNames = ({ blocks }: BoundTable) =>
-  blocks.flatMap(({ shifts }) => shifts.flatMap(({ person }) => person?.text ?? []));
+const countDays = ({ blocks }: BoundTable) =>
+  countDistinct(
+    blocks.flatMap(({ block }) => block.days),
+    ({ label }) => label,
+  );
 
 /** More shifts are better, and so are shifts that have a known person and both times. */
 function scoreBlocks(blocks: BoundBlock[], classifier: Classifier): number {
   const getPersonWeight = (name?: string) =>
     name === undefined ? 0.5 : classifier.isMember(name) ? 2 : 1;
-  // A layout that puts a whole week on one day gains nothing from it.
-  const shifts = listGroups(
-    blocks.flatMap((block) => block.shifts).filter(({ day }) => day.label),
-    ({ day }) => day,
-  )
-    .flatMap((dayShifts) => listGroups(dayShifts, ({ person }) => person?.text))
-    .flatMap((group) => group.slice(0, 1));
+  const keepFirstPerPerson = (drafts: ShiftDraft[], getKey: (draft: ShiftDraft) => unknown) =>
+    listGroups(drafts, getKey)
+      .flatMap((group) => listGroups(group, ({ person }) => person?.text))
+      .flatMap((group) => group.slice(0, 1));
+  const legible = blocks
+    .flatMap((block) => block.shifts)
+    .filter(
+      ({ day, range }) => day.label && range.fragments[0].confidence >= MIN_EVIDENCE_CONFIDENCE,
+    );
+  // A layout gains nothing from putting a whole week on one day, or one cell on a whole week.
+  const shifts = keepFirstPerPerson(
+    keepFirstPerPerson(legible, ({ day }) => day),
+    ({ sources: [source] }) => ((source?.cell.source.columnSpan ?? 1) > 1 ? source?.line : source),
+  );
   const unreadCount = sumBy(
     blocks,
     ({ unread }) => unread.filter(({ kind }) => kind === "unknownCode").length,
@@ -66,16 +72,16 @@ function prefersProse(prose: BoundTable, table: BoundTable): boolean {
   return prose.score > 1.5 * table.score && new Set(listDays(prose)).size > 1.5 * shiftCount;
 }
 
-/** Reads each table in the layout that explains most, alone or as a continuation of the last one. */
-function readTables(pages: Page[], classifier: Classifier): BoundTable[] {
-  const readLabels = createLabelReader();
+/** Returns a function that reads a table in the layout that explains most. */
+function createTableReader(readLabels: LabelReader, classifier: Classifier) {
   const { findDayTitle } = createTitleReader(classifier);
-  const readTable = (page: Page, cells: Cell[]): BoundTable => {
+  return (page: Page, cells: Cell[]): BoundTable => {
+    const tabCells = page.name ? [createTextCell(page.name)] : [];
     const bindLayout = (layout: Block[]) => {
       const blocks = layout.map((block) =>
         bindBlock(
           block,
-          [...listCaptionsAbove(page, block), ...(layout[0]?.titleCells ?? [])],
+          [...tabCells, ...listCaptionsAbove(page, block), ...(layout[0]?.titleCells ?? [])],
           classifier,
         ),
       );
@@ -101,79 +107,87 @@ function readTables(pages: Page[], classifier: Classifier): BoundTable[] {
       best.score > 0 || [...columnBlocks, ...rowBlocks].some(({ days }) => days.length > 2);
     if (hasDays) return best;
 
-    const label = findDayTitle(page, cells);
+    const tabLabel = readLabels(tabCells).find((label) => label.isDistinctive && !label.remainder);
+    const label = findDayTitle(page, cells) ?? tabLabel;
     const singleDay = bindLayout(createSingleDayBlocks(cells, label ?? UNREAD_LABEL, classifier));
-    const names = new Set(listNames(singleDay));
+    const names = listNames(singleDay);
     if (label) return names.size > 1 ? singleDay : best;
     // Without any date, the shifts of members are reported as unread.
     for (const day of singleDay.blocks.flatMap(({ block }) => block.days)) day.label = null;
     return [...names].some(classifier.isMember) ? { ...singleDay, score: 0 } : best;
   };
+}
 
+/** Reads each table alone or as a continuation of the last one, whichever explains more. */
+function readTables(pages: Page[], classifier: Classifier): BoundTable[] {
+  const readLabels = createLabelReader();
+  const readTable = createTableReader(readLabels, classifier);
   const tables: BoundTable[] = [];
   let rejoinedCellCount = 0;
   for (const sourcePage of pages) {
     const page = { ...sourcePage, captions: [...sourcePage.captions] };
-    for (const cells of page.tables) {
+    for (const tableCells of page.tables) {
+      const cells = splitMergedRows(
+        joinSplitColumns(tableCells, classifier),
+        readLabels,
+        classifier,
+      );
       const table = readTable(page, cells);
       const previous = tables.at(-1);
       const joinedCells =
         previous &&
         !repeatsPeople(previous, cells) &&
         rejoinedCellCount < MAX_REJOINED_CELLS &&
-        appendContinuation(previous.cells, cells);
+        appendContinuation(previous.cells, cells, classifier);
       const joined = joinedCells && readTable(previous.page, joinedCells);
       rejoinedCellCount += joined ? joined.cells.length : 0;
       // Under a table of several days, a date from the title is no evidence for a separate table.
-      const ownScore = sumBy(table.blocks, ({ block }) => block.days.length) > 1 ? table.score : 0;
+      const ownScore =
+        previous && countDays(previous) > 1 && countDays(table) <= 1 ? 0 : table.score;
       if (joined && joined.score > previous.score + ownScore + 0.01)
         tables[tables.length - 1] = joined;
       else if (table.blocks.length > 0) tables.push(table);
-      if (table.score === 0 && page.tables.length > 1) page.captions.push(...cells.slice(0, 20));
+      if (table.score < 1 && page.tables.length > 1) page.captions.push(...cells.slice(0, 20));
     }
   }
   return tables;
 }
 
+/** Marks the blocks that continue one week under weekday names alone, such as a tab for each day. */
+function linkWeekdayBlocks(blocks: TitledBlock[]): TitledBlock[] {
+  let week: DayLabel[] = [];
+  return blocks.map((titled) => {
+    const labels = titled.block.days.flatMap(({ label }) => label ?? []);
+    const [last, next] = [week.at(-1), labels[0]];
+    const weekdayMask = week.reduce((mask, label) => mask | label.weekdayMask, 0);
+    const continuesWeek =
+      last &&
+      next &&
+      getDayStep(last, next) === 1 &&
+      labels.every((label) => !hasDay(label) && (label.weekdayMask & weekdayMask) === 0);
+    week = continuesWeek ? [...week, ...labels] : labels;
+    return continuesWeek
+      ? { ...titled, block: { ...titled.block, continuesPrevious: true } }
+      : titled;
+  });
+}
+
 /** Finds the blocks of every table, binds their times, and attaches the titles that date them. */
 export function readBlocks(pages: Page[], classifier: Classifier): TitledBlock[] {
-  const tables = readTables(pages, classifier);
-  const namesPeople = tables.some((table) => new Set(listNames(table)).size > 1);
-  const bestScore = maxBy(tables, ({ score }) => score)?.score ?? 0;
-  // Beside a roster, other tables are opening hours, statistics or settings.
-  const isRosterTable = ({ blocks, score }: BoundTable) => {
-    const hasMembers = blocks.some(({ people }) =>
-      people.some(({ text }) => classifier.isMember(text)),
-    );
-    const hasShifts = blocks.some(({ shifts }) =>
-      shifts.some(({ person, day }) => (day.label ?? hasMembers) && (person ?? !namesPeople)),
-    );
-    const codes = blocks
-      .flatMap(({ unread }) => unread)
-      .filter(({ kind, text }) => kind === "unknownCode" && /\p{L}/u.test(text));
-    const hasCodes =
-      countDistinct(codes, ({ day }) => day) >= MIN_WEEK_LENGTH &&
-      countDistinct(codes, ({ text }) => text) <= codes.length / 3;
-    return (
-      score === bestScore ||
-      hasCodes ||
-      (hasShifts && (hasMembers || score >= Math.min(MIN_WEEK_LENGTH, bestScore / 20)))
-    );
-  };
+  const tables = selectRosterTables(readTables(pages, classifier), classifier);
   const { listPeriods } = createTitleReader(classifier);
   const hasContent = ({ shifts, unread, people }: BoundBlock) =>
     shifts.length + unread.length + people.length > 0;
 
-  return tables
-    .filter(isRosterTable)
-    .flatMap(({ page, cells, blocks }) =>
-      blocks
-        .filter(
-          (bound, index) =>
-            hasContent(bound) ||
-            bound.block.continuesPrevious ||
-            blocks[index + 1]?.block.continuesPrevious,
-        )
-        .map((bound) => ({ ...bound, periods: listPeriods(page, cells, bound) })),
-    );
+  const titledBlocks = tables.flatMap(({ page, cells, blocks }) =>
+    blocks
+      .filter(
+        (bound, index) =>
+          hasContent(bound) ||
+          bound.block.continuesPrevious ||
+          blocks[index + 1]?.block.continuesPrevious,
+      )
+      .map((bound) => ({ ...bound, page, periods: listPeriods(page, cells, bound) })),
+  );
+  return linkWeekdayBlocks(removeTemplates(titledBlocks));
 }

@@ -100,6 +100,15 @@ function removeSpecks(lines: TextLine[]): TextLine[] {
   return lines.every(isSpeck) ? lines : lines.filter((line) => !isSpeck(line));
 }
 
+/** OCR reads the O in a word of capitals as a zero. */
+function repairCapitals(line: TextLine): TextLine {
+  if (!isRecognized(line)) return line;
+  return {
+    ...line,
+    text: line.text.replace(/(?<=\p{Lu}{3})0(?=\p{Lu}| |$)|(?<=\p{Lu})0(?=\p{Lu}{2})/gu, "O"),
+  };
+}
+
 export function replaceLines(cell: Omit<Cell, "lines" | "text">, lines: TextLine[]): Cell {
   return {
     ...cell,
@@ -118,6 +127,19 @@ export function replaceText(cell: Cell, text: string): Cell {
     cell,
     cell.lines.slice(0, 1).map((line) => ({ ...line, text, confidence, alternatives: [] })),
   );
+}
+
+/** A table cell that holds only `line`, for text outside a table. */
+export function createLineCell(line: TextLine, rowIndex: number): TableCell {
+  const position = { rowIndex, columnIndex: 0, rowSpan: 1, columnSpan: 1, positionConfidence: 1 };
+  return { ...position, lines: [line], region: line.region, cellReference: null };
+}
+
+/** A cell for text that is not on the page, such as the name of a tab. */
+export function createTextCell(text: string): Cell {
+  const line = { text, confidence: 1, alternatives: [], isStruckOut: false, region: null };
+  const source = createLineCell(line, -1);
+  return replaceLines({ row: -1, rowEnd: 0, column: 0, columnEnd: 1, source }, [line]);
 }
 
 export function sortCells(cells: Cell[]): Cell[] {
@@ -154,7 +176,7 @@ export function listCells(tableCells: TableCell[], { today, timezone }: RosterCo
       removeSpecks(
         normalizeLines(
           source.lines.map((line) =>
-            repairInitial(isAgenda ? resolveRelativeDay(line, today) : line),
+            repairCapitals(repairInitial(isAgenda ? resolveRelativeDay(line, today) : line)),
           ),
           timezone,
         ),

@@ -1,28 +1,22 @@
-import { splitWords } from "@rotapin/core/names/normalize";
 import { DAY_MS } from "@rotapin/core/time/intervals";
 import { RosterFileError } from "../errors";
-import { NON_ROSTER, ROSTER } from "../grammar/vocabulary";
 import { MAX_INTERPRETED_ENTRIES, MAX_PARSED_LINE_LENGTH } from "../limits";
 import type { ExtractedDocument, Sheet } from "../sheet";
 import type { RosterContext, RosterResult, UnreadCell } from "../types";
 import { readBlocks } from "./blocks";
-import { countDistinct, getMedian, sumBy } from "./collections";
+import { sumBy } from "./collections";
 import { createClassifier } from "./fragments";
-import { listCells } from "./grid";
-import { hasDay } from "./layout/day-labels";
+import { createLineCell, listCells } from "./grid";
 import { removeSpreadsheetHeaders } from "./layout/spreadsheet-headers";
 import { readLegend } from "./legend";
 import { createLexicon } from "./lexicon";
 import { createAssessor } from "./resolve/confidence";
-import { resolveDates, type TitledBlock } from "./resolve/dates";
+import { resolveDates } from "./resolve/dates";
 import { resolvePeople } from "./resolve/people";
-import { getShiftMinutes, resolveShifts, type Shift } from "./resolve/shifts";
+import { resolveShifts } from "./resolve/shifts";
+import { isRoster } from "./roster-check";
 import { formatDate, toRosterRow, truncateText } from "./rows";
 import type { Page } from "./titles";
-
-const TITLE_CELL_COUNT = 12;
-const MAX_APPOINTMENT_MINUTES = 100;
-const CLOSED_PATTERN = /^(?:closed|geschlossen|ruhetag|cerrado|ferm[eé]|chiuso|gesloten|fechado)$/i;
 
 function checkEntryCount(entryCount: number): void {
   if (entryCount <= MAX_INTERPRETED_ENTRIES) return;
@@ -33,50 +27,11 @@ function checkEntryCount(entryCount: number): void {
 }
 
 function toPage({ name, tables, captions }: Sheet, context: RosterContext): Page {
-  const captionCells = captions.map((line, rowIndex) => ({
-    rowIndex,
-    columnIndex: 0,
-    rowSpan: 1,
-    columnSpan: 1,
-    lines: [line],
-    positionConfidence: 1,
-    region: line.region,
-    cellReference: null,
-  }));
   return {
     name,
     tables: tables.map((table) => removeSpreadsheetHeaders(listCells(table.cells, context))),
-    captions: listCells(captionCells, context),
+    captions: listCells(captions.map(createLineCell), context),
   };
-}
-
-/** Opening hours, menus and timetables also pair days with times, but they name no member. */
-function isRoster(pages: Page[], blocks: TitledBlock[], shifts: Shift[]): boolean {
-  const titles = pages.flatMap(({ captions, tables }) => [
-    ...captions,
-    ...tables.flatMap((cells) => cells.slice(0, TITLE_CELL_COUNT)),
-  ]);
-  const titleWords = titles.map(({ text }) => splitWords(text.slice(0, MAX_PARSED_LINE_LENGTH)));
-  if (titleWords.some((words) => ROSTER.occursIn(words))) return true;
-  if (titleWords.some((words) => NON_ROSTER.occursIn(words))) return false;
-  if (shifts.length === 0) return true;
-  if (getMedian(shifts.map(({ times }) => getShiftMinutes(times))) <= MAX_APPOINTMENT_MINUTES) {
-    return shifts.some(({ draft }) => draft.range.endWord && draft.person);
-  }
-  if (
-    countDistinct(
-      shifts.filter(({ draft }) => /^\P{Ll}/u.test(draft.person?.text ?? "")),
-      ({ person }) => person.match,
-    ) > 1
-  )
-    return true;
-  const hasClosedDay = pages.some(({ tables }) =>
-    tables.flat().some(({ text }) => CLOSED_PATTERN.test(text)),
-  );
-  const isDated = ({ block, periods }: TitledBlock) =>
-    block.days.some(({ label }) => label && hasDay(label)) ||
-    periods.some(({ period }) => "readings" in period);
-  return !hasClosedDay && blocks.some(isDated);
 }
 
 /** Turns the tables of a document into shifts. */

@@ -1,12 +1,22 @@
 import { groupBy } from "@rotapin/core/collections";
 import { splitWords } from "@rotapin/core/names/normalize";
 import { ROLE } from "../../grammar/vocabulary";
-import { countDistinct, countWhere, getShare, listGroups, maxBy, sumBy } from "../collections";
-import { type Classifier, isDefiniteTime, isMemberName } from "../fragments";
+import {
+  countDistinct,
+  countWhere,
+  getShare,
+  listGroups,
+  maxBy,
+  memoize,
+  sumBy,
+} from "../collections";
+import { type Classifier, isDefiniteTime, isMemberName, isTimed } from "../fragments";
+import type { Cell } from "../grid";
 import type { Block } from "../layout/block";
 import type { Entry } from "./draft";
 import { readNameFields } from "./name-fields";
 import { isShiftContent } from "./shift-details";
+import type { TitleName } from "./title-name";
 
 const startsTimedLine = ({ line, text }: Entry) =>
   line.text.startsWith(text) && /\d/.test(line.text.slice(text.length));
@@ -73,53 +83,87 @@ function isPersonalSchedule(
   entries: Entry[],
   allNames: Entry[],
   block: Block,
-  hasTitleName: boolean,
+  titleName: TitleName | null,
+  classifier: Classifier,
 ): boolean {
+  const isHeading = ({ day, cell, text }: Entry) =>
+    !day.label &&
+    day !== block.days.at(-1) &&
+    !/notes|ignored/.test(classifier.findField(cell.text.split(":")[0] ?? text) ?? "");
   const isPerson = (name: Entry) =>
     isMemberName(name) ||
     name.heading.field === "name" ||
     name.heading.bands.length > 0 ||
-    (!name.day.label && name.day !== block.days.at(-1));
+    isHeading(name);
   if (allNames.some(isPerson)) return false;
+  if (titleName?.isLabeled && isMemberName(titleName)) return true;
   const names = allNames.filter(({ day }) => day.label);
-  const times = entries.filter(isDefiniteTime);
+  const hasStartField = entries.some(({ heading }) => heading.field === "start");
+  const times = entries.filter(
+    (entry) =>
+      isDefiniteTime(entry) && (!hasStartField || /start|end/.test(entry.heading.field ?? "")),
+  );
   const shiftCount = sumBy(times, ({ kind }) => (kind === "range" ? 1 : 0.5));
   const dayCount = countDistinct(times, ({ day }) => day);
   if (names.every((name) => /^\p{Ll}/u.test(name.text) && !name.line.text.startsWith(name.text)))
     return true;
-  if (shiftCount > (hasTitleName ? 2 : 1.3) * dayCount || getShare(names, startsTimedLine) > 0.5)
+  if (
+    shiftCount > (titleName ? 2 : 1.3) * dayCount ||
+    (!hasStartField && getShare(names, startsTimedLine) > 0.5)
+  )
     return false;
   return (
+    (titleName !== null && isMemberName(titleName)) ||
     countDistinct(names, ({ day }) => day) < 0.8 * dayCount ||
     countWhere(names, ({ text }) => ROLE.occursIn(splitWords(text))) > shiftCount / 2 ||
-    (hasTitleName && countDistinct(names, ({ text }) => text) === 1)
+    (titleName !== null && countDistinct(names, ({ text }) => text) === 1)
   );
+}
+
+/** The number of entries of a list up to the end of the last row that has a time. */
+function countEntriesThroughLastTime(entries: Entry[]): number {
+  const lastRow = entries.findLast(isTimed)?.cell.column ?? Infinity;
+  const length = entries.findLastIndex(({ cell }) => cell.column <= lastRow) + 1;
+  return entries.slice(0, length).some(isMemberName) ? entries.length : length;
 }
 
 /** Returns `entries` with the kind "name" only on people, for a block that has names in its cells. */
 export function markPeople(
   blockEntries: Entry[],
   block: Block,
-  hasTitleName: boolean,
+  titleName: TitleName | null,
   classifier: Classifier,
 ): Entry[] {
   const entries = readNameFields(blockEntries, block, classifier);
-  const names = entries.filter(
-    (entry) =>
-      entry.kind === "name" &&
-      isShiftContent(entry) &&
-      (entry.isMember || !/start|end|hours/.test(entry.heading.field ?? "")),
-  );
+  const timedRows = new Set(entries.filter(isTimed).map(({ cell }) => cell.row));
+  const isAmongTimes = ({ heading, cell }: Entry) =>
+    /start|end|hours/.test(heading.field ?? "") && timedRows.has(cell.row);
+  // Under the last shift of a message to one person, a name is the sender's.
+  const bodyLength =
+    titleName?.isLabeled && block.isTransposed
+      ? countEntriesThroughLastTime(entries)
+      : entries.length;
+  const names = entries
+    .slice(0, bodyLength)
+    .filter(
+      (entry) =>
+        entry.kind === "name" && isShiftContent(entry) && (entry.isMember || !isAmongTimes(entry)),
+    );
   const linesWithNames = groupBy(names, ({ line }) => line);
+  const isPath = memoize((cell: Cell) => {
+    const parts = classifier.readCell(cell).filter(({ line }) => /\S\/.+\/\S/.test(line.text));
+    return parts.some(
+      ({ kind, text }) => kind === "role" || (kind === "text" && /^\d+$/.test(text)),
+    );
+  });
   // In "Anna (Patio)", the text in brackets describes the person before it.
   // So does a path such as "Store 12/Grocery/Cashier".
   const isAnnotation = (entry: Entry) =>
     !isMemberName(entry) &&
     ((linesWithNames.get(entry.line)?.length !== 1 && entry.line.text.includes(`(${entry.text}`)) ||
-      (/\S\/.+\/\S/.test(entry.line.text) &&
-        classifier.tokenize(entry.line.text).some(({ kind }) => kind === "role")));
+      (entry.line.text.includes("/") && isPath(entry.cell)));
   const people = new Set(
-    isPersonalSchedule(entries, names, block, hasTitleName)
+    isPersonalSchedule(entries, names, block, titleName, classifier)
       ? []
       : selectPeople(
           names.filter((entry) => !isAnnotation(entry)),

@@ -10,6 +10,11 @@ export interface PrintedName {
   confidence: number;
 }
 
+/** One cell of the column of names. `person` is null for a heading, a total or an open shift. */
+export interface NameLabel extends Cell {
+  person: PrintedName | null;
+}
+
 /** A time range with the fragments that it was read from. */
 export interface LocatedRange extends PrintedRange {
   fragments: [Fragment, ...Fragment[]];
@@ -25,6 +30,14 @@ export interface Heading {
   role: string | null;
   dayPart: DayPart | null;
 }
+
+export const EMPTY_HEADING: Heading = {
+  field: null,
+  bands: [],
+  title: null,
+  role: null,
+  dayPart: null,
+};
 
 /** A fragment of a day's cell, with the cell's heading. */
 export type Entry = Fragment & { heading: Heading; day: Day };

@@ -1,14 +1,13 @@
 import { groupBy } from "@rotapin/core/collections";
-import type { Clock } from "../../grammar/clocks";
 import { type Field, findDayPart } from "../../grammar/vocabulary";
-import { countDistinct, getShare, listGroups, listPairs } from "../collections";
-import { type Classifier, type Fragment, isMemberName, isTimed } from "../fragments";
-import { type Cell, listRows, transposeCell } from "../grid";
+import { countDistinct, getShare, listGroups } from "../collections";
+import { type Classifier, type Fragment, isTimed } from "../fragments";
+import { type Cell, listRows } from "../grid";
 import type { Block } from "../layout/block";
-import type { Heading, LocatedRange } from "./draft";
+import { readTimeLabels, spanBandLabels } from "./band-labels";
+import { EMPTY_HEADING, type Heading } from "./draft";
 import { pairTimes, toLocatedRange } from "./ranges";
 
-const EMPTY_HEADING: Heading = { field: null, bands: [], title: null, role: null, dayPart: null };
 const FIELD_PRECEDENCE: Field[] = [
   "ignored",
   "notes",
@@ -20,10 +19,13 @@ const FIELD_PRECEDENCE: Field[] = [
   "time",
   "date",
 ];
-const MAX_SLOT_MINUTES = 240;
-const MAX_SUBHEADER_ROWS = 3;
+const CLOCKED_HEADING_PATTERN = /clock|punch|check|log/i;
 
-function readHeading(cells: Cell[], fieldCells: Cell[], classifier: Classifier): Heading {
+const coversColumn = (cell: Cell, column: number) =>
+  cell.column <= column && column < cell.columnEnd;
+
+/** Reads the labels of one row or column. Only those in `fieldCells` can name a field. */
+export function readHeading(cells: Cell[], fieldCells: Cell[], classifier: Classifier): Heading {
   const fragments = cells.flatMap(classifier.readCell);
   const ranges = fragments
     .filter((fragment) => fragment.kind === "range")
@@ -60,34 +62,11 @@ function readHeading(cells: Cell[], fieldCells: Cell[], classifier: Classifier):
   };
 }
 
-/** Reads labels such as "9:00, 10:00, 11:00" as slots that each last until the next label. */
-function readTimeSlots(column: Cell[], classifier: Classifier): [Cell, LocatedRange][] {
-  const times = column.flatMap((cell) => {
-    const [fragment, ...others] = classifier.readCell(cell);
-    return fragment?.kind === "time" && others.length === 0 ? fragment : [];
-  });
-  const toMinutes = ({ hour, minute }: Clock) => hour * 60 + minute;
-  const steps = listPairs(times).map(
-    ([first, second]) => (toMinutes(second.clock) - toMinutes(first.clock) + 1440) % 720,
-  );
-  const [first] = times;
-  if (!first || steps.length < 3 || steps.some((step) => step === 0 || step > MAX_SLOT_MINUTES))
-    return [];
-  // Row numbers also count upward, but they start near 1.
-  if (first.clock.isBareNumber && first.clock.hour < 5) return [];
-
-  const toClock = (minutes: number): Clock => ({
-    ...first.clock,
-    hour: Math.floor(minutes / 60) % 24,
-    minute: minutes % 60,
-    notation: "resolved",
-  });
-  let minutes = toMinutes(first.clock);
-  return times.map((fragment, index) => {
-    const start = toClock(minutes);
-    minutes += steps[index] ?? steps.at(-1) ?? 0;
-    return [fragment.cell, { start, end: toClock(minutes), endWord: null, fragments: [fragment] }];
-  });
+/** The headings of clocked times, in a list that also has the scheduled times. */
+function listClockedHeadings(cells: Cell[], classifier: Classifier): Cell[] {
+  const headings = cells.filter(({ text }) => /start|end/.test(classifier.findField(text) ?? ""));
+  const clocked = headings.filter(({ text }) => CLOCKED_HEADING_PATTERN.test(text));
+  return headings.length - clocked.length >= 2 ? clocked : [];
 }
 
 /**
@@ -95,18 +74,29 @@ function readTimeSlots(column: Cell[], classifier: Classifier): [Cell, LocatedRa
  * it. `nameCells` are the labels that name people, if the rows are people.
  */
 export function readRowHeadings(
-  labelCells: Cell[],
-  rows: number[],
+  { labelCells, isTransposed }: Block,
+  bodyCells: Cell[],
   nameCells: Cell[] | null,
   classifier: Classifier,
 ): Map<number, Heading> {
+  const rows = bodyCells.map(({ row }) => row);
   const personRows = new Set(nameCells?.flatMap(listRows));
   const [nameCell] = nameCells ?? [];
   const isInNameColumn = ({ column }: Cell) =>
-    nameCell !== undefined && column >= nameCell.column && column < nameCell.columnEnd;
-  const cells = labelCells.filter((cell) => !(isInNameColumn(cell) && personRows.has(cell.row)));
-  const columns = listGroups(cells, ({ column }) => column);
-  const slots = new Map(columns.flatMap((column) => readTimeSlots(column, classifier)));
+    nameCell !== undefined && coversColumn(nameCell, column);
+  const columns = listGroups(
+    labelCells.filter((cell) => !(isInNameColumn(cell) && personRows.has(cell.row))),
+    ({ column }) => column,
+  ).map((column) =>
+    nameCells || isTransposed ? column : spanBandLabels(column, rows, classifier),
+  );
+  const cells = columns.flat();
+  const acceptsStarts =
+    !nameCells && getShare(bodyCells, (cell) => classifier.readCell(cell).some(isTimed)) < 0.1;
+  const slots = new Map(
+    columns.flatMap((column) => readTimeLabels(column, acceptsStarts, classifier)),
+  );
+  const clockedRows = new Set(listClockedHeadings(cells, classifier).map(({ row }) => row));
   // Beside a name, "Front End" is a department unless the whole column consists of field names.
   const hasFields = (column: Cell[]) =>
     getShare(column, ({ text }) => classifier.findField(text)) > 0.6 &&
@@ -129,6 +119,7 @@ export function readRowHeadings(
       (cell) => !personRows.has(row) || fieldColumnCells.has(cell),
     );
     const heading = readHeading(rowCells, fieldCells, classifier);
+    if (clockedRows.has(row)) heading.field = "ignored";
     if (heading.bands.length === 0)
       heading.bands = rowCells.flatMap((cell) => slots.get(cell) ?? []);
 
@@ -139,7 +130,7 @@ export function readRowHeadings(
       heading.field !== "ignored";
     const startsGroup =
       heading.bands.length > 0 ||
-      (!isInSection && rowCells.some(({ column }) => column === (group?.column ?? column)));
+      (!isInSection && rowCells.some((cell) => coversColumn(cell, group?.column ?? cell.column)));
     if (startsGroup) {
       const column = (heading.bands[0]?.fragments[0] ?? heading.title)?.cell.column;
       group =
@@ -156,55 +147,6 @@ export function readRowHeadings(
     headings.set(row, heading);
   }
   return headings;
-}
-
-/** Finds the rows that label the columns within each day, such as "In | Out" or "Lunch | Dinner". */
-export function readColumnHeadings(block: Block, classifier: Classifier) {
-  const datedDays = block.days.filter(({ label }) => label);
-  const rows = listGroups(
-    datedDays.flatMap(({ cells }) => cells),
-    ({ row }) => row,
-  ).sort((first, second) => (first[0]?.row ?? 0) - (second[0]?.row ?? 0));
-  const namedRows = new Set(
-    block.labelCells
-      .filter((cell) => classifier.readCell(cell).some(({ kind }) => kind === "name"))
-      .map(({ row }) => row),
-  );
-  const isSubheader = (cells: Cell[], index: number) => {
-    const fields = cells.map(({ text }) => classifier.findField(text));
-    if (fields.includes("start") && fields.includes("end")) return getShare(fields, Boolean) >= 0.5;
-    const repeatsDaily =
-      cells.length >= 1.8 * datedDays.length &&
-      countDistinct(cells, ({ text }) => text) <= cells.length / datedDays.length + 1;
-    const isLabel = (fragment: Fragment) =>
-      fragment.kind === "role" || (fragment.kind === "range" && !namedRows.has(fragment.cell.row));
-    return (
-      !block.isTransposed &&
-      index < MAX_SUBHEADER_ROWS &&
-      repeatsDaily &&
-      !cells.flatMap(classifier.readCell).some(isMemberName) &&
-      getShare(
-        cells,
-        (cell) => classifier.findField(cell.text) ?? classifier.readCell(cell).some(isLabel),
-      ) > 0.8
-    );
-  };
-  const subheaderCells = rows.filter(isSubheader).flat();
-  const cellsByColumn = groupBy(
-    subheaderCells.flatMap((cell) =>
-      listRows(transposeCell(cell)).map((column) => ({ column, cell })),
-    ),
-    ({ column }) => column,
-  );
-  const headings = new Map(
-    [...cellsByColumn].map(([column, entries]) => {
-      const cells = listGroups(entries, ({ cell }) => cell.text).flatMap(
-        (group) => group[0]?.cell ?? [],
-      );
-      return [column, readHeading(cells, cells, classifier)];
-    }),
-  );
-  return { headings, subheaderCells: new Set(subheaderCells) };
 }
 
 export function mergeHeadings(row: Heading = EMPTY_HEADING, column?: Heading): Heading {

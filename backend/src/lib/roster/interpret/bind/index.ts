@@ -1,94 +1,21 @@
-import { countWhere } from "../collections";
-import { type Classifier, type Fragment, isDefiniteTime, isMemberName } from "../fragments";
-import { type Cell, listRows, replaceText } from "../grid";
+import { type Classifier, isMemberName } from "../fragments";
+import { type Cell, listRows } from "../grid";
 import { type Block, getPageColumn, getPageRow } from "../layout/block";
-import { CHECK_MARK_PATTERN, FULL_NAME_PATTERN } from "../tokens";
+import { findTitleBands } from "./band-labels";
+import { promoteBanners } from "./banners";
+import { readColumnHeadings } from "./column-headings";
 import type { BoundBlock, Entry, Heading } from "./draft";
-import { mergeHeadings, readColumnHeadings, readRowHeadings } from "./headings";
+import { mergeHeadings, readRowHeadings } from "./headings";
 import { normalizeLabels } from "./labels";
+import { expandMarks } from "./marks";
 import { bindNamedCells } from "./named-cells";
 import { bindPersonRows } from "./person-rows";
 import { findNameLabels } from "./row-people";
+import { findTitleName } from "./title-name";
 
-const WORK_MARK_PATTERN = /^(?:1|y|yes|w|p|on|work|working|true|ja|si|oui)$/i;
-const TITLE_NAME_PATTERN =
-  /(?:^(?:name|employee|nombre|nom|nome|naam|mitarbeiter)\b[^:]{0,8}:|(?:schedule|rota|roster|plan|horario|turni|rooster|grafik|escala|schema)[^:]{0,20}:|\b(?:for|für|pour|voor) )\s*(\p{Lu}[^\d:(]+)/iu;
-
-/** Turns a mark under a time band into that band. "X" means off if the sheet has another mark. */
-function expandMarks(entries: Entry[]): Entry[] {
-  const bandEntries = entries.filter(({ heading }) => heading.bands.length > 0);
-  const isWorkMark = ({ text, cell, heading }: Entry) =>
-    text === cell.text &&
-    !heading.field &&
-    (CHECK_MARK_PATTERN.test(text) || WORK_MARK_PATTERN.test(text));
-  const isCross = ({ cell }: Entry) => /^x$/i.test(cell.text);
-  const isTask = ({ kind, text, cell }: Entry) => kind === "role" && text === cell.text;
-  const isMark = [isWorkMark, isTask, isCross].find(
-    (test) =>
-      countWhere(bandEntries, test) >
-      countWhere(
-        bandEntries,
-        (entry) => !test(entry) && (entry.kind === "range" || entry.kind === "name"),
-      ),
-  );
-  // Beside a grid of shifts, the numbers under a shift's name are head counts.
-  if (!isMark || countWhere(entries, isDefiniteTime) > countWhere(bandEntries, isMark) / 2)
-    return entries;
-  return entries.flatMap((entry): Entry[] => {
-    if (entry.heading.bands.length === 0 || !isMark(entry)) return [entry];
-    const heading = { ...entry.heading, role: isTask(entry) ? entry.text : entry.heading.role };
-    return heading.bands.map((range) => ({
-      ...entry,
-      heading,
-      kind: "range",
-      range,
-      isCode: true,
-      isInSentence: false,
-    }));
-  });
-}
-
-/** The one person that the text above a block names, as on a personal schedule. */
-function findTitleName(block: Block, captionCells: Cell[], classifier: Classifier): Entry | null {
-  const titleCells = [...captionCells, ...block.titleCells];
-  const fragments = titleCells.flatMap((cell) => {
-    const text =
-      TITLE_NAME_PATTERN.exec(cell.text)?.[1]?.trim() ?? cell.text.replace(/['’]s .*/, "");
-    const isLabeled = text !== cell.text && /^\p{Lu}/u.test(text);
-    const nameCell = isLabeled ? replaceText(cell, text) : cell;
-    return classifier
-      .readCell(nameCell)
-      .filter(
-        (fragment) =>
-          isMemberName(fragment) ||
-          (isLabeled && cell.text.includes(":") && fragment.kind === "name"),
-      );
-  });
-  // In a list that has names as headings, the first heading is the last line above the first day.
-  const isName = ({ kind }: Fragment) => kind === "name";
-  const hasNameHeadings = block.days
-    .slice(0, -1)
-    .some(({ label, cells }) => !label && cells.flatMap(classifier.readCell).some(isName));
-  const hasNamesInBody =
-    block.isTransposed &&
-    block.days.some(({ cells }) => cells.flatMap(classifier.readCell).some(isName));
-  const isHeading = (fragment: Fragment) =>
-    isName(fragment) &&
-    (hasNameHeadings || (!hasNamesInBody && FULL_NAME_PATTERN.test(fragment.cell.text)));
-  const firstHeading = titleCells.flatMap(classifier.readCell).findLast(isHeading);
-  const fragment =
-    fragments.findLast(({ cell }) =>
-      block.titleCells.some(({ source }) => source === cell.source),
-    ) ??
-    firstHeading ??
-    fragments.at(-1);
-  return fragment
-    ? { ...fragment, heading: mergeHeadings(), day: { label: null, cells: [] } }
-    : null;
-}
-
-/** Binds each time in `block` to a person and a day. `captionCells` are the captions above it. */
-export function bindBlock(block: Block, captionCells: Cell[], classifier: Classifier): BoundBlock {
+/** Binds each time in `source` to a person and a day. `captionCells` are the captions above it. */
+export function bindBlock(source: Block, captionCells: Cell[], classifier: Classifier): BoundBlock {
+  const block = promoteBanners(source, classifier);
   const { headings: columnHeadings, subheaderCells } = readColumnHeadings(block, classifier);
   const compareCells = (first: Cell, second: Cell) =>
     getPageRow(block, first) - getPageRow(block, second) ||
@@ -118,8 +45,8 @@ export function bindBlock(block: Block, captionCells: Cell[], classifier: Classi
   const nameLabels = findNameLabels(body, datedFragments, classifier);
   const nameCells = nameLabels?.filter(({ person }) => person) ?? null;
   const rowHeadings = readRowHeadings(
-    body.labelCells,
-    cells.map(({ cell }) => cell.row),
+    body,
+    cells.map(({ cell }) => cell),
     nameCells,
     classifier,
   );
@@ -159,12 +86,27 @@ export function bindBlock(block: Block, captionCells: Cell[], classifier: Classi
     }),
   );
 
-  return nameLabels
-    ? bindPersonRows(
-        body,
-        entries.filter(({ day }) => day.label),
-        nameLabels,
-        classifier,
-      )
-    : bindNamedCells(body, entries, findTitleName(block, captionCells, classifier), classifier);
+  if (nameLabels) {
+    // A range between two days is kept so that it is reported as unread.
+    const isRelevant = ({ day, kind, text, cell }: Entry) =>
+      day.label ?? (kind === "range" && text === cell.text);
+    return bindPersonRows(body, entries.filter(isRelevant), nameLabels, classifier);
+  }
+  const bands = findTitleBands(
+    [...captionCells, ...block.titleCells],
+    [...block.labelCells, ...cells.map(({ cell }) => cell)],
+    classifier,
+  );
+  const memberRows = new Set(entries.filter(isMemberName).map(({ cell }) => cell.row));
+  const bandedEntries = entries.map((entry) =>
+    bands.length > 0 && memberRows.has(entry.cell.row)
+      ? { ...entry, heading: { ...entry.heading, bands } }
+      : entry,
+  );
+  return bindNamedCells(
+    body,
+    bandedEntries,
+    findTitleName(block, captionCells, classifier),
+    classifier,
+  );
 }

@@ -4,7 +4,7 @@ import { type Classifier, isMemberName } from "../fragments";
 import { type Cell, replaceText } from "../grid";
 import { type Block, getPageRow } from "../layout/block";
 import type { Entry } from "./draft";
-import { readPersonName } from "./row-people";
+import { readPersonName } from "./person-name";
 
 const isNameField = ({ heading, kind }: Entry) =>
   heading.field === "name" && kind !== "struckOut" && kind !== "unassigned";

@@ -1,4 +1,4 @@
-import { countDistinct, countWhere, getShare, listGroups, listPairs } from "../collections";
+import { countDistinct, countWhere, getShare, listGroups, listPairs, sumBy } from "../collections";
 import { type Classifier, isDefiniteTime, isMemberName } from "../fragments";
 import { type Block, getPageRow } from "../layout/block";
 import { hasDay, listDaySteps } from "../layout/day-labels";
@@ -9,6 +9,7 @@ import { type Item, type Pair, pairItems } from "./pairing";
 import { assembleRanges, pairTimes, preferPrintedRanges, type RangeEntry } from "./ranges";
 import { realignPairs } from "./realignment";
 import { createDraft, isShiftContent } from "./shift-details";
+import type { TitleName } from "./title-name";
 
 // More entries than this in one row of one day are not one record; the limit keeps the cost linear.
 const MAX_NEIGHBORS = 60;
@@ -46,9 +47,10 @@ function listItems(
       isShiftContent(entry) &&
       !(entry.kind === "range" && entry.isInSentence && !getNeighbors(entry).some(isMemberName)),
   );
+  const allRanges = content.filter((entry) => entry.kind === "range");
   const printsSingleTimes =
     countWhere(content, ({ kind }) => kind === "time") >
-    2 * countWhere(content, (entry) => entry.kind === "range" && !entry.isCode);
+    sumBy(allRanges, ({ isCode }) => (isCode ? 0.5 : 2));
   const rangeEntries = listGroups(content, ({ day }) => day).flatMap((dayEntries) => {
     const { ranges, unusedTimes } = assembleRanges(dayEntries, block, printsSingleTimes);
     const timedRows = new Set(ranges.map(({ entry }) => getPageRow(block, entry.cell)));
@@ -165,10 +167,10 @@ function toUnread(entry: Entry, neighbors: Entry[], isWorkingDay: boolean): Unre
 export function bindNamedCells(
   block: Block,
   blockEntries: Entry[],
-  titleName: Entry | null,
+  titleName: TitleName | null,
   classifier: Classifier,
 ): BoundBlock {
-  const entries = markPeople(blockEntries, block, titleName !== null, classifier);
+  const entries = markPeople(blockEntries, block, titleName, classifier);
   const getNeighbors = indexNeighbors(entries, block);
   const bodyItems = listItems(entries, block, getNeighbors);
   const names = entries.filter(({ kind }) => kind === "name");
@@ -180,7 +182,7 @@ export function bindNamedCells(
   const usesTitleName =
     titleName && !hasNamesBesideTimes && (block.isTransposed || names.length <= 1);
   // Under a grid for one person, the only name is the heading of the next grid.
-  const titledItems =
+  const titledItems: Item[] =
     block.isTransposed && titleName
       ? [{ entry: titleName }, ...bodyItems]
       : bodyItems.filter(({ rangeEntry }) => rangeEntry);

@@ -57,18 +57,29 @@ function startsWithName(sequences: Item[][]): boolean {
   return getShare(firstItems, isName) >= 0.5;
 }
 
-/** Picks the people among the names of one run, on a sheet where a time usually has one person. */
-function selectPeople(names: Entry[], isWideScope: boolean, isNameFirst: boolean): Entry[] {
-  const members = names.filter(isMemberName);
-  // Of several lines above a time, only the nearest is its card's name.
-  const isCard = isWideScope && isNameFirst;
-  if (!isCard && members.length === 0) return names;
-  const nearest = (members.length > 0 ? members : names).at(isNameFirst ? -1 : 0);
-  const isListedWithNearest = ({ line }: Entry) =>
-    line === nearest?.line && /[,&+/]| and /.test(line.text);
-  return names.filter(
-    (name) => name === nearest || isListedWithNearest(name) || (!isCard && isMemberName(name)),
+/**
+ * Returns a function that picks the people among the names of a run. Where a time has one person
+ * almost everywhere, further text beside it is a role or a place.
+ */
+function createPeopleSelector(runs: Run[], isCard: boolean, isNameFirst: boolean) {
+  const nameLists = runs.map(({ names }) => names.map(({ entry }) => entry));
+  const loneNames = new Set(
+    nameLists.flatMap(([name, other]) => (name && !other ? name.text : [])),
   );
+  const isPerson = (name: Entry) => isMemberName(name) || (!isCard && loneNames.has(name.text));
+  const hasOnePersonEach = getShare(nameLists, (names) => countWhere(names, isPerson) > 1) < 0.1;
+
+  return (names: Entry[]): Entry[] => {
+    const people = names.filter(isPerson);
+    if (!hasOnePersonEach || (!isCard && people.length === 0)) return names;
+    // Of several lines above a time, only the nearest is its card's name.
+    const nearest = (people.length > 0 ? people : names).at(isNameFirst ? -1 : 0);
+    const isListedWithNearest = ({ line }: Entry) =>
+      line === nearest?.line && /[,&+/]| and /.test(line.text);
+    return names.filter(
+      (name) => name === nearest || isListedWithNearest(name) || (!isCard && isPerson(name)),
+    );
+  };
 }
 
 /**
@@ -84,18 +95,9 @@ export function pairItems(items: Item[], block: Block): { pairs: Pair[]; unpaire
     );
 
   const pairRuns = (runs: Run[], isWideScope: boolean, isNameFirst: boolean) => {
-    // Where a time has one member almost everywhere, further text beside it is a role or a place.
-    const hasOnePersonEach =
-      getShare(runs, ({ names }) => countWhere(names, ({ entry }) => isMemberName(entry)) > 1) <
-      0.1;
+    const selectPeople = createPeopleSelector(runs, isWideScope && isNameFirst, isNameFirst);
     for (const { names, values } of runs) {
-      const people = hasOnePersonEach
-        ? selectPeople(
-            names.map(({ entry }) => entry),
-            isWideScope,
-            isNameFirst,
-          )
-        : names.map(({ entry }) => entry);
+      const people = selectPeople(names.map(({ entry }) => entry));
       for (const item of [...names, ...values]) unpaired.delete(item);
       for (const { rangeEntry } of values) {
         if (!rangeEntry) continue;
@@ -145,12 +147,15 @@ export function pairItems(items: Item[], block: Block): { pairs: Pair[]; unpaire
       isNameFirst,
     );
   const timedDays = days.filter((day) => day.some(({ rangeEntry }) => rangeEntry));
-  const isGroupedByPerson =
-    block.isTransposed && getShare(timedDays, (day) => listRuns(day, isNameFirst).length > 0) < 0.6;
+  const hasRuns = (scope: Item[]) => listRuns(scope, isNameFirst).length > 0;
+  const getColumn = ({ cell }: Entry) => getPageColumn(block, cell);
+  const hasPairs = (day: Item[]) =>
+    hasRuns(day) || listGroups(day, ({ entry }) => getColumn(entry)).some(hasRuns);
+  const isGroupedByPerson = block.isTransposed && getShare(timedDays, hasPairs) < 0.6;
   if (isGroupedByPerson) {
     if (countWhere([...unpaired], isName) > pairs.length) pairScopes([[...unpaired]]);
   } else {
-    pairScopes(listDayScopes((entry) => getPageColumn(block, entry.cell)));
+    pairScopes(listDayScopes(getColumn));
     pairScopes(listDayScopes(() => null));
   }
   return { pairs, unpaired: [...unpaired] };

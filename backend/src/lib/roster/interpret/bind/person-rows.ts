@@ -1,18 +1,17 @@
 import { groupBy } from "@rotapin/core/collections";
 import { splitWords } from "@rotapin/core/names/normalize";
 import { BREAK, NON_ROSTER, UNASSIGNED } from "../../grammar/vocabulary";
-import { countWhere, listGroups, memoize } from "../collections";
+import { countWhere, getShare, listGroups, memoize } from "../collections";
 import { type Classifier, isDefiniteTime, isMemberName, isTimed } from "../fragments";
 import { type Cell, isRecognized, listRows } from "../grid";
-import { type Block, getPageRow } from "../layout/block";
-import { assignRows, type Ownership } from "../layout/ownership";
+import { type Block, getPageColumn, getPageRow } from "../layout/block";
 import { FULL_NAME_PATTERN } from "../tokens";
 import { isLeaveRange } from "./conflicts";
-import type { BoundBlock, Entry, PrintedName, ShiftDraft, UnreadDraft } from "./draft";
-import { removeDurationRows } from "./duration-rows";
+import type { BoundBlock, Entry, NameLabel, PrintedName, ShiftDraft, UnreadDraft } from "./draft";
 import { assembleRanges, pairTimes, preferPrintedRanges, type RangeEntry } from "./ranges";
-import type { NameLabel } from "./row-people";
+import { findOwners, type Owners } from "./row-owners";
 import { createDraft, isShiftContent } from "./shift-details";
+import { separateSummaryRows } from "./summary-rows";
 
 /** The entries of one label's rows on one day. */
 interface PersonDay {
@@ -24,8 +23,6 @@ interface PersonDay {
   entries: Entry[];
 }
 
-type Owners = Map<number, Ownership<NameLabel>>;
-
 const MIN_CODE_CONFIDENCE = 0.5;
 const MAX_CODE_LENGTH = 24;
 // Further entries for one person and day are reported as unread, which keeps the cost linear.
@@ -34,32 +31,6 @@ const PARTIAL_RANGE_PATTERN = /\d ?-|- ?\d/;
 
 const isInLabelRow = ({ cell }: Entry, label: Cell) =>
   cell.row < label.rowEnd && cell.rowEnd > label.row;
-
-function findOwners(entries: Entry[], labels: NameLabel[]): Owners {
-  const firstRow = labels[0]?.row ?? 0;
-  const isPlainTime = (entry: Entry) =>
-    isDefiniteTime(entry) && entry.text === entry.line.text && isShiftContent(entry);
-  const rows = entries
-    .filter((entry) => entry.cell.row >= firstRow || isPlainTime(entry))
-    .map(({ cell }) => cell.row);
-  const owners = assignRows(
-    labels,
-    [...new Set(rows)].sort((first, second) => first - second),
-  );
-
-  // Where most people have one row, a full row without a name has probably lost its name.
-  const labeledRows = new Set(labels.flatMap(listRows));
-  const unlabeledRanges = entries.filter(
-    ({ kind, cell }) => kind === "range" && !labeledRows.has(cell.row),
-  );
-  const unlabeledRows = groupBy(unlabeledRanges, ({ cell }) => cell.row);
-  if (unlabeledRows.size >= labels.length / 3) return owners;
-  for (const [row, ranges] of unlabeledRows) {
-    const owner = owners.get(row);
-    if (owner && ranges.length > 2) owners.set(row, { ...owner, isCertain: false });
-  }
-  return owners;
-}
 
 function listPersonDays(entries: Entry[], owners: Owners): PersonDay[] {
   const describeLabel = memoize((label: NameLabel) => {
@@ -91,8 +62,21 @@ function findTotalCells(block: Block, classifier: Classifier): Map<number, Cell>
   return new Map(cells.filter(({ column }) => columns.has(column)).map((cell) => [cell.row, cell]));
 }
 
+/** The page columns that mostly hold single times; null for a block that prints ranges. */
+function findTimeColumns(entries: Entry[], block: Block): Set<number> | null {
+  const times = entries.filter(({ kind }) => kind === "time");
+  if (times.length <= 4 * countWhere(entries, ({ kind }) => kind === "range")) return null;
+  const columns = groupBy(times, ({ cell }) => getPageColumn(block, cell));
+  return new Set(
+    [...columns].flatMap(([column, group]) =>
+      getShare(group, isDefiniteTime) > 0.5 ? column : [],
+    ),
+  );
+}
+
 /** Returns the day's ranges, and the entries that are in none of them. */
-function readRanges({ label, entries }: PersonDay, block: Block, printsSeparateTimes: boolean) {
+function readRanges({ label, entries }: PersonDay, block: Block, timeColumns: Set<number> | null) {
+  const printsSeparateTimes = timeColumns !== null;
   const isNote = (entry: Entry) =>
     entry.kind === "range" && entry.isInSentence && !(label.person && isInLabelRow(entry, label));
   const content = entries.filter((entry) => isShiftContent(entry) && !isNote(entry));
@@ -100,8 +84,12 @@ function readRanges({ label, entries }: PersonDay, block: Block, printsSeparateT
   const spansCells = !hasPrintedRange && (printsSeparateTimes || content.some(isDefiniteTime));
   const { ranges, unusedTimes } = assembleRanges(content, block, spansCells);
 
+  // Among starts such as "9:30", a lone "7" is also a start.
+  const isStart = (entry: Entry) =>
+    isDefiniteTime(entry) ||
+    (content.length === 1 && timeColumns?.has(getPageColumn(block, entry.cell)));
   const loneStart = unusedTimes
-    .filter((entry) => isDefiniteTime(entry) && entry.heading.field !== "end")
+    .filter((entry) => isStart(entry) && entry.heading.field !== "end")
     .find((entry) => printsSeparateTimes || isInLabelRow(entry, label));
   if (ranges.length === 0 && loneStart)
     ranges.push({ range: pairTimes(loneStart), entry: loneStart });
@@ -196,11 +184,20 @@ export function bindPersonRows(
 ): BoundBlock {
   const owners = findOwners(entries, labels);
   const totalCells = findTotalCells(block, classifier);
-  const printsSeparateTimes =
-    countWhere(entries, ({ kind }) => kind === "time") >
-    4 * countWhere(entries, ({ kind }) => kind === "range");
+  const timeColumns = findTimeColumns(entries, block);
   const shifts: ShiftDraft[] = [];
-  const unread: UnreadDraft[] = [];
+  const unread = entries
+    .filter(
+      (entry) => entry.kind === "range" && entry.text === entry.line.text && isShiftContent(entry),
+    )
+    .filter(({ cell }) => !listRows(cell).some((row) => owners.has(row)))
+    .map(({ day, cell }): UnreadDraft => ({
+      kind: "illegible",
+      person: null,
+      day,
+      text: cell.text,
+      cell,
+    }));
 
   for (const personDay of listPersonDays(entries, owners)) {
     const { label, person, isUnnamed } = personDay;
@@ -209,7 +206,7 @@ export function bindPersonRows(
     const [excessEntry] = personDay.entries.splice(MAX_DAY_ENTRIES).filter(isDefiniteTime);
     if (excessEntry) reportUnread("illegible", excessEntry);
 
-    const { ranges, leftovers } = readRanges(personDay, block, printsSeparateTimes);
+    const { ranges, leftovers } = readRanges(personDay, block, timeColumns);
     for (const rangeEntry of ranges) {
       const { entry } = rangeEntry;
       const neighbors = personDay.entries.filter(
@@ -230,10 +227,11 @@ export function bindPersonRows(
     const unreadEntry = findUnreadEntry(personDay, leftovers, ranges.length > 0);
     if (unreadEntry) reportUnread(getUnreadKind(unreadEntry), unreadEntry);
   }
+  const separated = separateSummaryRows(shifts, block, classifier);
   return {
     block,
-    shifts: removeDurationRows(shifts, classifier),
-    unread: removeHeadCounts(unread, shifts, classifier),
+    shifts: separated.shifts,
+    unread: [...removeHeadCounts(unread, shifts, classifier), ...separated.unread],
     people: labels.flatMap(({ person }) => person ?? []),
   };
 }

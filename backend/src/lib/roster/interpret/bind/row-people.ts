@@ -1,73 +1,11 @@
 import { groupBy } from "@rotapin/core/collections";
-import { splitWords } from "@rotapin/core/names/normalize";
-import { ROLE, UNASSIGNED } from "../../grammar/vocabulary";
 import { countDistinct, countWhere, getShare, maxBy } from "../collections";
-import { type Classifier, type Fragment, isDefiniteTime, isMemberName } from "../fragments";
-import { type Cell, getConfidence, replaceText } from "../grid";
+import { type Classifier, type Fragment, isMemberName } from "../fragments";
+import { type Cell, isRecognized, replaceText } from "../grid";
 import type { Block } from "../layout/block";
-import type { PrintedName } from "./draft";
-
-/** One cell of the column of names. `person` is null for a heading, a total or an open shift. */
-export interface NameLabel extends Cell {
-  person: PrintedName | null;
-}
-
-// What name cells hold besides the name: list numbers, e-mail addresses, phone numbers, ids, hours.
-const ANNOTATION_PATTERN =
-  /^\d+[.):]? ?(?=\p{L}{2})|\S+@\S+|[+(#]?\d[\d ().-]{3,}\d\)?(?: ?h\w*)?|\d+(?:[.,:]\d+)? ?(?:h|hrs?|hours|std|%)(?!\p{L})|[$€£]?\d+[.,:]\d+|[([](?!\p{L}\.?\))[^)\]]*[)\]]?|\*/giu;
-
-/** Extracts the name from a cell that labels one person, or null if it holds none. */
-export function readPersonName(cell: Cell, classifier: Classifier): PrintedName | null {
-  const toName = (text: string) => ({ text, confidence: getConfidence(cell.lines.slice(0, 2)) });
-  if (classifier.findMembers(cell.text).isExact) return toName(cell.text);
-  const pieces = cell.lines
-    .slice(0, 4)
-    .flatMap(({ text }) =>
-      text
-        .slice(0, 100)
-        .replace(ANNOTATION_PATTERN, " ")
-        .split(/ - |[|/:]/),
-    )
-    .map((piece) =>
-      piece
-        .replace(/\s+/g, " ")
-        .replace(/^[\s,.-]+| -$/g, "")
-        .trim(),
-    )
-    .flatMap((piece) => {
-      const tokens = piece ? classifier.tokenize(piece) : [];
-      if (tokens.length > 1 && tokens.at(-1)?.kind === "role" && !/^[^ ]+, [^ ]+$/.test(piece)) {
-        return (
-          tokens
-            .filter(({ kind }) => kind === "name")
-            .map(({ text }) => text)
-            .join(", ") || []
-        );
-      }
-      const isSurname =
-        ROLE.covers(splitWords(piece)) &&
-        cell.lines.length === 1 &&
-        piece === cell.text &&
-        classifier.isMember(piece);
-      const isWrappedInitial =
-        /^\p{Lu}\.?$/u.test(piece) &&
-        cell.lines.length > 1 &&
-        (piece === cell.lines[1]?.text ||
-          (cell.lines[0]?.text.replace(".", "") === piece[0] &&
-            !cell.lines[1]?.text.includes(" ")));
-      return isSurname || isWrappedInitial || tokens.some(({ kind }) => kind === "name")
-        ? piece
-        : [];
-    });
-  const [first, second] = pieces;
-  if (!first) return null;
-  const joined = pieces.join(" ").replace("- ", "-");
-  if (classifier.findMembers(joined).isExact) return toName(joined);
-  // An avatar's initials can precede the name.
-  if (second && /^\p{Lu}{2}$/u.test(first) && second.includes(" ")) return toName(second);
-  const isWrapped = second && (!first.includes(" ") || /[,-]$/.test(first));
-  return toName(isWrapped ? `${first} ${second}`.replace("- ", "-") : first.replace(/,$/, ""));
-}
+import type { NameLabel } from "./draft";
+import { readPersonName } from "./person-name";
+import { removeSubLabels } from "./sub-labels";
 
 const joinCells = (first: Cell, second: Cell): Cell =>
   replaceText(
@@ -150,6 +88,11 @@ function arePeople(
   if (names.length < (block.isTransposed ? 2 : 1) || bodyMemberCount > Math.max(memberCount, 1))
     return false;
   if (memberCount > (block.isTransposed ? 1 : 0) || hasNameHeading) return true;
+  if (
+    block.isTransposed &&
+    labels.every(({ text, lines }) => /^\P{Lu}/u.test(text) && lines.some(isRecognized))
+  )
+    return false;
 
   const isListHeader =
     block.isTransposed &&
@@ -177,35 +120,12 @@ function arePeople(
   );
 }
 
-/**
- * Removes the labels that belong to the name above them: "In" and "Out", and ids or job titles
- * where most people have one on a row of their shifts.
- */
-function removeSubLabels(
-  labels: NameLabel[],
-  body: Fragment[],
-  classifier: Classifier,
-): NameLabel[] {
-  const timedRows = new Set(body.filter(isDefiniteTime).map(({ cell }) => cell.row));
-  const details = labels.filter(
-    ({ person, row, text }, index) =>
-      !person &&
-      timedRows.has(row) &&
-      labels[index - 1]?.person &&
-      !UNASSIGNED.occursIn(splitWords(text)),
-  );
-  const isConvention =
-    details.length >= Math.max(2, countWhere(labels, ({ person }) => person) / 2);
-  const subLabels = new Set(isConvention ? details : []);
-  return labels.filter(
-    (label) =>
-      label.person ??
-      !(
-        subLabels.has(label) ||
-        /^(?:\p{L} )?[-."]+$/u.test(label.text) ||
-        /start|end|time|role/.test(classifier.findField(label.text) ?? "")
-      ),
-  );
+/** The cells after the last day that are in a column with a member or with a "Name" heading. */
+function listTrailingNames({ trailingCells, cornerCells }: Block, classifier: Classifier): Cell[] {
+  const nameCell =
+    cornerCells.findLast(({ text }) => classifier.findField(text) === "name") ??
+    trailingCells.find(({ text }) => classifier.isMember(text));
+  return trailingCells.filter(({ column }) => column === nameCell?.column);
 }
 
 /** Finds the label column that names the person of each row; null if rows are not people. */
@@ -214,16 +134,14 @@ export function findNameLabels(
   body: Fragment[],
   classifier: Classifier,
 ): NameLabel[] | null {
-  const bodyRows = new Set(body.map(({ cell }) => cell.row));
   const firstBodyRow = body.reduce((first, { cell }) => Math.min(first, cell.row), Infinity);
   const leadingCells = block.labelCells.filter(
     ({ rowEnd }) => !block.isTransposed || rowEnd > firstBodyRow,
   );
-  const trailingNames = block.trailingCells.filter(
-    ({ text, row }) => bodyRows.has(row) && classifier.isMember(text),
-  );
+  // The names can also stand after the last day.
+  const hasLeadingNames = leadingCells.some((cell) => readPersonName(cell, classifier));
   const columns = groupBy(
-    leadingCells.length > 0 ? leadingCells : trailingNames,
+    hasLeadingNames ? leadingCells : [...leadingCells, ...listTrailingNames(block, classifier)],
     ({ column }) => column,
   );
   const nameColumns = new Set(

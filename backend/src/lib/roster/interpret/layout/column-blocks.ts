@@ -1,67 +1,25 @@
 import { groupBy } from "@rotapin/core/collections";
 import { parseLeadingDate } from "../../grammar/dates";
-import { parsePeriod } from "../../grammar/periods";
 import { getMedian, getShare, listGroups, listPairs } from "../collections";
-import { type Classifier, isDefiniteTime } from "../fragments";
-import { type Cell, isRecognized, listRows, transposeCell } from "../grid";
+import { type Classifier, isDefiniteTime, isMemberName } from "../fragments";
+import { type Cell, isRecognized, listRows, replaceLines, transposeCell } from "../grid";
+import type { Token } from "../tokens";
 import type { Block, Day } from "./block";
-import { hasDay, type LabelReader } from "./day-labels";
+import { type LabelReader, listDaySteps } from "./day-labels";
 import { type DayRow, findDayRows } from "./day-rows";
 import {
   alignToContent,
   type DayColumns,
   extendSegment,
   includeLeadingColumns,
+  includeOverlappingCells,
   listHeadedColumns,
   listSegments,
   MAX_DAY_WIDTH,
 } from "./day-widths";
+import { splitPeriodRows } from "./period-rows";
 
 const MAX_TITLE_ROWS = 8;
-const MAX_PERIOD_ROWS = 60;
-
-/** Under weekday names alone, each dated row is one week; under day numbers, each month's row is. */
-function splitPeriodRows(block: Block): Block[] {
-  const hasDayNumbers = block.days.some(({ label }) => label && hasDay(label));
-  if (
-    hasDayNumbers &&
-    !block.labelCells.every(({ text }) => parsePeriod(text)?.kind === "month" && !/ \D/.test(text))
-  )
-    return [block];
-  const weekColumn = block.cornerCells.find(
-    ({ text }) => parsePeriod(`${text} 10`)?.kind === "week",
-  )?.column;
-  const namesWeek = ({ text, column }: Cell) =>
-    /\d/.test(text) &&
-    (column === weekColumn || /start|end|week/.test(parsePeriod(text)?.kind ?? ""));
-  const periodCells = hasDayNumbers ? block.labelCells : block.labelCells.filter(namesWeek);
-  const periodRows = [
-    ...new Set(
-      periodCells
-        .filter(({ text }, index) => text !== periodCells[index - 1]?.text)
-        .map(({ row }) => row),
-    ),
-  ].sort((first, second) => first - second);
-  if (periodRows.length < (weekColumn === undefined ? 2 : 1) || periodRows.length > MAX_PERIOD_ROWS)
-    return [block];
-  const toTitle = (cell: Cell) =>
-    /^\d+$/.test(cell.text) ? { ...cell, text: `Week ${cell.text}` } : cell;
-  return [-1, ...periodRows].map((firstRow, index) => {
-    const isInPeriod = ({ row }: Cell) => row >= firstRow && row < (periodRows[index] ?? Infinity);
-    return {
-      ...block,
-      days: block.days.map(({ label, cells }) => ({ label, cells: cells.filter(isInPeriod) })),
-      labelCells: block.labelCells.filter(
-        (cell) => isInPeriod(cell) && !periodCells.includes(cell),
-      ),
-      trailingCells: block.trailingCells.filter(isInPeriod),
-      titleCells: [
-        ...block.titleCells,
-        ...periodCells.filter(isInPeriod).slice(0, 2).map(toTitle).reverse(),
-      ],
-    };
-  });
-}
 
 function createBlocks(
   dayRow: DayRow,
@@ -73,18 +31,24 @@ function createBlocks(
   const days = listHeadedColumns(dayRow.labels);
   const width = Math.min(
     MAX_DAY_WIDTH,
-    getMedian(listPairs(days).map(([first, second]) => second.start - first.start)) || 1,
+    getMedian(listPairs(days).map(([first, second]) => second.start - first.start)) ||
+      MAX_DAY_WIDTH,
   );
-  const cells = [...dayRow.labels.flatMap(({ remainder }) => remainder ?? []), ...body];
-  if (width > 1) alignToContent(days, width, cells, classifier);
+  // Where the rule under the heading is missing, the first person's row is inside the heading.
+  const firstStart = days[0]?.start ?? 0;
+  const cornerNames = heading
+    .filter(({ column }) => column < firstStart)
+    .map((cell) => replaceLines(cell, cell.lines.slice(-1)))
+    .filter(({ text }) => classifier.isMember(text));
+  const remainders = dayRow.labels.flatMap(({ remainder }) => remainder ?? []);
+  const cells = [...(remainders.length > 1 ? cornerNames : []), ...remainders, ...body];
+  if (width > 1 && days.length > 1) alignToContent(days, width, cells, classifier);
 
   const cellsByColumn = groupBy(cells, ({ column }) => column);
-  includeLeadingColumns(days, width, cellsByColumn);
-  const getKindShare = (column: number, kind: string) =>
-    getShare(
-      cellsByColumn.get(column) ?? [],
-      (cell) => classifier.readCell(cell)[0]?.kind === kind,
-    );
+  includeOverlappingCells(days, cellsByColumn);
+  includeLeadingColumns(days, width, cellsByColumn, classifier);
+  const getCellShare = (column: number, isMatch: (tokens: Token[]) => boolean) =>
+    getShare(cellsByColumn.get(column) ?? [], (cell) => isMatch(classifier.readCell(cell)));
   const dayColumns = new Set(dayRow.labels.flatMap(({ cell }) => listRows(transposeCell(cell))));
   const cornerCells = heading.filter(({ column }) => !dayColumns.has(column));
   const fieldColumns = new Set(
@@ -92,6 +56,8 @@ function createBlocks(
   );
   const hasDateLine = (cell: Cell) =>
     cell.lines.some(({ text }) => parseLeadingDate(text.slice(0, 40))?.readings[0]?.month);
+  const isRange = ({ kind }: Token) => kind === "range";
+  const isTime = (token: Token) => token.kind === "time" && (width > 1 || isDefiniteTime(token));
   const isUnreadDay = (column: number) =>
     !fieldColumns.has(column) &&
     heading.some(
@@ -99,14 +65,17 @@ function createBlocks(
         cell.lines.some(isRecognized) ||
         (cell.column === column && cell.lines.length > 1 && hasDateLine(cell)),
     ) &&
-    [column, days[0]?.start ?? 0].every(
-      (index) => getKindShare(index, width > 1 ? "time" : "range") >= 0.25,
+    [isRange, isTime, isMemberName].some((isContent) =>
+      [column, days[0]?.start ?? 0].every(
+        (index) => getCellShare(index, (tokens) => tokens.some(isContent)) >= 0.25,
+      ),
     );
 
   const segments = listSegments(
     days,
     width,
-    (column) => fieldColumns.has(column) || getKindShare(column, "name") > 0.5,
+    (column) =>
+      fieldColumns.has(column) || getCellShare(column, ([first]) => first?.kind === "name") > 0.5,
   );
   for (const segment of segments) extendSegment(segment, width, isUnreadDay);
   const listCellsBetween = (start: number, end: number) =>
@@ -167,18 +136,31 @@ function spreadMergedCells(block: Block, segment: DayColumns[], classifier: Clas
   return { ...block, days };
 }
 
-/** The cells in the rows of `dayRow`, except the shifts that a calendar prints beside its dates. */
+/** The cells in the rows of `dayRow`, except a calendar's shifts beside a date or under an illegible one. */
 function listHeadingCells(section: Cell[], dayRow: DayRow, classifier: Classifier): Set<Cell> {
-  const isShift = (cell: Cell) =>
+  const labelSources = new Set(dayRow.labels.map(({ cell }) => cell.source));
+  const hasTime = (cell: Cell | null) => cell && classifier.readCell(cell).some(isDefiniteTime);
+  const isCalendarRow = dayRow.labels.some(({ remainder }) => hasTime(remainder));
+  const isBesideDate = (cell: Cell) =>
     classifier.readCell(cell).some((token) => token.kind === "range" && token.text === cell.text) &&
     dayRow.labels.some(
       ({ cell: label }) =>
-        label.source !== cell.source &&
-        label.row === cell.row &&
-        label.column <= cell.column &&
-        cell.column < label.columnEnd,
+        label.row === cell.row && label.column <= cell.column && cell.column < label.columnEnd,
     );
+  const isShift = (cell: Cell) =>
+    !labelSources.has(cell.source) &&
+    ((isCalendarRow && cell.row === dayRow.lastRow && hasTime(cell)) || isBesideDate(cell));
   return new Set(section.filter((cell) => cell.row <= dayRow.lastRow && !isShift(cell)));
+}
+
+/** True if the days run down the first day's column, so that `dayRow` is only a date picker. */
+function isAgenda(body: Cell[], dayRow: DayRow, readLabels: LabelReader): boolean {
+  const firstColumn = dayRow.labels[0]?.cell.column ?? 0;
+  if (body.some(({ column }) => column < firstColumn)) return false;
+  const labels = readLabels(body.filter(({ column }) => column === firstColumn));
+  return listDaySteps(labels.filter((label) => label.isDistinctive && label.weekdayMask)).some(
+    (step) => step < 7,
+  );
 }
 
 /** Finds the blocks of a table whose days run across the page: grids and calendars. */
@@ -206,10 +188,12 @@ export function findColumnBlocks(
     const rowsAbove = listGroups(cellsAbove, ({ row }) => row).slice(-MAX_TITLE_ROWS);
     const lastShiftRow = previousRow ? rowsAbove.findLastIndex((row) => row.length > 2) : -1;
     const heading = listHeadingCells(section, dayRow, classifier);
+    const body = section.filter((cell) => !heading.has(cell));
+    if (isAgenda(body, dayRow, readLabels)) return [];
     const blocks = createBlocks(
       dayRow,
       [...heading],
-      section.filter((cell) => !heading.has(cell)),
+      body,
       rowsAbove.slice(lastShiftRow + 1).flat(),
       classifier,
     );

@@ -1,5 +1,6 @@
 import type { PageRegion } from "@rotapin/core/schemas/roster";
 import { maxBy } from "../collections";
+import type { Classifier } from "../fragments";
 import { type Cell, sortCells } from "../grid";
 
 const LEADING_COLUMN_COUNT = 8;
@@ -27,15 +28,26 @@ export const getCellsRegion = (cells: Cell[]) =>
  * Appends `next` to the table above it or on the previous page, aligning
  * the columns by position. Returns null if `next` is not placed as a continuation.
  */
-export function appendContinuation(table: Cell[], next: Cell[]): Cell[] | null {
+export function appendContinuation(
+  table: Cell[],
+  next: Cell[],
+  classifier: Classifier,
+): Cell[] | null {
   const [region, nextRegion] = [getCellsRegion(table), getCellsRegion(next)];
   if (!region || !nextRegion || getOverlap(region, nextRegion) < region.width / 3) return null;
   const isBelow =
     nextRegion.pageIndex > region.pageIndex || nextRegion.top > region.top + region.height / 2;
   if (!isBelow) return null;
 
-  const countColumns = (cells: Cell[]) => maxBy(cells, ({ columnEnd }) => columnEnd)?.columnEnd;
+  const countColumns = (cells: Cell[]) =>
+    maxBy(cells, ({ columnEnd }) => columnEnd)?.columnEnd ?? 0;
   const hasSameColumns = countColumns(table) === countColumns(next);
+  const hasTimes = next.some((cell) =>
+    classifier
+      .readCell(cell)
+      .some(({ kind, text }) => kind === "range" && text === cell.lines[0]?.text),
+  );
+  if (!hasTimes && countColumns(next) < countColumns(table) / 2) return null;
   // Later rows overwrite earlier ones, so each column is measured nearest to the continuation.
   const columnRegions = new Map(
     table.flatMap(({ column, columnEnd, source }) =>

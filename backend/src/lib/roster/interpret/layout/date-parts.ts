@@ -1,7 +1,7 @@
 import { getNameKey } from "@rotapin/core/names/normalize";
 import { findMonths } from "../../grammar/calendar-names";
-import { listGroups } from "../collections";
-import { type Cell, replaceText } from "../grid";
+import { listGroups, listPairs } from "../collections";
+import { type Cell, replaceLines, replaceText } from "../grid";
 
 const DAY_HEADING_PATTERN = /^(?:day|date|tag|dia|jour|giorno|dag|dzien|den)$/;
 const MONTH_HEADING_PATTERN = /^(?:month|monat|mes|mois|mese|maand|manad|maned|miesiac|mesic)$/;
@@ -46,4 +46,26 @@ export function joinDateParts(cells: Cell[]): Cell[] {
       .filter((cell) => cell !== month && cell !== year)
       .map((cell) => (cell === day ? date : cell));
   });
+}
+
+/** Joins a day number with the month above or below it, as in the date badges of an agenda. */
+export function joinStackedMonths(cells: Cell[]): Cell[] {
+  const isMonth = ({ text }: Cell) => /^\p{L}{3,9}\.?$/u.test(text) && findMonths(text).length > 0;
+  const isDay = ({ text }: Cell) => /^\d\d?$/.test(text);
+  const replacements = new Map<Cell, Cell[]>();
+  for (const column of listGroups(cells, (cell) => cell.column)) {
+    const dayCount = column.filter(isDay).length;
+    if (dayCount < 2 || dayCount > column.length / 2) continue;
+    const pairs = listPairs(column);
+    const badges = [
+      pairs.filter(([upper, lower]) => isDay(lower) && isMonth(upper)),
+      pairs.filter(([upper, lower]) => isDay(upper) && isMonth(lower)),
+    ].find((candidates) => candidates.length === dayCount);
+    for (const [upper, lower] of badges ?? []) {
+      const lines = [...upper.lines, ...lower.lines];
+      replacements.set(upper, [replaceLines({ ...upper, rowEnd: lower.rowEnd }, lines)]);
+      replacements.set(lower, []);
+    }
+  }
+  return cells.flatMap((cell) => replacements.get(cell) ?? cell);
 }

@@ -4,14 +4,13 @@ import { parseLeadingDate } from "../../grammar/dates";
 import { parsePeriod } from "../../grammar/periods";
 import { type Field, findDayPart } from "../../grammar/vocabulary";
 import { countDistinct, countWhere, getShare, listPairs, maxBy, sumBy } from "../collections";
-import type { Classifier } from "../fragments";
-import { type Cell, replaceLines } from "../grid";
-import type { DayLabel } from "./block";
+import { type Classifier, isDefiniteTime, isMemberName } from "../fragments";
+import { type Cell, isRecognized } from "../grid";
+import { type DayLabel, UNCERTAIN_LABEL_CONFIDENCE } from "./block";
 import {
   getDayStep,
   hasDay,
   hasMonth,
-  joinSplitDates,
   type LabeledCell,
   type LabelReader,
   listDaySteps,
@@ -85,6 +84,44 @@ function scoreLabels(labels: LabeledCell[]): number {
   return isSeries ? labels.length / 8 : 0;
 }
 
+/** Among dates that fill their cells, one with text left over, such as "Sun 1y March", is misread. */
+function distrustDamagedLabels(labels: LabeledCell[], classifier: Classifier): LabeledCell[] {
+  if (getShare(labels, (label) => hasMonth(label) && !label.remainder) < 0.6) return labels;
+  return labels.map((label) => {
+    const { remainder, weekdayMask } = label;
+    const isDamaged =
+      weekdayMask > 0 &&
+      !hasMonth(label) &&
+      remainder?.lines.some(isRecognized) &&
+      !classifier.readCell(remainder).some((token) => isDefiniteTime(token) || isMemberName(token));
+    return isDamaged
+      ? { ...label, readings: [], remainder: null, confidence: UNCERTAIN_LABEL_CONFIDENCE }
+      : label;
+  });
+}
+
+/** Selects the labels of a column that are days, as opposed to a title, a name or a count. */
+function selectDayLabels(labels: LabeledCell[]): LabeledCell[] {
+  const distinctive = labels.filter((label) => label.isDistinctive);
+  const datedCount = countWhere(distinctive, hasDay);
+  const weekdayStepCount = listDaySteps(distinctive.filter((label) => !hasDay(label))).length;
+  const [first, ...others] = labels;
+  const startsWithTitle =
+    first?.weekdayMask === 0 && others.length > 3 && others.every((label) => !hasDay(label));
+  if (
+    startsWithTitle ||
+    datedCount <= weekdayStepCount + Math.sign(weekdayStepCount) ||
+    datedCount * 8 < labels.length - distinctive.length
+  )
+    return (startsWithTitle ? others : labels).filter(
+      (label) => label.isDistinctive || !label.remainder,
+    );
+  // Next to full dates, "Sam" is a name and "3" is a count.
+  return distinctive.filter(
+    (label) => hasDay(label) || (!label.remainder && label.cell.text.length > 5),
+  );
+}
+
 function readCandidate(
   column: number,
   cells: Cell[],
@@ -94,7 +131,7 @@ function readCandidate(
   const heading = findHeading(cells, classifier);
   const field = classifier.findField(heading);
   const hasDateHeading = field === "date" && !findDayPart(heading);
-  const cellLabels = readLabels(cells, hasDateHeading);
+  const cellLabels = distrustDamagedLabels(readLabels(cells, hasDateHeading), classifier);
   // Among single days, a period is the title of a week.
   const listsPeriods = hasDateHeading && getShare(cellLabels, findPeriodEnd) > 0.5;
   const parsed = cellLabels.flatMap((label) => {
@@ -102,15 +139,7 @@ function readCandidate(
     if (!end) return label;
     return listsPeriods ? extendLabel({ ...label, remainder: null }, end) : [];
   });
-  // Next to full dates, "Sam" is a name and "3" is a count.
-  const dated = parsed.filter((label) => label.isDistinctive && hasDay(label));
-  const distinctive = parsed.filter((label) => label.isDistinctive);
-  const weekdayCount = listDaySteps(distinctive.filter((label) => !hasDay(label))).length;
-  const isWeekdayName = (label: LabeledCell) => !label.remainder && label.cell.text.length > 5;
-  const labels =
-    dated.length > weekdayCount && dated.length * 8 >= parsed.length - distinctive.length
-      ? distinctive.filter((label) => hasDay(label) || isWeekdayName(label))
-      : parsed.filter((label) => label.isDistinctive || !label.remainder);
+  const labels = selectDayLabels(parsed);
   const weights: Partial<Record<string, number>> = {
     date: 1.2,
     start: 1.1,
@@ -223,21 +252,6 @@ function createDayColumn(
     (first, second) => first.cell.row - second.cell.row,
   );
   return { column: firstColumn, labels: mergeStackedLabels(labels), remainders };
-}
-
-/** A centered date heading can lie in any column, so each is moved to the first column. */
-export function alignDateHeadings(cells: Cell[], readLabels: LabelReader): Cell[] {
-  const rows = [...groupBy(cells, ({ row }) => row).values()].map((row) =>
-    row.length === 2 && row[0]?.text.includes(" ") ? joinSplitDates(row) : row,
-  );
-  const headings = readLabels(rows.flatMap((row) => (row.length === 1 ? row : []))).filter(
-    (label) => label.isDistinctive && !label.remainder,
-  );
-  const column = headings.reduce((first, { cell }) => Math.min(first, cell.column), Infinity);
-  const headingCells = new Set(headings.map(({ cell }) => cell));
-  return rows
-    .flat()
-    .map((cell) => (headingCells.has(cell) ? replaceLines({ ...cell, column }, cell.lines) : cell));
 }
 
 /** Finds the column of dates, or several if the list is printed in parts that stand side by side. */

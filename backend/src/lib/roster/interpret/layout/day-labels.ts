@@ -1,7 +1,14 @@
 import { resolveWeekdayMasks, shiftWeekdayMask } from "../../grammar/calendar-names";
-import { type DateReading, parseLeadingDate, toEpochDay } from "../../grammar/dates";
+import {
+  type DateReading,
+  parseLeadingDate,
+  type PrintedDate,
+  toEpochDay,
+} from "../../grammar/dates";
 import { repairDigits } from "../../grammar/ocr-repair";
+import { classifyField } from "../../grammar/vocabulary";
 import { MAX_PARSED_LINE_LENGTH } from "../../limits";
+import type { TextLine } from "../../sheet";
 import { countWhere, getShare, listPairs, memoize } from "../collections";
 import { type Cell, getConfidence, isRecognized, replaceLines } from "../grid";
 import type { DayLabel } from "./block";
@@ -17,11 +24,19 @@ export interface LabeledCell extends DayLabel {
 /** Finds the day labels among the cells of one row or column. */
 export type LabelReader = (cells: Cell[], hasDateHeading?: boolean) => LabeledCell[];
 
+interface ParsedCell {
+  cell: Cell;
+  date: PrintedDate;
+  confidence: number;
+  /** The cell's text without the date. */
+  lines: TextLine[];
+}
+
 const MAX_LABEL_LINES = 3;
 const MIN_TIME_LIKE_STEPS = 3;
 const MAX_LIST_STEP_DAYS = 14;
-// In "2 - C", the letter means "close", although it also abbreviates a weekday in some language.
-const OPEN_ENDED_SHIFT_PATTERN = /^\d+ ?- ?\p{L}/u;
+// "F1" is also a shift code, and "2 - C" a shift that lasts until closing time.
+const SHIFT_LIKE_PATTERN = /^\p{L}\d|^\d+ ?- ?\p{L}/u;
 
 function countDaysBetween(first: DateReading, second: DateReading): number[] {
   if (first.order && second.order && first.order !== second.order) return [];
@@ -103,37 +118,56 @@ export function joinSplitDates(cells: Cell[]): Cell[] {
   return joined;
 }
 
+/** Rewrites the headings "MondayStart" and "Start Monday" as "Monday Start". */
+function moveFieldAfterDay(text: string): string {
+  const [, first = "", second = ""] =
+    /^(\p{L}\p{Ll}+)(?:[ _]|(?=\p{Lu}))(\p{L}+)$/u.exec(text) ?? [];
+  const isField = (word: string) => /start|end/.test(classifyField(word) ?? "");
+  if (!first || isField(first) === isField(second)) return text;
+  return isField(first) ? `${second} ${first}` : `${first} ${second}`;
+}
+
 function createCellParser(acceptsTimeLikeDates: boolean) {
   const parseText = memoize((text: string) =>
-    text.length > MAX_PARSED_LINE_LENGTH ? null : parseLeadingDate(text, acceptsTimeLikeDates),
+    text.length > MAX_PARSED_LINE_LENGTH
+      ? null
+      : parseLeadingDate(moveFieldAfterDay(text), acceptsTimeLikeDates),
   );
-  return (cell: Cell) => {
-    for (let lineCount = Math.min(MAX_LABEL_LINES, cell.lines.length); lineCount > 0; lineCount--) {
-      const lines = cell.lines.slice(0, lineCount);
-      const date = parseText(
-        lines.map((line) => (isRecognized(line) ? repairDigits(line.text) : line.text)).join(" "),
-      );
-      if (!date || (date.rest && lineCount > 1)) continue;
-      // "F1" is a shift code, and "T. Hill" is a name.
-      const isInitial = date.weekdayWord.length === 1 && (date.rest || /^\p{L}\d/u.test(cell.text));
-      if (isInitial) continue;
+  const parseFrom = (cell: Cell, start: number): ParsedCell | undefined => {
+    for (let end = Math.min(start + MAX_LABEL_LINES, cell.lines.length); end > start; end--) {
+      const lines = cell.lines.slice(start, end);
+      const text = lines
+        .map((line) => (isRecognized(line) ? repairDigits(line.text) : line.text))
+        .join(" ");
+      const date = parseText(text);
+      if (!date || (date.rest && end > 1)) continue;
+      // "T. Hill" is a name.
+      if (date.weekdayWord.length === 1 && date.rest) continue;
       const restLines = date.rest
         ? lines.map((line) => ({ ...line, text: date.rest, alternatives: [] }))
         : [];
-      return [
-        {
-          cell,
-          date,
-          confidence: getConfidence(lines),
-          lines: [...restLines, ...cell.lines.slice(lineCount)],
-        },
-      ];
+      const otherLines = cell.lines.toSpliced(start, end - start, ...restLines);
+      return { cell, date, confidence: getConfidence(lines), lines: otherLines };
     }
-    return [];
+    return undefined;
+  };
+  return (cell: Cell): ParsedCell[] => {
+    const leading = parseFrom(cell, 0);
+    if (
+      cell.lines.length === 1 ||
+      leading?.date.readings[0] ||
+      (leading?.date.weekdayWord.length ?? 0) > 1
+    )
+      return leading ? [leading] : [];
+    // The date can also stand under a speck or an event, or at the foot of a calendar's cell.
+    const later = [parseFrom(cell, 1), parseFrom(cell, cell.lines.length - 1)].find(
+      (parsed) => parsed && (parsed.date.readings.length > 0 || parsed.date.weekdayWord.length > 2),
+    );
+    return [later ?? leading].filter((parsed) => parsed !== undefined);
   };
 }
 
-function toLabels(entries: ReturnType<ReturnType<typeof createCellParser>>): LabeledCell[] {
+function toLabels(entries: ParsedCell[]): LabeledCell[] {
   const printsWeekdays = entries.some(
     ({ date }) => date.weekdays && date.readings.length > 0 && !date.isWeekdayOrMonth,
   );
@@ -152,7 +186,7 @@ function toLabels(entries: ReturnType<ReturnType<typeof createCellParser>>): Lab
       hasMonth(label) ||
       /^\d+(?:st|nd|rd|th)$/.test(cell.text) ||
       (weekdayMask > 0 && date.weekdayWord.length > 2) ||
-      (weekdayMask > 0 && hasDay(label) && !OPEN_ENDED_SHIFT_PATTERN.test(cell.text));
+      (weekdayMask > 0 && hasDay(label) && !SHIFT_LIKE_PATTERN.test(cell.text));
     return {
       ...label,
       cell,
@@ -195,7 +229,10 @@ export function createLabelReader(): LabelReader {
     const lenientLabels = toLabels(cells.flatMap(parseLeniently));
     if (countWhere(lenientLabels, hasMonth) <= countWhere(labels, hasMonth)) return labels;
     const datedLabels = lenientLabels.filter(hasMonth);
-    return hasDateHeading || advancesAsDates(datedLabels) || advancesWithWeekdays(datedLabels)
+    // Under "Day total", only some numbers have a decimal point.
+    const areAllDates =
+      hasDateHeading && datedLabels.length > 0.7 * countWhere(lenientLabels, hasDay);
+    return areAllDates || advancesAsDates(datedLabels) || advancesWithWeekdays(datedLabels)
       ? lenientLabels
       : labels;
   };

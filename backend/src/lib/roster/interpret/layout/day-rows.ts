@@ -45,12 +45,12 @@ function trimLabels(candidates: LabeledCell[]): LabeledCell[] {
   return labels.slice(Math.max(0, links.indexOf(true)), links.lastIndexOf(true) + 2);
 }
 
-/** True for codes such as "8D" and "12N", each of which is also a day and a weekday's initial. */
+/** True for codes such as "12N" and "F1", each of which is also a day and a weekday's initial. */
 function areShiftCodes(labels: LabeledCell[]): boolean {
   const advancesDaily = ([first, second]: [LabeledCell, LabeledCell]) =>
     getDayStep(first, second) === 1 && getDayStep({ ...first, readings: [] }, second) === 1;
   return (
-    labels.every(({ cell }) => /^\d+ ?\p{L}$/u.test(cell.text)) &&
+    labels.every(({ cell }) => /^(?:\d+ ?\p{L}|\p{L}\d+)$/u.test(cell.text)) &&
     getShare(listPairs(labels), advancesDaily) <= 0.5
   );
 }
@@ -60,7 +60,10 @@ function isDaySeries(labels: LabeledCell[], candidateCount: number): boolean {
   const steps = listDaySteps(labels);
   if (getShare(labels, (label) => label.isDistinctive) >= 0.5) {
     if (steps.length === 1)
-      return labels.every((label) => !label.remainder) && (labels.every(hasDay) || steps[0] === 1);
+      return (
+        labels.every((label) => !label.remainder) &&
+        (labels.every((label) => hasDay(label) || label.cell.text.length > 5) || steps[0] === 1)
+      );
     return getShare(steps, (step) => step <= (labels.some(hasDay) ? 14 : 2)) >= 0.5;
   }
   // One letter can name successive days, so a row of shift codes can resemble a series.
@@ -71,6 +74,15 @@ function isDaySeries(labels: LabeledCell[], candidateCount: number): boolean {
     unitStepCount >= MIN_INDISTINCT_STEPS &&
     unitStepCount >= 0.7 * steps.length &&
     unitStepCount >= 0.45 * candidateCount
+  );
+}
+
+/** True for the one day that is left over for the last of several stacked grids. */
+function isFinalDay([label, ...others]: LabeledCell[], previous: DayRow | undefined): boolean {
+  const [first, last] = [previous?.labels[0], previous?.labels.at(-1)];
+  if (!label || !first || !last || others.length > 0) return false;
+  return (
+    label.isDistinctive && label.cell.column === first.cell.column && getDayStep(last, label) === 1
   );
 }
 
@@ -109,6 +121,15 @@ function mergeRows(dayRow: DayRow, other: DayRow): LabeledCell[] {
   );
 }
 
+/** True if `lower` is the rest of a slanted heading: it has its days only where `upper` lacks them. */
+function continuesRow(upper: DayRow, lower: DayRow): boolean {
+  const isDated = lower.labels.some(hasDay);
+  const columns = new Set(
+    upper.labels.filter((label) => hasDay(label) === isDated).map(({ cell }) => cell.column),
+  );
+  return lower.labels.every(({ cell, remainder }) => !remainder && !columns.has(cell.column));
+}
+
 /** True if `partial` has too few days to be a series but lies one week from `full`. */
 function isAdjacentWeek(partial: DayRow, full: DayRow): boolean {
   const findLabel = indexByColumn(full);
@@ -129,9 +150,12 @@ function isAdjacentWeek(partial: DayRow, full: DayRow): boolean {
 
 /** Adds the weeks of a calendar that have few days, or several misread day numbers. */
 function addPartialWeeks(seriesRows: DayRow[], candidates: DayRow[]): DayRow[] {
-  const [weekdayRow] = seriesRows;
-  if (!weekdayRow || weekdayRow.labels.some(hasDay) || weekdayRow.labels.length > 7)
-    return seriesRows;
+  const [first] = seriesRows;
+  const hasWeekdayRow = first !== undefined && !first.labels.some(hasDay);
+  const hasFilledDays =
+    seriesRows.length > 1 &&
+    seriesRows.every(({ labels }) => labels.some(({ remainder }) => remainder));
+  if (!(hasWeekdayRow || hasFilledDays) || (first?.labels.length ?? 0) > 7) return seriesRows;
   let nextIndex = 0;
   return candidates.flatMap((candidate) => {
     const next = seriesRows[nextIndex];
@@ -141,7 +165,7 @@ function addPartialWeeks(seriesRows: DayRow[], candidates: DayRow[]): DayRow[] {
     }
     const partial = { ...candidate, labels: candidate.labels.filter(hasDay) };
     const isWeek =
-      nextIndex > 0 &&
+      (nextIndex > 0 || !hasWeekdayRow) &&
       [seriesRows[nextIndex - 1], next].some((full) => full && isAdjacentWeek(partial, full));
     return isWeek ? partial : [];
   });
@@ -158,10 +182,12 @@ export function findDayRows(
     lastRow: row,
     labels: readLabels(joinSplitDates(cells)),
   }));
-  const seriesRows = candidates.flatMap((candidate) => {
+  const seriesRows: DayRow[] = [];
+  for (const candidate of candidates) {
     const labels = trimLabels(candidate.labels);
-    return isDaySeries(labels, candidate.labels.length) ? { ...candidate, labels } : [];
-  });
+    if (isDaySeries(labels, candidate.labels.length) || isFinalDay(labels, seriesRows.at(-1)))
+      seriesRows.push({ ...candidate, labels });
+  }
 
   const dayRows: DayRow[] = [];
   let weekdayRow: DayRow | undefined;
@@ -175,7 +201,8 @@ export function findDayRows(
     if (
       previous &&
       isAdjacent &&
-      (previous.labels.some(hasDay) !== isDated || (repeatsDays && gap === 1))
+      (previous.labels.some(hasDay) !== isDated ||
+        (gap === 1 && (repeatsDays || continuesRow(previous, dayRow))))
     ) {
       previous.labels = isDated ? mergeRows(dayRow, previous) : mergeRows(previous, dayRow);
       previous.lastRow = dayRow.row;

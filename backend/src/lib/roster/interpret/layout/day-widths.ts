@@ -1,9 +1,10 @@
 import { groupBy } from "@rotapin/core/collections";
+import { parseLeadingDate } from "../../grammar/dates";
 import { getShare } from "../collections";
 import { type Classifier, isDefiniteTime } from "../fragments";
 import type { Cell } from "../grid";
-import { type DayLabel, UNREAD_LABEL } from "./block";
-import { getDayStep, type LabeledCell } from "./day-labels";
+import { type DayLabel, UNCERTAIN_LABEL_CONFIDENCE, UNREAD_LABEL } from "./block";
+import { getDayStep, type LabeledCell, listDaySteps } from "./day-labels";
 
 /** The columns of one day; `end` is exclusive. */
 export interface DayColumns {
@@ -14,18 +15,37 @@ export interface DayColumns {
 
 export const MAX_DAY_WIDTH = 64;
 
+/** A heading that also names another day stands over two columns that were not told apart. */
+function distrustMergedHeading(label: LabeledCell): DayLabel {
+  const other = label.remainder && parseLeadingDate(label.remainder.text.slice(0, 40));
+  return other?.weekdays &&
+    !other.rest &&
+    other.weekdayWord.length > 1 &&
+    label.weekdayMask &&
+    label.cell.source.region
+    ? { ...label, confidence: UNCERTAIN_LABEL_CONFIDENCE }
+    : label;
+}
+
 /** Joins headings that repeat one day, as in "Mon In | Mon Out". */
 export function listHeadedColumns(labels: LabeledCell[]): DayColumns[] {
   const days: DayColumns[] = [];
+  // A single repeat in a picture is a misread date.
+  const repeatsEachDay = listDaySteps(labels).length < 0.6 * labels.length - 1;
   for (const label of labels) {
     const previous = days.at(-1);
     const isRepeat =
       previous &&
       getDayStep(previous.label, label) === 0 &&
       previous.label.weekdayMask === label.weekdayMask;
-    if (isRepeat && (label.remainder || label.confidence === 1))
+    if (isRepeat && (label.remainder || label.confidence === 1 || repeatsEachDay))
       previous.end = label.cell.columnEnd;
-    else days.push({ label, start: label.cell.column, end: label.cell.columnEnd });
+    else
+      days.push({
+        label: distrustMergedHeading(label),
+        start: label.cell.column,
+        end: label.cell.columnEnd,
+      });
   }
   return days;
 }
@@ -66,11 +86,12 @@ export function includeLeadingColumns(
   days: DayColumns[],
   width: number,
   cellsByColumn: Map<number, Cell[]>,
+  classifier: Classifier,
 ): void {
   const listWords = (column: number) =>
     (cellsByColumn.get(column) ?? [])
       .map(({ text }) => text)
-      .filter((text) => /\p{L}{2}/u.test(text));
+      .filter((text) => /\p{L}{2}/u.test(text) && classifier.findField(text) !== "end");
   const [first, ...others] = days;
   const repeatsDaily = (offset: number) => {
     const otherWords = new Set(others.flatMap(({ start }) => listWords(start - offset)));
@@ -79,6 +100,18 @@ export function includeLeadingColumns(
   let offset = 0;
   while (offset < width - 1 && repeatsDaily(offset + 1)) offset += 1;
   for (const day of days) day.start -= offset;
+}
+
+/** Starts each day at the cells that lie under its heading but begin further left. */
+export function includeOverlappingCells(
+  days: DayColumns[],
+  cellsByColumn: Map<number, Cell[]>,
+): void {
+  days.forEach((day, index) => {
+    const cells = cellsByColumn.get(day.start - 1) ?? [];
+    const isFree = day.start > (days[index - 1]?.end ?? 1);
+    if (isFree && getShare(cells, ({ columnEnd }) => columnEnd > day.start) > 0.5) day.start -= 1;
+  });
 }
 
 /** Splits the days into tables that stand side by side, and restores days whose heading is missing. */
@@ -113,17 +146,22 @@ export function listSegments(
   return segments;
 }
 
-/** Adds a first or last day that has shifts under a heading which OCR could not read. */
+/** Adds the first and last days that have shifts under a heading which OCR could not read. */
 export function extendSegment(
   segment: DayColumns[],
   width: number,
   isUnreadDay: (column: number) => boolean,
 ): void {
-  const [first, last] = [segment[0], segment.at(-1)];
-  if (!first || !last || (segment.length % 7 === 0 && segment.length < 28)) return;
-  const start = first.start - width;
-  if (start > 0 && isUnreadDay(start))
-    segment.unshift({ label: UNREAD_LABEL, start, end: first.start });
-  if (isUnreadDay(last.end))
-    segment.push({ label: UNREAD_LABEL, start: last.end, end: last.end + width });
+  // Where days are skipped, a neighboring column has no predictable date.
+  const steps = listDaySteps(segment.map(({ label }) => label)).filter(Number.isFinite);
+  if (getShare(steps, (step) => step > 1) > 0.2 && steps.length > 6) return;
+  const canGrow = () => segment.length % 7 !== 0 || segment.length >= 28;
+  for (
+    let end = segment[0]?.start ?? 0;
+    canGrow() && end > width && isUnreadDay(end - width);
+    end -= width
+  )
+    segment.unshift({ label: UNREAD_LABEL, start: end - width, end });
+  for (let start = segment.at(-1)?.end ?? 0; canGrow() && isUnreadDay(start); start += width)
+    segment.push({ label: UNREAD_LABEL, start, end: start + width });
 }

@@ -28,8 +28,11 @@ export function assignRows<Label extends { row: number; rowEnd: number }>(
   const isTopAligned =
     !(freeRows.has(firstLabel.row - 1) && freeRows.size > Math.min(1, labels.length - 1)) &&
     !(allRows.has(firstLabel.row) && labels.filter(liesBetweenRows).length > 1);
+  const isBottomAligned = labels.every(({ row }) => freeRows.has(row - 1));
   const isCentered =
-    unlabeledRows.some((row) => row >= lastLabel.rowEnd) || unlabeledRows.length >= labels.length;
+    unlabeledRows.some((row) => row >= lastLabel.rowEnd) ||
+    (unlabeledRows.length >= labels.length && !isBottomAligned);
+  const isConvention = unlabeledRows.length >= labels.length / 3;
 
   let nextIndex = 0;
   const firstRows = new Map<Label, number>();
@@ -43,7 +46,10 @@ export function assignRows<Label extends { row: number; rowEnd: number }>(
       owners.set(row, { label: previous, isCertain: isTopAligned || Boolean(isWithinPrevious) });
     } else if (next && !isTopAligned) {
       if (!firstRows.has(next)) firstRows.set(next, row);
-      owners.set(row, { label: next, isCertain: !previous || (rowsAbove > 0 && isCentered) });
+      owners.set(row, {
+        label: next,
+        isCertain: previous ? rowsAbove > 0 && (isCentered || isBottomAligned) : isConvention,
+      });
     }
   }
   return owners;

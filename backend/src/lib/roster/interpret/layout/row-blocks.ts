@@ -1,173 +1,181 @@
 import { groupBy } from "@rotapin/core/collections";
-import { countWhere, listPairs } from "../collections";
-import { type Classifier, isDefiniteTime, isMemberName, isTimed } from "../fragments";
-import { type Cell, isRecognized, transposeCell } from "../grid";
-import { type Block, type DayLabel, UNCERTAIN_LABEL_CONFIDENCE, UNREAD_LABEL } from "./block";
-import { joinDateParts, repeatSharedMonth } from "./date-parts";
-import { alignDateHeadings, type DayColumn, findDayColumns } from "./day-columns";
-import { getDayStep, type LabelReader } from "./day-labels";
-import { assignRows } from "./ownership";
+import { getStepMinutes, MAX_SLOT_MINUTES } from "../clock-arithmetic";
+import { countWhere, getShare, listGroups, listPairs } from "../collections";
+import { type Classifier, type Fragment, isDefiniteTime, isMemberName } from "../fragments";
+import { type Cell, transposeCell } from "../grid";
+import type { Block, DayLabel } from "./block";
+import { joinDateParts, joinStackedMonths, repeatSharedMonth } from "./date-parts";
+import { createRow, listDatedRows, type Row } from "./dated-rows";
+import { type DayColumn, findDayColumns } from "./day-columns";
+import { joinSplitDates, type LabelReader, listDaySteps } from "./day-labels";
 
-interface Row {
-  index: number;
-  cells: Cell[];
-  label: DayLabel | null;
-  /** True if the date is printed in this row. */
-  hasOwnLabel: boolean;
+interface Section {
+  header: Row[];
+  body: Row[];
 }
 
 const MAX_HEADER_ROWS = 4;
 const MIN_TIMELINE_STEPS = 4;
 const MAX_TITLE_ROWS = 8;
+const MIN_STRIP_DAYS = 3;
+
+/** True for a row of times that advance by an hour or less. */
+function isTimeline({ fragments }: Row): boolean {
+  const clocks = fragments.flatMap((fragment) => {
+    if (fragment.kind === "range") return fragment.isCode ? [] : fragment.range;
+    return fragment.kind === "time" ? { start: fragment.clock, end: null } : [];
+  });
+  const steps = listPairs(clocks).filter(([{ start, end }, next]) => {
+    const step = getStepMinutes(start, next.start);
+    return step > 0 && step <= MAX_SLOT_MINUTES && (!end || getStepMinutes(start, end) <= step);
+  });
+  return steps.length >= Math.max(MIN_TIMELINE_STEPS, 0.9 * (clocks.length - 1));
+}
 
 /** True for a row of column headings: field names, or the time bands of the columns. */
-function isHeaderRow({ cells, hasOwnLabel }: Row, classifier: Classifier): boolean {
-  const fragments = cells.flatMap(classifier.readCell);
+function isHeaderRow(row: Row, classifier: Classifier): boolean {
+  const { cells, fragments, hasOwnLabel } = row;
   if (cells.length < 2 || fragments.some(isMemberName)) return false;
-  const fieldCount = countWhere(cells, ({ text }) => classifier.findField(text));
-  const hours = fragments.flatMap((fragment) =>
-    fragment.kind === "time" ? fragment.clock.hour : [],
-  );
-  const isTimeline =
-    hours.length > MIN_TIMELINE_STEPS &&
-    listPairs(hours).every(([first, second]) => (second - first + 12) % 12 === 1);
-  if (isTimeline) return true;
-  if (!fragments.some(isDefiniteTime))
-    return fieldCount >= Math.max(2, cells.length * (hasOwnLabel ? 0.8 : 0.3));
-  const bandCount = countWhere(cells, (cell) => classifier.readCell(cell).some(isDefiniteTime));
-  const cornerField = classifier.findField(cells[0]?.text ?? "");
-  // After "Start", "End" or "Break", the times are values and not bands.
+  if (isTimeline(row)) return true;
+  const fields = cells.map(({ text }) => classifier.findField(text));
+  const times = fragments.filter(isDefiniteTime);
+  if (times.length === 0)
+    return countWhere(fields, Boolean) >= Math.max(2, cells.length * (hasOwnLabel ? 0.8 : 0.3));
+  // After "Start", "End", "Break" or "Hours", the times are values and not bands.
+  const [cornerField] = fields;
+  const hasValues =
+    cornerField === "hours"
+      ? times.every(({ kind }) => kind === "time")
+      : /start|end|ignored/.test(cornerField ?? "");
+  const bandCount = new Set(times.map(({ cell }) => cell)).size;
+  return !hasOwnLabel && bandCount >= 2 && Boolean(cornerField) && !hasValues;
+}
+
+/** True for a member's shift. Above the first date it has lost its date, and is no header. */
+function isUndatedShift({ fragments }: Row): boolean {
+  const wholeCells = fragments.filter(({ text, cell }) => text === cell.text);
+  const isPrintedTime = (fragment: Fragment) =>
+    isDefiniteTime(fragment) && !(fragment.kind === "range" && fragment.isCode);
+  return countWhere(wholeCells, isMemberName) === 1 && wholeCells.some(isPrintedTime);
+}
+
+/** True for a row such as "Shift | 9-5 | 2-10" under a day's heading that lists the people. */
+function givesTimesToNames(row: Row, previous: Row | undefined): boolean {
   return (
-    !hasOwnLabel && bandCount >= 2 && cornerField !== null && !/start|end|ignored/.test(cornerField)
+    previous?.hasOwnLabel === true &&
+    previous.label === row.label &&
+    previous.cells.length > 1 &&
+    row.fragments.some(isDefiniteTime) &&
+    getShare(previous.fragments, ({ kind }) => kind === "name") > 0.7
   );
 }
 
-/** Starts a block at each header, so that stacked tables can have different columns. */
-function splitAtHeaders(rows: Row[], classifier: Classifier): Block[] {
-  const sections: { header: Row[]; body: Row[] }[] = [{ header: [], body: [] }];
+/** Starts a section at each header, so that stacked tables can have different columns. */
+function splitAtHeaders(rows: Row[], classifier: Classifier): Section[] {
+  let section: Section = { header: [], body: [] };
+  const sections = [section];
   for (const row of rows) {
-    const { header, body } = sections.at(-1) ?? { header: [], body: [] };
+    const { header, body } = section;
     const cornerText = header.findLast(({ cells }) => cells.length > 1)?.cells[0]?.text;
     const repeatsHeader =
       !row.hasOwnLabel && row.cells.length > 1 && row.cells[0]?.text === cornerText;
-    const isHeader = repeatsHeader || isHeaderRow(row, classifier);
-    if (row.cells.length === 0) body.push(row);
-    else if (body.every(({ cells }) => cells.length === 0))
-      (isHeader || !row.label ? header : body).push(row);
-    else if (!isHeader) body.push(row);
-    else
-      sections.push({
-        header: [...body.splice(body.findLastIndex(({ label }) => label) + 1), row],
-        body: [],
-      });
-  }
-
-  return sections.map(({ header, body }) => {
-    const headerRows = header.filter(({ cells }) => cells.length > 1).slice(-MAX_HEADER_ROWS);
-    const days: Block["days"] = [];
-    for (const { label, cells } of body) {
-      if (days.at(-1)?.label !== label) days.push({ label, cells: [] });
-      days.at(-1)?.cells.push(...cells.map(transposeCell));
+    const isHeader =
+      repeatsHeader || (isHeaderRow(row, classifier) && !givesTimesToNames(row, body.at(-1)));
+    if (row.cells.length === 0) {
+      body.push(row);
+    } else if (!body.findLast(({ cells }) => cells.length > 0)) {
+      (isHeader || !(row.label ?? isUndatedShift(row)) ? header : body).push(row);
+    } else if (isHeader) {
+      const lastShiftIndex = body.findLastIndex(
+        (other) => other.label ?? other.fragments.some(isDefiniteTime),
+      );
+      // A date directly above the header can share its row with further headings.
+      const last = body[lastShiftIndex];
+      const isHeading =
+        last?.hasOwnLabel &&
+        last.label === row.label &&
+        !last.fragments.some((fragment) => isDefiniteTime(fragment) || isMemberName(fragment));
+      section = { header: [...body.splice(lastShiftIndex + (isHeading ? 0 : 1)), row], body: [] };
+      sections.push(section);
+    } else {
+      body.push(row);
     }
-    return {
-      isTransposed: true,
-      days,
-      labelCells: headerRows.flatMap(({ cells }) => cells.map(transposeCell)),
-      trailingCells: [],
-      cornerCells: [],
-      titleCells: header.slice(-MAX_TITLE_ROWS).flatMap(({ cells }) => cells),
-      continuesPrevious: false,
-    };
+  }
+  return sections;
+}
+
+/** True for a row such as "Period: | March", which says nothing about the columns below it. */
+function isFormRow({ cells }: Row): boolean {
+  const isLabel = ({ lines: [line] }: Cell) => line?.text.endsWith(":");
+  return cells.length === 2
+    ? cells.some(isLabel)
+    : cells.slice(1).some(isLabel) && !cells.every(isLabel);
+}
+
+function toBlock({ header, body }: Section): Block {
+  const fullRows = header.filter(({ cells }) => cells.length > 1).slice(-MAX_HEADER_ROWS);
+  const headerRows = fullRows.slice(fullRows.slice(0, -1).findLastIndex(isFormRow) + 1);
+  const days: Block["days"] = [];
+  for (const { label, cells } of body) {
+    if (days.at(-1)?.label !== label) days.push({ label, cells: [] });
+    days.at(-1)?.cells.push(...cells.map(transposeCell));
+  }
+  return {
+    isTransposed: true,
+    days,
+    labelCells: headerRows.flatMap(({ cells }) => cells.map(transposeCell)),
+    trailingCells: [],
+    cornerCells: [],
+    titleCells: header.slice(-MAX_TITLE_ROWS).flatMap(({ cells }) => cells),
+    continuesPrevious: false,
+  };
+}
+
+/** Removes the rows of a date picker, which apps show above an agenda. */
+function removeDatePicker(rows: Cell[][], readLabels: LabelReader): Cell[][] {
+  return rows.filter((row) => {
+    if (row.length < MIN_STRIP_DAYS || row.length > 7 || row.some(({ text }) => text.length > 7))
+      return true;
+    const labels = readLabels(row).filter(({ remainder }) => !remainder);
+    return countWhere(listDaySteps(labels), (step) => step === 1) < row.length - 1;
   });
 }
 
-function listDatedRows(
+/** A centered date heading can lie in any column, so each is moved to the first column. */
+function alignDateHeadings(tableRows: Cell[][], readLabels: LabelReader): Cell[] {
+  const rows = tableRows.map((row) =>
+    row.length === 2 && row[0]?.text.includes(" ") ? joinSplitDates(row) : row,
+  );
+  const headings = readLabels(rows.flatMap((row) => (row.length === 1 ? row : []))).filter(
+    (label) => label.isDistinctive && !label.remainder,
+  );
+  const column = headings.reduce((first, { cell }) => Math.min(first, cell.column), Infinity);
+  const headingCells = new Set(headings.map(({ cell }) => cell));
+  return rows.flat().map((cell) => (headingCells.has(cell) ? { ...cell, column } : cell));
+}
+
+/**
+ * Splits lists that stand side by side. The columns before the first date are repeated in each list
+ * or, if their heading is not, shared by all of them.
+ */
+function splitParallelLists(
   cells: Cell[],
-  { labels, remainders }: DayColumn,
+  dayColumns: DayColumn[],
   classifier: Classifier,
-): Row[] {
-  const rows = [...groupBy(cells, ({ row }) => row)].map(([index, rowCells]): Row => ({
-    index,
-    cells: rowCells.flatMap((cell) => (remainders.has(cell) ? (remainders.get(cell) ?? []) : cell)),
-    label: null,
-    hasOwnLabel: rowCells.some((cell) => remainders.has(cell)),
-  }));
-  // Dates are either headings above their rows, or they are in the margin beside them.
-  const dateColumn = labels.at(-1)?.cell.column;
-  const hasMarginText = (row: Row) =>
-    !row.hasOwnLabel && row.cells.some(({ column }) => column === dateColumn);
-  const hasTimes = (row: Row) => row.cells.some((cell) => classifier.readCell(cell).some(isTimed));
-  const firstIndex = labels[0]?.cell.row ?? 0;
-  const isInMargin =
-    countWhere(
-      rows,
-      (row) => row.hasOwnLabel && row.cells.some(({ column }) => column !== dateColumn),
-    ) > countWhere(rows, (row) => row.index > firstIndex && hasMarginText(row));
-  const firstFullRow = rows.find((row) => row.cells.length > (row.hasOwnLabel ? 0 : 1));
-  const isTitle = (index: number) =>
-    isInMargin && firstFullRow?.hasOwnLabel === false && index < firstFullRow.index;
-
-  const spans = labels
-    .filter(({ cell }) => !isTitle(cell.row))
-    .map((label) => ({ ...label.cell, label }));
-  const firstRow = spans[0]?.row ?? 0;
-  const hasTimesBesideDates =
-    countWhere(rows, (row) => row.hasOwnLabel && hasTimes(row)) >= labels.length / 3;
-  const isAboveFirstDay = (row: Row) =>
-    row.index < firstRow &&
-    (!isInMargin ||
-      row === firstFullRow ||
-      hasMarginText(row) ||
-      !row.cells.some((cell) => classifier.readCell(cell).some(isDefiniteTime)) ||
-      !hasTimesBesideDates);
-  const owners = assignRows(
-    spans,
-    rows.filter((row) => !isAboveFirstDay(row)).map(({ index }) => index),
-  );
-
-  // Where a day is missing, a line that is neither a name nor a time is its misread heading.
-  const labelsBeforeGap = new Set(
-    listPairs(labels)
-      .flatMap(([first, second]) => (getDayStep(first, second) > 1 ? first : []))
-      .concat(labels.slice(-1)),
-  );
-  const isUnreadHeading = ({ cells: rowCells, hasOwnLabel }: Row) => {
-    const fragments = rowCells.flatMap(classifier.readCell);
-    return (
-      !hasOwnLabel &&
-      rowCells.length <= 2 &&
-      fragments.some(
-        ({ kind, text, line }) =>
-          isRecognized(line) && (kind === "illegible" || /\p{L}{3}.*\d$/u.test(text)),
-      ) &&
-      !fragments.some(
-        (fragment) =>
-          isDefiniteTime(fragment) || isMemberName(fragment) || fragment.kind === "struckOut",
-      )
+): Cell[][] {
+  const firstDayColumn = dayColumns[0]?.column ?? 0;
+  const nameHeadings = cells.filter(({ text }) => classifier.findField(text) === "name");
+  const sharesNames =
+    nameHeadings.length > 0 && nameHeadings.every(({ column }) => column < firstDayColumn);
+  const firstColumn = cells.reduce((first, { column }) => Math.min(first, column), Infinity);
+  const indent = sharesNames ? 0 : firstDayColumn - firstColumn;
+  return dayColumns.map((dayColumn, index) => {
+    const end = (dayColumns[index + 1]?.column ?? Infinity) - indent;
+    return cells.filter(
+      ({ column }) =>
+        column < firstDayColumn - indent || (column >= dayColumn.column - indent && column < end),
     );
-  };
-  const replacements = new Map<DayLabel, DayLabel>();
-  let endedLabel: DayLabel | undefined;
-  for (const row of rows) {
-    const owner = owners.get(row.index);
-    if (!owner) continue;
-    const { label } = owner.label;
-    if (isInMargin && hasMarginText(row) && row.index >= owner.label.rowEnd) {
-      endedLabel = label;
-      const marginText = row.cells.find(({ column }) => column === dateColumn)?.text ?? "";
-      const isUnreadDate =
-        /\d/.test(marginText) && row.cells.length > 1 && !classifier.findField(marginText);
-      if (isUnreadDate && row.cells.some(({ lines }) => lines.some(isRecognized)))
-        row.label = { ...UNREAD_LABEL };
-    }
-    if (!isInMargin && labelsBeforeGap.has(label) && isUnreadHeading(row))
-      replacements.set(label, { ...UNREAD_LABEL });
-    if (label === endedLabel) continue;
-    row.label =
-      replacements.get(label) ??
-      (owner.isCertain ? label : { ...label, confidence: UNCERTAIN_LABEL_CONFIDENCE });
-  }
-  return rows;
+  });
 }
 
 /** Finds the blocks of a table whose days run down the page: lists and transposed grids. */
@@ -176,18 +184,19 @@ export function findRowBlocks(
   readLabels: LabelReader,
   classifier: Classifier,
 ): Block[] {
-  const cells = alignDateHeadings(joinDateParts(tableCells).map(repeatSharedMonth), readLabels);
+  const datedCells = joinStackedMonths(joinDateParts(tableCells)).map(repeatSharedMonth);
+  const rows = removeDatePicker(
+    listGroups(datedCells, ({ row }) => row),
+    readLabels,
+  );
+  const cells = alignDateHeadings(rows, readLabels);
   const dayColumns = findDayColumns(cells, readLabels, classifier);
-  const firstColumn = cells.reduce((first, { column }) => Math.min(first, column), Infinity);
-  const indent = (dayColumns[0]?.column ?? 0) - firstColumn;
-  return dayColumns.flatMap((dayColumn, index) => {
-    const [start, end] = [
-      dayColumn.column - indent,
-      (dayColumns[index + 1]?.column ?? Infinity) - indent,
-    ];
-    const part = cells.filter(({ column }) => column >= start && column < end);
-    return splitAtHeaders(listDatedRows(part, dayColumn, classifier), classifier);
-  });
+  const lists = dayColumns.length > 1 ? splitParallelLists(cells, dayColumns, classifier) : [cells];
+  return dayColumns.flatMap((dayColumn, index) =>
+    splitAtHeaders(listDatedRows(lists[index] ?? [], dayColumn, classifier), classifier).map(
+      toBlock,
+    ),
+  );
 }
 
 /** Treats a table without dates as the one day that its title names. */
@@ -197,10 +206,8 @@ export function createSingleDayBlocks(
   classifier: Classifier,
 ): Block[] {
   const rows = [...groupBy(cells, ({ row }) => row)].map(([index, rowCells]) => ({
-    index,
-    cells: rowCells,
+    ...createRow(index, rowCells, classifier),
     label,
-    hasOwnLabel: false,
   }));
-  return splitAtHeaders(rows, classifier);
+  return splitAtHeaders(rows, classifier).map(toBlock);
 }
