@@ -35,7 +35,7 @@ function listCandidates(cell: Cell, previous: Cell | undefined, classifier: Clas
   )
     return [];
 
-  const name = value === cell.text ? null : readPersonName(replaceText(cell, value), classifier);
+  const name = value === text ? null : readPersonName(replaceText(cell, value), classifier);
   const named = (name ? classifier.readCell(replaceText(cell, name.text)) : []).slice(0, 1);
   const isMember = classifier.isMember(name?.text ?? "");
   const fragments =

@@ -74,7 +74,7 @@ function scoreLabels(labels: LabeledCell[]): number {
   const steps = listDaySteps(labels);
   if (labels.some((label) => label.isDistinctive)) {
     return labels.some(hasDay) || steps.length > 0
-      ? sumBy(labels, (label) => (hasDay(label) ? 4 : 2))
+      ? sumBy(labels, (label) => (hasDay(label) && label.isDistinctive ? 4 : 2))
       : 0;
   }
   const isSeries =
