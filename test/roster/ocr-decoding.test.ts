@@ -6,15 +6,7 @@ import { createLexicon } from "@rotapin/backend/lib/roster/ocr/lexicon";
 import { decodeReading } from "@rotapin/backend/lib/roster/ocr/reading";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-
-/** Each part is a certain text, or the probabilities of the candidates for one character. */
-function createFrames(...parts) {
-  return parts
-    .flatMap((part) =>
-      typeof part === "string" ? [...part].map((character) => ({ [character]: 1 })) : [part],
-    )
-    .flatMap((probabilities) => [new Map(Object.entries(probabilities)), new Map([["", 1]])]);
-}
+import { createFrames } from "./support/frames";
 
 function decodeFrames(frames, names = []) {
   return decodeReading([frames], createLexicon({ names, codes: [] }));
@@ -38,7 +30,7 @@ describe("searchBeam", () => {
             ),
           [["", 1]],
         );
-        for (const { text, probability } of searchBeam(frames)) {
+        for (const { text, probability } of searchBeam(frames, 0, () => 1)) {
           const matching = alignments.filter(
             ([path]) => path.replace(/(.)\1+/g, "$1").replaceAll("_", "") === text,
           );
@@ -50,6 +42,19 @@ describe("searchBeam", () => {
       }),
       { seed: 3 },
     );
+  });
+
+  it("merges texts that differ only in case, spacing and minor punctuation", () => {
+    const frames = createFrames({ A: 0.6, a: 0.4 }, { " ": 0.5, ".": 0.2, "": 0.3 }, "9");
+    expect(searchBeam(frames, 0, () => 1)).toEqual([
+      { text: "A 9", probability: expect.closeTo(1) },
+    ]);
+  });
+
+  it("keeps an improbable prefix that has high odds", () => {
+    const digit = { 1: 0.33, 2: 0.33, 3: 0.33, 4: 0.01 };
+    const estimateOdds = (prefix) => ("444".startsWith(prefix) ? 100 ** prefix.length : 1);
+    expect(searchBeam(createFrames(digit, digit, digit), 0, estimateOdds)[0].text).toBe("444");
   });
 });
 
@@ -114,6 +119,17 @@ describe("decodeReading", () => {
     expect(decodeFrames(createFrames(recognized), ["Darnell", "Olu", "Ali"]).text).toBe(expected);
   });
 
+  it.each([
+    ["9-5 Nuno 1", "9-5 Nuno I"],
+    ["Tess 0", "Tess O"],
+    ["Nuno 1-9", "Nuno 1-9"],
+    ["Tess 1", "Tess 1"],
+  ])("restores only a member's initial in %s", (recognized, expected) => {
+    expect(decodeFrames(createFrames(recognized), ["Nuno Ilves", "Tess Oduya"]).text).toBe(
+      expected,
+    );
+  });
+
   it("does not respell one member's name as another's", () => {
     expect(decodeFrames(createFrames("Seren"), ["Søren Holm", "Seren Evans"]).text).toBe("Seren");
   });
@@ -151,9 +167,12 @@ describe("insertDashes", () => {
     expect(decodeWithBars("15_23:15")).toBe("15-23:15");
   });
 
-  it("leaves a bar inside a time alone", () => {
-    expect(decodeWithBars("16:_30-22")).toBe("16:30-22");
-  });
+  it.each(["16:_30-22", "Ana 10h30-14h3_0", "Ana 3p_m-9pm"])(
+    "leaves the bar inside %s alone",
+    (text) => {
+      expect(decodeWithBars(text)).toBe(text.replace("_", ""));
+    },
+  );
 });
 
 describe("a bullet before the text", () => {

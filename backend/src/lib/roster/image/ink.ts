@@ -19,18 +19,21 @@ function hasDarkInk(patch: GrayImage): boolean {
   );
 }
 
-function filterWindow(
-  levels: Uint8Array,
-  radius: number,
-  select: (first: number, second: number) => number,
-): Uint8Array {
-  return levels.map((level, index) => {
+/** The highest level within `radius` of each index. */
+function dilateLevels(levels: Uint8Array, radius: number): Uint8Array {
+  const result = new Uint8Array(levels.length);
+  for (let index = 0; index < levels.length; index++) {
     const end = Math.min(levels.length - 1, index + radius);
-    let result = level;
+    let highest = 0;
     for (let other = Math.max(0, index - radius); other <= end; other++)
-      result = select(result, levels[other]!);
-    return result;
-  });
+      highest = Math.max(highest, levels[other]!);
+    result[index] = highest;
+  }
+  return result;
+}
+
+function invertLevels(levels: Uint8Array): Uint8Array {
+  return levels.map((level) => 255 - level);
 }
 
 /** Evens out a shadow or glare that begins partway along a line of dark ink, in place. */
@@ -42,7 +45,7 @@ function removeShading(patch: GrayImage): void {
   }
   // A morphological closing removes the stems of letters and keeps the edge of a shadow.
   const radius = Math.ceil(height / 4);
-  const paper = filterWindow(filterWindow(lightest, radius, Math.max), radius, Math.min);
+  const paper = invertLevels(dilateLevels(invertLevels(dilateLevels(lightest, radius)), radius));
   const brightest = Math.max(...paper);
   if (brightest - Math.min(...paper) < MIN_SHADING * (brightest - getLevelQuantile(patch, 0.02)))
     return;
@@ -54,18 +57,22 @@ function removeShading(patch: GrayImage): void {
   }
 }
 
-/** Converts a patch around one line of text to dark ink on even, light paper. */
-export function normalizeInk(patch: GrayImage): GrayImage {
-  const pixels = hasDarkInk(patch)
-    ? patch.pixels.slice()
-    : patch.pixels.map((level) => 255 - level);
+/**
+ * Converts a patch around one line of text to dark ink on even, light paper. A `gamma` below 1
+ * lightens the edges of strokes.
+ */
+export function normalizeInk(patch: GrayImage, gamma = 1): GrayImage {
+  const pixels = hasDarkInk(patch) ? patch.pixels.slice() : invertLevels(patch.pixels);
   const result = { ...patch, pixels };
   removeShading(result);
   const paper = getLevelQuantile(result, 0.7);
-  const gain =
-    (PAPER_LEVEL - INK_LEVEL) / Math.max(MIN_CONTRAST, paper - getLevelQuantile(result, 0.02));
-  for (let index = 0; index < pixels.length; index++) {
-    pixels[index] = clamp(PAPER_LEVEL + (pixels[index]! - paper) * gain, 0, 255);
+  const contrast = Math.max(MIN_CONTRAST, paper - getLevelQuantile(result, 0.02));
+  const levels = new Uint8Array(256);
+  for (let level = 0; level < levels.length; level++) {
+    const lightness = 1 - (paper - level) / contrast;
+    const adjusted = gamma === 1 ? lightness : Math.max(0, lightness) ** gamma;
+    levels[level] = clamp(INK_LEVEL + (PAPER_LEVEL - INK_LEVEL) * adjusted, 0, 255);
   }
+  for (let index = 0; index < pixels.length; index++) pixels[index] = levels[pixels[index]!]!;
   return result;
 }

@@ -10,7 +10,7 @@ import {
 import { TEXT_HEIGHT } from "../table/layout";
 import { maxBy } from "../table/statistics";
 import { normalizeInk, PAPER_LEVEL } from "./ink";
-import { DASH_FRAME, type Pass } from "./passes";
+import type { Pass } from "./passes";
 import { findRuns } from "./profiles";
 import { cropImage, type GrayImage } from "./raster";
 import type { Segment } from "./segments";
@@ -20,13 +20,19 @@ import type { Segment } from "./segments";
 /** In line heights. */
 const MIN_WORD_GAP = 0.25;
 // A bar is a dash only between two whole values that have no dash yet; elsewhere it is part of a glyph.
-const RANGE_START = /(?<![-\d:.])\d{1,4}(?:[:.hu]\d\d)?(?:[ap]\.?m?\.?|[AP]M?|[hu])?$/;
-const RANGE_END = /^(?![\d:.]+-)[\p{L}\d]/u;
+const RANGE_START = /(?<![-\d:.]|\d[hu])\d{1,4}(?:[:.hu]\d\d)?(?:[ap]\.?m?\.?|[AP]M?|[hu])?$/;
+const RANGE_END = /^(?![\d:.]+-|[ap]?m(?!\p{L}))[\p{L}\d]/u;
+const WHOLE_RANGE = /^[\d:.]{1,5}[ap.mh]*-[\d:.]{1,5}[ap.mh]*$/i;
 const MIN_DASH_LENGTH = 0.42;
 const DASH_BAND = { start: 0.3, end: 0.8 };
 const MAX_DASH_THICKNESS = 0.28;
 
-const SPACE_FRAME: Frame = new Map([[" ", 1]]);
+export const DASH_FRAME: Frame = new Map([["-", 1]]);
+/** The blank lets the lexicon close a gap inside an expected word or time. */
+const SPACE_FRAME: Frame = new Map([
+  [" ", 0.9],
+  ["", 0.1],
+]);
 
 export function getWordGaps(segment: Segment): Interval[] {
   return getGaps(segment.inkRuns).filter(
@@ -40,13 +46,13 @@ function isWordBoundary(pair: string, gapWidth: number, spaceProbability: number
   if (/^[\d:.]+$/.test(pair)) return gapWidth >= 0.75;
   if (/\p{Ll}\p{Lu}|\p{L}\d|\d\p{Lu}/u.test(pair))
     return gapWidth >= 0.4 || spaceProbability > 0.01;
-  return gapWidth >= 0.5 || spaceProbability > 0.15;
+  return gapWidth >= 0.5 || spaceProbability > (gapWidth >= 0.15 ? 0.05 : 0.25);
 }
 
 /** The recognizer often omits spaces, so a space is inserted where the ink has a clear gap. */
 export function insertSpaces(pass: Pass, segment: Segment): Pass {
   const emissions = decodeBestPath(pass.map(({ frame }) => frame));
-  const spaces = getWordGaps(segment).flatMap((gap) => {
+  const spaces = getGaps(segment.inkRuns).flatMap((gap) => {
     const nextIndex = emissions.findIndex(
       ({ frameIndex }) => pass[frameIndex]!.x > getMidpoint(gap),
     );
@@ -87,7 +93,7 @@ export function insertDashes(pass: Pass, segment: Segment, sheet: GrayImage): Pa
     ({ character }) => character !== " ",
   );
   const text = emissions.map(({ character }) => character).join("");
-  if (!/\d/.test(text)) return pass;
+  if (!/\d./.test(text) || WHOLE_RANGE.test(text)) return pass;
   const steps = findBars(sheet, segment)
     .map(getMidpoint)
     .flatMap((x) => {

@@ -1,4 +1,3 @@
-import { createLexicon } from "../ocr/lexicon";
 import type { ExtractionHints, Sheet } from "../sheet";
 import { recoverSheet } from "../table";
 import type { PageImage } from "../types";
@@ -23,7 +22,7 @@ async function readSheet(
   const { view, rules, segments } = await locateText(source, survey);
   const boxes = markStrikeouts(
     view.image,
-    await readSegments({ source, view, masks: rules }, segments, createLexicon(hints)),
+    await readSegments({ source, view, masks: rules }, segments, hints),
   );
   return recoverSheet({ boxes, rules }, (rectangle) =>
     getPageRegion(page, view.toSource, rectangle),

@@ -1,4 +1,4 @@
-import { cropLine } from "../ocr/crop";
+import { COMPACT_STYLE, cropLine } from "../ocr/crop";
 import { decodeBestPath } from "../ocr/ctc";
 import { detectText, findTextCores } from "../ocr/detect";
 import { recognizeCrops } from "../ocr/recognize";
@@ -34,6 +34,7 @@ export const MIN_COMPLETE_LINE_COUNT = 40;
 const DIRECTION_SAMPLE_SIZE = 8;
 const HEIGHT_SAMPLE_SIZE = 40;
 const MAX_SAMPLE_ASPECT_RATIO = 6;
+const SAMPLE_STYLE = { ...COMPACT_STYLE, inkHeight: 24, squareWidth: 21 };
 /** A direction whose samples yield this many confident characters needs no comparison. */
 const DECISIVE_CHARACTER_COUNT = 16;
 const MIN_CHARACTER_COUNT = 6;
@@ -97,7 +98,7 @@ async function countConfidentCharacters(image: GrayImage, lines: OrientedBox[]):
     const end = Math.min(-start, start + MAX_SAMPLE_ASPECT_RATIO * height);
     const bounds = { left: start, right: end, top: -height / 2, bottom: height / 2 };
     const area = { bounds, clip: padRectangle(bounds, 0.4 * height) };
-    return cropLine(image, createLineTransform(line), area, { inkHeight: 26, stretch: 0.8 }).image;
+    return cropLine(image, createLineTransform(line), area, SAMPLE_STYLE).image;
   });
   return (await recognizeCrops(crops))
     .flatMap(decodeBestPath)

@@ -1,4 +1,5 @@
 import type { Lexicon } from "../ocr/lexicon";
+import type { ExtractionHints } from "../sheet";
 import {
   containsPoint,
   getCenterY,
@@ -10,8 +11,9 @@ import {
 } from "../table/geometry";
 import { TEXT_HEIGHT, type TextBox } from "../table/layout";
 import { getMedian } from "../table/statistics";
-import { getWordGaps, insertDashes, insertSpaces } from "./omissions";
-import { decodePasses, recognizeSegments, type SegmentPasses, type SheetPixels } from "./passes";
+import { getWordGaps } from "./omissions";
+import type { SheetPixels } from "./passes";
+import { decodeSegment, recognizeSegments, type RecognizedSegment } from "./recognition";
 import type { Segment } from "./segments";
 
 const TRUNCATED_CONFIDENCE = 0.5;
@@ -19,41 +21,37 @@ const TRUNCATED_CONFIDENCE = 0.5;
 const MIN_RELIABLE_TEXT_HEIGHT = 7.5;
 const SMALL_TEXT_CONFIDENCE = 0.65;
 
-interface RecognizedSegment extends SegmentPasses {
-  maxConfidence: number;
-}
-
-function createTextBox(recognized: RecognizedSegment, lexicon: Lexicon): TextBox {
-  const { segment, passes, maxConfidence } = recognized;
+function createTextBox(
+  { segment, passes, text, confidence, alternatives }: RecognizedSegment,
+  maxConfidence: number,
+  lexicon: Lexicon,
+): TextBox {
   const { left, top, right, bottom } = segment;
-  const reading = decodePasses(passes, lexicon);
   return {
     left,
     top,
     right,
     bottom,
-    ...reading,
-    confidence: Math.min(reading.confidence, maxConfidence),
+    text,
+    confidence: Math.min(confidence, maxConfidence),
+    alternatives,
     isStruckOut: false,
     wordGaps: getWordGaps(segment),
     slice(range) {
       const inkRuns = segment.inkRuns.filter((run) => getOverlap(run, range) > 0);
       const [extent] = mergeIntervals(inkRuns, Infinity);
       if (!extent) return null;
-      const part = createTextBox(
+      const part = decodeSegment(
         {
-          ...recognized,
-          segment: {
-            ...segment,
-            inkRuns,
-            left: Math.max(extent.start, range.start),
-            right: Math.min(extent.end, range.end),
-          },
-          passes: passes.map((pass) => pass.filter(({ x }) => x >= range.start && x < range.end)),
+          ...segment,
+          inkRuns,
+          left: Math.max(extent.start, range.start),
+          right: Math.min(extent.end, range.end),
         },
+        passes.map((pass) => pass.filter(({ x }) => x >= range.start && x < range.end)),
         lexicon,
       );
-      return part.text === "" ? null : part;
+      return part.text === "" ? null : createTextBox(part, maxConfidence, lexicon);
     },
   };
 }
@@ -91,7 +89,7 @@ function isNoise(box: TextBox, segment: Segment): boolean {
 export async function readSegments(
   pixels: SheetPixels,
   segments: Segment[],
-  lexicon: Lexicon,
+  hints: ExtractionHints,
 ): Promise<TextBox[]> {
   const textHeight = getMedian(
     segments
@@ -99,17 +97,11 @@ export async function readSegments(
       .map((segment) => getSourceHeight(segment, pixels)),
   );
   const sheetConfidence = textHeight < MIN_RELIABLE_TEXT_HEIGHT ? SMALL_TEXT_CONFIDENCE : 1;
-  return (await recognizeSegments(pixels, segments, lexicon)).flatMap(({ segment, passes }) => {
-    const box = createTextBox(
-      {
-        segment,
-        passes: passes.map((pass) =>
-          insertSpaces(insertDashes(pass, segment, pixels.view.image), segment),
-        ),
-        maxConfidence: touchesFrame(segment, pixels) ? TRUNCATED_CONFIDENCE : sheetConfidence,
-      },
-      lexicon,
-    );
+  const { entries, lexicon } = await recognizeSegments(pixels, segments, hints);
+  return entries.flatMap((entry) => {
+    const { segment } = entry;
+    const maxConfidence = touchesFrame(segment, pixels) ? TRUNCATED_CONFIDENCE : sheetConfidence;
+    const box = createTextBox(entry, maxConfidence, lexicon);
     return isNoise(box, segment) ? [] : [box];
   });
 }

@@ -6,42 +6,86 @@ export interface Hypothesis {
   probability: number;
 }
 
-/** The probability of a prefix, split by whether its alignments end in a blank. */
-interface PrefixProbability {
+/** The alignments that spell one text, apart from its case, spacing and minor punctuation. */
+interface Prefix {
+  /** The spelling with the highest `score`. */
+  text: string;
+  /** `text` in lowercase, without minor characters. */
+  content: string;
+  odds: number;
+  score: number;
+  /** The probability of the alignments that end in a blank, and of the others. */
   blank: number;
   nonBlank: number;
 }
 
 const BEAM_WIDTH = 16;
+const MINOR_CHARACTERS = " .,:;'\"";
 
-const getTotal = ({ blank, nonBlank }: PrefixProbability) => blank + nonBlank;
+const getTotal = ({ blank, nonBlank }: Prefix) => blank + nonBlank;
+const getPosterior = (prefix: Prefix) => getTotal(prefix) * prefix.odds;
 
-/** CTC prefix beam search. Returns the most probable texts, most probable first. */
-export function searchBeam(frames: Frame[]): Hypothesis[] {
-  let beam: [string, PrefixProbability][] = [["", { blank: 1, nonBlank: 0 }]];
-  for (const frame of frames) {
-    const candidates = new Map<string, PrefixProbability>();
-    const addPath = (text: string, ending: keyof PrefixProbability, probability: number) => {
-      if (probability === 0) return;
-      const candidate = candidates.get(text) ?? { blank: 0, nonBlank: 0 };
-      candidate[ending] += probability;
-      candidates.set(text, candidate);
-    };
-    for (const [text, prefix] of beam) {
-      for (const [character, probability] of frame) {
-        if (character === "") {
-          addPath(text, "blank", getTotal(prefix) * probability);
-        } else if (text.endsWith(character)) {
-          addPath(text, "nonBlank", prefix.nonBlank * probability);
-          addPath(text + character, "nonBlank", prefix.blank * probability);
-        } else {
-          addPath(text + character, "nonBlank", getTotal(prefix) * probability);
-        }
-      }
-    }
-    beam = [...candidates].sort((a, b) => getTotal(b[1]) - getTotal(a[1])).slice(0, BEAM_WIDTH);
+function extendBeam(
+  beam: Prefix[],
+  frame: Frame,
+  minRatio: number,
+  estimateOdds: (prefix: string) => number,
+): Prefix[] {
+  const candidates = new Map<string, Prefix>();
+  const addPath = (
+    text: string,
+    content: string,
+    odds: number,
+    blank: number,
+    nonBlank: number,
+  ) => {
+    const score = odds * (blank + nonBlank);
+    // The last character decides whether the next frame repeats it.
+    const key = content + text.slice(-1);
+    const rival = candidates.get(key);
+    if (!rival) return void candidates.set(key, { text, content, odds, score, blank, nonBlank });
+    if (score > rival.score) Object.assign(rival, { text, odds, score });
+    rival.blank += blank;
+    rival.nonBlank += nonBlank;
+  };
+  const minPosterior = minRatio * getPosterior(beam[0]!) * Math.max(...frame.values());
+  for (const prefix of beam) {
+    const { text, content, odds, blank, nonBlank } = prefix;
+    const minProbability = minPosterior / getPosterior(prefix);
+    frame.forEach((probability, character) => {
+      if (probability < minProbability) return;
+      if (character === "") return addPath(text, content, odds, getTotal(prefix) * probability, 0);
+      const isRepeat = text.endsWith(character);
+      if (isRepeat) addPath(text, content, odds, 0, nonBlank * probability);
+      const extension = (isRepeat ? blank : getTotal(prefix)) * probability;
+      if (extension * odds <= minPosterior) return;
+      const addedContent = MINOR_CHARACTERS.includes(character) ? "" : character.toLowerCase();
+      addPath(
+        text + character,
+        content + addedContent,
+        estimateOdds(text + character),
+        0,
+        extension,
+      );
+    });
   }
-  return beam.map(([text, prefix]) => ({ text, probability: getTotal(prefix) }));
+  return [...candidates.values()]
+    .sort((a, b) => getPosterior(b) - getPosterior(a))
+    .slice(0, BEAM_WIDTH);
+}
+
+/**
+ * CTC prefix beam search. It ranks prefixes by their probability times `estimateOdds`, and prunes
+ * those under `minRatio` of the best. The probabilities that it returns exclude the odds.
+ */
+export function searchBeam(
+  frames: Frame[],
+  minRatio: number,
+  estimateOdds: (prefix: string) => number,
+): Hypothesis[] {
+  let beam: Prefix[] = [{ text: "", content: "", odds: 1, score: 1, blank: 1, nonBlank: 0 }];
+  for (const frame of frames) beam = extendBeam(beam, frame, minRatio, estimateOdds);
+  return beam.map((prefix) => ({ text: prefix.text, probability: getTotal(prefix) }));
 }
 
 export interface Emission {

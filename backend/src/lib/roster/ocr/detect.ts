@@ -49,6 +49,19 @@ function createInput(
   return input;
 }
 
+function writeLevels(
+  probabilities: Float32Array,
+  rowStride: number,
+  { width, pixels }: GrayImage,
+  top: number,
+  bottom: number,
+): void {
+  for (let y = top; y < bottom; y++) {
+    const offset = (y - top) * rowStride;
+    for (let x = 0; x < width; x++) pixels[y * width + x] = probabilities[offset + x]! * 255;
+  }
+}
+
 /** For each pixel, the probability (0 to 255) that it lies in the core of a text line. */
 export async function detectText(image: GrayImage): Promise<GrayImage> {
   const { runDetector } = await loadModels();
@@ -63,11 +76,8 @@ export async function detectText(image: GrayImage): Promise<GrayImage> {
     const height = alignToStride(Math.min(image.height, bottom + BAND_OVERLAP) - inputTop);
     const input = createInput(image, tables, inputTop, width, height);
     const { values } = await runDetector(input, [1, 3, height, width]);
-    for (let y = top; y < bottom; y++) {
-      const offset = (y - inputTop) * width;
-      for (let x = 0; x < image.width; x++)
-        textMap.pixels[y * image.width + x] = values[offset + x]! * 255;
-    }
+    const probabilities = values.subarray((top - inputTop) * width);
+    writeLevels(probabilities, width, textMap, top, bottom);
   }
   return textMap;
 }

@@ -131,3 +131,10 @@ export function selectOutputClasses(graph: GraphProto, classIndices: number[]): 
   );
   graph.output = [output];
 }
+
+/** Makes the height of the NCHW input variable, in place. */
+export function freeInputHeight(graph: GraphProto): void {
+  const type = graph.input[0]!.type!.value;
+  if (type.case === "tensorType")
+    type.value.shape!.dim[2]!.value = { case: "dimParam", value: "height" };
+}

@@ -1,19 +1,42 @@
+import { groupBy } from "@rotapin/core/collections";
+import { memoize } from "../interpret/collections";
 import type { TextLine } from "../sheet";
 import { sumBy } from "../table/statistics";
-import { searchBeam, type Frame, type Hypothesis } from "./ctc";
-import { getComparisonKey, type Lexicon } from "./lexicon";
+import { decodeBestPath, searchBeam, type Frame, type Hypothesis } from "./ctc";
+import type { Lexicon } from "./lexicon";
+import { addDigitLookalikes, getComparisonKey, restoreTimeDigits } from "./lookalikes";
+import { getProduct } from "./odds";
 
 export type Reading = Pick<TextLine, "text" | "confidence" | "alternatives">;
 
-/** The model is overconfident on text that needed a second pass, so its odds are flattened. */
-const DOUBTFUL_EXPONENT = 0.75;
+type KeyedHypothesis = Hypothesis & { key: string };
+
+interface SearchSettings {
+  /** Prefixes with less than this fraction of the highest probability are pruned. */
+  minRatio: number;
+  /** Below 1, it flattens the recognizer's odds. */
+  exponent: number;
+  /** The odds that each letter or digit adds. */
+  characterOdds: number;
+}
+
+const FIRST_SEARCH: SearchSettings = { minRatio: 0.003, exponent: 1, characterOdds: 1 };
+/** On text that needed a second pass, the model is overconfident and tends to skip characters. */
+const DOUBTFUL_SEARCH: SearchSettings = { minRatio: 0.0001, exponent: 0.7, characterOdds: 2.5 };
+const SIGNIFICANT_CHARACTER = /[\p{L}\d/]|(?<=\d)[:.](?!\D)|\?\?/gu;
+const MAX_TIME_LENGTH = 5;
 const MAX_ALTERNATIVES = 4;
 const MIN_ALTERNATIVE_CONFIDENCE = 0.01;
 
-/** A vertical bar is the remnant of a rule or, beside a digit, just as likely a plain "1". */
-function resolveBars({ text, probability }: Hypothesis): Hypothesis[] {
+/**
+ * A plain "1" may be read as a bar, which is otherwise the remnant of a rule, or be lost in the
+ * colon beside it. Returns the readings with and without that digit.
+ */
+function expandOnes({ text, probability }: Hypothesis): Hypothesis[] {
   const readings = new Set(
-    [text.replace(/\|(?=\d)|(?<=\d)\|/g, "1"), text].map((reading) => reading.replaceAll("|", " ")),
+    [text.replace(/\|(?=\d)|(?<=\d)\||(?<=\d[:;])(?=5(?!\d))/g, "1"), text].map((reading) =>
+      reading.replaceAll("|", " "),
+    ),
   );
   return [...readings].map((reading) => ({
     text: reading,
@@ -27,11 +50,11 @@ function resolveBars({ text, probability }: Hypothesis): Hypothesis[] {
  * handwritten number.
  */
 function cleanText(text: string): string {
-  return text
+  return restoreTimeDigits(text)
     .replace(/^[●.]*●[.\s]*(?=[\p{L}\d])/u, "")
     .replace(/\s+|(?<=[,;])(?=\p{L})/gu, " ")
     .replace(/^[\s.,:;'"]*(\p{Lu}[\d.]?)[\s.,:;'"]*$/u, "$1")
-    .replace(/^0(?=\p{Ll}{3})/u, "O")
+    .replace(/^0(?=\p{Ll}{3})|(?<!\d)0(?='\p{L})/gu, "O")
     .replace(/(?<=(?<!\p{L})\p{Lu})I(?=\p{Ll}{2})/gu, "l")
     .replace(/^l(?=[bdgmnrsv])/, "I")
     .replace(/(?<=\d ?)- ?-(?= ?\d)/g, "-")
@@ -41,35 +64,61 @@ function cleanText(text: string): string {
     .trim();
 }
 
+const getFrameTotal = (frame: Frame) => sumBy([...frame.values()], (value) => value);
+
 /** The least probability that any frame gives to the Latin alphabet: low for icons and scribbles. */
 function getLegibility(frames: Frame[]): number {
-  return Math.min(1, ...frames.map((frame) => sumBy([...frame.values()], (value) => value)));
+  return Math.min(1, ...frames.map(getFrameTotal));
 }
 
 /** The posterior over distinct readings, averaged over `passes`, most probable first. */
-function rankHypotheses(passes: Frame[][], lexicon: Lexicon): (Hypothesis & { key: string })[] {
-  const exponent = passes.length > 1 ? DOUBTFUL_EXPONENT : 1;
-  const hypotheses = passes.flatMap((frames, passIndex) =>
-    // A later pass reads a wider crop and is the more reliable.
-    normalizeProbabilities(searchBeam(frames).flatMap(resolveBars)).map(
-      ({ text, probability }) => ({
-        text: cleanText(text),
-        probability: probability * (passIndex + 1),
-      }),
-    ),
+function rankHypotheses(passes: Frame[][], lexicon: Lexicon): KeyedHypothesis[] {
+  const { minRatio, exponent, characterOdds } = passes.length > 1 ? DOUBTFUL_SEARCH : FIRST_SEARCH;
+  // The exponent, applied to each product below, must flatten only the recognizer's probability.
+  const combineOdds = (text: string, odds: number) =>
+    (odds * characterOdds ** (text.match(SIGNIFICANT_CHARACTER)?.length ?? 0)) ** (1 / exponent);
+  const estimateOdds = memoize((prefix: string) =>
+    combineOdds(prefix, lexicon.estimateOdds(prefix)),
   );
-  const groups = new Map<string, Hypothesis & { key: string }>();
-  for (const { text, probability } of hypotheses.sort((a, b) => b.probability - a.probability)) {
-    const key = getComparisonKey(text);
-    const group = groups.get(key) ?? { key, text, probability: 0 };
-    group.probability += probability;
-    groups.set(key, group);
-  }
-  const posteriors = [...groups.values()].map((group) => ({
-    ...group,
-    probability: group.probability ** exponent * lexicon.getPrior(group.text),
+  const hypotheses = passes.flatMap((frames, passIndex) => {
+    // A later pass reads a larger crop and is the more reliable.
+    const weight = (passIndex + 1) / getProduct(frames.map(getFrameTotal));
+    return searchBeam(frames, minRatio, estimateOdds)
+      .flatMap(expandOnes)
+      .map((hypothesis) => {
+        const text = cleanText(hypothesis.text);
+        return {
+          text,
+          probability: weight * hypothesis.probability * combineOdds(text, lexicon.getOdds(text)),
+        };
+      });
+  });
+  const groups = groupBy(sortByProbability(hypotheses), ({ text }) => getComparisonKey(text));
+  const posteriors = [...groups].map(([key, group]) => ({
+    key,
+    text: group[0].text,
+    probability: sumBy(group, ({ probability }) => probability) ** exponent,
   }));
-  return normalizeProbabilities(posteriors).sort((a, b) => b.probability - a.probability);
+  return sortByProbability(normalizeProbabilities(posteriors));
+}
+
+function mayBeNumeric(frames: Frame[]): boolean {
+  const characters = decodeBestPath(frames).map(({ character }) => character);
+  return characters.length <= MAX_TIME_LENGTH || /\d|-/.test(characters.join(""));
+}
+
+/** Ranks a doubtful line with its lookalikes as digits. Null if that yields no time or date. */
+function rankAsNumeric(passes: Frame[][], lexicon: Lexicon): KeyedHypothesis[] | null {
+  if (passes.length === 1 || !passes.some(mayBeNumeric)) return null;
+  const hypotheses = rankHypotheses(
+    passes.map((frames) => frames.map(addDigitLookalikes)),
+    lexicon,
+  );
+  return lexicon.hasTimeOrDate(hypotheses[0]?.text ?? "") ? hypotheses : null;
+}
+
+function sortByProbability<Item extends Hypothesis>(hypotheses: Item[]): Item[] {
+  return hypotheses.toSorted((a, b) => b.probability - a.probability);
 }
 
 function normalizeProbabilities<Item extends Hypothesis>(hypotheses: Item[]): Item[] {
@@ -89,7 +138,7 @@ function getCommonPrefixLength(first: string, second: string): number {
  * replaces, omits or inserts.
  */
 export function decodeReading(passes: Frame[][], lexicon: Lexicon): Reading {
-  const hypotheses = rankHypotheses(passes, lexicon);
+  const hypotheses = rankAsNumeric(passes, lexicon) ?? rankHypotheses(passes, lexicon);
   // The line is known to hold ink, so an empty reading only lowers the confidence of the others.
   const best = hypotheses.find(({ key }) => key !== "");
   if (!best || best.probability < MIN_ALTERNATIVE_CONFIDENCE)

@@ -1,14 +1,15 @@
+import { groupBy } from "@rotapin/core/collections";
 import type { GrayImage } from "../image/raster";
 import type { Alphabet } from "./alphabet";
 import type { Frame } from "./ctc";
 import { loadModels } from "./models";
 
-export const CROP_HEIGHT = 48;
 /** The recognizer outputs one frame for this many pixels of crop width. */
 export const FRAME_WIDTH = 8;
+const WIDTH_STEP = 2 * FRAME_WIDTH;
 /** The sum of the crop widths in one inference call. */
 const MAX_BATCH_WIDTH = 2400;
-const MIN_CHARACTER_PROBABILITY = 0.003;
+const MIN_CHARACTER_PROBABILITY = 0.0001;
 const FOREIGN_TRANSFER = 0.7;
 
 /**
@@ -30,12 +31,12 @@ function readFrame(probabilities: Float32Array, alphabet: Alphabet): Frame {
 }
 
 /** Narrower crops are padded by repeating their last column. */
-function createInput(crops: GrayImage[], width: number): Float32Array {
-  const planeSize = CROP_HEIGHT * width;
+function createInput(crops: GrayImage[], width: number, height: number): Float32Array {
+  const planeSize = height * width;
   const input = new Float32Array(crops.length * 3 * planeSize);
   crops.forEach((crop, cropIndex) => {
     const offset = cropIndex * 3 * planeSize;
-    for (let y = 0; y < CROP_HEIGHT; y++) {
+    for (let y = 0; y < height; y++) {
       for (let x = 0; x < width; x++) {
         const level = crop.pixels[y * crop.width + Math.min(x, crop.width - 1)]!;
         input[offset + y * width + x] = level / 127.5 - 1;
@@ -47,22 +48,27 @@ function createInput(crops: GrayImage[], width: number): Float32Array {
   return input;
 }
 
-/** Returns the CTC frames of each crop. Every crop is `CROP_HEIGHT` pixels high. */
+const getPaddedWidth = ({ width }: GrayImage) => Math.ceil(width / WIDTH_STEP) * WIDTH_STEP;
+
+/** Crops of one padded width share a batch, so a crop's reading does not depend on the others. */
+function createBatches(crops: GrayImage[]): GrayImage[][] {
+  return [...groupBy(crops, getPaddedWidth)].flatMap(([width, group]) => {
+    const size = Math.ceil(MAX_BATCH_WIDTH / width);
+    return Array.from({ length: Math.ceil(group.length / size) }, (_, index) =>
+      group.slice(index * size, (index + 1) * size),
+    );
+  });
+}
+
+/** Returns the CTC frames of each crop. All `crops` must have the same height. */
 export async function recognizeCrops(crops: GrayImage[]): Promise<Frame[][]> {
   const { runRecognizer, alphabet } = await loadModels();
   const framesByCrop = new Map<GrayImage, Frame[]>();
-  // Batching by width minimises padding.
-  const queue = crops.toSorted((a, b) => b.width - a.width);
-  while (queue.length > 0) {
-    const width = Math.ceil(queue[0]!.width / FRAME_WIDTH) * FRAME_WIDTH;
-    const similarCount = queue.filter((crop) => crop.width >= 0.7 * width - FRAME_WIDTH).length;
-    const batch = queue.splice(0, Math.min(similarCount, Math.ceil(MAX_BATCH_WIDTH / width)));
-    const { values, dimensions } = await runRecognizer(createInput(batch, width), [
-      batch.length,
-      3,
-      CROP_HEIGHT,
-      width,
-    ]);
+  for (const batch of createBatches(crops)) {
+    const width = getPaddedWidth(batch[0]!);
+    const { height } = batch[0]!;
+    const input = createInput(batch, width, height);
+    const { values, dimensions } = await runRecognizer(input, [batch.length, 3, height, width]);
     const [, frameCount = 0, classCount = 0] = dimensions;
     batch.forEach((crop, cropIndex) => {
       const frames = Array.from({ length: frameCount }, (_, frameIndex) =>

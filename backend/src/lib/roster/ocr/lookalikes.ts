@@ -1,0 +1,55 @@
+import { memoize } from "../interpret/collections";
+import type { Frame } from "./ctc";
+
+/** What the recognizer reads for handwritten digits, such as a crossed 7 or a 1 that touches a 3. */
+const LOOKALIKES = {
+  0: "Oo",
+  1: "Il|/()",
+  2: "ZzQ",
+  4: "uyY",
+  5: "Ss",
+  6: "bG",
+  7: "+#fT",
+  8: "B",
+  9: "gq",
+  11: '"nH',
+  13: "Bß",
+  16: "Kk",
+};
+const listDigits = memoize((glyph: string) =>
+  Object.entries(LOOKALIKES).flatMap(([digits, glyphs]) =>
+    glyph && glyphs.includes(glyph) ? digits : [],
+  ),
+);
+const DIGIT = String.raw`[\dOoIlSsbGq]`;
+/** Text that can only be a time, if it has at least one true digit. */
+const TIME_SHAPE = new RegExp(
+  String.raw`(?<!\p{L})${DIGIT}{1,2}[:.hu]${DIGIT}{2}(?=\P{L}|[aApP]|$)`,
+  "gu",
+);
+/** The probability of a digit relative to that of its lookalike. */
+const LOOKALIKE_RATIO = 0.15;
+
+/** Equal for texts that differ only in case, accents, spacing, minor punctuation or homoglyphs. */
+export function getComparisonKey(text: string): string {
+  const key = text.normalize("NFD").replace(/[\p{M}\s.,:;'"]/gu, "");
+  // As a code, "L" differs from "I" and "1".
+  return key === "L" ? key : key.toLowerCase().replace(/[il]/g, "1").replaceAll("o", "0");
+}
+
+/** Lets each character that resembles a digit be read as that digit if the lexicon favors it. */
+export function addDigitLookalikes(frame: Frame): Frame {
+  const result = new Map(frame);
+  for (const [character, probability] of frame) {
+    for (const digit of listDigits(character))
+      result.set(digit, (result.get(digit) ?? 0) + LOOKALIKE_RATIO * probability);
+  }
+  return result;
+}
+
+/** Replaces the letters in a time such as "1S:4o". */
+export function restoreTimeDigits(text: string): string {
+  return text.replace(TIME_SHAPE, (time) =>
+    /\d/.test(time) ? time.replace(/[^\du]/g, (glyph) => listDigits(glyph)[0] ?? glyph) : time,
+  );
+}

@@ -1,0 +1,75 @@
+import { foldText } from "@rotapin/core/names/normalize";
+import { findMonths } from "../grammar/calendar-names";
+import { getComparisonKey } from "./lookalikes";
+
+/** Letters that the recognizer lacks or rarely outputs, and a pattern of what it outputs instead. */
+const SUBSTITUTES: [letters: string, pattern: string][] = [
+  ["äãâåąă", "[aáàāä]?"],
+  ["çćč", "[cg]?"],
+  ["ëêęě", "(?: ?[eéèēË]| \\.)?"],
+  ["ïî", "[iíīìlrtf1]?"],
+  ["ł", "[ltk]?"],
+  ["ñńň", "(?:[nh]|[fr][il])?"],
+  ["öôõő", "[oóòō06]?"],
+  ["ø", "[oea0]?"],
+  ["šşșś", "s?"],
+  ["ß", "(?:[bß]|ss)"],
+  ["üűů", "(?:[uüúū]i?|ii?)"],
+  ["žźż", "z?"],
+];
+
+/** A word and then a lookalike of "I" or "O" that no time or date continues. */
+const WORD_AND_INITIAL = /(\p{L}{3,})( ?[01]| [lo])(?=$|[,;] ?\p{L}| \d| ?\()/gu;
+
+/** Matches the readings of `word`; null if the recognizer has all of its letters. */
+function createMisreadingPattern(word: string): RegExp | null {
+  const lowercase = word.toLowerCase();
+  const source = [...lowercase]
+    .map((letter) => SUBSTITUTES.find(([letters]) => letters.includes(letter))?.[1] ?? letter)
+    .join("");
+  return source === lowercase
+    ? null
+    : new RegExp(`(?<!\\p{L})(?=\\p{L}{2})${source}(?!\\p{L})`, "giu");
+}
+
+export function listNameWords(names: string[]): string[] {
+  return [...new Set(names.flatMap((name) => name.normalize().match(/\p{L}{3,}/gu) ?? []))];
+}
+
+/** Returns a function that restores, in `names`, the letters that the recognizer lacks or confuses. */
+export function createSpellingRestorer(names: string[]): (text: string) => string {
+  const words = listNameWords(names);
+  const wordsByKey = new Map(words.map((word) => [getComparisonKey(word), word]));
+  const nameKeys = names.filter((name) => !/\d/.test(name)).map(getComparisonKey);
+  const corrections = words.flatMap((word) => {
+    const pattern = createMisreadingPattern(word);
+    return pattern ? [{ word, pattern }] : [];
+  });
+
+  /** "I", "l" and "i" look alike, and capitals such as "O" differ from lowercase only in size. */
+  const settleHomoglyphs = (word: string) => {
+    const expected = wordsByKey.get(getComparisonKey(word)) ?? word;
+    const hasOddCase = /^[cjlopsuvwxz]|\p{Ll}I|.I\p{Ll}/u.test(word);
+    const hasOtherLetters = word.length >= 5 && foldText(word) !== foldText(expected);
+    return hasOddCase || hasOtherLetters ? expected : word;
+  };
+  const restoreLetters = (text: string) =>
+    corrections.reduce(
+      // A reading that is already some member's name keeps its letters.
+      (result, { word, pattern }) =>
+        result.replace(pattern, (match) =>
+          !match.includes(" ") && wordsByKey.has(getComparisonKey(match)) ? match : word,
+        ),
+      text,
+    );
+  const restoreInitial = (match: string, word: string, initial: string) =>
+    nameKeys.some((key) => key.startsWith(getComparisonKey(match))) && findMonths(word).length === 0
+      ? `${word} ${/[0o]/.test(initial) ? "O" : "I"}`
+      : match;
+
+  return (text) =>
+    restoreLetters(text.replace(/\p{L}{3,}/gu, settleHomoglyphs)).replace(
+      WORD_AND_INITIAL,
+      restoreInitial,
+    );
+}
