@@ -1,4 +1,7 @@
-import { parseLeadingDate } from "@rotapin/backend/lib/roster/grammar/dates";
+import { getDateParts, parseLeadingDate } from "@rotapin/backend/lib/roster/grammar/dates";
+import { parsePeriod } from "@rotapin/backend/lib/roster/grammar/periods";
+import { normalizeText } from "@rotapin/backend/lib/roster/interpret/grid";
+import { DAY_MS } from "@rotapin/core/time/intervals";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { formatRows, readPhotoTable, readTable } from "./support/tables";
@@ -44,6 +47,28 @@ describe("parseLeadingDate", () => {
   });
 });
 
+describe("parsePeriod", () => {
+  it("finds the first day of any week as Intl formats its range", () => {
+    const property = fc.property(
+      fc.integer({ min: 19_000, max: 22_000 }),
+      fc.constantFrom("en-GB", "en-US", "de", "es", "fr", "it", "pt", "nl", "pl", "sv", "da", "fi"),
+      fc.constantFrom("long", "medium"),
+      (epochDay, locale, dateStyle) => {
+        const text = new Intl.DateTimeFormat(locale, { dateStyle, timeZone: "UTC" }).formatRange(
+          epochDay * DAY_MS,
+          (epochDay + 6) * DAY_MS,
+        );
+        const { year, month, day } = getDateParts(epochDay);
+        expect(parsePeriod(normalizeText(text)), text).toMatchObject({
+          kind: "start",
+          readings: expect.arrayContaining([expect.objectContaining({ year, month, day })]),
+        });
+      },
+    );
+    fc.assert(property, { seed: 1, numRuns: 600 });
+  });
+});
+
 describe("the first date of a grid", () => {
   const readFirstRow = (title, header, context) =>
     readTable(`${title}\nName|${header}\nAnna Berg|9-5|9-5|9-5`, context).rows[0];
@@ -57,6 +82,19 @@ describe("the first date of a grid", () => {
     ["Semana del 15 al 21 de marzo", "Lun|Mar|Mié", "2027-03-15"],
     ["Dienstplan KW 11", "Montag|Dienstag|Mittwoch", "2027-03-15"],
     ["15.03. - 21.03.2027|Stand: 02.03.2027", "Montag|Dienstag|Mittwoch", "2027-03-15"],
+    ["WE 21/03/2027", "Mon|Tue|Wed", "2027-03-15"],
+    ["March 15th-21st", "Mon|Tue|Wed", "2027-03-15"],
+    ["15.03-21.03.2027", "Mon|Tue|Wed", "2027-03-15"],
+    ["Grafik od 15 do 21 marca", "Pn|Wt|Śr|Cz|Pt|Sb|Nd", "2027-03-15"],
+    ["Schema v.11", "Mån|Tis|Ons", "2027-03-15"],
+    ["11. KW", "Montag|Dienstag|Mittwoch", "2027-03-15"],
+    ["KW 11/27", "Montag|Dienstag|Mittwoch", "2027-03-15"],
+    ["Week of 15 March\nDate: 01/03/2027", "Mon|Tue|Wed", "2027-03-15"],
+    ["Semana de 15/3", "2ª feira|3ª feira|4ª feira", "2027-03-15"],
+    ["Rota for the month of May", "1|2|3|4|5|6|7", "2027-05-01"],
+    ["M A Y 2 0 2 7", "1|2|3|4|5|6|7", "2027-05-01"],
+    ["Month|5", "1|2|3|4|5|6|7", "2027-05-01"],
+    ["Rota", "Mar-15|Mar-16|Mar-17", "2027-03-15"],
     ["Printed 01/03/2027", "Mon|Tue|Wed", "2027-03-08"],
     ["Rota", "Thu 1|Fri 2|Sat 3", "2027-04-01"],
     ["Rota", "04/01|04/02|04/03", "2027-04-01"],
@@ -75,6 +113,14 @@ describe("the first date of a grid", () => {
     expect(readFirstRow("Rota", "Mon|Tue|Wed", { today: "2027-03-09" }).uncertainty).toMatchObject({
       reason: "unclearDate",
       alternatives: [{ date: "2027-03-08" }, { date: "2027-03-22" }],
+    });
+  });
+
+  it("is flagged when a lone date is the day before the week or its last day", () => {
+    expect(
+      readFirstRow("Rota 14/03/2027", "Mon|Tue|Wed|Thu|Fri|Sat|Sun").uncertainty,
+    ).toMatchObject({
+      reason: "unclearDate",
     });
   });
 

@@ -4,8 +4,15 @@ import { distance } from "fastest-levenshtein";
 // On a tie between languages, the earlier one wins.
 const LOCALES = (
   "en de es fr it pt nl pl sv da nb fi cs sk hu ro el bg hr sl sr sr-Latn bs mk sq et lv lt is " +
-  "ga cy mt ca eu gl lb tr uk ru be"
+  "ga cy mt ca eu gl lb tr uk ru be id"
 ).split(" ");
+// Common abbreviations that Intl does not produce; 0 is Sunday.
+const EXTRA_WEEKDAYS: Record<string, Record<string, number>> = {
+  en: { weds: 3, thurs: 4, thr: 4, r: 4 },
+  de: { sonnabend: 6 },
+  es: { mierc: 3 },
+  pl: { pn: 1, sb: 6, nd: 0, ndz: 0 },
+};
 const MIN_MISSPELLED_LENGTH = 6;
 
 /** For each locale, the weekdays that a word can name: bit 0 is Sunday and bit 6 is Saturday. */
@@ -41,9 +48,12 @@ function buildDictionary() {
   for (const locale of LOCALES) {
     for (const width of ["long", "short", "narrow"] as const) {
       listNames(locale, { weekday: width }, weekDates).forEach((name, weekday) => {
-        // Every Catalan weekday starts with "di".
-        for (const length of [...(locale === "ca" ? [] : [1, 2]), 3, 4, name.length]) {
-          addWeekday(name.slice(0, length), locale, weekday);
+        // Every Catalan weekday starts with "di", and Indonesian initials equal common shift codes.
+        const minLength = locale === "ca" || locale === "id" ? 3 : 1;
+        for (const length of [1, 2, 3, 4, name.length]) {
+          const word = name.slice(0, length);
+          if (word.length >= minLength || (word === name && word.length > 1))
+            addWeekday(word, locale, weekday);
         }
         if (name.length >= MIN_MISSPELLED_LENGTH) longNames.add(name);
       });
@@ -61,13 +71,11 @@ function buildDictionary() {
       });
     }
   }
-  // These prefixes of "Friday" mean a day off.
-  weekdays.delete("frei");
-  weekdays.delete("vrij");
-  // Common abbreviations that Intl does not produce.
-  addWeekday("weds", "en", 3);
-  addWeekday("thurs", "en", 4);
-  addWeekday("r", "en", 4);
+  // These prefixes of weekdays mean a day off or minutes.
+  for (const word of ["frei", "vrij", "min"]) weekdays.delete(word);
+  for (const [locale, abbreviations] of Object.entries(EXTRA_WEEKDAYS)) {
+    for (const [word, weekday] of Object.entries(abbreviations)) addWeekday(word, locale, weekday);
+  }
   addMonth(months, "mrz", 2);
   addMonth(months, "janner", 0);
   return { weekdays, months: new Map([...monthPrefixes, ...months]), longNames: [...longNames] };
@@ -96,6 +104,13 @@ export function correctCalendarName(word: string): string {
     Math.abs(name.length - key.length) <= 1 &&
     distance(name, key) === 1;
   return longNames.find(isOneEditAway) ?? word;
+}
+
+/** Turns the letter-spaced heading "M A R C H" into "MARCH". */
+export function joinSpacedLetters(text: string): string {
+  return text.replace(/(?<!\S)(?:\p{Lu} ){2,}\p{Lu}(?!\S)|\b2 0 \d \d\b/gu, (run) =>
+    run.replaceAll(" ", ""),
+  );
 }
 
 /** Moves every weekday in `mask` forward by `dayCount` (0 to 7) days. */

@@ -1,5 +1,11 @@
 import { DAY_MS } from "@rotapin/core/time/intervals";
-import { correctCalendarName, findMonths, findWeekdays, type WeekdayMasks } from "./calendar-names";
+import {
+  correctCalendarName,
+  findMonths,
+  findWeekdays,
+  joinSpacedLetters,
+  type WeekdayMasks,
+} from "./calendar-names";
 
 export type DateOrder = "dayFirst" | "monthFirst";
 
@@ -24,6 +30,8 @@ export interface PrintedDate {
 }
 
 const EXCEL_SERIAL_OF_UNIX_EPOCH = 25_569;
+// Monday is also written "2ª feira".
+const PORTUGUESE_WEEKDAYS = ["segunda", "terça", "quarta", "quinta", "sexta"];
 const SEPARATOR_PATTERN = /^[\s,.()[\]'"/:|*_·-]+/;
 const FILLER_PATTERN =
   /^(?:de|del|of|the|le|el|den|dia|day|today|tomorrow|date|datum|fecha|feira|dé|dydd)$/i;
@@ -124,7 +132,10 @@ export function parseLeadingDate(text: string, acceptsTimeLikeDates = false): Pr
   let day: number | undefined;
   let year: number | undefined;
   let rest = text;
-  let remaining = text;
+  let remaining = joinSpacedLetters(text).replace(
+    /^([2-6])\.?a[ -]?f(?:eira)?\b/i,
+    (_, number: string) => PORTUGUESE_WEEKDAYS[Number(number) - 2] ?? "",
+  );
 
   /** Records the date part at the start of `input` and returns its length, or 0 if there is none. */
   const consumePart = (input: string, separator: string): number => {
@@ -142,7 +153,8 @@ export function parseLeadingDate(text: string, acceptsTimeLikeDates = false): Pr
     }
     const isShortYear = hasDay && words.length > 0 && /^(?:[-/]| ')$/.test(separator);
     const yearMatch =
-      YEAR_PATTERN.exec(input) ?? (isShortYear ? /^(\d\d)(?![\d:-])/.exec(input) : null);
+      YEAR_PATTERN.exec(input) ??
+      (isShortYear ? /^(\d\d)(?![\d:-]|st|nd|rd|th)/.exec(input) : null);
     if (yearMatch && year === undefined && !numericReadings) {
       year = 2000 + (Number(yearMatch[1]) % 100);
       return yearMatch[0].length;
@@ -156,10 +168,10 @@ export function parseLeadingDate(text: string, acceptsTimeLikeDates = false): Pr
     // After the day, a short weekday that is followed by more text is usually a name or a code.
     const isName =
       hasDay && word.length < 5 && findMonths(word).length === 0 && /^\S+\s+\S/.test(input);
-    // In "Mar 8 - Mar 14", the second month starts another date.
+    // In "Mar 8 - Mar 14" and "Mar-8 Mar-9", the second month starts another date.
     const isSecondMonth =
       hasDay &&
-      separator.includes("-") &&
+      (separator.includes("-") || /^\p{L}+-\d+ \p{L}+-\d/u.test(text)) &&
       [words.at(-1) ?? "", name].every((other) => findMonths(other).length > 0) &&
       /^\S+ ?\d/.test(input);
     if (

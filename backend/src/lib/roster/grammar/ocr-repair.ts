@@ -1,4 +1,4 @@
-import { applyRewrites, type Rewrite } from "./time-spellings";
+import { applyRewrites, type Rewrite } from "./rewrites";
 
 const DIGITS_BY_LOOKALIKE: Record<string, string> = Object.fromEntries(
   ["OoQD", "lI|i!t", "Zz", "", "", "Ss", "bG", "T", "B", "gq"].flatMap((letters, digit) =>
@@ -17,6 +17,12 @@ const REPAIRS: Rewrite[] = [
   [/(?<![:.]\d?)0(?=[ck]t)|(?<=^|\d\d|[^\d:.])0(?=ut|ff)/gi, "O"],
   // "SABAD0" and "N0VEMBER"
   [/(?<=\p{Lu}{3})0(?![\d:.-])|(?<=\p{Lu})0(?=\p{Lu}{3})/gu, "O"],
+  // An icon before the time: "109:00 - 17:00"
+  [/^1(?=[012]\d:\d\d ?- ?\d)/, ""],
+  // "07has13h20"
+  [/(?<=\dh(?:\d\d)?)as(?=\d)/g, " as "],
+  // "6am-l pm"
+  [/(?<=[\dm.] ?- ?)[lI](?= ?[ap]\.?m\b)/g, "1"],
   // "gam-5pm"
   [/\b[gq](?=[ap]m ?-)|(?<=[ap]m ?- ?)[gq](?=[ap]m\b)/g, "9"],
 ];

@@ -43,6 +43,7 @@ class WordSet {
 export const DAY_OFF = new WordSet(lists.DAY_OFF_WORDS);
 export const BREAK = new WordSet(lists.BREAK_WORDS);
 export const NON_SHIFT_LABEL = new WordSet(lists.NON_SHIFT_LABELS);
+export const SHIFT = new WordSet(lists.SHIFT_WORDS);
 export const MEAL = new WordSet(lists.MEAL_WORDS);
 export const UNASSIGNED = new WordSet(lists.UNASSIGNED_WORDS);
 export const ROSTER = new WordSet(lists.ROSTER_WORDS);

@@ -68,6 +68,9 @@ export const ROLE_WORDS = `
   accueil serveur serveuse cucina cassa keuken bediening kassa cozinha kierownik sprzedawca turno
   dienst schicht`;
 
+export const SHIFT_WORDS = `
+  shift shifts duty dienst schicht turno poste zmiana smena vakt vagt pass vuoro muszak tura`;
+
 export const UNASSIGNED_WORDS = `
   open_shift open_shifts unassigned unfilled vacancy vacant tbd tba tbc unbesetzt offen vacante
   sin_asignar a_pourvoir`;

@@ -14,6 +14,8 @@ export type Legend = Map<string, PrintedRange[]>;
 export interface Lexicon {
   findMembers: (name: string) => MemberCandidates;
   isMember: (name: string) => boolean;
+  /** True if `word` names a member and some cell lists it on its own. */
+  isPrintedAlone: (word: string) => boolean;
   findCode: (text: string) => PrintedRange[] | undefined;
   findField: (heading: string) => Field | null;
   timeWords: TimeWords;
@@ -23,14 +25,17 @@ export interface Lexicon {
 
 const COMMA_LIST_PATTERN = /\p{Lu}[\p{L}'’-]+(?:, ?\p{Lu}[\p{L}-]+)+/gu;
 
+const MIN_MISREAD_CODE_LENGTH = 6;
+
 export const getCodeKey = (code: string) => foldText(code).replace(/[\s.*()]/g, "");
-const getLookalikeKey = (code: string) =>
-  getCodeKey(
-    code
-      .replace(/^0(?=\d$)/, "O")
-      .replace(/(?<=^\p{Lu})[Oo]$/u, "0")
-      .replace(/(?<=^\p{Lu})[Il]$/u, "1"),
+
+/** Equal for codes that people and OCR confuse: "O1" and "01", "Popołudnie" and "Popotudnie". */
+export function getLookalikeKey(code: string): string {
+  if (code.length >= MIN_MISREAD_CODE_LENGTH) return getCodeKey(code).replace(/[it]/g, "l");
+  return getCodeKey(
+    /^[\p{Lu}\d].$/u.test(code) ? code.replace(/O/gi, "0").replace(/[Il]$/, "1") : code,
   );
+}
 
 /** In a list of people, the same name occurs on both sides of a comma or with several partners. */
 function detectSurnameFirst(texts: string[], findMembers: Lexicon["findMembers"]): boolean {
@@ -73,15 +78,27 @@ export function createLexicon(
     ...rememberedCodes.filter(([code]) => !printedKeys.has(getCodeKey(code))),
     ...printedLegend,
   ]);
-  const codesByKey = new Map([...codes].map(([code, ranges]) => [getCodeKey(code), ranges]));
+  const indexCodes = (getKey: (code: string) => string) =>
+    new Map([...codes].map(([code, ranges]) => [getKey(code), ranges]));
+  const codesByKey = indexCodes(getCodeKey);
+  const codesByLookalikeKey = indexCodes(getLookalikeKey);
   const findMembers = memoize(createMemberFinder(context.members, context.nameAliases));
+  const isMember = (name: string) => findMembers(name).memberIds.length > 0;
+  const listItems = new Set(
+    [...new Set(texts)].flatMap((text) =>
+      text.slice(0, MAX_PARSED_LINE_LENGTH).split(/ ?[;/&+] ?/),
+    ),
+  );
 
   return {
     findMembers,
     printsSurnameFirst: detectSurnameFirst(texts, findMembers),
-    isMember: (name) => findMembers(name).memberIds.length > 0,
+    isMember,
+    isPrintedAlone: (word) => listItems.has(word) && isMember(word),
     findCode: (text) =>
-      codes.get(text) ?? codesByKey.get(getCodeKey(text)) ?? codesByKey.get(getLookalikeKey(text)),
+      codes.get(text) ??
+      codesByKey.get(getCodeKey(text)) ??
+      codesByLookalikeKey.get(getLookalikeKey(text)),
     findField: memoize((heading) => (findMembers(heading).isExact ? null : classifyField(heading))),
     timeWords: new Map(
       Object.entries(context.timeWords ?? {}).map(([word, time]) => [foldText(word), time]),

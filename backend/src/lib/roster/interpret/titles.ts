@@ -61,6 +61,7 @@ function listTitles(cells: Cell[]): Title[] {
 
 /** In a doubtful title the month is the likeliest error, so the day also counts on its own. */
 function weighPeriod(period: Period, confidence: number, weight: number) {
+  if (period.kind === "event") return [];
   if (confidence >= MIN_TITLE_CONFIDENCE || !("readings" in period)) return [{ period, weight }];
   const dayOnly: Period = {
     ...period,
@@ -78,7 +79,7 @@ export function createTitleReader(lexicon: Lexicon) {
     // The month abbreviations "Jan", "Out" and "Mar" are also a name, a heading and a weekday.
     const isOtherWord =
       lexicon.findMembers(text).isExact ||
-      (text.length <= 4 && (lexicon.findField(text) ?? findWeekdays(text)));
+      (/^\D{1,4}$/.test(text) && (lexicon.findField(text) ?? findWeekdays(text)));
     return isOtherWord ? null : parsePeriod(repairDigits(text));
   });
   const findPeriods = (titles: Title[]) =>
@@ -103,7 +104,9 @@ export function createTitleReader(lexicon: Lexicon) {
         ({ text }) => text.length <= MAX_PARSED_LINE_LENGTH && !MULTI_DAY_TITLE_PATTERN.test(text),
       );
       const labels = findPeriods(titles).flatMap(({ period, confidence }) =>
-        period.kind === "start" ? { weekdayMask: 0, readings: period.readings, confidence } : [],
+        "readings" in period && period.kind !== "end"
+          ? { weekdayMask: 0, readings: period.readings, confidence }
+          : [],
       );
       return labels[0] ?? null;
     },

@@ -30,7 +30,8 @@ const MAX_BREAK_MINUTES = 180;
 const MAX_MEAL_MINUTES = 90;
 const MAX_LABELED_BREAK_MINUTES = 60;
 const MAX_SEGMENTED_WORDS = 8;
-const PIECE_SEPARATOR_PATTERN = /[/&+;|()[\]:=·•@]| - | (?:and|und|y|et|en|och|og) /;
+const PIECE_SEPARATOR_PATTERN =
+  /[/&+;|()[\]=·•@]|:(?!\d)|(?<!\d):| - | (?:and|und|y|et|en|och|og) /;
 const NAME_PATTERN = /^\p{L}[\p{L}\p{M}'’.,_ -]*[\p{L}\p{M}.](?:[ _-]?\d{1,4})?$/u;
 const SURNAME_FIRST_PATTERN = /^[\p{Lu}'’ -]{2,}, ?\p{L}*\p{Ll}[^,]*$/u;
 // One lower-case word beside a capitalized name, other than a particle such as "van".
@@ -80,6 +81,9 @@ function readKnownText(text: string, lexicon: Lexicon): Token[] | undefined {
 function segmentWords(text: string, lexicon: Lexicon): Token[] | undefined {
   const words = text.split(" ");
   if (words.length > MAX_SEGMENTED_WORDS || mentionsLeave(text)) return undefined;
+  // Where a sheet prints first names, "Anna Ben" is two people.
+  if (words.every(lexicon.isPrintedAlone) && !lexicon.isMember(text))
+    return words.map((word) => classifyPiece(word, lexicon));
   const readPart = (part: string): Token[] | undefined =>
     readKnownText(part, lexicon) ??
     (/^\S\S/.test(part) && ROLE.covers(splitWords(part))
@@ -158,7 +162,7 @@ function classifyPiece(text: string, lexicon: Lexicon): Token {
 
 /** Splits at commas, except the one in "Surname, First". */
 function splitList(text: string, lexicon: Lexicon): string[] {
-  const parts = text.split(",");
+  const parts = text.split(/,(?!\d)|(?<!\d),/);
   if (parts.length !== 2) return parts;
   const [first = [], second = []] = parts.map((part) => lexicon.findMembers(part).memberIds);
   const isOneName =

@@ -22,7 +22,7 @@ function listWeekLabels({ labelCells, cornerCells }: Block): Cell[] {
   const weeks = labelCells.filter(
     ({ text, column }) =>
       /\d/.test(text) &&
-      (column === weekColumn || /start|end|week/.test(parsePeriod(text)?.kind ?? "")),
+      (column === weekColumn || /start|end|day|week/.test(parsePeriod(text)?.kind ?? "")),
   );
   return weekColumn !== undefined ||
     weeks.some(({ text, row }) => text !== weeks[0]?.text && row !== weeks[0]?.row)

@@ -62,7 +62,7 @@ export function assessDates(
     const gaps = [dates[index - 1], dates[index + 1]].flatMap((other) =>
       other === undefined ? [] : Math.abs(other - date),
     );
-    return { label, date, gaps, agrees: mismatchCount === 0 && !hasWrongWeekday };
+    return { label, date, gaps, mismatchCount, agrees: mismatchCount === 0 && !hasWrongWeekday };
   });
   const agreeingShare = getShare(days, ({ agrees }) => agrees);
   const medianDate = getMedian(dates);
@@ -71,12 +71,20 @@ export function assessDates(
     3 * getMedian(dates.map((date) => Math.abs(date - medianDate))),
   );
 
-  const isReliable = ({ label, date, gaps, agrees }: (typeof days)[number]) => {
-    if (label.confidence === 1) return agrees;
+  const isConsecutive = ({ gaps }: (typeof days)[number]) => gaps.every((gap) => gap === 1);
+  const isRegularGrid =
+    !isList &&
+    agreeingShare >= MIN_AGREEING_SHARE &&
+    getShare(days, isConsecutive) >= MIN_AGREEING_SHARE;
+
+  const isReliable = (day: (typeof days)[number]) => {
+    const { label, date, gaps, mismatchCount, agrees } = day;
+    // The neighboring days can confirm a mistyped weekday, or a label that OCR misread or missed.
+    const isConfirmed = isRegularGrid && isConsecutive(day);
+    if (label.confidence === 1) return agrees || (isConfirmed && mismatchCount === 0);
     const isLegible = label.confidence >= MIN_LABEL_CONFIDENCE;
     if (agrees && isLegible && Math.abs(date - medianDate) <= maxDistance) return true;
-    // The neighboring days can confirm a label that OCR misread or missed.
-    if (!isList) return agreeingShare >= MIN_AGREEING_SHARE && gaps.every((gap) => gap === 1);
+    if (!isList) return isConfirmed;
     const maxGap = agrees && hasDay(label) && label.confidence > UNCERTAIN_LABEL_CONFIDENCE ? 1 : 0;
     return gaps.length === 2 && gaps.every((gap) => gap <= maxGap);
   };

@@ -15,6 +15,7 @@ export interface DateEvidence {
 }
 
 const EXPECTED_START_BONUS = 4;
+const LONE_DATE_WEIGHT = 0.3;
 
 /** The dates that `reading` can mean, within a year of `near` if parts are missing. */
 export function expandReading(
@@ -110,9 +111,14 @@ function getDistanceCost(start: number, dayCount: number, today: number): number
 
 /** Returns how well each first date is supported by titles and neighbors, and what it costs. */
 export function createStartPrior(evidence: DateEvidence, dayCount: number) {
-  const periods = evidence.periods.map((entry) => ({
-    ...entry,
-    starts: listPeriodStarts(entry.period, dayCount, evidence),
+  // Beside a title that names the period, a lone date is that of the printout or of a note.
+  const namesPeriod = evidence.periods.some(
+    ({ period, weight }) => weight > LONE_DATE_WEIGHT && /start|end/.test(period.kind),
+  );
+  const periods = evidence.periods.map(({ period, weight }) => ({
+    period,
+    weight: namesPeriod && period.kind === "day" ? LONE_DATE_WEIGHT * weight : weight,
+    starts: listPeriodStarts(period, dayCount, evidence),
   }));
   const getSupport = (start: number) => {
     const bonuses = periods.map(

@@ -11,7 +11,7 @@ import {
   maxBy,
   sumBy,
 } from "../collections";
-import type { Day, DayLabel } from "../layout/block";
+import { type Day, type DayLabel, UNCERTAIN_LABEL_CONFIDENCE } from "../layout/block";
 import { getDayStep, hasDay, hasMonth } from "../layout/day-labels";
 import type { ResolvedDay } from "./date-certainty";
 import { createStartPrior, type DateEvidence } from "./date-prior";
@@ -36,6 +36,8 @@ const FOREIGN_ORDER_COST = 2.5;
 const MAX_CERTAIN_LEAD_DAYS = 3;
 // A title that is further from the upload date is probably misread, or left over in a template.
 const MAX_CERTAIN_TITLE_DISTANCE_DAYS = 90;
+// Below 1, because a missed name puts two people's Mondays under one.
+const MIN_UNREPEATED_SHARE = 0.8;
 const WEEKDAYS = [1, 0, 2, 3, 4, 5, 6];
 
 /** The API accepts only the years 2000 to 2099. */
@@ -74,9 +76,11 @@ function measureWeekdays(run: Run): { offsets: number[]; firstWeekday: number } 
     run.days.map((day, index) => [day, offsets[index]]),
   );
   const personDays = listPersonDays(run);
-  const isOneWeek = listGroups(run.shifts.entries(), ([index]) => personDays[index]).every(
-    (group) => countDistinct(group, ([, { day }]) => offsetsByDay.get(day)) === 1,
-  );
+  const isOneWeek =
+    getShare(
+      listGroups(run.shifts.entries(), ([index]) => personDays[index]),
+      (group) => countDistinct(group, ([, { day }]) => offsetsByDay.get(day)) === 1,
+    ) >= MIN_UNREPEATED_SHARE;
   if (!run.isList || !isOneWeek || (offsets.at(-1) ?? 0) < 7) return { offsets, firstWeekday };
   // The week starts on the day that puts each person's shifts in order.
   const getWeekOffset = (offset: number, weekStart: number) =>
@@ -110,7 +114,8 @@ function resolveWeekdays(
   });
   const start = maxBy(starts, (candidate) => -prior.getCost(candidate)) ?? evidence.today;
   const isSupported =
-    prior.getSupport(start) > Math.max(prior.getSupport(start - 7), prior.getSupport(start + 7));
+    prior.getSupport(start) >
+    Math.max(prior.getSupport(start - 7), prior.getSupport(start + 7)) + AMBIGUITY_MARGIN;
   const hasUnusedTitle = run.periods.some(({ period }) => period.kind !== "week");
   const isImminent =
     !hasUnusedTitle && start >= evidence.today && start - evidence.today <= MAX_CERTAIN_LEAD_DAYS;
@@ -119,11 +124,13 @@ function resolveWeekdays(
       ? isPreviousCertain
       : (isSupported && Math.abs(start - evidence.today) <= MAX_CERTAIN_TITLE_DISTANCE_DAYS) ||
         isImminent;
-  const days = offsets.map((offset) => ({
-    date: start + offset,
-    isCertain,
-    alternatives: isCertain ? [] : [start + offset - 7, start + offset + 7],
-  }));
+  const days = offsets.map((offset, index): ResolvedDay => {
+    const date = start + offset;
+    if (!isCertain) return { date, isCertain, alternatives: [date - 7, date + 7] };
+    return run.days[index]?.label.confidence === UNCERTAIN_LABEL_CONFIDENCE
+      ? { date, isCertain: false, alternatives: [date - 1, date + 1] }
+      : { date, isCertain, alternatives: [] };
+  });
   return { days, cost: prior.getCost(start) };
 }
 

@@ -1,0 +1,216 @@
+import { splitWords } from "@rotapin/core/names/normalize";
+import type { Clock } from "../../grammar/clocks";
+import { repairDigits } from "../../grammar/ocr-repair";
+import { type PrintedRange, scanTimes, type TimeToken } from "../../grammar/times";
+import { ROLE } from "../../grammar/vocabulary";
+import { countDistinct, listGroups, memoize } from "../collections";
+import type { Cell } from "../grid";
+import type { Lexicon } from "../lexicon";
+import {
+  createDefinitions,
+  type Definition,
+  describesAbsence,
+  isShortCode,
+  LEGEND_TITLE_PATTERN,
+  parseDefinitions,
+} from "./definitions";
+
+/** Cells that have the form of a legend entry, such as "E | Early | 7:00 | 15:00". */
+export interface TableEntry {
+  /** The cell that holds the code. */
+  anchor: Cell;
+  cells: Cell[];
+  definitions: Definition[];
+}
+
+/** Part of a row: cells without times, then cells with times. */
+interface Segment {
+  labels: Cell[];
+  times: Cell[];
+}
+
+const MAX_LABEL_CELLS = 3;
+const MAX_TRAILING_CELLS = 3;
+const MAX_ENTRY_RANGES = 3;
+const MAX_TIME_CELL_LENGTH = 60;
+const CONNECTOR_CELL_PATTERN = /^(?:-|=|to|bis|à|as|às)$/;
+
+const isAdjacent = (left?: Cell, right?: Cell) => left?.columnEnd === (right?.column ?? NaN);
+const isNumber = ({ text }: Cell) => /^\d\d?$/.test(text);
+const isRole = (text: string) => ROLE.covers(splitWords(text));
+
+/** The cells after the last empty cell. */
+function getLastRun(cells: Cell[]): Cell[] {
+  return cells.slice(cells.findLastIndex((cell, index) => !isAdjacent(cells[index - 1], cell)));
+}
+
+/** Pairs starts with ends. A later pair that does not follow the first is a break and a total. */
+function pairClocks([start, end, ...others]: Clock[]): PrintedRange[] {
+  if (!start || !end) return [];
+  const [nextStart, nextEnd] = others;
+  const isSplit =
+    nextStart &&
+    nextEnd &&
+    start.hour < end.hour &&
+    end.hour <= nextStart.hour &&
+    nextStart.hour < nextEnd.hour;
+  return [{ start, end, endWord: null }, ...(isSplit ? pairClocks(others) : [])];
+}
+
+/** Returns a function that lists the candidate legend entries in the rows of one table. */
+export function createEntryFinder(lexicon: Lexicon): (rows: Cell[][]) => TableEntry[] {
+  const scanText = memoize((text: string): TimeToken[] =>
+    text.length <= MAX_TIME_CELL_LENGTH && /\d/.test(text) ? scanTimes(repairDigits(text)) : [],
+  );
+  const resemblesCode = memoize(
+    (code: string) =>
+      (isShortCode(code) || /\d/.test(code) || isRole(code)) && !lexicon.findMembers(code).isExact,
+  );
+  const isPlausible = ({ code, form }: Definition) => form === "explicit" || resemblesCode(code);
+  const parseCell = memoize((text: string) => parseDefinitions(text).filter(isPlausible));
+  const isHeading = ({ text }: { text: string }) =>
+    !text.replace(LEGEND_TITLE_PATTERN, "") || lexicon.findField(text) !== null;
+  const isRowLabel = ({ text }: Cell) =>
+    (!isShortCode(text) && lexicon.isMember(text)) ||
+    (text.length > 1 && /start|end/.test(lexicon.findField(text) ?? ""));
+  const hasTime = (cell: Cell) => {
+    const [first, second] = scanText(cell.text);
+    if (first?.kind === "time") return !second && !isNumber(cell);
+    // "de 7 a 15" and "Early 7-15" are times, but "Berg 7-15" is a shift.
+    if (first?.kind === "text")
+      return (
+        second?.kind === "range" &&
+        (/^\P{Lu}/u.test(first.text) || isRole(first.text) || isHeading(first))
+      );
+    return first !== undefined;
+  };
+
+  const readRanges = (cells: Cell[]): PrintedRange[] => {
+    const tokens = cells.flatMap(({ text }) => scanText(text));
+    const ranges = tokens.flatMap((token) => (token.kind === "range" ? token.range : []));
+    if (ranges.length > 0) return ranges;
+    return pairClocks(tokens.flatMap((token) => (token.kind === "time" ? token.clock : [])));
+  };
+
+  const createEntry = (labels: Cell[], values: Cell[], ranges: PrintedRange[]): TableEntry[] => {
+    // A title or a row number can precede the code, but a person's name cannot.
+    const codeCells = labels.filter(
+      (cell, index) =>
+        index > 0 ||
+        labels.length === 1 ||
+        !(isHeading(cell) || (isNumber(cell) && isShortCode(labels[1]?.text ?? ""))),
+    );
+    const [anchor] = codeCells;
+    if (!anchor || labels.length > MAX_LABEL_CELLS || ranges.length > MAX_ENTRY_RANGES) return [];
+    if (
+      !resemblesCode(anchor.text.split(/[ =:]/)[0] ?? "") &&
+      !ROLE.occursIn(splitWords(anchor.text))
+    )
+      return [];
+    if (labels.some(isRowLabel)) return [];
+    const label = codeCells.map(({ text }) => text).join(" · ");
+    const definitions = createDefinitions(label, ranges).filter(isPlausible);
+    return definitions.length > 0 ? [{ anchor, cells: [...labels, ...values], definitions }] : [];
+  };
+
+  const createTimedEntry = ({ labels, times }: Segment): TableEntry[] => {
+    const ranges = times.length <= 2 * MAX_ENTRY_RANGES + 1 ? readRanges(times) : [];
+    return ranges.length > 0 ? createEntry(labels, times, ranges) : [];
+  };
+
+  /** Reads the rows that have no time after a label: "E | 7 | 15", "7-15 | E" and "U | Urlaub". */
+  const readShortRow = (row: Cell[]): TableEntry[] => {
+    const [first, ...others] = getLastRun(row);
+    const last = others.at(-1);
+    if (!first || !last || others.length > 2) return [];
+    const isLetterCode = (cell: Cell) => /^\p{L}\S{0,2}$/u.test(cell.text);
+    if (first === row[0] && row.slice(0, -1).every(hasTime) && isLetterCode(last))
+      return createTimedEntry({ labels: [last], times: row.slice(0, -1) });
+    if (!isLetterCode(first)) return [];
+    if (others.length === 1 && describesAbsence(last.text)) return createEntry([first], others, []);
+    return first === row[0] && others.every(isNumber) && Number(last.text) > 12
+      ? createTimedEntry({ labels: [first], times: others })
+      : [];
+  };
+
+  const splitSegments = (row: Cell[]): Segment[] => {
+    const segments: Segment[] = [];
+    for (const cell of row) {
+      const segment = segments.at(-1);
+      const isTime = hasTime(cell) || CONNECTOR_CELL_PATTERN.test(cell.text);
+      if (segment && isTime) segment.times.push(cell);
+      else if (segment?.times.length === 0) segment.labels.push(cell);
+      else segments.push(isTime ? { labels: [], times: [cell] } : { labels: [cell], times: [] });
+    }
+    return segments;
+  };
+
+  const readCellEntries = (cells: Cell[]): TableEntry[] =>
+    cells
+      .map((cell) => ({ anchor: cell, cells: [cell], definitions: parseCell(cell.text) }))
+      .filter(({ definitions }) => definitions.length > 0);
+
+  /** `amountColumns` hold breaks and totals, according to the last row of headings. */
+  const readRow = (row: Cell[], amountColumns: Set<number>): TableEntry[] => {
+    const entries: TableEntry[] = [];
+    const segments = splitSegments(row);
+    segments.forEach(({ labels, times }, index) => {
+      const previousCell = segments[index - 1]?.times.at(-1);
+      const isAfterShift =
+        isAdjacent(previousCell, getLastRun(labels)[0]) &&
+        !entries.at(-1)?.cells.some((cell) => cell === previousCell);
+      // Names or codes after the times make this a band or a person's row.
+      const next = segments[index + 1];
+      const trailing = next && isAdjacent(times.at(-1), next.labels[0]) ? next.labels : [];
+      const isInGrid =
+        trailing.length > MAX_TRAILING_CELLS || trailing.some(({ text }) => lexicon.isMember(text));
+      if (isAfterShift || isInGrid) return;
+      const shiftTimes = times.filter(({ column }) => !amountColumns.has(column));
+      const [entry] = [index === 0 ? labels : [], getLastRun(labels)].flatMap((candidate) =>
+        candidate.length > 0 ? createTimedEntry({ labels: candidate, times: shiftTimes }) : [],
+      );
+      if (entry) entries.push({ ...entry, cells: [...new Set([...entry.cells, ...times])] });
+    });
+    if (entries.length > 0) return entries;
+    const cellEntries = readCellEntries(row);
+    return cellEntries.length > 0 ? cellEntries : readShortRow(row);
+  };
+
+  /** Reads a row of distinct codes over a row of ranges, or over a row of starts and one of ends. */
+  const readColumns = (rows: Cell[][]): TableEntry[] => {
+    const [codes = [], ...below] = rows.map((row) =>
+      row[0] && isHeading(row[0]) && lexicon.findField(row[0].text) !== "name" ? row.slice(1) : row,
+    );
+    const isTimeRow = (row: Cell[] = []) =>
+      row.length === codes.length &&
+      row.every((cell, index) => cell.column === codes[index]?.column && hasTime(cell));
+    if (codes.length < 2 || !isTimeRow(below[0])) return [];
+    if (countDistinct(codes, ({ text }) => text) < codes.length) return [];
+    const hasEndRow = readRanges(below[0]?.slice(0, 1) ?? []).length === 0 && isTimeRow(below[1]);
+    const cells = [codes, ...below.slice(0, hasEndRow ? 2 : 1)].flat();
+    return listGroups(cells, ({ column }) => column).flatMap((column) =>
+      createTimedEntry({ labels: column.slice(0, 1), times: column.slice(1) }),
+    );
+  };
+
+  return (rows) => {
+    let amountColumns = new Set<number>();
+    let headingCells: Cell[] = [];
+    return rows.flatMap((row, index) => {
+      const entries = [
+        ...readRow(row, amountColumns),
+        ...readColumns(rows.slice(index, index + 3)),
+      ];
+      // The legend's own "Start" and "End" must not remain as headings of the grid.
+      entries.find(({ cells }) => cells.length > 2)?.cells.push(...headingCells);
+      const getField = ({ text }: Cell) => lexicon.findField(text);
+      const fields = row.some(hasTime) ? [] : row.map(getField);
+      headingCells = fields.includes("start") && fields.includes("end") ? getLastRun(row) : [];
+      if (headingCells.length > 0) {
+        const amountCells = row.filter((cell) => /hours|ignored/.test(getField(cell) ?? ""));
+        amountColumns = new Set(amountCells.map(({ column }) => column));
+      }
+      return entries;
+    });
+  };
+}
