@@ -49,6 +49,41 @@ describe("extractPdfDocument", () => {
     expect(getCellTexts(sheets[0].tables[0])[1]).toEqual(["Zoë Peña", "", "10:00-18:00", "OFF"]);
   });
 
+  it("omits white text that lies behind other text", async () => {
+    const whiteText = "q 1 g BT /F 10 Tf 125 206 Td (06:00-14:00) Tj ET Q";
+    const { sheets } = await extractPdf(createPdf([`${whiteText}\n${drawText(80)}`]));
+    expect(sheets[0].tables.map(getCellTexts)).toEqual([ROWS]);
+  });
+
+  it("keeps text that its cell clips out of the next cell", async () => {
+    const clippedText =
+      "q 96 180 56 20 re W n BT /F 10 Tf 97 186 Td (Training at the depot) Tj ET Q";
+    const { sheets } = await extractPdf(createPdf([`${drawRuledTable()}\n${clippedText}`]));
+    expect(getCellTexts(sheets[0].tables[0])[2].slice(1, 3)).toEqual([
+      "Training at the depot",
+      "14:00-22:00",
+    ]);
+  });
+
+  it("joins the letters of a letter-spaced word", async () => {
+    const letters = [..."SHIFT"].map((letter) => `(${letter}) Tj`).join(" ");
+    const { sheets } = await extractPdf(
+      createPdf([`${drawText(80)}\nBT /F 10 Tf 1.5 Tc 121 186 Td ${letters} ET`]),
+    );
+    expect(getCellTexts(sheets[0].tables[0])[2][1]).toBe("SHIFT");
+  });
+
+  it("reads the value of a form field", async () => {
+    // Object 8, the content of the second page, serves as the field's appearance.
+    const field = "<< /Subtype /Widget /FT /Tx /Rect [120 182 190 198] /AP << /N 8 0 R >> >>";
+    const pdf = createPdf([drawText(80), "BT /F 10 Tf 1 4 Td (11:00-19:00) Tj ET"], {
+      pageEntries: `/MediaBox [0 0 400 300] /Annots [${field}]`,
+      streamEntries: "/BBox [0 0 70 16] /Resources << /Font << /F 3 0 R >> >>",
+    });
+    const { sheets } = await extractPdf(pdf);
+    expect(getCellTexts(sheets[0].tables[0])[2][1]).toBe("11:00-19:00");
+  });
+
   it("locates text on the image of its own page", async () => {
     const { sheets } = await extractPdf(createPdf([drawText(80), drawText(80)]));
     expect(findCell(sheets[1].tables[0], "Name").lines[0].region).toMatchObject({

@@ -13,7 +13,7 @@ export function loadPhoto(name) {
  */
 export function createPdf(
   contents,
-  { pageEntries = "/MediaBox [0 0 400 300]", jpeg, trailerEntries = "" } = {},
+  { pageEntries = "/MediaBox [0 0 400 300]", jpeg, streamEntries = "", trailerEntries = "" } = {},
 ) {
   const formatStream = (entries, data) =>
     `<< ${entries} /Length ${data.length} >>\nstream\n${data}\nendstream`;
@@ -29,7 +29,7 @@ export function createPdf(
       : "null",
     ...contents.flatMap((content, index) => [
       `<< /Type /Page /Parent 2 0 R ${pageEntries} /Contents ${6 + 2 * index} 0 R /Resources << /Font << /F 3 0 R >> /XObject << /I 4 0 R >> >> >>`,
-      formatStream("", content),
+      formatStream(streamEntries, content),
     ]),
   ];
   let body = "%PDF-1.4\n";

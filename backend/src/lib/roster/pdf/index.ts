@@ -4,6 +4,7 @@ import type { ExtractedDocument, ExtractionHints } from "../sheet";
 import type { Size } from "../table/geometry";
 import {
   createCorruptPdfError,
+  flattenPage,
   getPageSize,
   renderPage,
   withDocument,
@@ -56,6 +57,7 @@ export function extractPdfDocument(
   return withDocument(bytes, async (document) => {
     const pages: ExtractedPage[] = [];
     for (const [pageIndex, size] of listRenderSizes(document).entries()) {
+      withPage(document, pageIndex, flattenPage);
       const { picture, glyphs } = withPage(document, pageIndex, (page) => ({
         glyphs: readTextLayer(page, size),
         picture: renderPage(page, size),

@@ -3,7 +3,7 @@ import { createRequire } from "node:module";
 import { init, type WrappedPdfiumModule } from "@embedpdf/pdfium";
 import { RosterFileError } from "../errors";
 import type { ColorImage } from "../image/raster";
-import type { PointTransform, Size } from "../table/geometry";
+import type { PointTransform, Rectangle, Size } from "../table/geometry";
 
 /** A PDFium object and the module instance whose memory holds it. */
 export interface PdfHandle {
@@ -14,6 +14,7 @@ export interface PdfHandle {
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
+const FLAT_NORMALDISPLAY = 0;
 const WHITE = 0xffffffff;
 
 let cachedLibrary: Promise<WrappedPdfiumModule> | undefined;
@@ -88,6 +89,19 @@ export function readNumbers(
   );
   pdfium.wasmExports.free(address);
   return numbers;
+}
+
+/** In the coordinates of the page or form that contains the object; `top` is the smaller y. */
+export function getObjectBounds({ library, pointer }: PdfHandle): Rectangle {
+  const [left = 0, top = 0, right = 0, bottom = 0] = readNumbers(library, "float", 4, (address) =>
+    library.FPDFPageObj_GetBounds(pointer, address, address + 4, address + 8, address + 12),
+  );
+  return { left, top, right, bottom };
+}
+
+/** Makes form fields and annotations part of the page's content, from its next load on. */
+export function flattenPage({ library, pointer }: PdfHandle): void {
+  library.FPDFPage_Flatten(pointer, FLAT_NORMALDISPLAY);
 }
 
 /** In points, after the page's own rotation. */

@@ -2,6 +2,7 @@ import {
   getCenterX,
   getCenterY,
   getGaps,
+  getHeight,
   getLength,
   getOverlap,
   getUnion,
@@ -10,7 +11,7 @@ import {
   type Rectangle,
 } from "../table/geometry";
 import type { Rule, TextBox } from "../table/layout";
-import { groupConsecutive } from "../table/statistics";
+import { getMedian, groupConsecutive } from "../table/statistics";
 
 /** A glyph in layout coordinates. */
 export interface PlacedGlyph extends Rectangle {
@@ -21,6 +22,9 @@ export interface PlacedGlyph extends Rectangle {
 
 /** In text heights: wider than a space, also in a monospaced font. */
 const MAX_SPACE_WIDTH = 1;
+// In text heights; a space is wider.
+const MIN_LETTER_SPACING = 0.08;
+const MAX_LETTER_SPACING = 0.25;
 
 /** Groups glyphs, which are in text order, into the runs that continue along one line. */
 export function groupPhrases(glyphs: PlacedGlyph[], verticalRules: Rule[]): PlacedGlyph[][] {
@@ -39,8 +43,23 @@ export function groupPhrases(glyphs: PlacedGlyph[], verticalRules: Rule[]): Plac
   });
 }
 
+/** PDFium reports spaces inside letter-spaced words; those are no wider than the other gaps. */
+function groupWords(glyphs: PlacedGlyph[]): PlacedGlyph[][] {
+  const letterSpacing = getMedian(
+    glyphs.slice(1).map(({ left }, index) => left - glyphs[index]!.right),
+  );
+  return groupConsecutive(glyphs, (previous, glyph) => {
+    const isLetterSpaced =
+      letterSpacing > MIN_LETTER_SPACING * getHeight(glyph) &&
+      letterSpacing < MAX_LETTER_SPACING * getHeight(glyph);
+    return (
+      !glyph.followsSpace || (isLetterSpaced && glyph.left - previous.right < 1.5 * letterSpacing)
+    );
+  });
+}
+
 export function createPhraseBox(glyphs: PlacedGlyph[]): TextBox {
-  const words = groupConsecutive(glyphs, (_, glyph) => !glyph.followsSpace);
+  const words = groupWords(glyphs);
   return {
     ...getUnion(glyphs),
     text: words

@@ -11,6 +11,8 @@ import {
 } from "../table/geometry";
 import { checkTextCount } from "../table/layout";
 import { getFraction, sumBy } from "../table/statistics";
+import { createClipTransform } from "./clipping";
+import { hasTextAsGraphics } from "./graphics";
 import { createPixelTransform, readNumbers, type PdfHandle } from "./pdfium";
 
 /** A visible character, in pixels of the rendered page. */
@@ -21,6 +23,8 @@ export interface Glyph {
   /** The reading direction, in radians clockwise. */
   angle: number;
   textHeight: number;
+  /** Red, green and blue, from 0 to 255. */
+  color: number[];
   /** True if white space precedes it in the text of the page. */
   followsSpace: boolean;
 }
@@ -28,41 +32,8 @@ export interface Glyph {
 /** The height of a digit as a fraction of the font size. */
 const DIGIT_HEIGHT = 0.74;
 const TYPICAL_ENTRY_LENGTH = 15;
-/** A page with a large image and fewer glyphs than this is a picture with a heading or a stamp. */
-const MIN_GLYPH_COUNT_BESIDE_IMAGE = 250;
-const LARGE_IMAGE_COVERAGE = 0.12;
 const MAX_UNMAPPED_FRACTION = 0.1;
-const FPDF_PAGEOBJ_IMAGE = 3;
-const FPDF_PAGEOBJ_FORM = 5;
 const FPDF_TEXTRENDERMODE_INVISIBLE = 3;
-
-function containsImage({ library, pointer }: PdfHandle): boolean {
-  const type = library.FPDFPageObj_GetType(pointer);
-  if (type !== FPDF_PAGEOBJ_FORM) return type === FPDF_PAGEOBJ_IMAGE;
-  const children = Array.from({ length: library.FPDFFormObj_CountObjects(pointer) }, (_, index) =>
-    library.FPDFFormObj_GetObject(pointer, index),
-  );
-  return children.some((child) => containsImage({ library, pointer: child }));
-}
-
-function hasLargeImage({ library, pointer }: PdfHandle): boolean {
-  const objects = Array.from({ length: library.FPDFPage_CountObjects(pointer) }, (_, index) =>
-    library.FPDFPage_GetObject(pointer, index),
-  );
-  const imageArea = sumBy(objects, (object) => {
-    if (!containsImage({ library, pointer: object })) return 0;
-    const [left = 0, bottom = 0, right = 0, top = 0] = readNumbers(library, "float", 4, (address) =>
-      library.FPDFPageObj_GetBounds(object, address, address + 4, address + 8, address + 12),
-    );
-    return (right - left) * (top - bottom);
-  });
-  return (
-    imageArea >=
-    LARGE_IMAGE_COVERAGE *
-      library.FPDF_GetPageWidthF(pointer) *
-      library.FPDF_GetPageHeightF(pointer)
-  );
-}
 
 function readCharacter({ library, pointer }: PdfHandle, index: number): string {
   // PDFium replaces a hyphen at the end of a line with a control character.
@@ -75,14 +46,35 @@ function readCharacter({ library, pointer }: PdfHandle, index: number): string {
   return isMapped ? String.fromCodePoint(codePoint) : "\uFFFD";
 }
 
-function locateGlyph(
-  { library, pointer }: PdfHandle,
-  index: number,
-  toPixels: PointTransform,
-): Omit<Glyph, "text" | "followsSpace"> {
+function readOrigin({ library, pointer }: PdfHandle, index: number): Point {
   const [x = 0, y = 0] = readNumbers(library, "double", 2, (address) =>
     library.FPDFText_GetCharOrigin(pointer, index, address, address + 8),
   );
+  return { x, y };
+}
+
+/** What the glyphs of one text object share. `origin` is that of its first glyph. */
+function readTextStyle(textObject: PdfHandle, origin: Point) {
+  const { library, pointer } = textObject;
+  const color = readNumbers(library, "i32", 4, (address) =>
+    library.FPDFPageObj_GetFillColor(pointer, address, address + 4, address + 8, address + 12),
+  );
+  return {
+    // The invisible text of a scan comes from an OCR engine that states no confidence.
+    isInvisible: library.FPDFTextObj_GetTextRenderMode(pointer) === FPDF_TEXTRENDERMODE_INVISIBLE,
+    color: color.slice(0, 3),
+    clip: createClipTransform(textObject, origin),
+  };
+}
+
+function locateGlyph(
+  textPage: PdfHandle,
+  index: number,
+  clip: PointTransform,
+  toPixels: PointTransform,
+): Pick<Glyph, "corners" | "angle" | "textHeight"> {
+  const { library, pointer } = textPage;
+  const { x, y } = readOrigin(textPage, index);
   const [aheadX = 0, aheadY = 0, upX = 0, upY = 0] = readNumbers(library, "float", 6, (address) =>
     library.FPDFText_GetMatrix(pointer, index, address),
   );
@@ -92,15 +84,17 @@ function locateGlyph(
   const advance = Math.abs(Math.abs(aheadX) > Math.abs(aheadY) ? right - left : top - bottom);
   const height =
     DIGIT_HEIGHT * Math.abs(library.FPDFText_GetFontSize(pointer, index)) * Math.hypot(upX, upY);
-  const toGlyphPixels: PointTransform = (point) => {
+  const toPage: PointTransform = (point) => {
     const offset = rotatePoint(point, Math.atan2(aheadY, aheadX));
-    return toPixels({ x: x + offset.x, y: y + offset.y });
+    return { x: x + offset.x, y: y + offset.y };
   };
   // Pixel coordinates are rounded, so the direction and scale are measured over a long baseline.
   const origin = toPixels({ x, y });
-  const ahead = toGlyphPixels({ x: 100 * height, y: 0 });
+  const ahead = toPixels(toPage({ x: 100 * height, y: 0 }));
   return {
-    corners: getCorners({ left: 0, top: height, right: advance, bottom: 0 }).map(toGlyphPixels),
+    corners: getCorners({ left: 0, top: height, right: advance, bottom: 0 }).map((corner) =>
+      toPixels(clip(toPage(corner))),
+    ),
     angle: Math.atan2(ahead.y - origin.y, ahead.x - origin.x),
     textHeight: Math.hypot(ahead.x - origin.x, ahead.y - origin.y) / 100,
   };
@@ -112,6 +106,7 @@ export function readTextLayer(page: PdfHandle, size: Size): Glyph[] | null {
   const textPage = { library, pointer: library.FPDFText_LoadPage(page.pointer) };
   const toPixels = createPixelTransform(page, size);
   const glyphs: Glyph[] = [];
+  const styles = new Map<number, ReturnType<typeof readTextStyle>>();
   try {
     const characterCount = library.FPDFText_CountChars(textPage.pointer);
     checkTextCount(characterCount / TYPICAL_ENTRY_LENGTH);
@@ -120,14 +115,16 @@ export function readTextLayer(page: PdfHandle, size: Size): Glyph[] | null {
     );
     characters.forEach((text, index) => {
       if (text === "") return;
-      // The invisible text of a scan comes from an OCR engine that states no confidence.
-      const textObject = library.FPDFText_GetTextObject(textPage.pointer, index);
-      if (library.FPDFTextObj_GetTextRenderMode(textObject) === FPDF_TEXTRENDERMODE_INVISIBLE)
-        return;
+      const pointer = library.FPDFText_GetTextObject(textPage.pointer, index);
+      const style =
+        styles.get(pointer) ?? readTextStyle({ library, pointer }, readOrigin(textPage, index));
+      styles.set(pointer, style);
+      if (style.isInvisible) return;
       const glyph = {
         text,
         followsSpace: characters[index - 1] === "",
-        ...locateGlyph(textPage, index, toPixels),
+        color: style.color,
+        ...locateGlyph(textPage, index, style.clip, toPixels),
       };
       if (
         glyph.textHeight >= 1 &&
@@ -142,7 +139,7 @@ export function readTextLayer(page: PdfHandle, size: Size): Glyph[] | null {
   const needsOcr =
     glyphs.length === 0 ||
     getFraction(glyphs, isUnmapped) > MAX_UNMAPPED_FRACTION ||
-    (glyphs.length < MIN_GLYPH_COUNT_BESIDE_IMAGE && hasLargeImage(page));
+    hasTextAsGraphics(page, glyphs.length);
   return needsOcr
     ? null
     : glyphs.map((glyph) => (isUnmapped(glyph) ? { ...glyph, text: "\uFFFD" } : glyph));
