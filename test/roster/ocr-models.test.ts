@@ -4,21 +4,18 @@ import sharp from "sharp";
 import { describe, expect, it } from "vitest";
 import { loadPhoto } from "./support/pictures";
 
-/** A photo of a schedule, resized and converted to an input tensor. */
-async function createInput(width, height) {
-  const pixels = await sharp(loadPhoto("shadowed-grid").bytes)
-    .resize(width, height)
-    .grayscale()
-    .raw()
-    .toBuffer();
-  const levels = Buffer.concat([pixels, pixels, pixels]);
-  return [Float32Array.from(levels, (level) => level / 127.5 - 1), [1, 3, height, width]];
+async function loadGrayPhoto(width, height) {
+  const photo = sharp(loadPhoto("shadowed-grid").bytes).resize(width, height);
+  return { width, height, pixels: await photo.grayscale().raw().toBuffer() };
 }
 
-async function runUnmodifiedModel(path, input) {
+async function runUnmodifiedModel(path, { width, height, pixels }, means, deviations) {
   const { InferenceSession, Tensor } = await import("onnxruntime-node");
   const session = await InferenceSession.create(path, { intraOpNumThreads: 1 });
-  const outputs = await session.run({ x: new Tensor("float32", ...input) });
+  const values = means.flatMap((mean, channel) =>
+    [...pixels].map((level) => (level / 255 - mean) / deviations[channel]),
+  );
+  const outputs = await session.run({ x: new Tensor("float32", values, [1, 3, height, width]) });
   return outputs[session.outputNames[0]];
 }
 
@@ -29,18 +26,28 @@ function getMaxDifference(actual, expected) {
 
 describe("the simplified graphs", () => {
   it("give the text map of the unmodified detector", async () => {
-    const input = await createInput(640, 160);
-    const { values } = await (await loadModels()).runDetector(...input);
-    const { data } = await runUnmodifiedModel(modelPaths.detectionPath, input);
+    const image = await loadGrayPhoto(640, 160);
+    const values = await (await loadModels()).runDetector([image], image);
+    const { data } = await runUnmodifiedModel(
+      modelPaths.detectionPath,
+      image,
+      [0.485, 0.456, 0.406],
+      [0.229, 0.224, 0.225],
+    );
     expect(data.some((probability) => probability > 0.9)).toBe(true);
     expect(getMaxDifference(values, data)).toBeLessThan(0.001);
   });
 
   it("give the unmodified recognizer's probabilities of the blank and the alphabet", async () => {
-    const input = await createInput(1600, 48);
+    const image = await loadGrayPhoto(1600, 48);
     const { runRecognizer, alphabet } = await loadModels();
-    const { values } = await runRecognizer(...input);
-    const { data, dims } = await runUnmodifiedModel(modelPaths.recognitionPath, input);
+    const values = await runRecognizer([image], image);
+    const { data, dims } = await runUnmodifiedModel(
+      modelPaths.recognitionPath,
+      image,
+      [0.5, 0.5, 0.5],
+      [0.5, 0.5, 0.5],
+    );
     const classIndices = [0, ...alphabet.map(({ classIndex }) => classIndex)];
     const expected = Array.from({ length: dims[1] }, (_, frameIndex) =>
       classIndices.map((classIndex) => data[frameIndex * dims[2] + classIndex]),

@@ -1,6 +1,5 @@
 import { findComponents, type Component } from "../image/components";
 import { createImage, getLevelQuantile, type GrayImage } from "../image/raster";
-import { clamp } from "../table/statistics";
 import { loadModels } from "./models";
 
 /** The detector needs both input dimensions to be multiples of this. */
@@ -8,8 +7,6 @@ const INPUT_STRIDE = 32;
 /** Larger images are detected in bands, which bounds the memory that inference needs. */
 const MAX_BAND_PIXELS = 480_000;
 const BAND_OVERLAP = 20;
-const CHANNEL_MEANS = [0.485, 0.456, 0.406];
-const CHANNEL_DEVIATIONS = [0.229, 0.224, 0.225];
 /** Contrast is stretched, but no further than this range, so that noise does not become text. */
 const MIN_LEVEL_RANGE = 80;
 const CORE_THRESHOLD = 0.3 * 255;
@@ -17,36 +14,16 @@ const MIN_CORE_MEAN = 0.55 * 255;
 
 const alignToStride = (length: number) => Math.ceil(length / INPUT_STRIDE) * INPUT_STRIDE;
 
-/** For each channel, the input value of each gray level. */
-function createLookupTables(image: GrayImage): Float32Array[] {
+function stretchContrast(image: GrayImage): GrayImage {
   const white = Math.max(MIN_LEVEL_RANGE, getLevelQuantile(image, 0.998));
   const black = Math.min(white - MIN_LEVEL_RANGE, getLevelQuantile(image, 0.002));
-  return CHANNEL_MEANS.map((mean, channel) =>
-    Float32Array.from(
-      { length: 256 },
-      (_, level) =>
-        (clamp((level - black) / (white - black), 0, 1) - mean) / CHANNEL_DEVIATIONS[channel]!,
-    ),
+  const levels = Uint8ClampedArray.from(
+    { length: 256 },
+    (_, level) => (255 * (level - black)) / (white - black),
   );
-}
-
-function createInput(
-  image: GrayImage,
-  tables: Float32Array[],
-  top: number,
-  width: number,
-  height: number,
-): Float32Array {
-  const input = new Float32Array(tables.length * width * height);
-  let index = 0;
-  for (const table of tables) {
-    for (let y = top; y < top + height; y++) {
-      const offset = Math.min(y, image.height - 1) * image.width;
-      for (let x = 0; x < width; x++)
-        input[index++] = table[image.pixels[offset + Math.min(x, image.width - 1)]!]!;
-    }
-  }
-  return input;
+  const pixels = image.pixels.slice();
+  for (let index = 0; index < pixels.length; index++) pixels[index] = levels[pixels[index]!]!;
+  return { ...image, pixels };
 }
 
 function writeLevels(
@@ -65,7 +42,7 @@ function writeLevels(
 /** For each pixel, the probability (0 to 255) that it lies in the core of a text line. */
 export async function detectText(image: GrayImage): Promise<GrayImage> {
   const { runDetector } = await loadModels();
-  const tables = createLookupTables(image);
+  const stretched = stretchContrast(image);
   const width = alignToStride(image.width);
   const bandCount = Math.ceil((width * image.height) / MAX_BAND_PIXELS);
   const bandHeight = Math.ceil(image.height / bandCount);
@@ -74,8 +51,12 @@ export async function detectText(image: GrayImage): Promise<GrayImage> {
     const bottom = Math.min(image.height, top + bandHeight);
     const inputTop = Math.max(0, top - BAND_OVERLAP);
     const height = alignToStride(Math.min(image.height, bottom + BAND_OVERLAP) - inputTop);
-    const input = createInput(image, tables, inputTop, width, height);
-    const { values } = await runDetector(input, [1, 3, height, width]);
+    const band = {
+      width: image.width,
+      height: image.height - inputTop,
+      pixels: stretched.pixels.subarray(inputTop * image.width),
+    };
+    const values = await runDetector([band], { width, height });
     const probabilities = values.subarray((top - inputTop) * width);
     writeLevels(probabilities, width, textMap, top, bottom);
   }

@@ -20,11 +20,26 @@ function createNode(
   opType: string,
   input: string[],
   output: string[],
-  floatAttributes: Record<string, number> = {},
+  attributes: Record<string, number | bigint> = {},
 ): NodeProto {
-  const type = AttributeProto_AttributeType.FLOAT;
-  const attribute = Object.entries(floatAttributes).map(([name, f]) => ({ name, type, f }));
+  const attribute = Object.entries(attributes).map(([name, value]) =>
+    typeof value === "bigint"
+      ? { name, type: AttributeProto_AttributeType.INT, i: value }
+      : { name, type: AttributeProto_AttributeType.FLOAT, f: value },
+  );
   return create(NodeProtoSchema, { opType, input, output, attribute });
+}
+
+function createTensor(name: string, dimensions: number[], floatData: number[]) {
+  const dataType = TensorProto_DataType.FLOAT;
+  return create(TensorProtoSchema, { name, dataType, dims: dimensions.map(BigInt), floatData });
+}
+
+function declareTensor(name: string, elemType: TensorProto_DataType) {
+  return create(ValueInfoProtoSchema, {
+    name,
+    type: { value: { case: "tensorType", value: { elemType } } },
+  });
 }
 
 /** Leaves only computations in `graph.node`, so that the nodes of a chain are adjacent. */
@@ -82,16 +97,17 @@ function replaceScalarAffines(graph: GraphProto): void {
     const scale = scalars.get(multiply!.input[0]);
     const offset = scalars.get(add!.input[1]);
     const weightsName = precedingNodes.findLast(({ opType }) => opType === "Conv")?.input[1];
-    const channelCount = graph.initializer.find(({ name }) => name === weightsName)?.dims[0];
+    const channelCount = Number(
+      graph.initializer.find(({ name }) => name === weightsName)?.dims[0],
+    );
     if (scale === undefined || offset === undefined || !channelCount) return null;
     const parameters = Object.entries({ scale, offset, mean: 0, variance: 1 }).map(
       ([suffix, value]) =>
-        create(TensorProtoSchema, {
-          name: `${add!.output[0]}.${suffix}`,
-          dataType: TensorProto_DataType.FLOAT,
-          dims: [channelCount],
-          floatData: new Array<number>(Number(channelCount)).fill(value),
-        }),
+        createTensor(
+          `${add!.output[0]}.${suffix}`,
+          [channelCount],
+          new Array<number>(channelCount).fill(value),
+        ),
     );
     graph.initializer.push(...parameters);
     const input = [multiply!.input[1]!, ...parameters.map(({ name }) => name)];
@@ -116,25 +132,36 @@ export function selectOutputClasses(graph: GraphProto, classIndices: number[]): 
     dims: [BigInt(classIndices.length)],
     int32Data: classIndices,
   });
-  const output = create(ValueInfoProtoSchema, {
-    name: "selected_classes",
-    type: { value: { case: "tensorType", value: { elemType: TensorProto_DataType.FLOAT } } },
-  });
+  const output = declareTensor("selected_classes", TensorProto_DataType.FLOAT);
   graph.initializer.push(indices);
   graph.node.push(
-    create(NodeProtoSchema, {
-      opType: "Gather",
-      input: [graph.output[0]!.name, indices.name],
-      output: [output.name],
-      attribute: [{ name: "axis", type: AttributeProto_AttributeType.INT, i: 2n }],
-    }),
+    createNode("Gather", [graph.output[0]!.name, indices.name], [output.name], { axis: 2n }),
   );
   graph.output = [output];
 }
 
-/** Makes the height of the NCHW input variable, in place. */
-export function freeInputHeight(graph: GraphProto): void {
-  const type = graph.input[0]!.type!.value;
-  if (type.case === "tensorType")
-    type.value.shape!.dim[2]!.value = { case: "dimParam", value: "height" };
+/**
+ * Replaces the three-channel float input with gray bytes of any size, in place. `means` and
+ * `deviations` standardize each channel's levels, which range from 0 to 1.
+ */
+export function acceptGrayInput(graph: GraphProto, means: number[], deviations: number[]): void {
+  const dimensions = [1, means.length, 1, 1];
+  graph.initializer.push(
+    createTensor(
+      "gray.means",
+      dimensions,
+      means.map((mean) => 255 * mean),
+    ),
+    createTensor(
+      "gray.deviations",
+      dimensions,
+      deviations.map((deviation) => 255 * deviation),
+    ),
+  );
+  graph.node.unshift(
+    createNode("Cast", ["gray"], ["gray.levels"], { to: BigInt(TensorProto_DataType.FLOAT) }),
+    createNode("Sub", ["gray.levels", "gray.means"], ["gray.centered"]),
+    createNode("Div", ["gray.centered", "gray.deviations"], [graph.input[0]!.name]),
+  );
+  graph.input = [declareTensor("gray", TensorProto_DataType.UINT8)];
 }

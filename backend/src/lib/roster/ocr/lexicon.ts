@@ -54,7 +54,8 @@ function listMonths(text: string): string[] {
 function indexPrefixes(tokens: string[], getOdds: (token: string) => number): Map<string, number> {
   return new Map(
     tokens
-      .toSorted((first, second) => getOdds(first) - getOdds(second))
+      .filter((token) => getOdds(token) > 1)
+      .sort((first, second) => getOdds(first) - getOdds(second))
       .flatMap((token) => {
         const key = getTokenKey(token);
         return Array.from(key, (_, index) => [key.slice(0, index + 1), getOdds(token)] as const);
@@ -100,9 +101,18 @@ export function createLexicon({ names, codes }: ExtractionHints, samples: Sample
     listWords(text).some((word) => nameKeys.has(getComparisonKey(word)))
       ? 1
       : Math.max(1, ...listMonths(text).map(getMonthRecurrence)) ** 2;
-  const oddsByPrefix = indexPrefixes([...nameWords, ...QUARTER_HOURS], getTokenOdds);
-  const getUnfinishedTokenOdds = memoize((token: string) =>
-    Math.max(getTokenOdds(token), oddsByPrefix.get(getTokenKey(token)) ?? 1),
+  const oddsByPrefix = indexPrefixes(
+    [
+      ...new Set([
+        ...nameWords,
+        ...QUARTER_HOURS,
+        ...samples.flatMap(({ text }) => listTokens(text)),
+      ]),
+    ],
+    getTokenOdds,
+  );
+  const getUnfinishedTokenOdds = memoize(
+    (token: string) => oddsByPrefix.get(getTokenKey(token)) ?? 1,
   );
 
   return {

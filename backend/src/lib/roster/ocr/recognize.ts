@@ -9,7 +9,9 @@ export const FRAME_WIDTH = 8;
 const WIDTH_STEP = 2 * FRAME_WIDTH;
 /** The sum of the crop widths in one inference call. */
 const MAX_BATCH_WIDTH = 2400;
-const MIN_CHARACTER_PROBABILITY = 0.0001;
+const MIN_CHARACTER_PROBABILITY = 0.002;
+/** The odds of a time can outweigh a much lower probability than those of a word can. */
+const MIN_DIGIT_PROBABILITY = 0.0001;
 const FOREIGN_TRANSFER = 0.7;
 
 /**
@@ -24,28 +26,11 @@ function readFrame(probabilities: Float32Array, alphabet: Alphabet): Frame {
   const frame: Frame = new Map([["", Math.max(blank, Number.EPSILON)]]);
   alphabet.forEach(({ character }, index) => {
     const probability = (probabilities[index + 1]! / latinTotal) * total;
-    if (probability >= MIN_CHARACTER_PROBABILITY)
+    if (probability < MIN_DIGIT_PROBABILITY) return;
+    if (probability >= MIN_CHARACTER_PROBABILITY || /[\d-]/.test(character))
       frame.set(character, (frame.get(character) ?? 0) + probability);
   });
   return frame;
-}
-
-/** Narrower crops are padded by repeating their last column. */
-function createInput(crops: GrayImage[], width: number, height: number): Float32Array {
-  const planeSize = height * width;
-  const input = new Float32Array(crops.length * 3 * planeSize);
-  crops.forEach((crop, cropIndex) => {
-    const offset = cropIndex * 3 * planeSize;
-    for (let y = 0; y < height; y++) {
-      for (let x = 0; x < width; x++) {
-        const level = crop.pixels[y * crop.width + Math.min(x, crop.width - 1)]!;
-        input[offset + y * width + x] = level / 127.5 - 1;
-      }
-    }
-    input.copyWithin(offset + planeSize, offset, offset + planeSize);
-    input.copyWithin(offset + 2 * planeSize, offset, offset + planeSize);
-  });
-  return input;
 }
 
 const getPaddedWidth = ({ width }: GrayImage) => Math.ceil(width / WIDTH_STEP) * WIDTH_STEP;
@@ -63,13 +48,12 @@ function createBatches(crops: GrayImage[]): GrayImage[][] {
 /** Returns the CTC frames of each crop. All `crops` must have the same height. */
 export async function recognizeCrops(crops: GrayImage[]): Promise<Frame[][]> {
   const { runRecognizer, alphabet } = await loadModels();
+  const classCount = alphabet.length + 1;
   const framesByCrop = new Map<GrayImage, Frame[]>();
   for (const batch of createBatches(crops)) {
     const width = getPaddedWidth(batch[0]!);
-    const { height } = batch[0]!;
-    const input = createInput(batch, width, height);
-    const { values, dimensions } = await runRecognizer(input, [batch.length, 3, height, width]);
-    const [, frameCount = 0, classCount = 0] = dimensions;
+    const values = await runRecognizer(batch, { width, height: batch[0]!.height });
+    const frameCount = width / FRAME_WIDTH;
     batch.forEach((crop, cropIndex) => {
       const frames = Array.from({ length: frameCount }, (_, frameIndex) =>
         readFrame(values.subarray((cropIndex * frameCount + frameIndex) * classCount), alphabet),
