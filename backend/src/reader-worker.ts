@@ -2,6 +2,9 @@
 import type { ReaderRequest, ReaderResponse } from "./lib/imports/reading/reader-pool";
 import { readRoster } from "./lib/roster";
 import { RosterFileError } from "./lib/roster/errors";
+import { setMaxThreadCount } from "./lib/roster/ocr/models";
+
+setMaxThreadCount(Number(process.argv[2]));
 
 async function handleRequest({ bytes, context }: ReaderRequest): Promise<ReaderResponse> {
   try {

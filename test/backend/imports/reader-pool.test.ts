@@ -1,4 +1,4 @@
-import { constants, getPriority } from "node:os";
+import { availableParallelism, constants, getPriority } from "node:os";
 import path from "node:path";
 import { createReaderPool } from "@rotapin/backend/lib/imports/reading/reader-pool";
 import { RosterFileError } from "@rotapin/backend/lib/roster/errors";
@@ -28,6 +28,12 @@ test("reads in a low-priority process", async () => {
   const { pid } = await runCommand(createReaderPool(WORKER_PATH), "read");
 
   expect(getPriority(pid)).toBeGreaterThanOrEqual(constants.priority.PRIORITY_BELOW_NORMAL);
+});
+
+test("limits a reader to half of the cores", async () => {
+  const { maxThreadCount } = await runCommand(createReaderPool(WORKER_PATH), "read");
+
+  expect(maxThreadCount).toBe(Math.ceil(availableParallelism() / 2));
 });
 
 test("reuses its process, also after a rejected file", async () => {

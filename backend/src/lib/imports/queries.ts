@@ -5,7 +5,7 @@ import {
 } from "@rotapin/core/schemas/imports";
 import type { UserContext } from "../../context";
 import type { DatabaseClient } from "../database/client";
-import { assertAdmin, requireMember } from "../teams/access";
+import { requireAdmin } from "../teams/access";
 import { getImportRecord, type ImportRecord } from "./access";
 import { draftSchema, type Draft } from "./draft";
 import { IMPORT_TIMEOUT_MS } from "./limits";
@@ -45,7 +45,7 @@ function listPageSizes(db: DatabaseClient, jobId: string) {
 export async function getImport(context: UserContext, id: string): Promise<ImportJob> {
   const { db } = context;
   const storedRecord = await getImportRecord(db, id);
-  assertAdmin(await requireMember(context, storedRecord.teamId));
+  await requireAdmin(context, storedRecord.teamId);
   const record = await applyTimeout(context, storedRecord);
   const draft = draftSchema.nullable().parse(record.draft);
   const { rows, review } = await loadRows(db, record, draft);
@@ -69,7 +69,7 @@ export async function getImport(context: UserContext, id: string): Promise<Impor
 
 /** The team's latest imports that did not fail, newest first. */
 export async function listImports(context: UserContext, teamId: string): Promise<ImportSummary[]> {
-  assertAdmin(await requireMember(context, teamId));
+  await requireAdmin(context, teamId);
   await failOverdueImports(context);
   const records = await context.db.$queryRaw<
     (Omit<ImportSummary, "createdAt"> & { createdAt: Date })[]

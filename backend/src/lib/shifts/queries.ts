@@ -5,7 +5,7 @@ import type { UserContext } from "../../context";
 import { Prisma } from "../../generated/prisma/client";
 import { queryPrepared, type DatabaseClient } from "../database/client";
 import { ForbiddenError, NotFoundError, ValidationError } from "../errors";
-import { requireMember } from "../teams/access";
+import { requireMember, type Viewer } from "../teams/access";
 import { SHIFT_JSON } from "./shift-json";
 
 const ROLE_LABEL_LOOKBACK_DAYS = 90;
@@ -120,10 +120,7 @@ export function listOwnShifts({ db, userId }: UserContext, range: ShiftRange): P
 }
 
 /** Returns a shift of one of the user's teams, even a deleted one. */
-export async function getShift(
-  viewer: { db: DatabaseClient; userId: string },
-  shiftId: string,
-): Promise<Shift> {
+export async function getShift(viewer: Viewer, shiftId: string): Promise<Shift> {
   const [shift] = await findShiftsByIds(viewer.db, [shiftId]);
   if (!shift) throw new NotFoundError("shift");
   await requireMember(viewer, shift.teamId);

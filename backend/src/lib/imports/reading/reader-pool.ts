@@ -1,12 +1,13 @@
 import { fork, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
-import { constants, getPriority, setPriority } from "node:os";
+import { availableParallelism, constants, getPriority, setPriority } from "node:os";
 import { MINUTE_MS } from "@rotapin/core/time/intervals";
 import { RosterFileError } from "../../roster/errors";
 import type { RosterContext, RosterResult } from "../../roster/types";
 
-// Each process holds the OCR models and needs several hundred megabytes.
-const POOL_SIZE = 2;
+// One entry for each process, which needs several hundred megabytes. The fractions sum to less
+// than 1 because, even at a low priority, readers on every core delay requests.
+const CORE_FRACTIONS = [1 / 2, 1 / 4];
 const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export interface ReaderRequest {
@@ -38,12 +39,14 @@ interface ReaderProcess {
 }
 
 interface PoolEntry {
+  maxThreadCount: number;
+  isAcquired: boolean;
   readerProcess?: ReaderProcess;
   idleTimer?: NodeJS.Timeout;
 }
 
-function startReaderProcess(workerPath: string): ReaderProcess {
-  const child = fork(workerPath, {
+function startReaderProcess(workerPath: string, maxThreadCount: number): ReaderProcess {
+  const child = fork(workerPath, [String(maxThreadCount)], {
     serialization: "advanced",
     execArgv: workerPath.endsWith(".ts") ? ["--import", "tsx"] : ["--enable-source-maps"],
     stdio: ["ignore", "ignore", "inherit", "ipc"],
@@ -79,18 +82,21 @@ async function sendRequest(
 
 /** Reads rosters in child processes, which start on first use and stop when idle. */
 export function createReaderPool(workerPath: string): RosterReader {
-  // A stack, so that a warm process is reused before another one starts.
-  const freeEntries = Array.from({ length: POOL_SIZE }, (): PoolEntry => ({}));
+  const entries = CORE_FRACTIONS.map((fraction): PoolEntry => ({
+    maxThreadCount: Math.ceil(availableParallelism() * fraction),
+    isAcquired: false,
+  }));
 
   return {
     acquireSlot() {
-      const entry = freeEntries.pop();
+      const entry = entries.find(({ isAcquired }) => !isAcquired);
       if (!entry) return null;
+      entry.isAcquired = true;
       return {
         async read(request, signal) {
           clearTimeout(entry.idleTimer);
           if (!entry.readerProcess || entry.readerProcess.exitSignal.aborted) {
-            entry.readerProcess = startReaderProcess(workerPath);
+            entry.readerProcess = startReaderProcess(workerPath, entry.maxThreadCount);
           }
           try {
             return await sendRequest(entry.readerProcess, request, signal);
@@ -102,8 +108,7 @@ export function createReaderPool(workerPath: string): RosterReader {
           }
         },
         release() {
-          if (entry.readerProcess) freeEntries.push(entry);
-          else freeEntries.unshift(entry);
+          entry.isAcquired = false;
         },
       };
     },
