@@ -1,7 +1,10 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { randomUUID } from "node:crypto";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { editQueue } from "@/lib/offline/shift-edits";
 import { queryClient } from "@/lib/queries/query-client";
 import { applyShiftsToCache } from "@/lib/queries/shift-cache";
 import { buildUpdateEdit, submitEdit } from "@/lib/shifts/submit-edit";
+import { buildShift } from "../support/records";
 import { buildShiftToday, renderApp } from "../support/render-app";
 
 const waitForCardText = (pattern) =>
@@ -19,4 +22,17 @@ test("an unsent edit does not hide a newer version's times", async () => {
   await act(async () => applyShiftsToCache(queryClient, [movedShift]));
 
   await waitForCardText(/7:00 AM – 5:00 PM/);
+});
+
+test("a refused edit of a shift that is not cached is not applied as a new shift", async () => {
+  const shift = buildShift();
+  const { api } = await renderApp();
+  api.fault = "dropRequest";
+  const refusal = { status: 409, code: "VERSION_CONFLICT", message: "Changed by someone else" };
+  const edit = buildUpdateEdit(shift, { ...shift, notes: "Keys" });
+  await act(() => editQueue.enqueue({ ...edit, id: randomUUID(), refusal }));
+
+  await act(async () => fireEvent.press(screen.getByLabelText("Apply again")));
+
+  expect(screen.getByRole("heading", { name: "Edit shift" })).toBeOnTheScreen();
 });

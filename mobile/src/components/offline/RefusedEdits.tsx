@@ -7,6 +7,7 @@ import { Banner, Button } from "@/components/ui";
 import { useDeleteShift } from "@/hooks/useDeleteShift";
 import { useRequestActor } from "@/hooks/useRequestActor";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
+import { hasErrorStatus } from "@/lib/api/errors";
 import { applyEdit, type QueuedEdit } from "@/lib/offline/queued-edit";
 import { editQueue, useQueuedEdits } from "@/lib/offline/shift-edits";
 import { useShift } from "@/lib/queries/shifts";
@@ -24,8 +25,9 @@ function RefusedEditCard({ edit }: { edit: QueuedEdit }) {
   const display = useTimeDisplay();
   const actor = useRequestActor();
   const deleteShift = useDeleteShift();
-  const current = useShift(edit.kind === "create" ? undefined : edit.shift.id).data;
+  const { data: current, error } = useShift(edit.kind === "create" ? undefined : edit.shift.id);
   const isDeleted = !!current?.deletedAt;
+  const isOnServer = edit.kind !== "create" && !isDeleted && !hasErrorStatus(error, 404);
   const differences = current ? listDifferences(current, applyEdit(current, edit), display) : [];
   const isAllowed = !current || canManageShift(actor, current);
 
@@ -34,7 +36,7 @@ function RefusedEditCard({ edit }: { edit: QueuedEdit }) {
   const openEditor = () =>
     navigation.navigate("ShiftEditor", {
       editId: edit.id,
-      shiftId: isDeleted ? undefined : current?.id,
+      shiftId: isOnServer ? edit.shift.id : undefined,
     });
 
   return (
