@@ -1,10 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { Alert } from "@rotapin/core/schemas/alerts";
-import { FlashList } from "@shopify/flash-list";
 import Bell from "lucide-react-native/icons/bell";
 import { useEffect, useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { EmptyState } from "@/components/ui";
+import { EmptyState, VirtualList } from "@/components/ui";
 import { useAppState } from "@/hooks/useAppState";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useNow } from "@/hooks/useNow";
@@ -28,11 +27,9 @@ export function AlertList({ alerts, header }: { alerts: Alert[]; header: ReactEl
   }, [alerts, isFocused, isForeground]);
 
   return (
-    <FlashList
+    <VirtualList
       data={alerts}
       keyExtractor={({ id }) => id}
-      // A new alert must appear at the top, not above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom }}
       ListHeaderComponent={header}
       ListEmptyComponent={

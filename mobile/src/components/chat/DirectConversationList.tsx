@@ -1,10 +1,17 @@
 import type { Conversation } from "@rotapin/core/schemas/chat";
 import { formatTime } from "@rotapin/core/time/format";
 import { toWallTime } from "@rotapin/core/time/zones";
-import { FlashList } from "@shopify/flash-list";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { Pressable, ScrollView, View } from "react-native";
-import { Avatar, Button, CountBadge, Divider, EmptyState, Text } from "@/components/ui";
+import {
+  Avatar,
+  Button,
+  CountBadge,
+  Divider,
+  EmptyState,
+  Text,
+  VirtualList,
+} from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useToday } from "@/hooks/useNow";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
@@ -96,7 +103,7 @@ export function DirectConversationList({ conversations, onCompose }: DirectConve
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={({ conversation }) => conversation.id}
       renderItem={({ item }) => <ConversationRow {...item} />}

@@ -1,9 +1,8 @@
 import type { Shift } from "@rotapin/core/schemas/shifts";
 import type { Member } from "@rotapin/core/schemas/teams";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { View } from "react-native";
-import { FAB_CLEARANCE, QueryState } from "@/components/ui";
+import { FAB_CLEARANCE, QueryState, VirtualList } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
@@ -45,12 +44,11 @@ function GridTable({ weekStart, shifts, members }: WeekGridProps & { members: Me
   return (
     <View testID="week-grid" className="mx-4 mt-1 flex-1">
       <GridHeader days={days} />
-      <FlashList
+      <VirtualList
         data={lines}
         renderItem={renderLine}
         keyExtractor={(line) => line.key}
         ListFooterComponent={<View className="h-3 rounded-b-2xl border border-line bg-subtle" />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
         // A scroll bar would narrow the rows and misalign them with the header.
         showsVerticalScrollIndicator={false}

@@ -1,9 +1,8 @@
 import type { Shift } from "@rotapin/core/schemas/shifts";
 import type { Interval } from "@rotapin/core/time/intervals";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
-import { Text } from "@/components/ui";
+import { Text, VirtualList } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
@@ -62,7 +61,7 @@ export function DayTimeline({ shifts, day }: { shifts: Shift[]; day: Interval })
         </View>
       </View>
       {axisWidth > 0 && (
-        <FlashList
+        <VirtualList
           data={[...ownShifts, ...otherShifts]}
           keyExtractor={(shift) => shift.id}
           renderItem={({ item }) => <TimelineRow shift={item} ownShifts={ownShifts} axis={axis} />}

@@ -1,11 +1,10 @@
 import { formatDuration } from "@rotapin/core/time/format";
-import { FlashList } from "@shopify/flash-list";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useMemo, type ReactElement } from "react";
 import { View } from "react-native";
 import { DayTimeOff } from "@/components/planning/DayTimeOff";
 import { ShiftCard } from "@/components/shifts/ShiftCard";
-import { FAB_CLEARANCE, LabeledDivider, SectionLabel } from "@/components/ui";
+import { FAB_CLEARANCE, LabeledDivider, SectionLabel, VirtualList } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { formatCount, formatDayHeading } from "@/lib/format";
 import { sumDurationsMs, type ScheduleDay } from "@/lib/schedule/days";
@@ -56,15 +55,13 @@ export function WeekList({ days, today, isMineOnly, header, placeholder }: WeekL
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       ListHeaderComponent={header}
       ListEmptyComponent={placeholder}
-      // Anchoring to a row would scroll the header away when the filter or the week changes.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom }}
       refreshing={refresh.isPending}
       onRefresh={() => refresh.mutate()}

@@ -1,10 +1,9 @@
 import type { SwapRequest } from "@rotapin/core/schemas/swaps";
-import { FlashList } from "@shopify/flash-list";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Hand from "lucide-react-native/icons/hand";
 import { View } from "react-native";
-import { Button, EmptyState, SectionLabel } from "@/components/ui";
+import { Button, EmptyState, SectionLabel, VirtualList } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useRequestActor } from "@/hooks/useRequestActor";
 import { listTabRequests, type SwapsTab } from "@/lib/swaps/lists";
@@ -35,11 +34,9 @@ export function RequestList({ requests, tab }: { requests: SwapRequest[]; tab: S
   const { unfinished, closed } = listTabRequests(requests, tab, useRequestActor());
 
   return (
-    <FlashList
+    <VirtualList
       data={[...unfinished, ...closed]}
       keyExtractor={({ id }) => id}
-      // A request that arrives at the top must become visible, not be inserted above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset }}
       renderItem={({ item, index }) => (
         <View className="gap-2 pb-2.5">

@@ -1,10 +1,9 @@
 import type { Shift } from "@rotapin/core/schemas/shifts";
 import { toWallTime } from "@rotapin/core/time/zones";
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { ShiftCard } from "@/components/shifts/ShiftCard";
-import { SectionLabel } from "@/components/ui";
+import { SectionLabel, VirtualList } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useToday } from "@/hooks/useNow";
@@ -37,7 +36,7 @@ export function ShiftChoiceList({ shifts, emptyState, onSelect }: ShiftChoiceLis
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={shifts}
       keyExtractor={({ id }) => id}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset + 8 }}

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { FlashListProps } from "@shopify/flash-list";
 import Search from "lucide-react-native/icons/search";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { Divider } from "./ListRow";
 import { TextField } from "./TextField";
+import { VirtualList } from "./VirtualList";
 
 interface SearchListProps<Item> extends FlashListProps<Item> {
   searchLabel: string;
@@ -29,9 +30,8 @@ export function SearchList<Item>({
         onChangeText={onSearchTextChange}
         className="px-4 pb-2 pt-4"
       />
-      <FlashList
+      <VirtualList
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={Divider}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset + 8 }}
         {...listProps}

@@ -36,3 +36,4 @@ export { Text } from "./Text";
 export { FormTextField, TextField } from "./TextField";
 export { TogglePressable } from "./TogglePressable";
 export type { Tone } from "./tones";
+export { VirtualList } from "./VirtualList";

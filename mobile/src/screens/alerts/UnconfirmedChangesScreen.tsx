@@ -1,10 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import { View } from "react-native";
 import { NudgeButton } from "@/components/alerts/NudgeButton";
 import { UnconfirmedMemberCard } from "@/components/alerts/UnconfirmedMemberCard";
 import { OfflineBanner } from "@/components/offline/OfflineBanner";
-import { EmptyState, QueryState, Screen, Text } from "@/components/ui";
+import { EmptyState, QueryState, Screen, Text, VirtualList } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
@@ -46,7 +45,7 @@ export function UnconfirmedChangesScreen() {
     >
       <QueryState query={query}>
         {(members) => (
-          <FlashList
+          <VirtualList
             data={members}
             keyExtractor={({ userId }) => userId}
             contentContainerStyle={{ paddingBottom }}

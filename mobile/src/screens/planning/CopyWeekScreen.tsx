@@ -4,7 +4,6 @@ import {
   type ShiftCopy,
 } from "@rotapin/core/planning/copies";
 import { addDays, getWeekStart } from "@rotapin/core/time/calendar";
-import { FlashList } from "@shopify/flash-list";
 import { useMutation } from "@tanstack/react-query";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { useMemo, useState } from "react";
@@ -21,6 +20,7 @@ import {
   Screen,
   SectionLabel,
   Text,
+  VirtualList,
 } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -117,7 +117,7 @@ function CopyWeekPreview({ initialWeekStart }: { initialWeekStart: string }) {
         </>
       }
     >
-      <FlashList
+      <VirtualList
         data={copies ?? []}
         renderItem={renderCopy}
         keyExtractor={({ source }) => source.id}
@@ -139,7 +139,6 @@ function CopyWeekPreview({ initialWeekStart }: { initialWeekStart: string }) {
             )}
           </QueryState>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Screen>
   );

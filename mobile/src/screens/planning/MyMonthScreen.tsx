@@ -2,7 +2,6 @@ import { groupBy } from "@rotapin/core/collections";
 import { getDateRangeInterval } from "@rotapin/core/planning/date-ranges";
 import { addDays } from "@rotapin/core/time/calendar";
 import { formatDate, formatDuration } from "@rotapin/core/time/format";
-import { FlashList } from "@shopify/flash-list";
 import CalendarSync from "lucide-react-native/icons/calendar-sync";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
@@ -18,6 +17,7 @@ import {
   QueryState,
   Screen,
   SectionLabel,
+  VirtualList,
 } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useToday } from "@/hooks/useNow";
@@ -112,7 +112,7 @@ export function MyMonthScreen({ navigation }: RootScreenProps<"MyMonth">) {
         />
       }
     >
-      <FlashList
+      <VirtualList
         data={listedEntries}
         renderItem={({ item }) => (
           <View className="px-4 pb-2">
@@ -143,7 +143,6 @@ export function MyMonthScreen({ navigation }: RootScreenProps<"MyMonth">) {
             )}
           </View>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
       />
     </Screen>

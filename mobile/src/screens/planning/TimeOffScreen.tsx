@@ -1,11 +1,10 @@
 import type { TimeOff } from "@rotapin/core/schemas/planning";
-import { FlashList } from "@shopify/flash-list";
 import Plus from "lucide-react-native/icons/plus";
 import TreePalm from "lucide-react-native/icons/tree-palm";
 import { View } from "react-native";
 import { OfflineBanner } from "@/components/offline/OfflineBanner";
 import { TimeOffCard } from "@/components/planning/time-off/TimeOffCard";
-import { Button, EmptyState, QueryState, Screen, SectionLabel } from "@/components/ui";
+import { Button, EmptyState, QueryState, Screen, SectionLabel, VirtualList } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useToday } from "@/hooks/useNow";
 import { useRequestActor } from "@/hooks/useRequestActor";
@@ -56,7 +55,7 @@ export function TimeOffScreen({ navigation }: RootScreenProps<"TimeOff">) {
         />
       }
     >
-      <FlashList
+      <VirtualList
         data={buildTimeOffRows(query.data ?? [], viewer, today)}
         renderItem={renderRow}
         keyExtractor={({ timeOff }) => timeOff.id}
@@ -66,7 +65,6 @@ export function TimeOffScreen({ navigation }: RootScreenProps<"TimeOff">) {
           </View>
         }
         ListEmptyComponent={<QueryState query={query}>{() => emptyState}</QueryState>}
-        maintainVisibleContentPosition={{ disabled: true }}
         tabIndex={0}
       />
     </Screen>

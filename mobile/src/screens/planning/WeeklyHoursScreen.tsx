@@ -1,12 +1,11 @@
 import { addDays } from "@rotapin/core/time/calendar";
 import { formatDuration } from "@rotapin/core/time/format";
 import { HOUR_MS } from "@rotapin/core/time/intervals";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { View } from "react-native";
 import { OfflineBanner } from "@/components/offline/OfflineBanner";
 import { HoursRow } from "@/components/planning/HoursRow";
-import { Card, PeriodStepper, QueryState, Screen, Text } from "@/components/ui";
+import { Card, PeriodStepper, QueryState, Screen, Text, VirtualList } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useToday } from "@/hooks/useNow";
@@ -59,7 +58,7 @@ export function WeeklyHoursScreen({ route, navigation }: RootScreenProps<"Weekly
 
   return (
     <Screen scroll={false} title="Weekly hours" subtitle={team.name}>
-      <FlashList
+      <VirtualList
         data={rankedWeeks}
         renderItem={({ item }) => <HoursRow week={item} fullBarMs={fullBarMs} />}
         keyExtractor={(week) => week.key}
@@ -83,7 +82,6 @@ export function WeeklyHoursScreen({ route, navigation }: RootScreenProps<"Weekly
             )}
           </QueryState>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
       />
     </Screen>

@@ -1,9 +1,8 @@
 import type { ImportJob, Review } from "@rotapin/core/schemas/imports";
-import { FlashList } from "@shopify/flash-list";
 import Camera from "lucide-react-native/icons/camera";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import { useMemo, useState } from "react";
-import { IconButton, Screen, SectionLabel } from "@/components/ui";
+import { IconButton, Screen, SectionLabel, VirtualList } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import type { ImportSource } from "@/hooks/useImportUpload";
 import { listReviewItems, type ReviewItem } from "@/lib/imports/review-items";
@@ -72,15 +71,13 @@ export function ImportReview({ job, review, onStartImport }: ImportReviewProps) 
         scroll={false}
         footer={<PublishButton />}
       >
-        <FlashList
+        <VirtualList
           data={items}
           renderItem={renderItem}
           keyExtractor={(item) => item.key}
           getItemType={(item) => item.type}
           ListHeaderComponent={ReviewHeader}
           ListFooterComponent={ReviewOptions}
-          // An answered row moves to another section, and the list must not follow it.
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ padding: 16 }}
         />
       </Screen>
