@@ -120,6 +120,19 @@ test("closing the editor asks before discarding typed text", async ({ page, serv
   await expect(page.getByRole("heading", { name: "No shifts yet" })).toBeVisible();
 });
 
+test("closing the browser tab asks before discarding typed text", async ({ page, server }) => {
+  const { admin } = await createTeam(server);
+  await openApp(page, admin, EDITOR_PATH);
+  // Chromium asks only on a page that has received a user gesture.
+  await page.getByLabel("Notes").click();
+  await page.getByLabel("Notes").fill("Bring the keys");
+  const dialog = page.waitForEvent("dialog");
+
+  await page.close({ runBeforeUnload: true });
+
+  expect((await dialog).type()).toBe("beforeunload");
+});
+
 test("a shift is deleted after confirmation, and its link says so", async ({ page, server }) => {
   const { team, admin } = await createTeam(server);
   const shift = await createShift(admin, team, { date: MONDAY });

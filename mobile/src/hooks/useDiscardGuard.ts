@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { confirmDiscard } from "@/lib/confirm-discard";
+import { useUnloadGuard } from "./useUnloadGuard";
 
 /**
  * Asks before the screen is closed while `hasUnsavedChanges` is true. Returns a function that
@@ -10,6 +11,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const navigation = useNavigation();
   const isDisabled = useRef(false);
 
+  useUnloadGuard(hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const canLeave = isDisabled.current || (await confirmDiscard());
     if (canLeave) navigation.dispatch(data.action);
