@@ -38,7 +38,7 @@ async function promptToJoin(joinCode: string, failure?: string): Promise<void> {
     const team = await joinTeam(joinCode);
     selectTeam(team.id);
     openSchedule();
-    showToast(`You're in ${team.name}`, "success");
+    showToast(`You're in ${team.name}`);
   } catch (error) {
     if (isConnectionError(error)) return promptToJoin(joinCode, getErrorMessage(error));
     showToast(getErrorMessage(error), "error");

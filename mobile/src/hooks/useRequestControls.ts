@@ -21,7 +21,7 @@ export function useRequestControls(request: SwapRequest): RequestControls {
   const display = useTimeDisplay();
   const allowedActions = listAllowedActions(request, useRequestActor(), useNow());
   const { mutate, isPending, variables } = useRequestAction((result, action) =>
-    showToast(formatActionResult(result, action), "success"),
+    showToast(formatActionResult(result, action)),
   );
   // For an admin who can cancel or decline, rejecting would have the same effect.
   const isRejectRedundant = allowedActions.includes("cancel") || allowedActions.includes("decline");

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { SwapsTab } from "@/lib/swaps/lists";
 import type { AlertsParamList } from "./features/alerts";
 import type { ChatParamList } from "./features/chat";
 import type { ImportsParamList } from "./features/imports";
@@ -15,7 +16,7 @@ export type ScheduleParamList = {
 
 export type TabParamList = {
   Schedule: NavigatorScreenParams<ScheduleParamList> | undefined;
-  Swaps: { tab?: "open" | "mine" | "approval" } | undefined;
+  Swaps: { tab?: SwapsTab } | undefined;
   Chat: { shiftId?: string } | undefined;
   Settings: undefined;
 };

@@ -7,7 +7,8 @@ import { Icon, Text } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useNow } from "@/hooks/useNow";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
-import { formatTimestamp, joinDetails } from "@/lib/format";
+import { joinDetails } from "@/lib/format";
+import { formatTimestamp } from "@/lib/format-time";
 import { useShiftAcknowledgements } from "@/lib/queries/acknowledgements";
 import { AcknowledgeButton } from "./AcknowledgeButton";
 

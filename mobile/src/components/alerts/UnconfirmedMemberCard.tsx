@@ -6,7 +6,8 @@ import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useNow } from "@/hooks/useNow";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
-import { formatCount, formatTimeAgo, joinDetails } from "@/lib/format";
+import { formatCount, joinDetails } from "@/lib/format";
+import { formatTimeAgo } from "@/lib/format-time";
 import { AcknowledgeButton } from "./AcknowledgeButton";
 import { AlertItemRows } from "./AlertItems";
 import { NudgeButton } from "./NudgeButton";
@@ -26,7 +27,7 @@ export function UnconfirmedMemberCard({ member, names }: UnconfirmedMemberCardPr
   const omittedCount = shiftCount - changes.length;
 
   return (
-    <Card testID="unconfirmed-member" className="p-0">
+    <Card className="p-0">
       <ListRow
         key={userId}
         leading={<Avatar userId={userId} name={displayName} size={36} />}

@@ -16,7 +16,7 @@ import { useBottomInset } from "@/hooks/useBottomInset";
 import { useToday } from "@/hooks/useNow";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
 import { formatMessagePreview } from "@/lib/chat/message-preview";
-import { formatRelativeDate } from "@/lib/format";
+import { formatRelativeDate } from "@/lib/format-time";
 import { useChatStore } from "@/lib/state/chat-store";
 import { useRootNavigation } from "@/navigation/stack";
 

@@ -9,7 +9,7 @@ import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useNow } from "@/hooks/useNow";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
 import { copyText } from "@/lib/device/clipboard";
-import { formatTimestamp } from "@/lib/format";
+import { formatTimestamp } from "@/lib/format-time";
 import { useDeleteMessage } from "@/lib/queries/moderation";
 import { requestConfirmation } from "@/lib/state/confirmation-store";
 import { ReportSheet } from "./ReportSheet";

@@ -15,7 +15,7 @@ export function ReportSheet({ messageId, onClose }: { messageId: string; onClose
     mutationFn: (reason: string | null) => reportMessage(messageId, reason),
     onSuccess: () => {
       onClose();
-      showToast("Reported to your team's admins", "success");
+      showToast("Reported to your team's admins");
     },
   });
 

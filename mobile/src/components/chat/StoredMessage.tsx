@@ -11,7 +11,7 @@ import { useToday } from "@/hooks/useNow";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
 import type { StoredMessageRow } from "@/lib/chat/message-rows";
 import { mergeClasses } from "@/lib/class-names";
-import { formatRelativeDate } from "@/lib/format";
+import { formatRelativeDate } from "@/lib/format-time";
 import { useRootNavigation } from "@/navigation/stack";
 import { MessageBubble } from "./MessageBubble";
 import { MessagePhoto } from "./MessagePhoto";

@@ -30,7 +30,7 @@ export function ImportJobView({ importId, onStartImport }: ImportJobViewProps) {
     onSuccess: (result) => {
       setPublishedImport(null);
       setSkippedShifts(result.skippedShifts);
-      if (result.skippedShifts.length === 0) showToast("Publish undone", "success");
+      if (result.skippedShifts.length === 0) showToast("Publish undone");
     },
   });
 

@@ -14,7 +14,7 @@ export function NameLinkPrompt() {
   if (!name || !member) return null;
 
   const { printedName, shiftCount } = name;
-  const onSuccess = () => showToast(`${member.displayName} now has these shifts`, "success");
+  const onSuccess = () => showToast(`${member.displayName} now has these shifts`);
   return (
     <QuestionCard
       leading={<Avatar userId={member.userId} name={member.displayName} size={36} />}

@@ -7,7 +7,7 @@ import { Banner } from "@/components/ui";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useNow, useToday } from "@/hooks/useNow";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
-import { formatTimestamp } from "@/lib/format";
+import { formatTimestamp } from "@/lib/format-time";
 
 const SLOW_REFRESH_MS = 1_500;
 const RECENT_DATA_AGE_MS = 5 * MINUTE_MS;

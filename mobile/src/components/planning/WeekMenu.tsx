@@ -12,7 +12,7 @@ import { ActionSheet, Icon, type SheetAction } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useToday } from "@/hooks/useNow";
 import { usePrintWeek } from "@/hooks/usePrintWeek";
-import { formatWeekRange } from "@/lib/format";
+import { formatWeekRange } from "@/lib/format-time";
 import { useRootNavigation } from "@/navigation/stack";
 
 /** Turns the week's title, given as `children`, into the button that opens the planning menu. */

@@ -6,7 +6,8 @@ import { Text, VirtualList } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
-import { createTimeAxis, formatCompactTime, TICK_LABEL_WIDTH } from "@/lib/schedule/time-axis";
+import { formatCompactTime } from "@/lib/format-time";
+import { createTimeAxis, TICK_LABEL_WIDTH } from "@/lib/schedule/time-axis";
 import { CoworkerSummary } from "./CoworkerSummary";
 import { NAME_COLUMN_WIDTH, TimelineRow } from "./TimelineRow";
 

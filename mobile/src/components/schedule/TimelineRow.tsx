@@ -8,7 +8,8 @@ import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
 import { mergeClasses } from "@/lib/class-names";
 import { getAssigneeLabel, getFirstName, joinDetails } from "@/lib/format";
-import { formatCompactTime, type TimeAxis } from "@/lib/schedule/time-axis";
+import { formatCompactTimeRange } from "@/lib/format-time";
+import type { TimeAxis } from "@/lib/schedule/time-axis";
 import { useRootNavigation } from "@/navigation/stack";
 import { useRoleHue } from "@/theme/colors";
 
@@ -65,7 +66,7 @@ export function TimelineRow({ shift, ownShifts, axis }: TimelineRowProps) {
 
   const isOwn = shift.assigneeId === user.id;
   const name = getAssigneeLabel(shift, user.id);
-  const times = `${formatCompactTime(shift.start, display)} – ${formatCompactTime(shift.end, display)}`;
+  const times = formatCompactTimeRange(shift, display);
   const { isStartClipped, isEndClipped, ...bar } = axis.getSpan(shift);
   const labelWidth = times.length * LABEL_CHARACTER_WIDTH * fontScale + LABEL_PADDING;
   const labelArea = getLabelArea(bar, axis.width, labelWidth);

@@ -6,7 +6,8 @@ import { DayTimeOff } from "@/components/planning/DayTimeOff";
 import { ShiftCard } from "@/components/shifts/ShiftCard";
 import { FAB_CLEARANCE, LabeledDivider, SectionLabel, VirtualList } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
-import { formatCount, formatDayHeading } from "@/lib/format";
+import { formatCount } from "@/lib/format";
+import { formatDayHeading } from "@/lib/format-time";
 import { sumDurationsMs, type ScheduleDay } from "@/lib/schedule/days";
 import { buildWeekRows, type WeekRow } from "@/lib/schedule/week-rows";
 

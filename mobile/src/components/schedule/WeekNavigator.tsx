@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { WeekMenu } from "@/components/planning/WeekMenu";
 import { Button, PeriodStepper } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
-import { formatWeekRange } from "@/lib/format";
+import { formatWeekRange } from "@/lib/format-time";
 
 interface WeekNavigatorProps {
   weekStart: string;

@@ -48,7 +48,7 @@ function RemoveMemberRow({ member }: { member: Member }) {
   const { mutate, isPending } = useMutation({
     mutationFn: () => removeMember(teamId, member.userId, !replacesCode),
     onSuccess() {
-      showToast(`${member.displayName} was removed`, "success");
+      showToast(`${member.displayName} was removed`);
       navigation.goBack();
     },
   });

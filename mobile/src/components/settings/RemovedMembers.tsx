@@ -10,7 +10,7 @@ function RemovedMemberRow({ member }: { member: Member }) {
   const teamId = useCurrentTeam().id;
   const { mutate, isPending } = useMutation({
     mutationFn: () => allowRejoin(teamId, member.userId),
-    onSuccess: () => showToast(`${member.displayName} can join again with the code`, "success"),
+    onSuccess: () => showToast(`${member.displayName} can join again with the code`),
   });
   return (
     <ListRow

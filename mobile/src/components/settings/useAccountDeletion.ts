@@ -7,7 +7,7 @@ import { showToast } from "@/lib/state/toast-store";
 async function deleteAccount() {
   await api.delete("/me", ignoredDataSchema);
   await clearAccountData();
-  showToast("Your account was deleted", "success");
+  showToast("Your account was deleted");
 }
 
 export function useAccountDeletion() {

@@ -6,7 +6,7 @@ import { Card, Divider, Section, Text } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useNow } from "@/hooks/useNow";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
-import { formatTimestamp } from "@/lib/format";
+import { formatTimestamp } from "@/lib/format-time";
 import { useShiftChanges } from "@/lib/queries/shifts";
 import { describeChange } from "@/lib/shifts/describe-change";
 import { listDifferences } from "@/lib/shifts/differences";

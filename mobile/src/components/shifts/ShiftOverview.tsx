@@ -11,7 +11,8 @@ import { Avatar, Badge, Card, Icon, Text } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useToday } from "@/hooks/useNow";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
-import { formatDayHeading } from "@/lib/format";
+import { getAssigneeName } from "@/lib/format";
+import { formatDayHeading } from "@/lib/format-time";
 import { isOvernight } from "@/lib/schedule/days";
 import { RoleBadge } from "./RoleMarks";
 
@@ -43,9 +44,7 @@ export function ShiftOverview({ shift }: { shift: Shift }) {
           <View className="max-w-full flex-row items-center gap-2">
             <Avatar userId={shift.assigneeId} name={shift.assigneeName} />
             <Text color="muted" className="shrink">
-              <Text variant="strong">
-                {shift.assigneeName ?? shift.printedName ?? "Unassigned"}
-              </Text>
+              <Text variant="strong">{getAssigneeName(shift)}</Text>
               {shift.assigneeId === user.id && " (you)"}
               {shift.printedName !== null && " (hasn't joined yet)"}
             </Text>

@@ -6,7 +6,8 @@ import { Avatar, Button, Card, Text } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useNow } from "@/hooks/useNow";
 import { useRequestControls } from "@/hooks/useRequestControls";
-import { formatTimeAgo, joinDetails } from "@/lib/format";
+import { joinDetails } from "@/lib/format";
+import { formatTimeAgo } from "@/lib/format-time";
 import {
   formatRequestOutcome,
   formatRequestTitle,

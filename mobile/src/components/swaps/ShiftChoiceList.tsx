@@ -7,7 +7,7 @@ import { SectionLabel, VirtualList } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useToday } from "@/hooks/useNow";
-import { formatDayHeading } from "@/lib/format";
+import { formatDayHeading } from "@/lib/format-time";
 
 interface ShiftChoiceListProps {
   /** Sorted by start. */

@@ -9,7 +9,7 @@ import { OfflineBanner } from "@/components/offline/OfflineBanner";
 import { EmptyState, PeriodStepper, QueryState, SectionLabel } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useNow, useToday } from "@/hooks/useNow";
-import { formatWeekRange } from "@/lib/format";
+import { formatWeekRange } from "@/lib/format-time";
 import { useWeekShifts } from "@/lib/queries/shifts";
 import { useRequests } from "@/lib/queries/swaps";
 import { groupShiftsByDay } from "@/lib/schedule/days";

@@ -56,12 +56,11 @@ export function NotAllowedState({ message }: { message: string }) {
   return <EmptyState icon={Lock} title="Not allowed" message={message} />;
 }
 
-export function LoadingState({ message }: { message?: string }) {
+export function LoadingState() {
   const colors = useColors();
   return (
-    <View className="grow items-center justify-center gap-3 py-10">
-      <ActivityIndicator aria-label={message ?? "Loading"} size="large" color={colors.accent} />
-      {!!message && <Text color="muted">{message}</Text>}
+    <View className="grow items-center justify-center py-10">
+      <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { ImportSummary, OutcomeCounts } from "@rotapin/core/schemas/imports
 import { countDaysBetween } from "@rotapin/core/time/calendar";
 import { formatDate, formatWallTime, formatWallTimeRange } from "@rotapin/core/time/format";
 import { formatCount, joinDetails } from "@/lib/format";
+import { isSameYear } from "@/lib/format-time";
 
 export function formatPersonName(name: string): string {
   return name || "Unassigned";
@@ -25,7 +26,7 @@ export function formatSheetDates(
 ): string {
   if (!firstDate || !lastDate) return "New import";
   const formatDay = (date: string) =>
-    formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? "d MMM" : "d MMM yyyy");
+    formatDate(date, isSameYear(date, today) ? "d MMM" : "d MMM yyyy");
   return countDaysBetween(firstDate, lastDate) < 7
     ? `Week of ${formatDay(firstDate)}`
     : `${formatDate(firstDate, "d MMM")} – ${formatDay(lastDate)}`;

@@ -1,6 +1,7 @@
 import type { ImportRow, RowUncertainty } from "@rotapin/core/schemas/imports";
-import { formatDate, formatWallTime } from "@rotapin/core/time/format";
+import { formatDate } from "@rotapin/core/time/format";
 import type { WallInterval } from "@rotapin/core/time/zones";
+import { formatCompactWallTime } from "@/lib/format-time";
 
 const MAX_ANSWERS = 3;
 
@@ -47,7 +48,7 @@ export function getRowQuestion(
   const readings = listReadings(row, uncertainty);
   const isVarying = (field: keyof WallInterval) =>
     readings.some((times) => times[field] !== row[field]);
-  const formatTime = (time: string) => formatWallTime(time, uses24HourClock).replace(":00 ", " ");
+  const formatTime = (time: string) => formatCompactWallTime(time, uses24HourClock);
   const formatRange = ({ start, end }: WallInterval) => `${formatTime(start)} – ${formatTime(end)}`;
   const getMeridiem = ({ start }: WallInterval) => (start < "12:00" ? "AM" : "PM");
   const buildQuestion = (prompt: string, getLabel: (times: WallInterval) => string) => ({

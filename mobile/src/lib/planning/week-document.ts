@@ -1,5 +1,5 @@
 import type { Shift } from "@rotapin/core/schemas/shifts";
-import { addDays, listDates } from "@rotapin/core/time/calendar";
+import { listDates } from "@rotapin/core/time/calendar";
 import {
   formatDate,
   formatDuration,
@@ -10,8 +10,8 @@ import { toWallTime } from "@rotapin/core/time/zones";
 import { htmlEscape } from "escape-goat";
 import type { PrintableDocument } from "@/lib/device/print";
 import { formatTimeZone, joinDetails } from "@/lib/format";
+import { formatCompactTime, formatFullWeekRange } from "@/lib/format-time";
 import { isOvernight } from "@/lib/schedule/days";
-import { formatCompactTime } from "@/lib/schedule/time-axis";
 import { getHue } from "@/theme/colors";
 import { colors } from "@/theme/tokens";
 import type { PersonDay, PersonWeek } from "./person-weeks";
@@ -72,7 +72,7 @@ function renderRow({ name, days, durationMs }: PersonWeek, display: TimeDisplay)
 /** The week as a people-by-days table, whose heading row repeats on every printed page. */
 export function buildWeekDocument(options: WeekDocumentOptions): PrintableDocument {
   const { teamName, weekStart, weeks, display, now } = options;
-  const range = `${formatDate(weekStart, "d MMM")} – ${formatDate(addDays(weekStart, 6), "d MMM yyyy")}`;
+  const range = formatFullWeekRange(weekStart);
   const printDate = formatDate(toWallTime(now, display.timeZone).date);
   const headingHtml = htmlEscape`
     <h1><span>${teamName}</span> <span>${range}</span></h1>

@@ -70,7 +70,7 @@ export function useCreateRequest(onCreated: () => void) {
   return useMutation({
     mutationFn: (input: CreateRequestInput) => api.post("/swaps", swapRequestSchema, input),
     onSuccess: ({ type }) => {
-      showToast(CREATION_MESSAGES[type], "success");
+      showToast(CREATION_MESSAGES[type]);
       onCreated();
     },
     onSettled: (request) => refreshAfterWrite(team.id, request),

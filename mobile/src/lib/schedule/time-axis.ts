@@ -1,4 +1,3 @@
-import { formatTime, type TimeDisplay } from "@rotapin/core/time/format";
 import { HOUR_MS, type Interval } from "@rotapin/core/time/intervals";
 
 const TICK_STEP_HOURS = [1, 2, 3, 4, 6, 8];
@@ -53,9 +52,4 @@ export function createTimeAxis(shifts: Interval[], day: Interval, width: number)
       return { left, width: right - left, isStartClipped, isEndClipped };
     },
   };
-}
-
-/** "8 AM", "8:30 AM" or "08:00" */
-export function formatCompactTime(instant: string, display: TimeDisplay): string {
-  return formatTime(instant, display).replace(":00 ", " ");
 }

@@ -1,7 +1,7 @@
 import type { Shift } from "@rotapin/core/schemas/shifts";
-import { addDays } from "@rotapin/core/time/calendar";
 import { formatDate, formatTimeRange, type TimeDisplay } from "@rotapin/core/time/format";
-import { formatTimeZone, joinDetails } from "@/lib/format";
+import { formatTimeZone, getAssigneeName, joinDetails } from "@/lib/format";
+import { formatFullWeekRange } from "@/lib/format-time";
 import { buildPersonWeeks, type PersonWeek } from "@/lib/planning/person-weeks";
 import { isOvernight, type ScheduleDay } from "@/lib/schedule/days";
 
@@ -27,8 +27,7 @@ export function formatSummaryTitle({ teamName, personName }: WeekSummary): strin
 }
 
 export function formatSummarySubtitle({ weekStart, display }: WeekSummary): string {
-  const dates = `${formatDate(weekStart, "d MMM")} – ${formatDate(addDays(weekStart, 6), "d MMM yyyy")}`;
-  return joinDetails(dates, `${formatTimeZone(display.timeZone)} time`);
+  return joinDetails(formatFullWeekRange(weekStart), `${formatTimeZone(display.timeZone)} time`);
 }
 
 export function formatShiftHours(shift: Shift, display: TimeDisplay): string {
@@ -41,7 +40,7 @@ export function formatSummaryText(summary: WeekSummary): string {
   const formatShift = (shift: Shift) =>
     joinDetails(
       formatShiftHours(shift, display),
-      !personName && (shift.assigneeName ?? shift.printedName ?? "Unassigned"),
+      !personName && getAssigneeName(shift),
       shift.roleLabel,
     );
   const dayBlocks = days.map(({ date, shifts }) => {

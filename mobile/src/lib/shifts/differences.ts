@@ -5,6 +5,7 @@ import {
   type TimeDisplay,
 } from "@rotapin/core/time/format";
 import { toWallTime } from "@rotapin/core/time/zones";
+import { getAssigneeName } from "@/lib/format";
 
 export interface Difference {
   field: "time" | "assignee" | "role" | "notes";
@@ -23,7 +24,7 @@ export function listDifferences(
     getDate(before) === getDate(after) ? formatTimeRange : formatDateAndTimeRange;
   const formatters: [Difference["field"], (state: NamedShiftState) => string][] = [
     ["time", (state) => formatInterval(state, display)],
-    ["assignee", (state) => state.assigneeName ?? state.printedName ?? "Unassigned"],
+    ["assignee", getAssigneeName],
     ["role", (state) => state.roleLabel ?? "No role"],
     ["notes", (state) => state.notes ?? "No notes"],
   ];

@@ -27,7 +27,8 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { useToday } from "@/hooks/useNow";
 import { useShiftCopies } from "@/hooks/useShiftCopies";
 import { useToggleSet } from "@/hooks/useToggleSet";
-import { formatCount, formatDayHeading } from "@/lib/format";
+import { formatCount } from "@/lib/format";
+import { formatDayHeading } from "@/lib/format-time";
 import { deriveQuery } from "@/lib/queries/derived-query";
 import { copyWeek } from "@/lib/queries/planning";
 import { useWeekShifts } from "@/lib/queries/shifts";
@@ -73,7 +74,7 @@ function CopyWeekPreview({ initialWeekStart }: { initialWeekStart: string }) {
   const { mutate, isPending } = useMutation({
     mutationFn: () => copyWeek(team.id, { ...weeks, excludedShiftIds: [...excludedIds] }),
     onSuccess: (summary) => {
-      showToast(`${formatCount(summary.createdCount, "shift")} copied`, "success");
+      showToast(`${formatCount(summary.createdCount, "shift")} copied`);
       openSchedule(weeks.targetWeekStart);
     },
   });

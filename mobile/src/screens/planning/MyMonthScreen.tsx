@@ -21,7 +21,8 @@ import {
 } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useToday } from "@/hooks/useNow";
-import { formatCount, formatDayHeading, joinDetails } from "@/lib/format";
+import { formatCount, joinDetails } from "@/lib/format";
+import { formatDayHeading } from "@/lib/format-time";
 import { buildMonthEntries, type MonthEntry } from "@/lib/planning/month-entries";
 import { getMonthRange, getMonthStart } from "@/lib/planning/months";
 import { useMyShifts } from "@/lib/queries/shifts";

@@ -44,7 +44,7 @@ export function NewTimeOffScreen({ navigation }: RootScreenProps<"NewTimeOff">) 
   const disableDiscardGuard = useDiscardGuard(formState.isDirty);
 
   function closeAfterSave() {
-    showToast(isAdmin ? "Time off added" : "Request sent", "success");
+    showToast(isAdmin ? "Time off added" : "Request sent");
     disableDiscardGuard();
     navigation.popTo("TimeOff");
   }

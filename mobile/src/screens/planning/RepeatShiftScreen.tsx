@@ -67,7 +67,7 @@ function RepeatShiftForm({ shift }: { shift: Shift }) {
   const { mutate, isPending } = useMutation({
     mutationFn: () => repeatShift(shift, dates),
     onSuccess: (summary) => {
-      showToast(`${formatCount(summary.createdCount, "shift")} added`, "success");
+      showToast(`${formatCount(summary.createdCount, "shift")} added`);
       openSchedule(dates[0]);
     },
   });

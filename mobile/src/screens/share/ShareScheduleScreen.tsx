@@ -8,7 +8,7 @@ import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useToday } from "@/hooks/useNow";
 import { useScheduleWeek } from "@/hooks/useScheduleWeek";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
-import { formatWeekRange } from "@/lib/format";
+import { formatWeekRange } from "@/lib/format-time";
 import { parseDateParam } from "@/lib/schedule/days";
 import { useTeamStore } from "@/lib/state/team-store";
 import type { RootScreenProps } from "@/navigation/types";
@@ -23,20 +23,13 @@ export function ShareScheduleScreen({ route }: RootScreenProps<"ShareSchedule">)
   const user = useCurrentUser();
   const today = useToday();
   const display = useTimeDisplay();
-  const { weekStart, query, days } = useScheduleWeek(
+  const { weekStart, query, days, ownDays } = useScheduleWeek(
     parseDateParam(route.params?.weekStart, today),
   );
   const [scope, setScope] = useState(useTeamStore.getState().isMineOnly ? "mine" : "team");
 
   const teamSummary = { teamName: team.name, personName: null, weekStart, days, display };
-  const ownSummary = {
-    ...teamSummary,
-    personName: user.displayName,
-    days: days.map(({ date, shifts }) => ({
-      date,
-      shifts: shifts.filter(({ assigneeId }) => assigneeId === user.id),
-    })),
-  };
+  const ownSummary = { ...teamSummary, personName: user.displayName, days: ownDays };
 
   return (
     <Screen title="Share schedule" subtitle={formatWeekRange(weekStart, today)}>

@@ -1,6 +1,7 @@
 import { Badge, ListGroup, ListRow, Section } from "@/components/ui";
 import { useNow, useToday } from "@/hooks/useNow";
-import { formatTimeAgo, joinDetails } from "@/lib/format";
+import { joinDetails } from "@/lib/format";
+import { formatTimeAgo } from "@/lib/format-time";
 import { formatSheetDates } from "@/lib/imports/format";
 import { useRecentImports } from "@/lib/queries/imports";
 import { useRootNavigation } from "@/navigation/stack";

@@ -2,7 +2,7 @@ import type { CopyWeekInput } from "@rotapin/core/schemas/planning";
 import { addDays } from "@rotapin/core/time/calendar";
 import { Card, Divider, PeriodStepper } from "@/components/ui";
 import { useToday } from "@/hooks/useNow";
-import { formatWeekRange } from "@/lib/format";
+import { formatWeekRange } from "@/lib/format-time";
 
 export type CopyWeeks = Omit<CopyWeekInput, "excludedShiftIds">;
 

@@ -11,10 +11,10 @@ import { useNow } from "@/hooks/useNow";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
 import { mergeClasses } from "@/lib/class-names";
 import { joinDetails } from "@/lib/format";
-import { usePendingShifts } from "@/lib/offline/shift-edits";
+import { formatCompactTimeRange } from "@/lib/format-time";
+import { useHasPendingEdit } from "@/lib/offline/shift-edits";
 import type { PersonDay } from "@/lib/planning/person-weeks";
 import { isOvernight } from "@/lib/schedule/days";
-import { formatCompactTime } from "@/lib/schedule/time-axis";
 import { useRootNavigation } from "@/navigation/stack";
 import { useRoleHue } from "@/theme/colors";
 import { getTimeOffLabel, TimeOffMark } from "./TimeOffMark";
@@ -30,9 +30,9 @@ export function ShiftCell({ shift, personName, day: { date, timeOff } }: ShiftCe
   const display = useTimeDisplay();
   const hue = useRoleHue(shift.roleLabel);
   const isChanged = isRecentlyChanged(shift, useNow());
-  const isPending = usePendingShifts().some(({ id }) => id === shift.id);
+  const isPending = useHasPendingEdit(shift.id);
 
-  const timeRange = `${formatCompactTime(shift.start, display)} – ${formatCompactTime(shift.end, display)}`;
+  const timeRange = formatCompactTimeRange(shift, display);
   const markers = [
     { icon: Moon, label: "Ends the next day", isShown: isOvernight(shift, display.timeZone) },
     { icon: RefreshCw, label: "Waiting to sync", isShown: isPending },

@@ -1,29 +1,21 @@
 import { formatDate, formatDuration } from "@rotapin/core/time/format";
 import { getDurationMs, type Interval } from "@rotapin/core/time/intervals";
-import { resolveWallInterval, toWallInterval } from "@rotapin/core/time/zones";
+import { resolveWallInterval, toWallInterval, type WallInterval } from "@rotapin/core/time/zones";
 import Clock from "lucide-react-native/icons/clock";
 import Moon from "lucide-react-native/icons/moon";
-import { useController, type Control } from "react-hook-form";
+import type { Control } from "react-hook-form";
 import { View } from "react-native";
 import { TimeZoneNote } from "@/components/schedule/TimeZoneNote";
 import { Banner, DateField, TimeField } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
+import { usePickerField } from "@/hooks/usePickerField";
 import type { EditableValues } from "@/lib/offline/queued-edit";
 import { getEndDate, type ShiftFormValues } from "@/lib/shifts/shift-form";
 
 export type ShiftFormControl = Control<ShiftFormValues, unknown, EditableValues>;
 
-const TIME_FIELD_NAMES = ["date", "start", "end"] as const;
-
-function useTimeFieldProps(control: ShiftFormControl, name: (typeof TIME_FIELD_NAMES)[number]) {
-  // The three fields are validated together, so changing one can clear another's error.
-  const { field, fieldState } = useController({
-    control,
-    name,
-    rules: { deps: [...TIME_FIELD_NAMES] },
-  });
-  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
-}
+// The three fields are validated together, so changing one can clear another's error.
+const TIME_FIELD_NAMES: (keyof WallInterval)[] = ["date", "start", "end"];
 
 function IntervalSummary({ interval }: { interval: Interval }) {
   const wallInterval = toWallInterval(interval, useCurrentTeam().timezone);
@@ -57,9 +49,9 @@ interface ShiftTimeFieldsProps {
 }
 
 export function ShiftTimeFields({ control, interval }: ShiftTimeFieldsProps) {
-  const dateProps = useTimeFieldProps(control, "date");
-  const startProps = useTimeFieldProps(control, "start");
-  const endProps = useTimeFieldProps(control, "end");
+  const dateProps = usePickerField(control, "date", TIME_FIELD_NAMES);
+  const startProps = usePickerField(control, "start", TIME_FIELD_NAMES);
+  const endProps = usePickerField(control, "end", TIME_FIELD_NAMES);
 
   return (
     <>
