@@ -1,12 +1,12 @@
 import { useSyncExternalStore } from "react";
 import { AppState, type AppStateStatus } from "react-native";
 
-function subscribe(listener: () => void): () => void {
+function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener("change", listener);
   return () => subscription.remove();
 }
 
 /** In a browser, a hidden tab is in the "background". */
 export function useAppState(): AppStateStatus {
-  return useSyncExternalStore(subscribe, () => AppState.currentState);
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
 }

@@ -1,9 +1,9 @@
 import { onlineManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 
-const subscribe = (listener: () => void) => onlineManager.subscribe(listener);
+const subscribeToOnlineState = (listener: () => void) => onlineManager.subscribe(listener);
 
 /** False while the device has no network or the server does not respond. */
 export function useIsOnline(): boolean {
-  return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
+  return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
 }

@@ -4,9 +4,9 @@ import { useRequestAction } from "@/lib/queries/swaps";
 import { requestConfirmation } from "@/lib/state/confirmation-store";
 import { showToast } from "@/lib/state/toast-store";
 import { formatActionResult, getActionConfirmation } from "@/lib/swaps/action-wording";
+import { useCurrentActor } from "./useCurrentActor";
 import { useCurrentTeam } from "./useCurrentTeam";
 import { useNow } from "./useNow";
-import { useRequestActor } from "./useRequestActor";
 import { useTimeDisplay } from "./useTimeDisplay";
 
 export interface RequestControls {
@@ -19,7 +19,7 @@ export interface RequestControls {
 export function useRequestControls(request: SwapRequest): RequestControls {
   const { requireApproval } = useCurrentTeam();
   const display = useTimeDisplay();
-  const allowedActions = listAllowedActions(request, useRequestActor(), useNow());
+  const allowedActions = listAllowedActions(request, useCurrentActor(), useNow());
   const { mutate, isPending, variables } = useRequestAction((result, action) =>
     showToast(formatActionResult(result, action)),
   );

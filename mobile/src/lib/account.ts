@@ -43,3 +43,8 @@ export async function signOut(): Promise<void> {
   api.post("/auth/sign-out", ignoredDataSchema).catch(() => undefined);
   await clearAccountData();
 }
+
+export async function deleteAccount(): Promise<void> {
+  await api.delete("/me", ignoredDataSchema);
+  await clearAccountData();
+}

@@ -10,7 +10,7 @@ import { useRootNavigation } from "@/navigation/stack";
 
 export function DirectChatMenu({ peer, isBlocked }: { peer: Person; isBlocked: boolean }) {
   const navigation = useRootNavigation();
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
   const setBlocked = useSetBlocked(peer.userId);
 
   async function confirmBlock() {
@@ -45,11 +45,11 @@ export function DirectChatMenu({ peer, isBlocked }: { peer: Person; isBlocked: b
         variant="header"
         icon={Ellipsis}
         label="Chat options"
-        onPress={() => setOpen(true)}
+        onPress={() => setIsOpen(true)}
       />
       <ActionSheet
         isOpen={isOpen}
-        onClose={() => setOpen(false)}
+        onClose={() => setIsOpen(false)}
         title={peer.displayName}
         actions={actions}
       />

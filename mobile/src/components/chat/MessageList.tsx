@@ -33,7 +33,7 @@ function isFarFromEnd({ contentOffset, contentSize, layoutMeasurement }: NativeS
 export function MessageList({ conversation, rows, header, onStartReached }: MessageListProps) {
   const listRef = useRef<FlashListRef<MessageRow>>(null);
   const [selectedMessage, setSelectedMessage] = useState<Message | null>(null);
-  const [isScrolledUp, setScrolledUp] = useState(false);
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
 
   const previousOffset = useRef(0);
 
@@ -48,8 +48,8 @@ export function MessageList({ conversation, rows, header, onStartReached }: Mess
   function handleScroll(event: NativeScrollEvent) {
     const isMovingUp = event.contentOffset.y < previousOffset.current;
     previousOffset.current = event.contentOffset.y;
-    if (!isFarFromEnd(event)) setScrolledUp(false);
-    else if (isMovingUp) setScrolledUp(true);
+    if (!isFarFromEnd(event)) setIsScrolledUp(false);
+    else if (isMovingUp) setIsScrolledUp(true);
   }
 
   // The keyboard shrinks the list, and FlashList scrolls by itself only when its data changes.

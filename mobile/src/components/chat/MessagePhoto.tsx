@@ -15,7 +15,7 @@ interface MessagePhotoProps {
 
 /** A photo's preview, which opens it at full size. */
 export function MessagePhoto({ message, size, onLongPress }: MessagePhotoProps) {
-  const [isViewerOpen, setViewerOpen] = useState(false);
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
   const path = `/messages/${message.id}/photo`;
   const label = `Photo from ${message.authorName}`;
   const aspectRatio = Math.min(
@@ -27,7 +27,7 @@ export function MessagePhoto({ message, size, onLongPress }: MessagePhotoProps) 
       <Pressable
         role="button"
         aria-label={`Open photo from ${message.authorName}`}
-        onPress={() => setViewerOpen(true)}
+        onPress={() => setIsViewerOpen(true)}
         onLongPress={onLongPress}
         className="w-60 max-w-full overflow-hidden rounded-2xl border border-line bg-subtle active:opacity-70"
       >
@@ -39,7 +39,7 @@ export function MessagePhoto({ message, size, onLongPress }: MessagePhotoProps) 
       </Pressable>
       <PhotoViewer
         photo={isViewerOpen ? { path, label, ...size } : null}
-        onClose={() => setViewerOpen(false)}
+        onClose={() => setIsViewerOpen(false)}
       />
     </>
   );

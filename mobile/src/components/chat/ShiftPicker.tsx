@@ -3,7 +3,7 @@ import { getDaysInterval } from "@rotapin/core/time/zones";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { useState } from "react";
 import { View } from "react-native";
-import { ShiftChoiceList } from "@/components/swaps/ShiftChoiceList";
+import { ShiftChoiceList } from "@/components/shifts/ShiftChoiceList";
 import { EmptyState, QueryState, SegmentedTabs } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useCurrentUser } from "@/hooks/useCurrentUser";

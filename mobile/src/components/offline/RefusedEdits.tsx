@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { DifferenceList } from "@/components/shifts/DifferenceList";
 import { TeamScope } from "@/components/teams/TeamScope";
 import { Banner, Button } from "@/components/ui";
+import { useCurrentActor } from "@/hooks/useCurrentActor";
 import { useDeleteShift } from "@/hooks/useDeleteShift";
-import { useRequestActor } from "@/hooks/useRequestActor";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
 import { hasErrorStatus } from "@/lib/api/errors";
 import { applyEdit, type QueuedEdit } from "@/lib/offline/queued-edit";
@@ -23,7 +23,7 @@ const OUTCOMES = {
 function RefusedEditCard({ edit }: { edit: QueuedEdit }) {
   const navigation = useRootNavigation();
   const display = useTimeDisplay();
-  const actor = useRequestActor();
+  const actor = useCurrentActor();
   const deleteShift = useDeleteShift();
   const { data: current, error } = useShift(edit.kind === "create" ? undefined : edit.shift.id);
   const isDeleted = !!current?.deletedAt;

@@ -3,9 +3,9 @@ import LogOut from "lucide-react-native/icons/log-out";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { ActionSheet, IconButton } from "@/components/ui";
+import { useAccountDeletion } from "@/hooks/useAccountDeletion";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useSignOut } from "@/hooks/useSignOut";
-import { useAccountDeletion } from "./useAccountDeletion";
 
 /** The account actions that must be reachable without a team, which Settings requires. */
 export function AccountMenu() {

@@ -6,14 +6,14 @@ import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
 import { ShiftRequestActions } from "@/components/swaps/ShiftRequestActions";
 import { Button } from "@/components/ui";
-import { useRequestActor } from "@/hooks/useRequestActor";
+import { useCurrentActor } from "@/hooks/useCurrentActor";
 import { useHasPendingEdit } from "@/lib/offline/shift-edits";
 import { openChat } from "@/navigation/actions";
 import { useRootNavigation } from "@/navigation/stack";
 
 export function ShiftActions({ shift, onDelete }: { shift: Shift; onDelete: () => void }) {
   const navigation = useRootNavigation();
-  const actor = useRequestActor();
+  const actor = useCurrentActor();
   // Requests and messages refer to the server's copy, which does not have a pending edit yet.
   const hasPendingEdit = useHasPendingEdit(shift.id);
 

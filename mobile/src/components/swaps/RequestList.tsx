@@ -5,7 +5,7 @@ import Hand from "lucide-react-native/icons/hand";
 import { View } from "react-native";
 import { Button, EmptyState, SectionLabel, VirtualList } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
-import { useRequestActor } from "@/hooks/useRequestActor";
+import { useCurrentActor } from "@/hooks/useCurrentActor";
 import { listTabRequests, type SwapsTab } from "@/lib/swaps/lists";
 import { useRootNavigation } from "@/navigation/stack";
 import { RequestCard } from "./RequestCard";
@@ -31,7 +31,7 @@ const EMPTY_STATES = {
 export function RequestList({ requests, tab }: { requests: SwapRequest[]; tab: SwapsTab }) {
   const navigation = useRootNavigation();
   const bottomInset = useBottomInset();
-  const { unfinished, closed } = listTabRequests(requests, tab, useRequestActor());
+  const { unfinished, closed } = listTabRequests(requests, tab, useCurrentActor());
 
   return (
     <VirtualList

@@ -4,11 +4,11 @@ import Check from "lucide-react-native/icons/check";
 import CircleDot from "lucide-react-native/icons/circle-dot";
 import Clock from "lucide-react-native/icons/clock";
 import { Badge } from "@/components/ui";
-import { useRequestActor } from "@/hooks/useRequestActor";
+import { useCurrentActor } from "@/hooks/useCurrentActor";
 import { isDeclined, needsReply } from "@/lib/swaps/lists";
 
 export function RequestStatusBadge({ request }: { request: SwapRequest }) {
-  const actor = useRequestActor();
+  const actor = useCurrentActor();
   switch (getRequestPhase(request)) {
     case "open":
       if (request.type !== "swap") return <Badge tone="success" icon={CircleDot} label="Open" />;

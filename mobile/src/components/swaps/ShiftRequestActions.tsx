@@ -6,10 +6,10 @@ import { useState } from "react";
 import { View } from "react-native";
 import { OfflineBanner } from "@/components/offline/OfflineBanner";
 import { Button, Card, Icon, Sheet, Text } from "@/components/ui";
+import { useCurrentActor } from "@/hooks/useCurrentActor";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useNow } from "@/hooks/useNow";
-import { useRequestActor } from "@/hooks/useRequestActor";
 import { useRequests } from "@/lib/queries/swaps";
 import { findShiftRequest } from "@/lib/swaps/lists";
 import { formatRequestTitle } from "@/lib/swaps/wording";
@@ -49,7 +49,7 @@ function NewRequestButtons({ shift }: { shift: Shift }) {
   const navigation = useRootNavigation();
   const isOnline = useIsOnline();
   const [isCoverSheetOpen, setIsCoverSheetOpen] = useState(false);
-  const types = listCreatableTypes(shift, useRequestActor(), useNow());
+  const types = listCreatableTypes(shift, useCurrentActor(), useNow());
   if (types.length === 0) return null;
 
   function startRequest(type: RequestType) {

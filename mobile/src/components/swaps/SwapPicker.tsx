@@ -6,6 +6,7 @@ import CalendarX from "lucide-react-native/icons/calendar-x";
 import { useState } from "react";
 import { View } from "react-native";
 import { OfflineBanner } from "@/components/offline/OfflineBanner";
+import { ShiftChoiceList } from "@/components/shifts/ShiftChoiceList";
 import { EmptyState, PeriodStepper, QueryState, SectionLabel } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useNow, useToday } from "@/hooks/useNow";
@@ -14,7 +15,6 @@ import { useWeekShifts } from "@/lib/queries/shifts";
 import { useRequests } from "@/lib/queries/swaps";
 import { groupShiftsByDay } from "@/lib/schedule/days";
 import { findShiftRequest } from "@/lib/swaps/lists";
-import { ShiftChoiceList } from "./ShiftChoiceList";
 import { ShiftPanel } from "./ShiftPanels";
 import { SwapReviewSheet } from "./SwapReviewSheet";
 

@@ -1,17 +1,8 @@
-import { create } from "zustand";
 import { getConversationsOptions } from "@/lib/queries/chat";
 import { findCachedConversation } from "@/lib/queries/chat-cache";
 import { queryClient } from "@/lib/queries/query-client";
+import { selectChatSection } from "@/lib/state/chat-section-store";
 import { navigateWhenReady, openChat } from "@/navigation/actions";
-
-type ChatSection = "team" | "direct";
-
-/** The selected half of the Chat tab. */
-export const useChatSectionStore = create<{ section: ChatSection }>(() => ({ section: "team" }));
-
-export function selectChatSection(section: ChatSection): void {
-  useChatSectionStore.setState({ section });
-}
 
 /** Opens a conversation of the selected team from outside React, such as from a notification. */
 export async function openConversation(teamId: string, conversationId: string): Promise<void> {

@@ -3,10 +3,10 @@ import { describeAlert } from "@rotapin/core/alerts/wording";
 import { MAX_INBOX_ALERTS, type Alert } from "@rotapin/core/schemas/alerts";
 import { AppState } from "react-native";
 import * as z from "zod";
-import { parseStoredJson } from "@/lib/device/storage";
 import { markAlerts } from "@/lib/queries/alerts";
 import { useClockStore } from "@/lib/state/clock-store";
 import { showToast } from "@/lib/state/toast-store";
+import { parseStoredJson } from "@/lib/stored-json";
 import { enqueueNotifierTask, enqueueSessionTask } from "./task-queue";
 
 const NOTIFIED_IDS_KEY = "rotapin.notifiedAlerts";

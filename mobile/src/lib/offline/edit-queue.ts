@@ -2,7 +2,7 @@ import type { AsyncStorageStatic } from "@react-native-async-storage/async-stora
 import type { Shift } from "@rotapin/core/schemas/shifts";
 import * as z from "zod";
 import { createStore } from "zustand";
-import { parseStoredJson } from "@/lib/device/storage";
+import { parseStoredJson } from "@/lib/stored-json";
 import { queuedEditSchema, refuseEdit, type QueuedEdit, type Refusal } from "./queued-edit";
 
 const QUEUE_KEY = "rotapin.editQueue";

@@ -1,9 +1,9 @@
 import type { Team } from "@rotapin/core/schemas/teams";
 import { TEAMS_KEY } from "@/lib/queries/keys";
 import { queryClient } from "@/lib/queries/query-client";
+import { refreshQueries } from "@/lib/queries/query-updates";
 import { removeTeamData, resetTeamShifts } from "@/lib/queries/shift-cache";
 import { findCachedTeam, getCachedTeams } from "@/lib/queries/teams";
-import { refreshQueries } from "@/lib/realtime/query-updates";
 import { editQueue } from "./shift-edits";
 
 function discardOutdatedData({ id, timezone }: Team): void {

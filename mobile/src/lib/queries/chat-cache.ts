@@ -1,7 +1,7 @@
 import { MAX_UNREAD_COUNT, type Conversation, type Message } from "@rotapin/core/schemas/chat";
 import type { InfiniteData, QueryClient } from "@tanstack/react-query";
-import { patchQuery, refreshQueries } from "../realtime/query-updates";
 import { getTeamKey } from "./keys";
+import { patchQuery, refreshQueries } from "./query-updates";
 
 export const MESSAGES_RESOURCE = "messages";
 const CONVERSATIONS_RESOURCE = "conversations";

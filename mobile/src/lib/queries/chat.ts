@@ -9,7 +9,6 @@ import { useEffect } from "react";
 import * as z from "zod";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { api, ignoredDataSchema } from "@/lib/api/client";
-import { patchQuery } from "@/lib/realtime/query-updates";
 import {
   findCachedConversation,
   getConversationsKey,
@@ -18,6 +17,7 @@ import {
 } from "./chat-cache";
 import { getTeamKey } from "./keys";
 import { queryClient } from "./query-client";
+import { patchQuery } from "./query-updates";
 
 const messageListSchema = z.array(messageSchema);
 

@@ -1,5 +1,4 @@
 import {
-  calendarFeedSchema,
   copySummarySchema,
   scheduleExportSchema,
   type CopyWeekInput,
@@ -8,7 +7,7 @@ import {
   type TimeOff,
 } from "@rotapin/core/schemas/planning";
 import type { Shift } from "@rotapin/core/schemas/shifts";
-import { useMutation, useQueries, useQuery } from "@tanstack/react-query";
+import { useQueries } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { api } from "@/lib/api/client";
@@ -18,9 +17,6 @@ import { queryClient } from "./query-client";
 import { replaceShifts } from "./shift-cache";
 import { getShiftListOptions, getWeekFilter } from "./shifts";
 import { getWeekTimeOffOptions } from "./time-off";
-
-const CALENDAR_FEED_KEY = ["calendarFeed"];
-const CALENDAR_FEED_URL = "/me/calendar-feed";
 
 /** An item near a week boundary is in two lists, and is kept once. */
 function mergeWeekLists<Item extends { id: string }>(queries: { data?: Item[] }[]): Item[] {
@@ -66,20 +62,4 @@ export function repeatShift({ id, version }: Shift, dates: string[]) {
 
 export function fetchScheduleExport(teamId: string, filter: ExportFilter) {
   return api.get(`/teams/${teamId}/export`, scheduleExportSchema, { params: filter });
-}
-
-/** The URL is a secret, so it is not persisted. */
-export function useCalendarFeed() {
-  return useQuery({
-    queryKey: CALENDAR_FEED_KEY,
-    queryFn: () => api.get(CALENDAR_FEED_URL, calendarFeedSchema),
-  });
-}
-
-export function useCalendarFeedAction(action: "create" | "revoke") {
-  const sendRequest = action === "create" ? api.put : api.delete;
-  return useMutation({
-    mutationFn: () => sendRequest(CALENDAR_FEED_URL, calendarFeedSchema),
-    onSuccess: (feed) => queryClient.setQueryData(CALENDAR_FEED_KEY, feed),
-  });
 }

@@ -9,6 +9,7 @@ import {
   SHIFTS_KEY,
   type ShiftFilter,
 } from "./keys";
+import { setPatchedData } from "./query-updates";
 
 function isMatchingFilter(shift: Shift, { teamId, assigneeId, interval }: ShiftFilter): boolean {
   return (
@@ -51,15 +52,6 @@ function getUpdatedAt(queryClient: QueryClient, queryKey: QueryKey): number {
   return queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
 }
 
-/** Keeps the query's timestamp and staleness: a partial update does not refresh the rest. */
-function patchQueryData(queryClient: QueryClient, queryKey: QueryKey, data: Shift | Shift[]) {
-  const state = queryClient.getQueryState(queryKey);
-  queryClient.setQueryData(queryKey, data, { updatedAt: state?.dataUpdatedAt });
-  if (state?.isInvalidated) {
-    void queryClient.invalidateQueries({ queryKey, exact: true, refetchType: "none" });
-  }
-}
-
 /** The newest of `shifts` for each id, without those that the cache holds in a newer version. */
 export function selectNewestShifts(queryClient: QueryClient, shifts: Shift[]): Shift[] {
   if (shifts.length === 0) return shifts;
@@ -94,11 +86,11 @@ export function applyShiftsToCache(queryClient: QueryClient, shifts: Shift[]): v
 
   for (const list of getCachedLists(queryClient)) {
     const merged = replaceShifts(list.shifts, newestShifts, list.filter);
-    if (merged !== list.shifts) patchQueryData(queryClient, list.queryKey, merged);
+    if (merged !== list.shifts) setPatchedData(queryClient, list.queryKey, merged);
   }
   for (const detail of getCachedDetails(queryClient)) {
     const shift = shiftsById.get(detail.shift.id);
-    if (shift) patchQueryData(queryClient, detail.queryKey, shift);
+    if (shift) setPatchedData(queryClient, detail.queryKey, shift);
   }
   // Other queries keyed by one of these shifts, such as its history, are now out of date.
   void queryClient.invalidateQueries({
@@ -141,6 +133,6 @@ export function removeTeamData(queryClient: QueryClient, teamId: string): void {
   for (const { queryKey, shifts, filter } of getCachedLists(queryClient)) {
     const retained = shifts.filter((shift) => shift.teamId !== teamId);
     if (filter.teamId === teamId) queryClient.removeQueries({ queryKey });
-    else if (retained.length < shifts.length) patchQueryData(queryClient, queryKey, retained);
+    else if (retained.length < shifts.length) setPatchedData(queryClient, queryKey, retained);
   }
 }

@@ -7,10 +7,10 @@ import {
   applyNewMessage,
   applyReadPosition,
   MESSAGES_RESOURCE,
-} from "../queries/chat-cache";
-import { SHIFTS_KEY, TEAMS_KEY } from "../queries/keys";
-import { applyShiftsToCache } from "../queries/shift-cache";
-import { patchQuery, refreshQueries } from "./query-updates";
+} from "@/lib/queries/chat-cache";
+import { SHIFTS_KEY, TEAMS_KEY } from "@/lib/queries/keys";
+import { patchQuery, refreshQueries } from "@/lib/queries/query-updates";
+import { applyShiftsToCache } from "@/lib/queries/shift-cache";
 
 const [SHIFTS_RESOURCE] = SHIFTS_KEY;
 const SHIFT_DERIVED_RESOURCES = ["reminders", "acknowledgements", "swaps"];

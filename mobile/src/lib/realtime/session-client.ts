@@ -1,12 +1,12 @@
 import type { ServerFrame } from "@rotapin/core/schemas/frames";
 import { removeFromOutbox, resendUnconfirmedMessages, setFailureReason } from "@/lib/chat/outbox";
 import { queryClient } from "@/lib/queries/query-client";
+import { refreshQueries } from "@/lib/queries/query-updates";
 import { getServices } from "@/lib/services";
 import { useRealtimeStore } from "@/lib/state/realtime-store";
 import { endSession } from "@/lib/state/session-store";
 import { applyTeamEvent } from "./apply-event";
 import { RealtimeClient } from "./client";
-import { refreshQueries } from "./query-updates";
 import { publishTeamEvent } from "./team-events";
 
 /** Creates the client that feeds the query cache, the outbox and the event listeners. */

@@ -2,8 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { userSchema, type Session, type User } from "@rotapin/core/schemas/users";
 import * as z from "zod";
 import { create } from "zustand";
-import { parseStoredJson } from "@/lib/device/storage";
 import { getServices } from "@/lib/services";
+import { parseStoredJson } from "@/lib/stored-json";
 
 const USER_KEY = "rotapin.user";
 const USER_FORMAT_VERSION = 1;

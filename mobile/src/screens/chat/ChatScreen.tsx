@@ -9,9 +9,9 @@ import { DirectConversationList } from "@/components/chat/DirectConversationList
 import { IconButton, QueryState, Screen, SegmentedTabs } from "@/components/ui";
 import { useChatBadgeCount } from "@/hooks/useChatBadgeCount";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
-import { selectChatSection, useChatSectionStore } from "@/lib/chat/open-conversation";
 import { formatCount, joinDetails } from "@/lib/format";
 import { useConversations } from "@/lib/queries/chat";
+import { selectChatSection, useChatSectionStore } from "@/lib/state/chat-section-store";
 import { setDraftAttachment } from "@/lib/state/chat-store";
 import { useRootNavigation } from "@/navigation/stack";
 import type { TabParamList } from "@/navigation/types";

@@ -19,7 +19,7 @@ import {
   Text,
 } from "@/components/ui";
 import { copyText } from "@/lib/device/clipboard";
-import { useCalendarFeed, useCalendarFeedAction } from "@/lib/queries/planning";
+import { useCalendarFeed, useCalendarFeedAction } from "@/lib/queries/calendar-feed";
 import { requestConfirmation } from "@/lib/state/confirmation-store";
 import { showToast } from "@/lib/state/toast-store";
 

@@ -13,11 +13,11 @@ import { RepeatDay } from "@/components/planning/copies/RepeatDay";
 import { WeekdayChips } from "@/components/planning/copies/WeekdayChips";
 import { MonthCalendar } from "@/components/planning/MonthCalendar";
 import { Button, EmptyState, Field, QueryState, Screen, SelectField } from "@/components/ui";
+import { useCurrentActor } from "@/hooks/useCurrentActor";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useToday } from "@/hooks/useNow";
-import { useRequestActor } from "@/hooks/useRequestActor";
 import { useShiftCopies } from "@/hooks/useShiftCopies";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
 import { useToggleSet } from "@/hooks/useToggleSet";
@@ -120,7 +120,7 @@ function RepeatShiftForm({ shift }: { shift: Shift }) {
 
 export function RepeatShiftScreen({ route }: RootScreenProps<"RepeatShift">) {
   const team = useCurrentTeam();
-  const actor = useRequestActor();
+  const actor = useCurrentActor();
   const query = useShift(route.params.shiftId);
   const shift = query.data;
   if (shift?.teamId === team.id && !shift.deletedAt && canManageShift(actor, shift)) {

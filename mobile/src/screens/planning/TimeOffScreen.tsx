@@ -5,9 +5,9 @@ import { View } from "react-native";
 import { OfflineBanner } from "@/components/offline/OfflineBanner";
 import { TimeOffCard } from "@/components/planning/time-off/TimeOffCard";
 import { Button, EmptyState, QueryState, Screen, SectionLabel, VirtualList } from "@/components/ui";
+import { useCurrentActor } from "@/hooks/useCurrentActor";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useToday } from "@/hooks/useNow";
-import { useRequestActor } from "@/hooks/useRequestActor";
 import { getMonthStart } from "@/lib/planning/months";
 import { buildTimeOffRows } from "@/lib/planning/time-off-sections";
 import { useTimeOff } from "@/lib/queries/time-off";
@@ -24,7 +24,7 @@ function renderRow({ item }: { item: { heading: string | null; timeOff: TimeOff 
 
 export function TimeOffScreen({ navigation }: RootScreenProps<"TimeOff">) {
   const team = useCurrentTeam();
-  const viewer = useRequestActor();
+  const viewer = useCurrentActor();
   const today = useToday();
   const query = useTimeOff(getMonthStart(today, -1));
   const isAdmin = team.role === "admin";

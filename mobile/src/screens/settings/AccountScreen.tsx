@@ -4,8 +4,8 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
 import { RenameRow } from "@/components/settings/RenameRow";
-import { useAccountDeletion } from "@/components/settings/useAccountDeletion";
 import { Banner, Button, ListGroup, ListRow, Screen } from "@/components/ui";
+import { useAccountDeletion } from "@/hooks/useAccountDeletion";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { updateDisplayName } from "@/lib/queries/account";
 

@@ -2,16 +2,16 @@ import { getCreationDenial } from "@rotapin/core/swaps/state-machine";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import { SwapPicker } from "@/components/swaps/SwapPicker";
 import { EmptyState, QueryState, Screen } from "@/components/ui";
+import { useCurrentActor } from "@/hooks/useCurrentActor";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useNow } from "@/hooks/useNow";
-import { useRequestActor } from "@/hooks/useRequestActor";
 import { useShift } from "@/lib/queries/shifts";
 import { openSwaps } from "@/navigation/actions";
 import type { RootScreenProps } from "@/navigation/types";
 
 export function SwapPickerScreen({ route }: RootScreenProps<"SwapPicker">) {
   const team = useCurrentTeam();
-  const actor = useRequestActor();
+  const actor = useCurrentActor();
   const now = useNow();
   const shiftQuery = useShift(route.params.shiftId);
 

@@ -5,8 +5,8 @@ import { AlertBell } from "@/components/alerts/AlertBell";
 import { OfflineBanner } from "@/components/offline/OfflineBanner";
 import { RequestList } from "@/components/swaps/RequestList";
 import { IconButton, QueryState, Screen, SegmentedTabs } from "@/components/ui";
+import { useCurrentActor } from "@/hooks/useCurrentActor";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
-import { useRequestActor } from "@/hooks/useRequestActor";
 import { useRequests } from "@/lib/queries/swaps";
 import { needsApproval, type SwapsTab } from "@/lib/swaps/lists";
 import { useRootNavigation } from "@/navigation/stack";
@@ -15,7 +15,7 @@ import type { TabParamList } from "@/navigation/types";
 export function SwapsScreen({ route, navigation }: BottomTabScreenProps<TabParamList, "Swaps">) {
   const rootNavigation = useRootNavigation();
   const team = useCurrentTeam();
-  const actor = useRequestActor();
+  const actor = useCurrentActor();
   const requestsQuery = useRequests();
 
   const tabs: { value: SwapsTab; label: string; badgeCount?: number }[] = [

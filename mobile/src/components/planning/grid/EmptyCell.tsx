@@ -5,7 +5,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { Pressable, View } from "react-native";
 import { Icon } from "@/components/ui";
-import { useRequestActor } from "@/hooks/useRequestActor";
+import { useCurrentActor } from "@/hooks/useCurrentActor";
 import { mergeClasses } from "@/lib/class-names";
 import { joinDetails } from "@/lib/format";
 import type { PersonWeek } from "@/lib/planning/person-weeks";
@@ -21,7 +21,7 @@ interface EmptyCellProps {
 /** A cell without a shift. It opens the editor if the user may add a shift for this person. */
 export function EmptyCell({ week, date, timeOff }: EmptyCellProps) {
   const navigation = useRootNavigation();
-  const actor = useRequestActor();
+  const actor = useCurrentActor();
   const [isHovered, setIsHovered] = useState(false);
   const className = mergeClasses(
     "grow items-center justify-center rounded-lg",

@@ -4,8 +4,8 @@ import type { TimeOff } from "@rotapin/core/schemas/planning";
 import { Fragment } from "react";
 import { View } from "react-native";
 import { Avatar, Badge, Card, Text, type Tone } from "@/components/ui";
+import { useCurrentActor } from "@/hooks/useCurrentActor";
 import { useToday } from "@/hooks/useNow";
-import { useRequestActor } from "@/hooks/useRequestActor";
 import { formatCount, joinDetails } from "@/lib/format";
 import { AffectedShifts } from "./AffectedShifts";
 import { TimeOffActions } from "./TimeOffActions";
@@ -18,7 +18,7 @@ const STATUS_BADGES: Record<TimeOff["status"], { label: string; tone: Tone }> = 
 };
 
 export function TimeOffCard({ timeOff }: { timeOff: TimeOff }) {
-  const actor = useRequestActor();
+  const actor = useCurrentActor();
   const today = useToday();
   const hasEnded = timeOff.endDate < today;
   const name = timeOff.userId === actor.userId ? "You" : timeOff.userName;

@@ -2,12 +2,12 @@ import type { Shift } from "@rotapin/core/schemas/shifts";
 import { toWallTime } from "@rotapin/core/time/zones";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { ShiftCard } from "@/components/shifts/ShiftCard";
 import { SectionLabel, VirtualList } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useToday } from "@/hooks/useNow";
 import { formatDayHeading } from "@/lib/format-time";
+import { ShiftCard } from "./ShiftCard";
 
 interface ShiftChoiceListProps {
   /** Sorted by start. */

@@ -25,6 +25,15 @@ export function refreshQueries(
   }
 }
 
+/** Keeps the query's timestamp and staleness: a partial update does not refresh the rest. */
+export function setPatchedData(queryClient: QueryClient, queryKey: QueryKey, data: unknown): void {
+  const state = queryClient.getQueryState(queryKey);
+  queryClient.setQueryData(queryKey, data, { updatedAt: state?.dataUpdatedAt });
+  if (state?.isInvalidated) {
+    void queryClient.invalidateQueries({ queryKey, exact: true, refetchType: "none" });
+  }
+}
+
 /** Updates a query's cached data, and the result of its current fetch. `update` is idempotent. */
 export function patchQuery<Data>(
   queryClient: QueryClient,
@@ -34,10 +43,8 @@ export function patchQuery<Data>(
   const query = queryClient.getQueryCache().find({ queryKey });
   if (!query) return;
   const applyUpdate = () => {
-    const { isInvalidated } = query.state;
-    queryClient.setQueryData<Data>(queryKey, (data) => data && update(data));
-    // setQueryData clears this flag, but a patch does not make the rest of the data current.
-    if (isInvalidated) query.invalidate();
+    const data = queryClient.getQueryData<Data>(queryKey);
+    if (data) setPatchedData(queryClient, queryKey, update(data));
   };
   if (isFetching(query)) runAfterFetch(query, applyUpdate);
   applyUpdate();

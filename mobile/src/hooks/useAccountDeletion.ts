@@ -1,17 +1,13 @@
 import { useMutation } from "@tanstack/react-query";
-import { clearAccountData } from "@/lib/account";
-import { api, ignoredDataSchema } from "@/lib/api/client";
+import { deleteAccount } from "@/lib/account";
 import { requestConfirmation } from "@/lib/state/confirmation-store";
 import { showToast } from "@/lib/state/toast-store";
 
-async function deleteAccount() {
-  await api.delete("/me", ignoredDataSchema);
-  await clearAccountData();
-  showToast("Your account was deleted");
-}
-
 export function useAccountDeletion() {
-  const { mutate, isPending } = useMutation({ mutationFn: deleteAccount });
+  const { mutate, isPending } = useMutation({
+    mutationFn: deleteAccount,
+    onSuccess: () => showToast("Your account was deleted"),
+  });
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({

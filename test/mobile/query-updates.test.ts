@@ -1,5 +1,5 @@
 import { QueryClient } from "@tanstack/react-query";
-import { patchQuery, refreshQueries } from "@/lib/realtime/query-updates";
+import { patchQuery, refreshQueries } from "@/lib/queries/query-updates";
 
 const queryKey = ["items"];
 const addItem = (items) => [...new Set([...items, "new"])];
