@@ -68,9 +68,19 @@ test("the day view shows who overlaps, including last night's shift", async ({ p
 
   await getButton(page, "Tuesday 9 March, you work").click();
 
-  await expect(getButton(page, "Luca Ferrand · 10:00 PM – 6:00 AM")).toBeVisible();
+  await expect(getButton(page, "Luca Ferrand · Until 6 AM")).toBeVisible();
   await expect(page.getByText("Together 5:00 AM – 6:00 AM")).toBeVisible();
   await expectNoAccessibilityViolations(page);
+});
+
+test("a day's heading opens that day", async ({ page, server }) => {
+  const { team, admin } = await createTeam(server);
+  await createShift(admin, team, { date: TUESDAY });
+  await openApp(page, admin, WEEK_PATH);
+
+  await getButton(page, "Tue 9 Mar 2038 1 shift").click();
+
+  await expect(page).toHaveURL(`/app/schedule/${TUESDAY}`);
 });
 
 test("the arrows move between weeks", async ({ page, server }) => {

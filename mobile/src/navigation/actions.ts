@@ -31,6 +31,10 @@ export function openSchedule(date?: string): void {
   });
 }
 
+export function openDay(date: string): void {
+  navigateWhenReady("Tabs", { screen: "Schedule", params: { screen: "Day", params: { date } } });
+}
+
 export function openSwaps(params?: TabParamList["Swaps"]): void {
   navigateWhenReady("Tabs", { screen: "Swaps", params });
 }

@@ -8,7 +8,7 @@ import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
 import { mergeClasses } from "@/lib/class-names";
 import { getAssigneeLabel, getFirstName, joinDetails } from "@/lib/format";
-import { formatCompactTimeRange } from "@/lib/format-time";
+import { formatCompactTime, formatCompactTimeRange } from "@/lib/format-time";
 import type { TimeAxis } from "@/lib/schedule/time-axis";
 import { useRootNavigation } from "@/navigation/stack";
 import { useRoleHue } from "@/theme/colors";
@@ -66,8 +66,11 @@ export function TimelineRow({ shift, ownShifts, axis }: TimelineRowProps) {
 
   const isOwn = shift.assigneeId === user.id;
   const name = getAssigneeLabel(shift, user.id);
-  const times = formatCompactTimeRange(shift, display);
   const { isStartClipped, isEndClipped, ...bar } = axis.getSpan(shift);
+  // The start time of last night's shift would be taken for a start on this day.
+  const times = isStartClipped
+    ? `Until ${formatCompactTime(shift.end, display)}`
+    : formatCompactTimeRange(shift, display);
   const labelWidth = times.length * LABEL_CHARACTER_WIDTH * fontScale + LABEL_PADDING;
   const labelArea = getLabelArea(bar, axis.width, labelWidth);
   const isLabelInside = labelArea.side === "inside";
@@ -79,7 +82,11 @@ export function TimelineRow({ shift, ownShifts, axis }: TimelineRowProps) {
   return (
     <Pressable
       role="button"
-      aria-label={joinDetails(name, shift.roleLabel, formatTimeRange(shift, display))}
+      aria-label={joinDetails(
+        name,
+        shift.roleLabel,
+        isStartClipped ? times : formatTimeRange(shift, display),
+      )}
       onPress={() => navigation.navigate("ShiftDetail", { shiftId: shift.id })}
       className="mx-4 flex-row border-x border-line bg-surface active:opacity-70"
     >

@@ -1,15 +1,13 @@
-import { formatDuration } from "@rotapin/core/time/format";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useMemo, type ReactElement } from "react";
 import { View } from "react-native";
 import { DayTimeOff } from "@/components/planning/DayTimeOff";
 import { ShiftCard } from "@/components/shifts/ShiftCard";
-import { FAB_CLEARANCE, LabeledDivider, SectionLabel, VirtualList } from "@/components/ui";
+import { FAB_CLEARANCE, LabeledDivider, VirtualList } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
-import { formatCount } from "@/lib/format";
-import { formatDayHeading } from "@/lib/format-time";
-import { sumDurationsMs, type ScheduleDay } from "@/lib/schedule/days";
+import type { ScheduleDay } from "@/lib/schedule/days";
 import { buildWeekRows, type WeekRow } from "@/lib/schedule/week-rows";
+import { DayHeading } from "./DayHeading";
 
 interface WeekListProps {
   days: ScheduleDay[];
@@ -18,11 +16,6 @@ interface WeekListProps {
   header: ReactElement;
   /** Shown below the header when `days` is empty. */
   placeholder: ReactElement;
-}
-
-function summarizeDay({ shifts }: ScheduleDay, isMineOnly: boolean): string {
-  if (shifts.length === 0) return "No shifts";
-  return isMineOnly ? formatDuration(sumDurationsMs(shifts)) : formatCount(shifts.length, "shift");
 }
 
 export function WeekList({ days, today, isMineOnly, header, placeholder }: WeekListProps) {
@@ -38,11 +31,7 @@ export function WeekList({ days, today, isMineOnly, header, placeholder }: WeekL
       case "day":
         return (
           <View className="px-4">
-            <SectionLabel
-              title={formatDayHeading(row.day.date, today)}
-              detail={summarizeDay(row.day, isMineOnly)}
-              className="pb-2 pt-1.5"
-            />
+            <DayHeading day={row.day} today={today} isMineOnly={isMineOnly} />
             <DayTimeOff date={row.day.date} />
           </View>
         );

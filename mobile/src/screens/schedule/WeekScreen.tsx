@@ -22,6 +22,7 @@ import { useScheduleWeek } from "@/hooks/useScheduleWeek";
 import { formatMembership } from "@/lib/format";
 import { parseDateParam, sumDurationsMs } from "@/lib/schedule/days";
 import { setMineOnly, useTeamStore } from "@/lib/state/team-store";
+import { openDay } from "@/navigation/actions";
 import { useRootNavigation } from "@/navigation/stack";
 import type { ScheduleScreenProps } from "@/navigation/types";
 
@@ -81,11 +82,7 @@ export function WeekScreen({ route, navigation }: ScheduleScreenProps<"Week">) {
           <NextShiftCard />
           <View className="-mt-1">
             {weekNavigator}
-            <WeekStrip
-              ownDays={ownDays}
-              selectedDate={today}
-              onSelect={(date) => navigation.navigate("Day", { date })}
-            />
+            <WeekStrip ownDays={ownDays} selectedDate={today} onSelect={openDay} />
           </View>
           {filter}
         </>

@@ -5,20 +5,14 @@ import { useToday } from "@/hooks/useNow";
 import { mergeClasses } from "@/lib/class-names";
 import { formatCount } from "@/lib/format";
 import { sumDurationsMs, type ScheduleDay } from "@/lib/schedule/days";
-import { useRootNavigation } from "@/navigation/stack";
+import { openDay } from "@/navigation/actions";
 import { DAY_COLUMN_CLASSES, NAME_COLUMN_CLASSES } from "./columns";
 
-function DayHeading({ day: { date, shifts }, isToday }: { day: ScheduleDay; isToday: boolean }) {
-  const navigation = useRootNavigation();
+function ColumnHeading({ day: { date, shifts }, isToday }: { day: ScheduleDay; isToday: boolean }) {
   return (
     <Pressable
       role="button"
-      onPress={() =>
-        navigation.navigate("Tabs", {
-          screen: "Schedule",
-          params: { screen: "Day", params: { date } },
-        })
-      }
+      onPress={() => openDay(date)}
       className={mergeClasses(
         "min-h-11 justify-center rounded-xl px-2 py-1 active:opacity-70",
         isToday ? "bg-primary" : "bg-subtle",
@@ -45,7 +39,7 @@ export function GridHeader({ days }: { days: ScheduleDay[] }) {
       </View>
       {days.map((day) => (
         <View key={day.date} className={DAY_COLUMN_CLASSES}>
-          <DayHeading day={day} isToday={day.date === today} />
+          <ColumnHeading day={day} isToday={day.date === today} />
         </View>
       ))}
     </View>
