@@ -1,18 +1,12 @@
-import { useSyncExternalStore } from "react";
 import { Appearance } from "react-native";
+import { create } from "zustand";
 import { colors, hues, type Hue, type Palette } from "./tokens";
-
-function subscribeToScheme(listener: () => void) {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
 
 const getSchemeName = () => (Appearance.getColorScheme() === "dark" ? "dark" : "light");
 
 // react-native-web's useColorScheme resubscribes on every render and can miss a change.
-function useSchemeName() {
-  return useSyncExternalStore(subscribeToScheme, getSchemeName);
-}
+const useSchemeName = create(getSchemeName);
+Appearance.addChangeListener(() => useSchemeName.setState(getSchemeName()));
 
 /** The active palette, for props that take a color value instead of a class name. */
 export function useColors(): Palette {

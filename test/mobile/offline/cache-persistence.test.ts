@@ -25,6 +25,18 @@ afterEach(async () => {
   jest.useRealTimers();
 });
 
+test("a burst of changes is written once, after a delay", async () => {
+  AsyncStorage.setItem.mockClear();
+  await applyTeamToCache({ ...TEAM, name: "First name" });
+  await applyTeamToCache({ ...TEAM, name: "Second name" });
+
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(AsyncStorage.setItem.mock.calls).toEqual([
+    ["rotapin.cache", expect.stringContaining("Second name")],
+  ]);
+});
+
 test("no write follows the deletion of the cache at sign-out", async () => {
   await applyTeamToCache(TEAM);
   await endSession();
@@ -32,7 +44,7 @@ test("no write follows the deletion of the cache at sign-out", async () => {
   expect(await readStoredCache()).toBeNull();
 });
 
-test("a throttled change is written when the app goes to the background", async () => {
+test("a recent change is written when the app goes to the background", async () => {
   await applyTeamToCache({ ...TEAM, name: "First name" });
   await applyTeamToCache({ ...TEAM, name: "Second name" });
   const [, handleAppState] = AppState.addEventListener.mock.lastCall;

@@ -28,7 +28,7 @@ beforeEach(() => {
 
 afterEach(async () => {
   await act(clearAccountData);
-  // A throttled cache write would otherwise reach the next test, which signs in as the same user.
+  // A delayed cache write would otherwise reach the next test, which signs in as the same user.
   await act(() => jest.runOnlyPendingTimersAsync());
   await act(async () => onlineManager.setOnline(true));
 });

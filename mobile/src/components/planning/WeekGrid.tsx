@@ -1,4 +1,3 @@
-import type { Shift } from "@rotapin/core/schemas/shifts";
 import type { Member } from "@rotapin/core/schemas/teams";
 import { useMemo } from "react";
 import { View } from "react-native";
@@ -9,29 +8,28 @@ import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { buildGridLines, buildPersonWeeks, type GridLine } from "@/lib/planning/person-weeks";
 import { useMembers } from "@/lib/queries/teams";
 import { useWeekTimeOff } from "@/lib/queries/time-off";
-import { groupShiftsByDay } from "@/lib/schedule/days";
+import type { ScheduleDay } from "@/lib/schedule/days";
 import { useTeamStore } from "@/lib/state/team-store";
 import { GridHeader } from "./grid/GridHeader";
 import { GridRow } from "./grid/GridRow";
 
+// A line holds seven cells, so the default distance renders more of them off screen than on it.
+const DRAW_DISTANCE = 120;
+
 interface WeekGridProps {
   weekStart: string;
-  shifts: Shift[];
+  days: ScheduleDay[];
 }
 
 const renderLine = ({ item }: { item: GridLine }) => <GridRow line={item} />;
 
-function GridTable({ weekStart, shifts, members }: WeekGridProps & { members: Member[] }) {
-  const { timezone, role } = useCurrentTeam();
+function GridTable({ weekStart, days, members }: WeekGridProps & { members: Member[] }) {
+  const { role } = useCurrentTeam();
   const userId = useCurrentUser().id;
   const isMineOnly = useTeamStore((state) => state.isMineOnly);
   const timeOff = useWeekTimeOff(weekStart).data;
   const paddingBottom = useBottomInset() + FAB_CLEARANCE;
 
-  const days = useMemo(
-    () => groupShiftsByDay(shifts, weekStart, timezone),
-    [shifts, weekStart, timezone],
-  );
   const lines = useMemo(() => {
     const weeks = buildPersonWeeks(days, members, timeOff ?? []).filter((week) => {
       if (isMineOnly) return week.userId === userId;
@@ -46,6 +44,7 @@ function GridTable({ weekStart, shifts, members }: WeekGridProps & { members: Me
       <GridHeader days={days} />
       <VirtualList
         data={lines}
+        drawDistance={DRAW_DISTANCE}
         renderItem={renderLine}
         keyExtractor={(line) => line.key}
         ListFooterComponent={<View className="h-3 rounded-b-2xl border border-line bg-subtle" />}

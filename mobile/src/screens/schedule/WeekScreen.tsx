@@ -44,7 +44,6 @@ export function WeekScreen({ route, navigation }: ScheduleScreenProps<"Week">) {
     if (isMineOnly) return ownDays.filter((day) => day.shifts.length > 0);
     return hasShifts ? days : [];
   }, [isMineOnly, hasShifts, days, ownDays]);
-  const visibleShifts = useMemo(() => visibleDays.flatMap((day) => day.shifts), [visibleDays]);
   const showsEmptyGrid = team.role === "admin" && query.data !== undefined && !hasShifts;
   const ownDurationMs = sumDurationsMs(ownDays.flatMap((day) => day.shifts));
 
@@ -117,9 +116,9 @@ export function WeekScreen({ route, navigation }: ScheduleScreenProps<"Week">) {
         <>
           {header}
           {showsEmptyGrid && <EmptyGridPrompt weekStart={weekStart} />}
-          {visibleShifts.length > 0 || showsEmptyGrid ? (
+          {visibleDays.length > 0 || showsEmptyGrid ? (
             <View className="flex-1">
-              <WeekGrid weekStart={weekStart} shifts={visibleShifts} />
+              <WeekGrid weekStart={weekStart} days={isMineOnly ? ownDays : days} />
             </View>
           ) : (
             <ScrollView contentContainerClassName="pb-20">{placeholder}</ScrollView>
