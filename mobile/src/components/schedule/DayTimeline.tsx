@@ -1,6 +1,6 @@
 import type { Shift } from "@rotapin/core/schemas/shifts";
 import type { Interval } from "@rotapin/core/time/intervals";
-import { useMemo, useState } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Text, VirtualList } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
@@ -26,8 +26,14 @@ function Legend() {
   );
 }
 
+interface DayTimelineProps {
+  shifts: Shift[];
+  day: Interval;
+  footer: ReactNode;
+}
+
 /** Draws `shifts`, which must not be empty, as bars on one time axis, with the user's own first. */
-export function DayTimeline({ shifts, day }: { shifts: Shift[]; day: Interval }) {
+export function DayTimeline({ shifts, day, footer }: DayTimelineProps) {
   const userId = useCurrentUser().id;
   const display = useTimeDisplay();
   const paddingBottom = useBottomInset();
@@ -77,6 +83,7 @@ export function DayTimeline({ shifts, day }: { shifts: Shift[]; day: Interval })
               {ownShifts.map((shift) => (
                 <CoworkerSummary key={shift.id} shift={shift} />
               ))}
+              {footer}
             </View>
           }
         />

@@ -2,26 +2,24 @@ import { formatDate } from "@rotapin/core/time/format";
 import { isOverlapping } from "@rotapin/core/time/intervals";
 import { getDaysInterval } from "@rotapin/core/time/zones";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import Plus from "lucide-react-native/icons/plus";
 import { useMemo } from "react";
 import { ScrollView, View } from "react-native";
 import { AlertBell } from "@/components/alerts/AlertBell";
 import { OfflineBanner } from "@/components/offline/OfflineBanner";
+import { AddShiftButton } from "@/components/schedule/AddShiftButton";
 import { DayTimeline } from "@/components/schedule/DayTimeline";
 import { TimeZoneNote } from "@/components/schedule/TimeZoneNote";
 import { WeekStrip } from "@/components/schedule/WeekStrip";
-import { Button, EmptyState, QueryState, Screen } from "@/components/ui";
+import { EmptyState, QueryState, Screen } from "@/components/ui";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useToday } from "@/hooks/useNow";
 import { useScheduleWeek } from "@/hooks/useScheduleWeek";
 import { formatCount, joinDetails } from "@/lib/format";
 import { parseDateParam } from "@/lib/schedule/days";
-import { useRootNavigation } from "@/navigation/stack";
 import type { ScheduleScreenProps } from "@/navigation/types";
 
 export function DayScreen({ route, navigation }: ScheduleScreenProps<"Day">) {
-  const rootNavigation = useRootNavigation();
   const team = useCurrentTeam();
   const paddingBottom = useBottomInset();
   const date = parseDateParam(route.params.date, useToday());
@@ -32,12 +30,13 @@ export function DayScreen({ route, navigation }: ScheduleScreenProps<"Day">) {
     () => query.data?.filter((shift) => isOverlapping(shift, day)) ?? [],
     [query.data, day],
   );
+  const startCount = shifts.filter(({ start }) => start >= day.start).length;
 
   return (
     <Screen
       scroll={false}
       title={formatDate(date, "EEEE d MMMM")}
-      subtitle={joinDetails(shifts.length > 0 && formatCount(shifts.length, "shift"), team.name)}
+      subtitle={joinDetails(startCount > 0 && formatCount(startCount, "shift"), team.name)}
       right={<AlertBell />}
     >
       <View className="gap-2 px-4 pb-3 pt-3.5">
@@ -50,18 +49,13 @@ export function DayScreen({ route, navigation }: ScheduleScreenProps<"Day">) {
         <TimeZoneNote instants={[day.start, day.end]} />
       </View>
       {shifts.length > 0 ? (
-        <DayTimeline key={date} shifts={shifts} day={day} />
+        <DayTimeline key={date} shifts={shifts} day={day} footer={<AddShiftButton date={date} />} />
       ) : (
         <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom }}>
           <QueryState query={query}>
             {() => (
               <EmptyState icon={CalendarDays} title="Nobody works this day">
-                <Button
-                  variant="soft"
-                  icon={Plus}
-                  label="Add shift"
-                  onPress={() => rootNavigation.navigate("ShiftEditor", { date })}
-                />
+                <AddShiftButton date={date} />
               </EmptyState>
             )}
           </QueryState>
