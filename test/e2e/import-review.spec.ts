@@ -142,6 +142,21 @@ test("a corrected sheet shows its differences, keeps a cover and confirms a remo
   ]);
 });
 
+test("a changed row can keep the app's times instead of the sheet's", async ({ page }) => {
+  await publishReviewed(admin, await importWeek(WEEK));
+  const job = await importWeek({
+    ...WEEK,
+    "Maya Okoro": WEEK["Maya Okoro"].with(0, "10:00-18:00"),
+  });
+  await openApp(page, admin, `/app/import/${job.id}`);
+  await page.getByRole("button", { name: "Options for Maya Okoro" }).click();
+  await expect(page.getByRole("button", { name: /^Use the sheet.*Current choice$/ })).toBeVisible();
+
+  await page.getByRole("button", { name: "Keep what's in the app" }).click();
+
+  await expect(page.getByTestId("kept-row")).toContainText("The sheet says 10:00 AM – 6:00 PM");
+});
+
 test("undoing a publish lists the shifts that changed since", async ({ page }) => {
   await openApp(page, admin, `/app/import/${(await importWeek(WEEK)).id}`);
   await publishReview(page, "5 shifts");

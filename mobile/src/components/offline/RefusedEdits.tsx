@@ -8,6 +8,7 @@ import { useCurrentActor } from "@/hooks/useCurrentActor";
 import { useDeleteShift } from "@/hooks/useDeleteShift";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
 import { hasErrorStatus } from "@/lib/api/errors";
+import { getAssigneeLabel, joinDetails } from "@/lib/format";
 import { applyEdit, type QueuedEdit } from "@/lib/offline/queued-edit";
 import { editQueue, useQueuedEdits } from "@/lib/offline/shift-edits";
 import { useShift } from "@/lib/queries/shifts";
@@ -15,9 +16,9 @@ import { listDifferences } from "@/lib/shifts/differences";
 import { useRootNavigation } from "@/navigation/stack";
 
 const OUTCOMES = {
-  create: "Your new shift wasn't added",
-  update: "Your edit wasn't saved",
-  delete: "You tried to delete it",
+  create: "Your new shift wasn't added.",
+  update: "Your edit wasn't saved.",
+  delete: "You tried to delete it.",
 };
 
 function RefusedEditCard({ edit }: { edit: QueuedEdit }) {
@@ -30,6 +31,13 @@ function RefusedEditCard({ edit }: { edit: QueuedEdit }) {
   const isOnServer = edit.kind !== "create" && !isDeleted && !hasErrorStatus(error, 404);
   const differences = current ? listDifferences(current, applyEdit(current, edit), display) : [];
   const isAllowed = !current || canManageShift(actor, current);
+
+  const shift = current ?? edit.shift;
+  const summary = joinDetails(
+    formatDateAndTimeRange(shift, display),
+    getAssigneeLabel(shift, actor.userId),
+    isDeleted && "Now deleted",
+  );
 
   const discardEdit = () => void editQueue.remove(edit.id);
   // Without a shift id, the editor adds the edit's values as a new shift.
@@ -44,7 +52,7 @@ function RefusedEditCard({ edit }: { edit: QueuedEdit }) {
       testID="refused-edit"
       tone="danger"
       title={edit.refusal?.message}
-      message={`${formatDateAndTimeRange(current ?? edit.shift, display)}${isDeleted ? ", now deleted" : ""}. ${OUTCOMES[edit.kind]}.`}
+      message={`${summary}\n${OUTCOMES[edit.kind]}`}
     >
       {differences.length > 0 && <DifferenceList isProposed differences={differences} />}
       <View className="flex-row gap-2">

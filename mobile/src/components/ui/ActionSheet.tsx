@@ -1,6 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
+import Check from "lucide-react-native/icons/check";
 import { useRef } from "react";
-import { Platform } from "react-native";
+import { Platform, View } from "react-native";
+import { Icon } from "./Icon";
 import { ListGroup, ListRow } from "./ListRow";
 import { Sheet } from "./Sheet";
 
@@ -9,6 +11,8 @@ export interface SheetAction {
   description?: string;
   icon: LucideIcon;
   isDestructive?: boolean;
+  /** Marks the choice that is in force. */
+  isCurrent?: boolean;
   disabled?: boolean;
   onPress: () => void;
 }
@@ -19,6 +23,14 @@ interface ActionSheetProps {
   title: string;
   subtitle?: string;
   actions: SheetAction[];
+}
+
+function CurrentMark() {
+  return (
+    <View role="img" aria-label="Current choice">
+      <Icon icon={Check} color="accent" strokeWidth={2.5} />
+    </View>
+  );
 }
 
 /** A menu in a sheet. Choosing an action closes the sheet and then runs the action. */
@@ -48,7 +60,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
             icon={action.icon}
             isDestructive={action.isDestructive}
             disabled={action.disabled}
-            trailing={null}
+            trailing={action.isCurrent ? <CurrentMark /> : null}
             onPress={() => selectAction(action)}
             className="py-3"
           />

@@ -26,9 +26,10 @@ export function ComparisonMenu({
   const { applyEdit, openSheet } = useReview();
   const { uses24HourClock } = useTimeDisplay();
   const describeValues = (values: ShiftValues) =>
-    joinDetails(getRowLabel(values), formatRowTimes(values, uses24HourClock), values.roleLabel);
+    `${getRowLabel(values)}\n${joinDetails(formatRowTimes(values, uses24HourClock), values.roleLabel)}`;
 
-  function listActions({ row, comparison: { shift, canKeepBoth } }: MenuTarget): SheetAction[] {
+  function listActions({ row, comparison }: MenuTarget): SheetAction[] {
+    const { shift, outcome, keepsAppEdit, canKeepBoth } = comparison;
     if (!shift) return [];
     const resolveShift = (resolution: Resolution) =>
       applyEdit({ type: "resolveShift", shiftId: shift.id, version: shift.version, resolution });
@@ -43,12 +44,14 @@ export function ComparisonMenu({
         icon: ScanText,
         label: "Use the sheet",
         description: describeValues(row),
+        isCurrent: outcome === "changed" && !keepsAppEdit,
         onPress: () => resolveShift("sheet"),
       },
       {
         icon: Smartphone,
         label: "Keep what's in the app",
         description: shift.isDeleted ? "Deleted" : describeValues(shift),
+        isCurrent: outcome === "kept",
         onPress: () => resolveShift("app"),
       },
       ...(canKeepBoth ? [keepBothAction] : []),
