@@ -54,7 +54,11 @@ export function AlertCard({ alert, isNew, showTeamName, now }: AlertCardProps) {
         onPress={() => openNotificationLink(alert)}
         className="flex-row gap-3 p-3 active:opacity-70"
       >
-        <IconCircle icon={getIcon(alert)} tone={tone} />
+        <IconCircle
+          icon={getIcon(alert)}
+          tone={tone}
+          className={isNew && !isUnconfirmed ? "bg-surface" : undefined}
+        />
         <View className="flex-1 gap-1.5">
           <View>
             <Text weight="bold">{title}</Text>

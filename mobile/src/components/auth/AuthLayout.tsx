@@ -4,12 +4,13 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Gradient, Text } from "@/components/ui";
 import { KeyboardAwareScrollView } from "@/components/ui/keyboard";
+import { useWindowLayout } from "@/hooks/useWindowLayout";
 import { shadows } from "@/theme/tokens";
 import logo from "../../../assets/logo.png";
 
 /** Space below the caret for the field's error and the submit button. */
 const SUBMIT_CLEARANCE = 120;
-const LOGO_SIZE = 104;
+const TAGLINE = "Your team's shifts, swaps and chat, all\u00a0in\u00a0one\u00a0place.";
 
 const TILE_OPACITIES = [
   [0.16, 0.05, 0.05, 0.05, 0.05, 0.16, 0.05],
@@ -31,6 +32,46 @@ function CalendarPattern() {
           ))}
         </View>
       ))}
+    </View>
+  );
+}
+
+function Logo({ size }: { size: number }) {
+  return (
+    <View style={[shadows.floating, { borderRadius: size / 4 }]}>
+      <Image
+        source={logo}
+        accessibilityLabel="A pin on a calendar"
+        style={{ width: size, height: size }}
+      />
+    </View>
+  );
+}
+
+/** In a short window it is one line, which leaves room for the form's button. */
+function Brand() {
+  const { isShort } = useWindowLayout();
+  const name = (
+    <Text color="on-primary" className="text-3xl font-extrabold tracking-[-1.2px]">
+      Rotapin
+    </Text>
+  );
+  if (isShort) {
+    return (
+      <View className="mb-12 mt-6 flex-row flex-wrap items-center justify-center gap-3 px-6">
+        <Logo size={56} />
+        {name}
+      </View>
+    );
+  }
+  return (
+    <View className="mb-12 mt-10 items-center px-6">
+      <CalendarPattern />
+      <Logo size={104} />
+      <View className="mt-8">{name}</View>
+      <Text color="on-primary" className="mt-1.5 text-center text-lg">
+        {TAGLINE}
+      </Text>
     </View>
   );
 }
@@ -57,22 +98,7 @@ export function AuthLayout({ title, description, children }: AuthLayoutProps) {
         style={{ paddingTop: insets.top }}
       >
         <Gradient />
-        <View className="mb-12 mt-10 items-center px-6">
-          <CalendarPattern />
-          <View className="rounded-[26px]" style={shadows.floating}>
-            <Image
-              source={logo}
-              accessibilityLabel="A pin on a calendar"
-              style={{ width: LOGO_SIZE, height: LOGO_SIZE }}
-            />
-          </View>
-          <Text color="on-primary" className="mt-8 text-3xl font-extrabold tracking-[-1.2px]">
-            Rotapin
-          </Text>
-          <Text color="on-primary" className="mt-1.5 text-center text-lg">
-            {"Your team's shifts, swaps and chat,\nall in one place."}
-          </Text>
-        </View>
+        <Brand />
       </View>
       <View
         role="main"

@@ -3,16 +3,16 @@ import { requestCodeSchema } from "@rotapin/core/schemas/users";
 import { useMutation } from "@tanstack/react-query";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import AtSign from "lucide-react-native/icons/at-sign";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useForm } from "react-hook-form";
 import * as z from "zod";
-import { Banner, Button, FormTextField } from "@/components/ui";
+import { Button, FormTextField } from "@/components/ui";
 import { requestSignInCode } from "@/lib/account";
 import { getErrorMessage, isConnectionError } from "@/lib/api/errors";
 import { useServerConfig } from "@/lib/queries/account";
 import { AuthLayout } from "./AuthLayout";
 import { ConnectionFailure } from "./ConnectionFailure";
 import { LegalLinks } from "./LegalLinks";
+import { PrivacyBanner } from "./PrivacyBanner";
 
 const contactSchema = requestCodeSchema.pick({ contact: true });
 const emailOnlySchema = z
@@ -67,11 +67,7 @@ export function ContactStep({ initialContact, onCodeSent }: ContactStepProps) {
           onPress={() => submitContact()}
         />
       )}
-      <Banner
-        icon={ShieldCheck}
-        message="Teammates only see your name, never your e-mail or phone number."
-        className="mt-4"
-      />
+      <PrivacyBanner className="mt-4" />
       {config && <LegalLinks config={config} />}
     </AuthLayout>
   );

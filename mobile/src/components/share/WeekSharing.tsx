@@ -3,7 +3,7 @@ import FileText from "lucide-react-native/icons/file-text";
 import ImageIcon from "lucide-react-native/icons/image";
 import { useRef } from "react";
 import { View } from "react-native";
-import { Banner, Button } from "@/components/ui";
+import { Banner, Button, EmptySection } from "@/components/ui";
 import { captureView } from "@/lib/device/capture-view";
 import { shareLocalFile } from "@/lib/device/share-file";
 import { SHARE_VERBS, shareText } from "@/lib/device/share-text";
@@ -28,6 +28,7 @@ export function WeekSharing({ summary }: { summary: WeekSummary }) {
       }),
   });
 
+  if (shiftCount === 0) return <EmptySection message="No shifts to share this week." />;
   return (
     <>
       {fitsInImage ? (

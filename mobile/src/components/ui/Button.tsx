@@ -17,6 +17,9 @@ const VARIANTS = {
 
 const SIZE_CLASSES = { compact: "min-h-11 gap-1 px-2", regular: "min-h-11", large: "min-h-[52px]" };
 
+/** Several compact buttons share a pinned footer, which must leave room for the content. */
+const COMPACT_MAX_FONT_SCALE = 1.35;
+
 interface ButtonProps extends Omit<PressableProps, "children" | "style"> {
   label: string;
   variant?: keyof typeof VARIANTS;
@@ -70,6 +73,7 @@ export function Button({
       <Text
         variant="strong"
         color={color}
+        maxFontSizeMultiplier={size === "compact" ? COMPACT_MAX_FONT_SCALE : undefined}
         className={mergeClasses("shrink text-center", isLarge && "text-md")}
       >
         {label}

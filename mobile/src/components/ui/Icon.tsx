@@ -1,5 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import { View } from "react-native";
+import { mergeClasses } from "@/lib/class-names";
 import { useColors } from "@/theme/colors";
 import type { ColorName } from "@/theme/tokens";
 import { TONES, type Tone } from "./tones";
@@ -25,12 +26,17 @@ interface IconCircleProps {
   icon: LucideIcon;
   tone?: Tone;
   size?: number;
+  className?: string;
 }
 
-export function IconCircle({ icon, tone = "primary", size = 36 }: IconCircleProps) {
+export function IconCircle({ icon, tone = "primary", size = 36, className }: IconCircleProps) {
   return (
     <View
-      className={`items-center justify-center rounded-full ${TONES[tone].fillClass}`}
+      className={mergeClasses(
+        "items-center justify-center rounded-full",
+        TONES[tone].fillClass,
+        className,
+      )}
       style={{ width: size, height: size }}
     >
       <Icon icon={icon} color={TONES[tone].color} size={Math.round(size / 2)} />

@@ -94,7 +94,7 @@ function SheetPanel({ onClose, title, subtitle, scroll = true, footer, children 
             ) : (
               <View className="shrink">{children}</View>
             )}
-            {!!footer && <View className="gap-2 px-4 pb-4 pt-1">{footer}</View>}
+            {!!footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
           </View>
         </Animated.View>
       </View>

@@ -3,8 +3,10 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
-import { ActivityIndicator, useWindowDimensions, View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
+import { useWindowLayout } from "@/hooks/useWindowLayout";
 import { getErrorMessage, hasErrorStatus, isConnectionError } from "@/lib/api/errors";
+import { mergeClasses } from "@/lib/class-names";
 import { useColors } from "@/theme/colors";
 import { Button } from "./Button";
 import { Card } from "./Card";
@@ -22,14 +24,16 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps) {
-  // A list cannot center its empty component, so every empty state is offset from the top instead.
-  const paddingTop = useWindowDimensions().height / 10;
+  const { isShort } = useWindowLayout();
   return (
+    // A list cannot center its empty component, so every empty state is offset from the top instead.
     <View
-      className="w-full max-w-[288px] items-center gap-1.5 self-center pb-8"
-      style={{ paddingTop }}
+      className={mergeClasses(
+        "w-full max-w-[288px] items-center gap-1.5 self-center pb-8",
+        isShort ? "pt-4" : "pt-14",
+      )}
     >
-      <IconCircle icon={icon} tone={tone} size={72} />
+      <IconCircle icon={icon} tone={tone} size={isShort ? 48 : 72} />
       <Text role="heading" aria-level={2} variant="title" className="mt-2.5 text-center">
         {title}
       </Text>

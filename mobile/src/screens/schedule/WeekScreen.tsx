@@ -1,7 +1,7 @@
 import { formatDuration } from "@rotapin/core/time/format";
 import Share from "lucide-react-native/icons/share";
 import { useMemo } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { AlertBell } from "@/components/alerts/AlertBell";
 import { ImportPrompts } from "@/components/imports/ImportPrompts";
 import { OfflineBanner } from "@/components/offline/OfflineBanner";
@@ -19,6 +19,7 @@ import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useToday } from "@/hooks/useNow";
 import { useOfflinePrefetch } from "@/hooks/useOfflinePrefetch";
 import { useScheduleWeek } from "@/hooks/useScheduleWeek";
+import { useWindowLayout } from "@/hooks/useWindowLayout";
 import { formatMembership } from "@/lib/format";
 import { parseDateParam, sumDurationsMs } from "@/lib/schedule/days";
 import { setMineOnly, useTeamStore } from "@/lib/state/team-store";
@@ -26,13 +27,11 @@ import { openDay } from "@/navigation/actions";
 import { useRootNavigation } from "@/navigation/stack";
 import type { ScheduleScreenProps } from "@/navigation/types";
 
-const GRID_MIN_WINDOW_WIDTH = 1000;
-
 export function WeekScreen({ route, navigation }: ScheduleScreenProps<"Week">) {
   const rootNavigation = useRootNavigation();
   const team = useCurrentTeam();
   const today = useToday();
-  const isWide = useWindowDimensions().width >= GRID_MIN_WINDOW_WIDTH;
+  const { hasWeekGrid } = useWindowLayout();
   const isMineOnly = useTeamStore((state) => state.isMineOnly);
   const { weekStart, query, days, ownDays } = useScheduleWeek(
     parseDateParam(route.params?.date, today),
@@ -68,7 +67,7 @@ export function WeekScreen({ route, navigation }: ScheduleScreenProps<"Week">) {
       <OfflineBanner query={query} />
       <RefusedEdits />
       {team.role === "admin" && <ImportPrompts />}
-      {isWide ? (
+      {hasWeekGrid ? (
         <View className="flex-row items-center gap-6">
           <View className="flex-1">
             <NextShiftCard />
@@ -98,7 +97,7 @@ export function WeekScreen({ route, navigation }: ScheduleScreenProps<"Week">) {
   return (
     <Screen
       scroll={false}
-      wide={isWide}
+      wide={hasWeekGrid}
       title={team.name}
       subtitle={formatMembership(team)}
       onTitlePress={() => rootNavigation.navigate("TeamPicker")}
@@ -112,7 +111,7 @@ export function WeekScreen({ route, navigation }: ScheduleScreenProps<"Week">) {
       }
       right={<AlertBell />}
     >
-      {isWide ? (
+      {hasWeekGrid ? (
         <>
           {header}
           {showsEmptyGrid && <EmptyGridPrompt weekStart={weekStart} />}

@@ -1,10 +1,10 @@
 import { updateUserSchema } from "@rotapin/core/schemas/users";
 import AtSign from "lucide-react-native/icons/at-sign";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
+import { PrivacyBanner } from "@/components/auth/PrivacyBanner";
 import { RenameRow } from "@/components/settings/RenameRow";
-import { Banner, Button, ListGroup, ListRow, Screen } from "@/components/ui";
+import { Button, ListGroup, ListRow, Screen } from "@/components/ui";
 import { useAccountDeletion } from "@/hooks/useAccountDeletion";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { updateDisplayName } from "@/lib/queries/account";
@@ -23,10 +23,7 @@ export function AccountScreen() {
         />
         <ListRow icon={AtSign} title="You sign in with" subtitle={user.authSubject} />
       </ListGroup>
-      <Banner
-        icon={ShieldCheck}
-        message="Teammates only see your name, never your e-mail or phone number."
-      />
+      <PrivacyBanner />
       <View className="grow" />
       <Button
         variant="dangerOutline"

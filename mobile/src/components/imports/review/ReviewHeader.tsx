@@ -25,7 +25,9 @@ export function ReviewHeader() {
             onPress={() => openSheet({ type: "dates" })}
             className="min-h-11 flex-row items-center gap-2 border-line-strong py-2"
           >
-            <Icon icon={CalendarDays} color="accent" size={18} />
+            <View className="hidden min-[360px]:flex">
+              <Icon icon={CalendarDays} color="accent" size={18} />
+            </View>
             <Text variant="strong" className="flex-1">
               {formatSheetDates(job, today)}
             </Text>

@@ -47,7 +47,7 @@ export function MonthDay({ date, entries, isToday, isSelected, onPress }: MonthD
       >
         <View
           className={mergeClasses(
-            "min-w-6 items-center rounded-full border-primary p-0.5",
+            "h-7 min-w-7 items-center justify-center rounded-full border-primary px-0.5",
             isToday && "bg-primary",
           )}
         >
@@ -59,7 +59,7 @@ export function MonthDay({ date, entries, isToday, isSelected, onPress }: MonthD
             {formatDate(date, "d")}
           </Text>
         </View>
-        <View className="h-3.5 flex-row items-center gap-0.5">
+        <View className="h-3 flex-row items-center gap-0.5">
           {hasClash ? (
             <Icon icon={TriangleAlert} color="warning" size={12} strokeWidth={2.6} />
           ) : (

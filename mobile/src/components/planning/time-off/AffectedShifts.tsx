@@ -36,7 +36,7 @@ export function AffectedShifts({ userId, range }: { userId: string; range: DateR
             key={shift.id}
             role="button"
             onPress={() => navigation.navigate("ShiftDetail", { shiftId: shift.id })}
-            className="min-h-11 flex-row items-center gap-1 active:opacity-70"
+            className="min-h-11 flex-row items-center gap-1 py-2 active:opacity-70"
           >
             <Text variant="caption" color="ink" weight="semibold" className="flex-1">
               {formatDateAndTimeRange(shift, display)}
