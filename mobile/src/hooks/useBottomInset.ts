@@ -1,12 +1,14 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWindowLayout } from "./useWindowLayout";
 
 export const TAB_BAR_HEIGHT = 60;
 const TAB_BAR_MARGIN = 12;
 
-function useIsInsideTabs(): boolean {
-  return useContext(BottomTabBarHeightContext) !== undefined;
+function useIsAboveTabBar(): boolean {
+  const { hasTabRail } = useWindowLayout();
+  return useContext(BottomTabBarHeightContext) !== undefined && !hasTabRail;
 }
 
 /** The distance between the floating tab bar and the bottom of the window. */
@@ -18,5 +20,5 @@ export function useTabBarOffset(): number {
 export function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
   const tabBarOffset = useTabBarOffset();
-  return useIsInsideTabs() ? tabBarOffset + TAB_BAR_HEIGHT : bottom;
+  return useIsAboveTabBar() ? tabBarOffset + TAB_BAR_HEIGHT : bottom;
 }

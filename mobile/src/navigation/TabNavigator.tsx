@@ -12,12 +12,13 @@ import { Fragment } from "react";
 import { useChatBadgeCount } from "@/hooks/useChatBadgeCount";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import { useSwapsBadgeCount } from "@/hooks/useSwapsBadgeCount";
+import { useWindowLayout } from "@/hooks/useWindowLayout";
 import { ChatScreen } from "@/screens/chat/ChatScreen";
 import { DayScreen } from "@/screens/schedule/DayScreen";
 import { WeekScreen } from "@/screens/schedule/WeekScreen";
 import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 import { SwapsScreen } from "@/screens/swaps/SwapsScreen";
-import { TabBar } from "./TabBar";
+import { TabBar, TabRail } from "./TabBar";
 import type { ScheduleParamList, TabParamList } from "./types";
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -41,13 +42,14 @@ function ScheduleNavigator() {
 
 export function TabNavigator() {
   const team = useCurrentTeam();
+  const { hasTabRail } = useWindowLayout();
   const swapsOptions = getTabOptions(ArrowLeftRight, useSwapsBadgeCount());
   const chatOptions = getTabOptions(MessageCircle, useChatBadgeCount());
 
   return (
     <Tabs.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (hasTabRail ? <TabRail {...props} /> : <TabBar {...props} />)}
+      screenOptions={{ headerShown: false, tabBarPosition: hasTabRail ? "left" : "bottom" }}
     >
       <Tabs.Screen
         name="Schedule"

@@ -26,6 +26,12 @@ header :focus-visible {
   outline-color: var(--color-on-primary);
 }
 
+@media (hover: hover) {
+  :is(button, [role="tab"], [role="switch"], [role="radio"], [role="checkbox"]):hover {
+    filter: brightness(0.96);
+  }
+}
+
 /* html2canvas finds the text baseline with an inline image; Tailwind's reset makes images blocks. */
 body img {
   display: inline-block;

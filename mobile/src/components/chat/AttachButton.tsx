@@ -7,6 +7,7 @@ import { useState } from "react";
 import { Linking } from "react-native";
 import { ActionSheet, IconButton, Sheet } from "@/components/ui";
 import { usePhotoAttachment } from "@/hooks/usePhotoAttachment";
+import { isDesktopBrowser } from "@/lib/device/desktop";
 import { setDraftAttachment } from "@/lib/state/chat-store";
 import { ShiftPicker } from "./ShiftPicker";
 
@@ -25,6 +26,12 @@ export function AttachButton({ conversationId, disabled }: AttachButtonProps) {
     icon: Images,
     onPress: () => attachPhoto("library"),
   };
+  const photoActions = isDesktopBrowser()
+    ? [{ ...libraryAction, label: "Choose a photo" }]
+    : [
+        { label: "Take a photo", icon: Camera, onPress: () => attachPhoto("camera") },
+        libraryAction,
+      ];
 
   function attachShift(shiftId: string) {
     setDraftAttachment(conversationId, { shiftId });
@@ -46,8 +53,7 @@ export function AttachButton({ conversationId, disabled }: AttachButtonProps) {
         title="Add to your message"
         actions={[
           { label: "Attach a shift", icon: CalendarPlus, onPress: () => setOpenSheet("shifts") },
-          { label: "Take a photo", icon: Camera, onPress: () => attachPhoto("camera") },
-          libraryAction,
+          ...photoActions,
         ]}
       />
       <ActionSheet

@@ -7,6 +7,7 @@ import { Banner, IconButton, Text } from "@/components/ui";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { sendDraft } from "@/lib/chat/outbox";
 import { mergeClasses } from "@/lib/class-names";
+import { isDesktopBrowser } from "@/lib/device/desktop";
 import { formatCount, getFirstName } from "@/lib/format";
 import { updateDraft, useDraft } from "@/lib/state/chat-store";
 import { useRealtimeStore } from "@/lib/state/realtime-store";
@@ -20,9 +21,9 @@ const COUNTER_THRESHOLD = 200;
 
 /** At a desk, Enter sends and Shift+Enter adds a line. On a touch screen, Enter adds a line. */
 function isSendShortcut({ nativeEvent }: TextInputKeyPressEvent): boolean {
-  if (!IS_WEB || !(nativeEvent instanceof KeyboardEvent)) return false;
+  if (!isDesktopBrowser() || !(nativeEvent instanceof KeyboardEvent)) return false;
   const { key, shiftKey, isComposing } = nativeEvent;
-  return key === "Enter" && !shiftKey && !isComposing && !matchMedia("(pointer: coarse)").matches;
+  return key === "Enter" && !shiftKey && !isComposing;
 }
 
 function LengthCounter({ remainingLength }: { remainingLength: number }) {

@@ -71,7 +71,7 @@ function SheetPanel({ onClose, title, subtitle, scroll = true, footer, children 
             style={{ paddingBottom: insets.bottom }}
           >
             <View {...dragResponder.panHandlers} className="select-none pb-1 pl-4 pr-2 pt-2">
-              <View className="h-1 w-9 self-center rounded-full bg-line-strong" />
+              <View className="h-1 w-9 self-center rounded-full bg-line-strong sm:opacity-0" />
               <View className="flex-row items-start gap-2">
                 <View className="flex-1 gap-0.5 pt-2.5">
                   <Text role="heading" aria-level={2} variant="title">

@@ -6,7 +6,7 @@ import Moon from "lucide-react-native/icons/moon";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { Pressable, View } from "react-native";
 import { ShiftRequestBadge } from "@/components/swaps/ShiftRequestBadge";
-import { Icon, Text } from "@/components/ui";
+import { Badge, Icon, Text } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
 import { mergeClasses } from "@/lib/class-names";
@@ -29,14 +29,13 @@ export function ShiftCell({ shift, personName, day: { date, timeOff } }: ShiftCe
   const navigation = useRootNavigation();
   const display = useTimeDisplay();
   const hue = useRoleHue(shift.roleLabel);
-  const isChanged = isRecentlyChanged(shift, useNow());
   const isPending = useHasPendingEdit(shift.id);
+  const isChanged = isRecentlyChanged(shift, useNow()) && !isPending;
 
   const timeRange = formatCompactTimeRange(shift, display);
   const markers = [
     { icon: Moon, label: "Ends the next day", isShown: isOvernight(shift, display.timeZone) },
     { icon: RefreshCw, label: "Waiting to sync", isShown: isPending },
-    { icon: History, label: "Changed", isShown: isChanged && !isPending },
   ].filter(({ isShown }) => isShown);
 
   return (
@@ -49,6 +48,7 @@ export function ShiftCell({ shift, personName, day: { date, timeOff } }: ShiftCe
         timeRange,
         shift.roleLabel,
         ...markers.map(({ label }) => label),
+        isChanged && "Changed",
         timeOff && getTimeOffLabel(timeOff),
       )}
       onPress={() => navigation.navigate("ShiftDetail", { shiftId: shift.id })}
@@ -76,7 +76,15 @@ export function ShiftCell({ shift, personName, day: { date, timeOff } }: ShiftCe
         ))}
       </View>
       {timeOff && <TimeOffMark timeOff={timeOff} color="danger" />}
-      {shift.assigneeId !== null && <ShiftRequestBadge shift={shift} />}
+      {isChanged && (
+        <Badge
+          tone="warning"
+          icon={History}
+          label="Changed"
+          className="border border-warning-line py-0.5"
+        />
+      )}
+      <ShiftRequestBadge shift={shift} />
     </Pressable>
   );
 }
