@@ -83,7 +83,7 @@ test("the reminder fires at the moved time and not at the old one", async ({ pag
   await expect.poll(() => titles).toEqual([MOVED_TITLE]);
 
   await page.clock.pauseAt(Date.parse(shift.start) - HOUR_MS + 1000);
-  expect(await titles).toEqual([MOVED_TITLE]);
+  expect(titles).toEqual([MOVED_TITLE]);
   await page.clock.pauseAt(Date.parse(movedShift.start) - HOUR_MS + 1000);
   await expect.poll(() => titles).toEqual([MOVED_TITLE, "Your shift starts at 10:00 AM"]);
 });

@@ -49,7 +49,7 @@ test("a member posts a photo, and only an admin is offered its import", async ({
   await expect(getMessages(page)).toHaveText([/Next week$/]);
 });
 
-test.describe("at a desk", () => {
+test.describe("in a desktop browser", () => {
   test.use({ isMobile: false, hasTouch: false, viewport: { width: 1200, height: 800 } });
 
   test("Enter sends and Shift+Enter adds a line", async ({ page, server }) => {

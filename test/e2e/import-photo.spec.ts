@@ -116,3 +116,18 @@ test("importing is disabled while offline", async ({ page, server }) => {
   await expect(getVisibleText(page, "You're offline").first()).toBeVisible();
   await expect(getButton(page, "Take a photo")).toBeDisabled();
 });
+
+test.describe("in a desktop browser", () => {
+  test.use({ isMobile: false, hasTouch: false, viewport: { width: 1280, height: 800 } });
+
+  test("the review shows the photo beside its rows", async ({ page, server }) => {
+    const { admin } = await createSampleTeam(server);
+    await openApp(page, admin, "/app/import");
+
+    await pickFile(page, "Choose a photo", SAMPLE_PHOTO_PATH);
+
+    await expect(page.getByTestId("uncertain-row")).toBeInViewport(READING_TIMEOUT);
+    await expect(page.getByRole("img", { name: "Page 1" })).toBeInViewport();
+    await expectNoAccessibilityViolations(page);
+  });
+});

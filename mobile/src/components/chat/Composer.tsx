@@ -19,7 +19,7 @@ const IS_WEB = Platform.OS === "web";
 /** The length counter appears once this few characters remain. */
 const COUNTER_THRESHOLD = 200;
 
-/** At a desk, Enter sends and Shift+Enter adds a line. On a touch screen, Enter adds a line. */
+/** In a desktop browser, Enter sends and Shift+Enter adds a line. Elsewhere, Enter adds a line. */
 function isSendShortcut({ nativeEvent }: TextInputKeyPressEvent): boolean {
   if (!isDesktopBrowser() || !(nativeEvent instanceof KeyboardEvent)) return false;
   const { key, shiftKey, isComposing } = nativeEvent;

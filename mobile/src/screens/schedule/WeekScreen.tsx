@@ -31,7 +31,7 @@ export function WeekScreen({ route, navigation }: ScheduleScreenProps<"Week">) {
   const rootNavigation = useRootNavigation();
   const team = useCurrentTeam();
   const today = useToday();
-  const { hasWeekGrid } = useWindowLayout();
+  const { isWide } = useWindowLayout();
   const isMineOnly = useTeamStore((state) => state.isMineOnly);
   const { weekStart, query, days, ownDays } = useScheduleWeek(
     parseDateParam(route.params?.date, today),
@@ -67,7 +67,7 @@ export function WeekScreen({ route, navigation }: ScheduleScreenProps<"Week">) {
       <OfflineBanner query={query} />
       <RefusedEdits />
       {team.role === "admin" && <ImportPrompts />}
-      {hasWeekGrid ? (
+      {isWide ? (
         <View className="flex-row items-center gap-6">
           <View className="flex-1">
             <NextShiftCard />
@@ -97,7 +97,7 @@ export function WeekScreen({ route, navigation }: ScheduleScreenProps<"Week">) {
   return (
     <Screen
       scroll={false}
-      wide={hasWeekGrid}
+      wide={isWide}
       title={team.name}
       subtitle={formatMembership(team)}
       onTitlePress={() => rootNavigation.navigate("TeamPicker")}
@@ -111,7 +111,7 @@ export function WeekScreen({ route, navigation }: ScheduleScreenProps<"Week">) {
       }
       right={<AlertBell />}
     >
-      {hasWeekGrid ? (
+      {isWide ? (
         <>
           {header}
           {showsEmptyGrid && <EmptyGridPrompt weekStart={weekStart} />}

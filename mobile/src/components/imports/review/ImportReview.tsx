@@ -2,12 +2,15 @@ import type { ImportJob, Review } from "@rotapin/core/schemas/imports";
 import Camera from "lucide-react-native/icons/camera";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import { useMemo, useState } from "react";
+import { View } from "react-native";
 import { IconButton, Screen, SectionLabel, VirtualList } from "@/components/ui";
 import { useCurrentTeam } from "@/hooks/useCurrentTeam";
 import type { ImportSource } from "@/hooks/useImportUpload";
+import { useWindowLayout } from "@/hooks/useWindowLayout";
 import { listReviewItems, type ReviewItem } from "@/lib/imports/review-items";
 import { CellCard } from "./CellCard";
 import { ComparisonRow } from "./ComparisonRow";
+import { PageColumn } from "./PageColumn";
 import { PublishButton } from "./PublishButton";
 import { ReviewContext, type ReviewSheet } from "./review-context";
 import { ReviewHeader } from "./ReviewHeader";
@@ -42,6 +45,7 @@ interface ImportReviewProps {
 
 export function ImportReview({ job, review, onStartImport }: ImportReviewProps) {
   const team = useCurrentTeam();
+  const hasPageColumn = useWindowLayout().isWide && job.pages.length > 0;
   const [sheet, setSheet] = useState<ReviewSheet | null>(null);
   const context = useMemo(() => ({ job, review, openSheet: setSheet }), [job, review]);
   const items = useMemo(() => listReviewItems(job.rows, review), [job.rows, review]);
@@ -69,17 +73,26 @@ export function ImportReview({ job, review, onStartImport }: ImportReviewProps) 
         backIcon="close"
         right={restartButton}
         scroll={false}
-        footer={<PublishButton />}
+        wide={hasPageColumn}
+        contentClassName="flex-row"
+        footer={
+          <View className={hasPageColumn ? "w-[448px] self-end" : "w-full"}>
+            <PublishButton />
+          </View>
+        }
       >
-        <VirtualList
-          data={items}
-          renderItem={renderItem}
-          keyExtractor={(item) => item.key}
-          getItemType={(item) => item.type}
-          ListHeaderComponent={ReviewHeader}
-          ListFooterComponent={ReviewOptions}
-          contentContainerStyle={{ padding: 16 }}
-        />
+        {hasPageColumn && <PageColumn job={job} />}
+        <View className={hasPageColumn ? "w-[480px]" : "flex-1"}>
+          <VirtualList
+            data={items}
+            renderItem={renderItem}
+            keyExtractor={(item) => item.key}
+            getItemType={(item) => item.type}
+            ListHeaderComponent={ReviewHeader}
+            ListFooterComponent={ReviewOptions}
+            contentContainerStyle={{ padding: 16 }}
+          />
+        </View>
       </Screen>
       <ReviewSheets sheet={sheet} onClose={() => setSheet(null)} />
     </ReviewContext>
