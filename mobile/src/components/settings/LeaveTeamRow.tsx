@@ -10,7 +10,8 @@ import { useRootNavigation } from "@/navigation/stack";
 export function LeaveTeamRow() {
   const team = useCurrentTeam();
   const navigation = useRootNavigation();
-  const adminCount = useMembers().data?.filter(({ role }) => role === "admin").length;
+  const members = useMembers();
+  const adminCount = members.data?.filter(({ role }) => role === "admin").length;
   const isOnlyMember = team.memberCount === 1;
   const isOnlyAdmin = team.role === "admin" && adminCount === 1;
   const { mutate, isPending } = useMutation({ mutationFn: isOnlyMember ? deleteTeam : leaveTeam });
@@ -52,7 +53,7 @@ export function LeaveTeamRow() {
       icon={DoorOpen}
       title="Leave team"
       trailing={null}
-      disabled={isPending}
+      disabled={isPending || members.isPending}
       onPress={confirmLeaving}
     />
   );
