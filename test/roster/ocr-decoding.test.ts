@@ -130,6 +130,14 @@ describe("decodeReading", () => {
     );
   });
 
+  it.each([
+    ["104-R0MAN0", "104-ROMANO"],
+    ["0'Hara", "O'Hara"],
+    ["MON08", "MON08"],
+  ])("reads a zero in %s as a letter only inside a word", (recognized, expected) => {
+    expect(decodeFrames(createFrames(recognized)).text).toBe(expected);
+  });
+
   it("does not respell one member's name as another's", () => {
     expect(decodeFrames(createFrames("Seren"), ["Søren Holm", "Seren Evans"]).text).toBe("Seren");
   });

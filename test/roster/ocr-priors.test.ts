@@ -1,5 +1,6 @@
 import { createLexicon } from "@rotapin/backend/lib/roster/ocr/lexicon";
 import { decodeReading } from "@rotapin/backend/lib/roster/ocr/reading";
+import { isMalformedRange } from "@rotapin/backend/lib/roster/ocr/time-prior";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { createFrames } from "./support/frames";
@@ -72,13 +73,20 @@ describe("a doubtful line", () => {
     expect(decodeOnSheet(sheetTexts, createFrames(recognized)).text).toBe(expected);
   });
 
-  it.each(["S", "Sam", "Jenn", "May S", "Sun 12/5", "Ben B 9a-5p", "noon-9p"])(
-    "keeps the letters and slashes of %s",
-    (text) => {
-      const sheetTexts = [...SUFFIXED_RANGES, "May 3", "May 4", "May 5", "Mon 12/6", "Tue 12/7"];
-      expect(decodeOnSheet(sheetTexts, createFrames(text), ["May Sato"]).text).toBe(text);
-    },
-  );
+  it.each([
+    "S",
+    "Sam",
+    "Jenn",
+    "May S",
+    "Sun 12/5",
+    "Ben B 9a-5p",
+    "Ana 9a-5p",
+    "9a-5p MB",
+    "noon-9p",
+  ])("keeps the letters and slashes of %s", (text) => {
+    const sheetTexts = [...SUFFIXED_RANGES, "May 3", "May 4", "May 5", "Mon 12/6", "Tue 12/7"];
+    expect(decodeOnSheet(sheetTexts, createFrames(text), ["May Sato"]).text).toBe(text);
+  });
 });
 
 describe("hasUnlikelyTime", () => {
@@ -88,8 +96,18 @@ describe("hasUnlikelyTime", () => {
     ["7:00-15:00", true],
     ["07:00-15:08", true],
     ["07:00-06:00", true],
-    ["07:00-k:00", true],
   ])("for %s is %s on a sheet of two-digit hours", (text, expected) => {
     expect(learnLexicon(PADDED_RANGES).hasUnlikelyTime(text)).toBe(expected);
+  });
+});
+
+describe("isMalformedRange", () => {
+  it.each([
+    ["07:00-k:00", true],
+    ["qam-Spm", true],
+    ["9am-5pm", false],
+    ["Anne-Marie", false],
+  ])("for %s is %s", (text, expected) => {
+    expect(isMalformedRange(text)).toBe(expected);
   });
 });

@@ -1,4 +1,4 @@
-import { decodeBestPath, type Frame } from "../ocr/ctc";
+import { decodeBestPath, joinEmissions, type Frame } from "../ocr/ctc";
 import {
   getGaps,
   getHeight,
@@ -44,9 +44,10 @@ export function getWordGaps(segment: Segment): Interval[] {
 function isWordBoundary(pair: string, gapWidth: number, spaceProbability: number): boolean {
   // A narrow "1" leaves a gap on each side, and handwritten digits are unevenly spaced.
   if (/^[\d:.]+$/.test(pair)) return gapWidth >= 0.75;
-  if (/\p{Ll}\p{Lu}|\p{L}\d|\d\p{Lu}/u.test(pair))
-    return gapWidth >= 0.4 || spaceProbability > 0.01;
-  return gapWidth >= 0.5 || spaceProbability > (gapWidth >= 0.15 ? 0.05 : 0.25);
+  if (gapWidth < 0.15) return spaceProbability > 0.25;
+  if (/\p{Ll}[\p{Lu}\d]|\d\p{Lu}/u.test(pair)) return gapWidth >= 0.4 || spaceProbability > 0.01;
+  // A capital and a digit are often one code.
+  return gapWidth >= 0.5 || spaceProbability > (/\p{Lu}\d/u.test(pair) ? 0.15 : 0.05);
 }
 
 /** The recognizer often omits spaces, so a space is inserted where the ink has a clear gap. */
@@ -92,7 +93,7 @@ export function insertDashes(pass: Pass, segment: Segment, sheet: GrayImage): Pa
   const emissions = decodeBestPath(pass.map(({ frame }) => frame)).filter(
     ({ character }) => character !== " ",
   );
-  const text = emissions.map(({ character }) => character).join("");
+  const text = joinEmissions(emissions);
   if (!/\d./.test(text) || WHOLE_RANGE.test(text)) return pass;
   const steps = findBars(sheet, segment)
     .map(getMidpoint)

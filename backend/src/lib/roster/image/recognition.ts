@@ -1,8 +1,9 @@
 import { COMPACT_STYLE, ENLARGED_STYLE } from "../ocr/crop";
-import { decodeBestPath } from "../ocr/ctc";
+import { decodeBestPath, joinEmissions } from "../ocr/ctc";
 import { createLexicon, type Lexicon } from "../ocr/lexicon";
 import { getComparisonKey } from "../ocr/lookalikes";
 import type { Reading } from "../ocr/reading";
+import { isMalformedRange } from "../ocr/time-prior";
 import type { ExtractionHints } from "../sheet";
 import { getWidth } from "../table/geometry";
 import { TEXT_HEIGHT } from "../table/layout";
@@ -50,10 +51,8 @@ function chooseContext(entries: RecognizedSegment[]): Segment | undefined {
 }
 
 function isConfirmed({ text }: Reading, pass: Pass): boolean {
-  const characters = decodeBestPath(pass.map(({ frame }) => frame)).map(
-    ({ character }) => character,
-  );
-  return getComparisonKey(characters.join("")) === getComparisonKey(text);
+  const emissions = decodeBestPath(pass.map(({ frame }) => frame));
+  return getComparisonKey(joinEmissions(emissions)) === getComparisonKey(text);
 }
 
 /** Reads the doubtful `entries` again from an enlarged crop, and decodes both passes together. */
@@ -65,9 +64,10 @@ async function retryDoubtful(
   const isDifficult =
     getFraction(entries, ({ confidence }) => confidence < LEGIBLE_CONFIDENCE) > DIFFICULT_FRACTION;
   const minConfidence = isDifficult ? DIFFICULT_RETRY_CONFIDENCE : RETRY_CONFIDENCE;
+  const isClear = ({ text, confidence }: Reading) =>
+    confidence >= minConfidence && !isMalformedRange(text);
   const doubtful = entries.filter(
-    (entry) =>
-      !isProse(entry) && (entry.confidence < minConfidence || lexicon.hasUnlikelyTime(entry.text)),
+    (entry) => !isProse(entry) && (!isClear(entry) || lexicon.hasUnlikelyTime(entry.text)),
   );
   const retries = await recognizeUpright(
     pixels,
@@ -79,8 +79,8 @@ async function retryDoubtful(
     const retry = retries[doubtful.indexOf(entry)];
     if (!retry) return entry;
     // Clear print that both passes read alike is accepted, however unlikely its time is.
-    const isClear = !isDifficult && entry.confidence >= minConfidence && isConfirmed(entry, retry);
-    return isClear ? entry : decodeSegment(entry.segment, [...entry.passes, retry], lexicon);
+    if (!isDifficult && isClear(entry) && isConfirmed(entry, retry)) return entry;
+    return decodeSegment(entry.segment, [...entry.passes, retry], lexicon);
   });
 }
 

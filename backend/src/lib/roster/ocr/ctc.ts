@@ -111,3 +111,6 @@ export function decodeBestPath(frames: Frame[]): Emission[] {
   });
   return emissions;
 }
+
+export const joinEmissions = (emissions: Emission[]) =>
+  emissions.map(({ character }) => character).join("");

@@ -25,7 +25,7 @@ const MIN_LONG_WORD_LENGTH = 5;
 const MIN_NUMERIC_ODDS = 4;
 const TOKEN = new RegExp(String.raw`\p{L}+|${NUMBER.source}`, "gu");
 /** Where a word changes to a capital or a digit, or a digit to a word, without a space. */
-const IRREGULAR_JOINT = /\p{Ll}\p{Lu}|\p{L}{2}\d|\d\p{L}{3}/gu;
+const IRREGULAR_JOINT = /\p{Ll}\p{Lu}|(?:\p{L}{2}|\d\p{Lu})\d|\d\p{L}{3}/gu;
 const IRREGULAR_JOINT_ODDS = 0.2;
 /** The digits of each quarter hour of a day, with and without a leading zero. */
 const QUARTER_HOURS = Array.from({ length: 24 * 4 }, (_, index) => {

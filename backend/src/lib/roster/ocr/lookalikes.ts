@@ -1,5 +1,5 @@
 import { memoize } from "../interpret/collections";
-import type { Frame } from "./ctc";
+import { decodeBestPath, joinEmissions, type Frame } from "./ctc";
 
 /** What the recognizer reads for handwritten digits, such as a crossed 7 or a 1 that touches a 3. */
 const LOOKALIKES = {
@@ -27,6 +27,8 @@ const TIME_SHAPE = new RegExp(
   String.raw`(?<!\p{L})${DIGIT}{1,2}[:.hu]${DIGIT}{2}(?=\P{L}|[aApP]|$)`,
   "gu",
 );
+/** Three or more letters, unless they may be a misread "9am" or "14:00". */
+const WORD = /(?<!\p{L})(?!..?(?:[ap]m|oo)(?!\p{L}))\p{L}{3,}/giu;
 /** The probability of a digit relative to that of its lookalike. */
 const LOOKALIKE_RATIO = 0.15;
 
@@ -37,14 +39,27 @@ export function getComparisonKey(text: string): string {
   return key === "L" ? key : key.toLowerCase().replace(/[il]/g, "1").replaceAll("o", "0");
 }
 
-/** Lets each character that resembles a digit be read as that digit if the lexicon favors it. */
-export function addDigitLookalikes(frame: Frame): Frame {
+function addDigits(frame: Frame): Frame {
   const result = new Map(frame);
   for (const [character, probability] of frame) {
-    for (const digit of listDigits(character))
-      result.set(digit, (result.get(digit) ?? 0) + LOOKALIKE_RATIO * probability);
+    for (const digits of listDigits(character)) {
+      const ratio = LOOKALIKE_RATIO / digits.length;
+      result.set(digits, (result.get(digits) ?? 0) + ratio * probability);
+    }
   }
   return result;
+}
+
+/** Outside words, lets a character that resembles a digit be read as that digit. */
+export function addDigitLookalikes(frames: Frame[]): Frame[] {
+  const emissions = decodeBestPath(frames);
+  const words = [...joinEmissions(emissions).matchAll(WORD)].map(({ 0: word, index }) => ({
+    start: emissions[index]!.frameIndex - 1,
+    end: emissions[index + word.length - 1]!.frameIndex + 1,
+  }));
+  return frames.map((frame, index) =>
+    words.some(({ start, end }) => start <= index && index <= end) ? frame : addDigits(frame),
+  );
 }
 
 /** Replaces the letters in a time such as "1S:4o". */

@@ -19,16 +19,17 @@ interface Models {
   alphabet: Alphabet;
 }
 
+const DEFAULT_MAX_THREAD_COUNT = 4;
 const BLANK_CLASS_INDEX = 0;
 const IMAGENET_MEANS = [0.485, 0.456, 0.406];
 const IMAGENET_DEVIATIONS = [0.229, 0.224, 0.225];
 
-let maxThreadCount = 4;
+let maxThreadCount = DEFAULT_MAX_THREAD_COUNT;
 let cachedModels: Promise<Models> | undefined;
 
-/** Caps the inference threads of this process. It has no effect once the models are loaded. */
+/** Lowers the limit on inference threads. It has no effect once the models are loaded. */
 export function setMaxThreadCount(count: number): void {
-  maxThreadCount = count;
+  maxThreadCount = Math.min(count, DEFAULT_MAX_THREAD_COUNT);
 }
 
 /** Smaller images are padded by repeating their last column and row. */

@@ -2,9 +2,10 @@ import { groupBy } from "@rotapin/core/collections";
 import { memoize } from "../interpret/collections";
 import type { TextLine } from "../sheet";
 import { sumBy } from "../table/statistics";
-import { decodeBestPath, searchBeam, type Frame, type Hypothesis } from "./ctc";
+import { cleanText, expandOnes } from "./cleanup";
+import { decodeBestPath, joinEmissions, searchBeam, type Frame, type Hypothesis } from "./ctc";
 import type { Lexicon } from "./lexicon";
-import { addDigitLookalikes, getComparisonKey, restoreTimeDigits } from "./lookalikes";
+import { addDigitLookalikes, getComparisonKey } from "./lookalikes";
 import { getProduct } from "./odds";
 
 export type Reading = Pick<TextLine, "text" | "confidence" | "alternatives">;
@@ -21,48 +22,14 @@ interface SearchSettings {
 }
 
 const FIRST_SEARCH: SearchSettings = { minRatio: 0.003, exponent: 1, characterOdds: 1 };
-/** On text that needed a second pass, the model is overconfident and tends to skip characters. */
-const DOUBTFUL_SEARCH: SearchSettings = { minRatio: 0.0001, exponent: 0.7, characterOdds: 2.5 };
+/** The model is overconfident on text that needed a second pass. */
+const DOUBTFUL_SEARCH: SearchSettings = { minRatio: 0.001, exponent: 0.75, characterOdds: 1 };
+/** It also tends to skip the narrow characters of a time, whose odds can justify a rare reading. */
+const NUMERIC_SEARCH: SearchSettings = { minRatio: 0.0001, exponent: 0.7, characterOdds: 2.5 };
 const SIGNIFICANT_CHARACTER = /[\p{L}\d/]|(?<=\d)[:.](?!\D)|\?\?/gu;
 const MAX_TIME_LENGTH = 5;
 const MAX_ALTERNATIVES = 4;
 const MIN_ALTERNATIVE_CONFIDENCE = 0.01;
-
-/**
- * A plain "1" may be read as a bar, which is otherwise the remnant of a rule, or be lost in the
- * colon beside it. Returns the readings with and without that digit.
- */
-function expandOnes({ text, probability }: Hypothesis): Hypothesis[] {
-  const readings = new Set(
-    [text.replace(/\|(?=\d)|(?<=\d)\||(?<=\d[:;])(?=5(?!\d))/g, "1"), text].map((reading) =>
-      reading.replaceAll("|", " "),
-    ),
-  );
-  return [...readings].map((reading) => ({
-    text: reading,
-    probability: probability / readings.size,
-  }));
-}
-
-/**
- * Normalizes spacing, removes a leading bullet and the punctuation that specks add around a short
- * code, and settles lookalikes by their context: "0", "I" and "l" in a word, and "b" and "q" in a
- * handwritten number.
- */
-function cleanText(text: string): string {
-  return restoreTimeDigits(text)
-    .replace(/^[●.]*●[.\s]*(?=[\p{L}\d])/u, "")
-    .replace(/\s+|(?<=[,;])(?=\p{L})/gu, " ")
-    .replace(/^[\s.,:;'"]*(\p{Lu}[\d.]?)[\s.,:;'"]*$/u, "$1")
-    .replace(/^0(?=\p{Ll}{3})|(?<!\d)0(?='\p{L})/gu, "O")
-    .replace(/(?<=(?<!\p{L})\p{Lu})I(?=\p{Ll}{2})/gu, "l")
-    .replace(/^l(?=[bdgmnrsv])/, "I")
-    .replace(/(?<=\d ?)- ?-(?= ?\d)/g, "-")
-    .replace(/(?<![\p{L}\d])[\dbq]+(?: ?[-:./] ?[\dbq]+)*(?![\p{L}\d])/gu, (token) =>
-      /\d/.test(token) ? token.replaceAll("b", "6").replaceAll("q", "9") : token,
-    )
-    .trim();
-}
 
 const getFrameTotal = (frame: Frame) => sumBy([...frame.values()], (value) => value);
 
@@ -72,8 +39,11 @@ function getLegibility(frames: Frame[]): number {
 }
 
 /** The posterior over distinct readings, averaged over `passes`, most probable first. */
-function rankHypotheses(passes: Frame[][], lexicon: Lexicon): KeyedHypothesis[] {
-  const { minRatio, exponent, characterOdds } = passes.length > 1 ? DOUBTFUL_SEARCH : FIRST_SEARCH;
+function rankHypotheses(
+  passes: Frame[][],
+  lexicon: Lexicon,
+  { minRatio, exponent, characterOdds }: SearchSettings,
+): KeyedHypothesis[] {
   // The exponent, applied to each product below, must flatten only the recognizer's probability.
   const combineOdds = (text: string, odds: number) =>
     (odds * characterOdds ** (text.match(SIGNIFICANT_CHARACTER)?.length ?? 0)) ** (1 / exponent);
@@ -103,18 +73,18 @@ function rankHypotheses(passes: Frame[][], lexicon: Lexicon): KeyedHypothesis[] 
 }
 
 function mayBeNumeric(frames: Frame[]): boolean {
-  const characters = decodeBestPath(frames).map(({ character }) => character);
-  return characters.length <= MAX_TIME_LENGTH || /\d|-/.test(characters.join(""));
+  const text = joinEmissions(decodeBestPath(frames));
+  return text.length <= MAX_TIME_LENGTH || /[\d-]/.test(text);
 }
 
-/** Ranks a doubtful line with its lookalikes as digits. Null if that yields no time or date. */
-function rankAsNumeric(passes: Frame[][], lexicon: Lexicon): KeyedHypothesis[] | null {
-  if (passes.length === 1 || !passes.some(mayBeNumeric)) return null;
-  const hypotheses = rankHypotheses(
-    passes.map((frames) => frames.map(addDigitLookalikes)),
-    lexicon,
-  );
-  return lexicon.hasTimeOrDate(hypotheses[0]?.text ?? "") ? hypotheses : null;
+/** A doubtful line is read as a time or date if that is its best reading, and otherwise as text. */
+function rankReadings(passes: Frame[][], lexicon: Lexicon): KeyedHypothesis[] {
+  if (passes.length === 1) return rankHypotheses(passes, lexicon, FIRST_SEARCH);
+  if (passes.some(mayBeNumeric)) {
+    const hypotheses = rankHypotheses(passes.map(addDigitLookalikes), lexicon, NUMERIC_SEARCH);
+    if (lexicon.hasTimeOrDate(hypotheses[0]?.text ?? "")) return hypotheses;
+  }
+  return rankHypotheses(passes, lexicon, DOUBTFUL_SEARCH);
 }
 
 function sortByProbability<Item extends Hypothesis>(hypotheses: Item[]): Item[] {
@@ -138,7 +108,7 @@ function getCommonPrefixLength(first: string, second: string): number {
  * replaces, omits or inserts.
  */
 export function decodeReading(passes: Frame[][], lexicon: Lexicon): Reading {
-  const hypotheses = rankAsNumeric(passes, lexicon) ?? rankHypotheses(passes, lexicon);
+  const hypotheses = rankReadings(passes, lexicon);
   // The line is known to hold ink, so an empty reading only lowers the confidence of the others.
   const best = hypotheses.find(({ key }) => key !== "");
   if (!best || best.probability < MIN_ALTERNATIVE_CONFIDENCE)

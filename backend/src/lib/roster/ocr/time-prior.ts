@@ -99,6 +99,15 @@ function scanLine(text: string): TimeToken[] {
   );
 }
 
+/** True for text such as "7:00-k:00", which resembles a range but is none. */
+export function isMalformedRange(text: string): boolean {
+  return (
+    /\d[:h]|\d\.\d\d|(?:\d ?|\b.)[ap]\.?m\b/i.test(text) &&
+    /.-./.test(text) &&
+    scanLine(text).every(({ kind }) => kind !== "range")
+  );
+}
+
 /** False for "8:5", and for "8" on a sheet that always writes minutes: both lost a digit. */
 function isComplete({ text }: TimeToken, { hasBareHours }: TimeNotation): boolean {
   return listNumbers(text).every(
@@ -155,13 +164,6 @@ export function createTimePrior(samples: Sample[]): TimePrior {
   return {
     getNumberOdds,
     getLineOdds: (text) => getProduct(listTokens(text).map((token) => getTokenOdds(token, text))),
-    hasUnlikelyTime(text) {
-      const tokens = listTokens(text);
-      const isMalformedRange =
-        tokens.every(({ kind }) => kind !== "range") &&
-        /\d(?:[:h]| ?[ap]m)/i.test(text) &&
-        /.-./.test(text);
-      return isMalformedRange || tokens.some((token) => !isLikely(token, notation));
-    },
+    hasUnlikelyTime: (text) => listTokens(text).some((token) => !isLikely(token, notation)),
   };
 }
