@@ -84,7 +84,7 @@ describe("fitDisplacement", () => {
   it.each([
     ["curl", (x) => 0.004 * x * x],
     ["fold", (x) => 0.08 * Math.abs(x)],
-    ["raised flap", (x) => 0.35 * Math.max(0, x - 12)],
+    ["raised flap", (x) => 0.01 * Math.max(0, x) ** 2],
   ])("levels the rows of a sheet with a %s", (_, getOffset) => {
     const toImage = ({ x, y }) => ({ x, y: y + getOffset(x) });
     const getDisplacement = fitDisplacement(

@@ -58,7 +58,52 @@ describe("column boundaries", () => {
   });
 });
 
+describe("day headings", () => {
+  const DAYS = ["Mon", "Tue", "Wed", "Thu", "Fri"];
+
+  it("give each day a column where the times of every row were detected as one line", () => {
+    const headings = DAYS.map((day, index) => createBox(day, 140 + 120 * index, 0));
+    const lines = Array.from({ length: 10 }, (_, index) => [
+      createBox("Ida", 0, 30 * (index + 1)),
+      createBox(DAYS.map(() => "09:00-17:00").join(" "), 100, 30 * (index + 1)),
+    ]);
+    const [rows] = recoverTexts([...headings, ...lines.flat()]);
+    expect(rows[1]).toEqual(["Ida", ...DAYS.map(() => "09:00-17:00")]);
+  });
+
+  it("start a new table where a stacked week has other column widths", () => {
+    const week = [
+      ["Name", ...DAYS],
+      ...["Ida", "Ben"].map((name) => [name, ...DAYS.map(() => "9:00-17:00")]),
+    ];
+    const narrowWeek = week.flatMap((row, rowIndex) =>
+      row.map((text, columnIndex) => createCellBox(text, 4 + rowIndex, 0.85 * columnIndex)),
+    );
+    expect(recoverTexts([...createCellBoxes(week), ...narrowWeek])).toEqual([week, week]);
+  });
+});
+
 describe("row boundaries", () => {
+  it("takes typed lines of dashes for rules", () => {
+    const lines = [0, 1, 2, 3, 4, 5].map((index) =>
+      createBox("+---------------".repeat(4), 0, index * ROW_HEIGHT),
+    );
+    expect(recoverTexts([...createWeekBoxes(), ...lines])).toEqual([WEEK]);
+  });
+
+  it("separates two people with two-line cells where their rule is missing", () => {
+    const boxes = ["Anna", "Ben", "Cara", "Dev", "Eva"].flatMap((name, rowIndex) => [
+      createCellBox(name, rowIndex, 0),
+      ...[1, 2, 3].flatMap((columnIndex) => [
+        createCellBox("9:00", rowIndex - 0.18, columnIndex),
+        createCellBox("17:00", rowIndex + 0.18, columnIndex),
+      ]),
+    ]);
+    const rules = createGridRules(5, 4);
+    rules.horizontal.splice(2, 1);
+    expect(recoverLayout(boxes, rules).tables).toMatchObject([{ rowCount: 5 }]);
+  });
+
   it("extends the gridlines that show only between the names", () => {
     const rows = WEEK.map(([name]) => [name, "Early", "Late", "Night"]);
     const rules = createGridRules(5, 4);

@@ -46,7 +46,9 @@ class BandedSystem {
   solve(): Float64Array {
     const { matrix, vector, size, bandwidth } = this;
     for (let pivot = 0; pivot < size; pivot++) {
-      const width = Math.min(bandwidth, size - pivot);
+      // Only a few long guides need the whole band.
+      let width = Math.min(bandwidth, size - pivot);
+      while (matrix[pivot * bandwidth + width - 1] === 0) width--;
       for (let offset = 1; offset < width; offset++) {
         const factor = matrix[pivot * bandwidth + offset]! / matrix[pivot * bandwidth]!;
         if (factor === 0) continue;

@@ -40,7 +40,10 @@ export function getMaxLevel(first: number, second: number): number {
   return first - (difference & (difference >> 31));
 }
 
-/** Mixes luma with the brightest channel, which lightens highlighter and dark colored fills. */
+/**
+ * Luma with a little of the brightest channel, which lightens highlighter and dark colored fills.
+ * With more of it, red text would vanish on a gray fill.
+ */
 export function convertToGray(image: ColorImage): GrayImage {
   const { pixels, channels } = image;
   const gray = createImage(image);
@@ -50,7 +53,7 @@ export function convertToGray(image: ColorImage): GrayImage {
     const green = pixels[offset + 1]!;
     const blue = pixels[offset + 2]!;
     const brightest = getMaxLevel(getMaxLevel(red, green), blue);
-    output[index] = (48 * red + 94 * green + 18 * blue + 96 * brightest) >> 8;
+    output[index] = (65 * red + 127 * green + 24 * blue + 40 * brightest) >> 8;
   }
   return gray;
 }

@@ -1,6 +1,4 @@
 import {
-  getBounds,
-  getCorners,
   getGaps,
   getHeight,
   getLength,
@@ -15,12 +13,12 @@ import {
 } from "../table/geometry";
 import { TEXT_HEIGHT } from "../table/layout";
 import { clamp, getMedian, sumBy } from "../table/statistics";
-import { findComponents, type Component } from "./components";
+import type { Component } from "./components";
 import { findRuns } from "./profiles";
-import { cropImage, getLevelQuantile, type GrayImage } from "./raster";
+import { cropImage, type GrayImage } from "./raster";
 import type { RuleMasks } from "./rules";
-import { isSideways, type Segment } from "./segments";
-import { padUpToRules, projectStrokes } from "./strokes";
+import { isTall, type Segment } from "./segments";
+import { findInkBounds, measurePeak, padUpToRules, projectStrokes } from "./strokes";
 
 export const MIN_STROKE_LEVEL = 7;
 /** Relative to the strongest strokes of the same line. */
@@ -64,7 +62,7 @@ function findLineRanges(
   const { rows } = projectStrokes(cropImage(strokes, window), threshold);
   const runs = findRuns(rows, 0.03 * Math.max(...rows));
   // Letters of a rotated heading follow each other more closely than stacked lines do.
-  const isOneLine = isSideways(core) && getMedian(getGaps(runs).map(getLength)) < 0.3 * TEXT_HEIGHT;
+  const isOneLine = isTall(core) && getMedian(getGaps(runs).map(getLength)) < 0.3 * TEXT_HEIGHT;
   const ranges = runs
     .flatMap((run) => splitAtValleys(rows, run))
     .map(({ start, end }) => ({ start: window.top + start, end: window.top + end }))
@@ -96,15 +94,11 @@ function findLargeGlyphs(
   masks: RuleMasks,
 ): Rectangle | null {
   const window = padUpToRules(core, { x: 2 * TEXT_HEIGHT, y: 3 * TEXT_HEIGHT }, masks);
-  const glyphs = findComponents(cropImage(strokes, window), threshold)
-    .map(({ bounds }) =>
-      getBounds(getCorners(bounds).map(({ x, y }) => ({ x: window.left + x, y: window.top + y }))),
-    )
-    .filter(
-      (bounds) =>
-        getOverlap(getXRange(bounds), getXRange(core)) > 0 &&
-        getOverlap(getYRange(bounds), getYRange(core)) > 0,
-    );
+  const glyphs = findInkBounds(strokes, window, threshold).filter(
+    (bounds) =>
+      getOverlap(getXRange(bounds), getXRange(core)) > 0 &&
+      getOverlap(getYRange(bounds), getYRange(core)) > 0,
+  );
   const tallestHeight = Math.max(...glyphs.map(getHeight));
   const bounds = getUnion(glyphs);
   const isLarge =
@@ -122,7 +116,7 @@ export function refineCore(
   { bounds: core, angle }: Component,
   masks: RuleMasks,
 ): Segment[] {
-  const peak = getLevelQuantile(cropImage(strokes, core), 0.95);
+  const peak = measurePeak(strokes, core);
   if (peak < MIN_STROKE_LEVEL) return [];
   const threshold = STROKE_THRESHOLD * peak;
   const lineRanges = findLineRanges(strokes, core, threshold, masks);
@@ -131,7 +125,7 @@ export function refineCore(
   const large = mayBeLarge && findLargeGlyphs(strokes, core, threshold, masks);
   if (large) return [{ ...large, inkRuns: [getXRange(large)], isDetected: true, angle: 0 }];
   return lineRanges.flatMap(({ start: top, end: bottom }) => {
-    const height = isSideways(core) ? TEXT_HEIGHT : Math.max(bottom - top, 0.8 * TEXT_HEIGHT);
+    const height = isTall(core) ? TEXT_HEIGHT : Math.max(bottom - top, 0.8 * TEXT_HEIGHT);
     const window = padUpToRules({ ...core, top, bottom }, { x: height, y: 0 }, masks);
     const inkRuns = findRuns(projectStrokes(cropImage(strokes, window), threshold).columns, 0)
       .map(({ start, end }) => ({ start: window.left + start, end: window.left + end }))

@@ -4,7 +4,10 @@ import {
   getCenterX,
   getCoverage,
   getHeight,
+  getLength,
+  getUnion,
   getWidth,
+  getXRange,
   mergeIntervals,
   padRectangle,
   type Point,
@@ -27,6 +30,8 @@ const MIN_PEER_COUNT = 4;
 const MAX_COLLINEAR_OFFSET = 4;
 const MAX_RINGING_OFFSET = 1.2 * TEXT_HEIGHT;
 const MAX_RINGING_STRENGTH = 14;
+const MAX_STEM_OVERSHOOT = 0.6 * TEXT_HEIGHT;
+const MAX_SQUARE_SIZE = 3 * TEXT_HEIGHT;
 const MAX_OVERSHOOT = 2.5 * TEXT_HEIGHT;
 
 export function getFractionInside(points: Point[], rectangles: Rectangle[]): number {
@@ -51,6 +56,51 @@ function isRinging(group: EdgeGroup, groups: EdgeGroup[]): boolean {
 }
 
 /**
+ * The strength up to which a line is the print of squared paper, or 0 on other paper. Such lines run
+ * through the text and, unlike the rules of a month grid, leave no wide column for the names.
+ */
+export function measureSquaredPaper(verticalRules: EdgeGroup[], textAreas: Rectangle[]): number {
+  const text = getUnion(textAreas);
+  const lines = verticalRules.filter(
+    (rule) =>
+      rule.position > text.left &&
+      rule.position < text.right &&
+      getLength(rule) > MIN_PEER_CLEAR_LENGTH,
+  );
+  const words = textAreas.filter((area) => getWidth(area) > MAX_SQUARE_SIZE);
+  const isCrossed = ({ left, top, right, bottom }: Rectangle) =>
+    lines.some(
+      ({ position, start, end }) =>
+        position > left + TEXT_HEIGHT / 2 &&
+        position < right - TEXT_HEIGHT / 2 &&
+        start < bottom + TEXT_HEIGHT &&
+        end > top - TEXT_HEIGHT,
+    );
+  const squares = lines.map(({ position }) => ({
+    start: position - MAX_SQUARE_SIZE / 2,
+    end: position + MAX_SQUARE_SIZE / 2,
+  }));
+  const isSquared =
+    getCoverage(squares, getXRange(text)) > 0.97 &&
+    getFraction(words, isCrossed) > 0.85 &&
+    words.length >= MIN_PEER_COUNT;
+  return isSquared ? 1.8 * getMedian(lines.map(({ strength }) => strength)) : 0;
+}
+
+/** True for the stem of a letter, which may happen to line up with a rule elsewhere. */
+function isStem({ position, start, end }: Rule, textAreas: Rectangle[]): boolean {
+  return textAreas.some(
+    (area) =>
+      position > area.left &&
+      position < area.right &&
+      start > area.top - MAX_STEM_OVERSHOOT &&
+      end < area.bottom + MAX_STEM_OVERSHOOT &&
+      end - start < getHeight(area) + MAX_STEM_OVERSHOOT &&
+      getWidth(area) > 2 * getHeight(area),
+  );
+}
+
+/**
  * Drops the candidates that are not rules. Strokes of glyphs barely leave the text. Folds, shadow
  * boundaries and moiré stripes run through text and are weaker or longer than the real rules.
  */
@@ -65,7 +115,7 @@ export function selectRules(groups: EdgeGroup[], textAreas: Rectangle[]): EdgeGr
     ]),
   );
   const candidates = groups
-    .filter((group) => !isRinging(group, groups))
+    .filter((group) => !isRinging(group, groups) && !isStem(group, textAreas))
     .map((group) => {
       const line = groups.filter(
         (other) => Math.abs(other.position - group.position) <= MAX_COLLINEAR_OFFSET,

@@ -10,7 +10,7 @@ import { TEXT_HEIGHT, type Rule, type Rules } from "../table/layout";
 import { getFraction, getMedian, groupLinked } from "../table/statistics";
 import { STRIP_HEIGHT, traceEdges, type Edge, type EdgeDirection, type EdgePoint } from "./edges";
 import type { GrayImage } from "./raster";
-import { getFractionInside, selectRules, type EdgeGroup } from "./rule-filter";
+import { getFractionInside, measureSquaredPaper, selectRules, type EdgeGroup } from "./rule-filter";
 import { createRuleMask, type RuleMask } from "./rule-mask";
 
 export interface RuleMasks {
@@ -21,6 +21,7 @@ const MIN_EDGE_LENGTH = 1.5 * TEXT_HEIGHT;
 const MAX_RULE_THICKNESS = 0.35 * TEXT_HEIGHT;
 /** Shorter than a table row, so the gap at a merged cell stays open. */
 const MAX_BRIDGED_GAP = 1.3 * TEXT_HEIGHT;
+const MAX_CODE_WIDTH = 2.25 * TEXT_HEIGHT;
 const STEADY_POINT_COUNT = 5;
 
 const transposeRectangle = ({ left, top, right, bottom }: Rectangle): Rectangle => ({
@@ -71,6 +72,14 @@ function belongToOneRule(first: Edge, second: Edge): boolean {
   );
 }
 
+/** True for a few short edges in a row: the feet of codes that the text detector missed. */
+function isBaseline(edges: Edge[]): boolean {
+  return (
+    edges.every((edge) => edge.length * STRIP_HEIGHT <= MAX_CODE_WIDTH) &&
+    getHeight(getBounds(edges.flat())) < 5 * MAX_CODE_WIDTH
+  );
+}
+
 /** For the horizontal `direction`, `textAreas` and the result are transposed. */
 function traceRules(
   image: GrayImage,
@@ -87,7 +96,9 @@ function traceRules(
   return selectRules(
     groupLinked(edges, belongToOneRule, (edge) =>
       getXRange(padRectangle(getBounds(edge), MAX_RULE_THICKNESS / 2)),
-    ).map((group) => createEdgeGroup(group.flat())),
+    )
+      .filter((group) => direction === "vertical" || !isBaseline(group))
+      .map((group) => createEdgeGroup(group.flat())),
     textAreas,
   );
 }
@@ -136,12 +147,15 @@ export function findRules(sheet: GrayImage, textAreas: Rectangle[]): Rules & Rul
   const transposedAreas = textAreas.map(transposeRectangle);
   // A line along the middle of text is a strikeout or a fold.
   const middleBands = transposedAreas.map((area) => padRectangle(area, -0.25 * getWidth(area), 0));
+  const verticalLines = traceRules(sheet, "vertical", textAreas);
+  const minStrength = measureSquaredPaper(verticalLines, textAreas);
   const horizontal = traceRules(sheet, "horizontal", transposedAreas).filter(
-    (group) => getFractionInside(group.points, middleBands) < 0.2,
+    ({ points, strength }) =>
+      strength > minStrength && getFractionInside(points, middleBands) < 0.2,
   );
-  const vertical = traceRules(sheet, "vertical", textAreas).map((group) =>
-    trimOverhangs(group, horizontal, textAreas),
-  );
+  const vertical = verticalLines
+    .filter(({ strength }) => strength > minStrength)
+    .map((group) => trimOverhangs(group, horizontal, textAreas));
   const mask = createRuleMask(
     sheet,
     horizontal.flatMap(listLinks).map(transposeRectangle),

@@ -5,22 +5,24 @@ import {
   getOverlap,
   getUnion,
   getWidth,
-  getXRange,
   getYRange,
   mergeIntervals,
   padRectangle,
   type Interval,
   type Rectangle,
 } from "../table/geometry";
-import { checkTextCount, TEXT_HEIGHT, type Rule, type Rules } from "../table/layout";
+import { checkTextCount, TEXT_HEIGHT, type Rules } from "../table/layout";
 import { getMedian, groupLinked, maxBy } from "../table/statistics";
-import { findComponents } from "./components";
-import { findTextBand } from "./profiles";
-import { cropImage, fillRectangle, getLevelQuantile, snapToPixels, type GrayImage } from "./raster";
-import { MAX_GLYPH_HEIGHT, MIN_STROKE_LEVEL, refineCore } from "./refine-core";
+import { removeLeadingIcons } from "./icons";
+import { findRuns, findTextBand } from "./profiles";
+import { cropImage, fillRectangle, snapToPixels, type GrayImage } from "./raster";
+import { refineCore } from "./refine-core";
 import { eraseRules } from "./rule-mask";
 import type { RuleMasks } from "./rules";
-import { computeStrokeMap, padUpToRules } from "./strokes";
+import { completeSidewaysHeadings } from "./sideways";
+import { isSpeckled, trimSpecks } from "./specks";
+import { computeStrokeMap, measurePeak, padUpToRules, projectStrokes } from "./strokes";
+import { findMarks, selectUndetectedSegments } from "./undetected";
 
 /** The ink of a run of text that crosses no rule and has no wide gap. */
 export interface Segment extends Rectangle {
@@ -32,9 +34,15 @@ export interface Segment extends Rectangle {
   angle: number;
 }
 
+const MAX_DESCENDER_LENGTH = 0.625 * TEXT_HEIGHT;
+
 /** True for the shape of a heading that is turned by a right angle to fit a narrow column. */
-export const isSideways = (bounds: Rectangle) =>
+export const isTall = (bounds: Rectangle) =>
   getHeight(bounds) > Math.max(2 * TEXT_HEIGHT, 1.8 * getWidth(bounds));
+
+export const SIDEWAYS_ANGLE = -Math.PI / 2;
+
+export const isSideways = (segment: Segment) => segment.angle === SIDEWAYS_ANGLE || isTall(segment);
 
 /** The approximate ink of each detected line, for use before the rules are known. */
 export function estimateTextAreas(sheet: GrayImage, textMap: GrayImage): Rectangle[] {
@@ -55,52 +63,18 @@ export function estimateTextAreas(sheet: GrayImage, textMap: GrayImage): Rectang
 export const isDash = (bounds: Rectangle) =>
   getHeight(bounds) <= 0.45 * TEXT_HEIGHT && getWidth(bounds) >= 1.5 * getHeight(bounds);
 
-const measurePeak = (strokes: GrayImage, bounds: Rectangle) =>
-  getLevelQuantile(cropImage(strokes, bounds), 0.95);
-
-/** Glyphs that the detector missed: it often skips single letters and dashes. */
-function findUndetectedSegments(
-  strokes: GrayImage,
-  detected: Segment[],
-  typicalPeak: number,
-): Segment[] {
-  const remainder = { ...strokes, pixels: strokes.pixels.slice() };
-  for (const segment of detected) fillRectangle(remainder, padRectangle(segment, 1, 3), 0);
-  return findComponents(remainder, Math.max(MIN_STROKE_LEVEL, 0.22 * typicalPeak))
-    .map((component) => component.bounds)
-    .filter((bounds) => {
-      const height = getHeight(bounds) / TEXT_HEIGHT;
-      const width = getWidth(bounds) / TEXT_HEIGHT;
-      const hasGlyphSize = isDash(bounds)
-        ? height > 0.15 && width > 0.3 && width < 1.8
-        : height > 0.55 &&
-          height < (width > 0.4 * height ? MAX_GLYPH_HEIGHT : 2) &&
-          width > 0.2 &&
-          width < 12;
-      if (!hasGlyphSize) return false;
-      // A glyph stands out from its surroundings, unlike the grain of a wall or a pinboard.
-      const margin = TEXT_HEIGHT / 2;
-      const surroundings = cropImage(remainder, padRectangle(bounds, margin));
-      const peak = measurePeak(remainder, bounds);
-      return peak > 0.3 * typicalPeak && getLevelQuantile(surroundings, 0.4) < 0.1 * peak;
-    })
-    .map((bounds) => ({ ...bounds, inkRuns: [getXRange(bounds)], isDetected: false, angle: 0 }));
-}
-
-/** True for the arc that joins the ends of two sides of a card. */
-function isRoundCorner(bounds: Rectangle, { horizontal, vertical }: Rules): boolean {
-  const area = padRectangle(bounds, 0.25 * TEXT_HEIGHT);
-  const contains = ({ start, end }: Interval, value: number) => start <= value && value <= end;
-  const hasEndWithin = (rules: Rule[], along: Interval, across: Interval) =>
-    rules.some(
-      ({ position, start, end }) =>
-        contains(across, position) && contains(along, start) !== contains(along, end),
-    );
-  return (
-    hasEndWithin(horizontal, getXRange(area), getYRange(area)) &&
-    hasEndWithin(vertical, getYRange(area), getXRange(area)) &&
-    getHeight(bounds) < 1.3 * getWidth(bounds)
+/** Extends writing that rests on a rule over the descenders that hang below the rule. */
+function includeDescenders(segment: Segment, strokes: GrayImage, rules: Rules): Segment {
+  const rule = rules.horizontal.find(
+    ({ position, start, end }) =>
+      Math.abs(position - segment.bottom) <= 4 && start < segment.left && end > segment.right,
   );
+  if (!rule) return segment;
+  const top = Math.round(rule.position) + 3;
+  const below = cropImage(strokes, { ...segment, top, bottom: top + MAX_DESCENDER_LENGTH });
+  const [run] = findRuns(projectStrokes(below, 0.4 * measurePeak(strokes, segment)).rows, 0);
+  const isDescender = run?.start === 0 && run.end >= 3 && run.end < MAX_DESCENDER_LENGTH;
+  return isDescender ? { ...segment, bottom: top + run.end } : segment;
 }
 
 /** True for overlapping segments and for a fragment, such as a dash, next to the rest of its line. */
@@ -133,17 +107,21 @@ export function findSegments(
   const peaks = candidates.map((segment) => measurePeak(strokes, segment));
   const typicalPeak = getMedian(peaks);
   // Cutting leaves slivers of a core beside a rule, which hold only noise.
-  const detected = candidates.filter(
-    (segment, index) =>
-      getWidth(segment) > 3 &&
-      (getHeight(segment) > 0.45 * TEXT_HEIGHT || isDash(segment)) &&
-      (getWidth(segment) > TEXT_HEIGHT || peaks[index]! > 0.25 * typicalPeak),
-  );
-  const undetected = findUndetectedSegments(strokes, detected, typicalPeak);
-  const segments = [...detected, ...undetected.filter((segment) => !isRoundCorner(segment, masks))];
+  const detected = candidates
+    .filter(
+      (segment, index) =>
+        getWidth(segment) > 3 &&
+        (getHeight(segment) > 0.45 * TEXT_HEIGHT || isDash(segment)) &&
+        (getWidth(segment) > TEXT_HEIGHT || peaks[index]! > 0.25 * typicalPeak),
+    )
+    .map((segment) => includeDescenders(segment, strokes, masks));
+  const remainder = { ...strokes, pixels: strokes.pixels.slice() };
+  for (const segment of detected) fillRectangle(remainder, padRectangle(segment, 1, 3), 0);
+  const marks = findMarks(remainder, typicalPeak);
+  const segments = [...detected, ...selectUndetectedSegments(marks, remainder, typicalPeak, masks)];
   checkTextCount(segments.length);
-  return groupLinked(
-    segments,
+  const joined = groupLinked(
+    completeSidewaysHeadings(segments, strokes, masks),
     (first, second) => belongToOneSegment(first, second, masks),
     getYRange,
   ).map((group) => ({
@@ -152,4 +130,8 @@ export function findSegments(
     isDetected: group.some((segment) => segment.isDetected),
     angle: maxBy(group, getWidth)?.angle ?? 0,
   }));
+  const trimmed = isSpeckled(marks, getUnion(detected))
+    ? joined.flatMap((segment) => trimSpecks(segment, strokes) ?? [])
+    : joined;
+  return removeLeadingIcons(trimmed, sheet, strokes);
 }

@@ -18,6 +18,8 @@ const INK_THRESHOLD = 0.45;
 const MIN_STROKE_LENGTH = 1.5;
 /** Bold glyphs and a hyphen can form an unbroken line of up to this length. */
 const MAX_ACCIDENTAL_LENGTH = 2.6;
+const MIN_DOUBTFUL_LENGTH = 2.2;
+const DOUBTFUL_CONFIDENCE = 0.5;
 const MIN_PARTIAL_STROKE_LENGTH = 3.5;
 const MAX_END_GAP = 0.2;
 const MIN_INTACT_LENGTH = 1.5;
@@ -44,10 +46,15 @@ function findLongestStroke(sheet: GrayImage, bounds: Rectangle): Interval {
       const middleY = (leftY + rightY + 2) / 2 / height;
       if (middleY < 0.3 || middleY > 0.66) continue;
       const slope = (rightY - leftY) / width;
-      let start = 0;
-      for (let x = 0; x < width; x++) {
-        if (ink[((leftY + 0.5 + slope * x) | 0) * width + x] === 0) start = x + 1;
-        else if (x + 1 - start > longest.end - longest.start) longest = { start, end: x + 1 };
+      // A longer stroke cannot fit between two of these probes.
+      const hasInk = (x: number) =>
+        x >= 0 && x < width && ink[((leftY + 0.5 + slope * x) | 0) * width + x] === 1;
+      for (let x = getLength(longest); x < width; x += getLength(longest) + 1) {
+        if (!hasInk(x)) continue;
+        let start = x;
+        while (hasInk(start - 1)) start--;
+        while (hasInk(x)) x++;
+        if (x - start > getLength(longest)) longest = { start, end: x };
       }
     }
   }
@@ -65,7 +72,12 @@ function markStruckOut(box: TextBox): TextBox {
   };
 }
 
-function applyStroke(box: TextBox, stroke: Interval): TextBox[] {
+/** `markPart` examines the words that `stroke` leaves, which may have strokes of their own. */
+function applyStroke(
+  box: TextBox,
+  stroke: Interval,
+  markPart: (part: TextBox) => TextBox[],
+): TextBox[] {
   const height = getHeight(box);
   const length = getLength(stroke) / height;
   const remainders = [
@@ -74,15 +86,17 @@ function applyStroke(box: TextBox, stroke: Interval): TextBox[] {
   ];
   if (remainders.every((range) => getLength(range) <= MAX_END_GAP * height)) {
     const isLegible = box.confidence >= (/\d-\d/.test(box.text) ? 0.7 : 0.95);
-    const isStruckOut = length > (isLegible ? MAX_ACCIDENTAL_LENGTH : MIN_STROKE_LENGTH);
-    return [isStruckOut ? markStruckOut(box) : box];
+    if (length > (isLegible ? MAX_ACCIDENTAL_LENGTH : MIN_STROKE_LENGTH))
+      return [markStruckOut(box)];
   }
-  if (length < MIN_PARTIAL_STROKE_LENGTH) return [box];
+  if (length < MIN_DOUBTFUL_LENGTH) return [box];
+  if (length < MIN_PARTIAL_STROKE_LENGTH)
+    return [{ ...box, confidence: Math.min(box.confidence, DOUBTFUL_CONFIDENCE) }];
   const intact = remainders.filter((range) => getLength(range) >= MIN_INTACT_LENGTH * height);
   if (intact.length === 0) return [markStruckOut(box)];
-  return [markStruckOut(box).slice(stroke), ...intact.map(box.slice)].filter(
-    (part) => part !== null,
-  );
+  const struck = markStruckOut(box).slice(stroke);
+  const others = intact.flatMap((range) => box.slice(range) ?? []).flatMap(markPart);
+  return struck ? [struck, ...others] : others;
 }
 
 /** Marks the text that is struck out. A box with struck and intact words is split between them. */
@@ -97,8 +111,9 @@ export function markStrikeouts(sheet: GrayImage, boxes: TextBox[]): TextBox[] {
   );
   // In a blurred picture glyphs run together, so a stroke must be much longer than is typical.
   const typicalLength = getQuantile([...strokes.values()].map(getLength), 0.4);
-  return boxes.flatMap((box) => {
-    const stroke = strokes.get(box);
-    return stroke && getLength(stroke) > 1.8 * typicalLength ? applyStroke(box, stroke) : [box];
-  });
+  const markBox = (box: TextBox, stroke?: Interval): TextBox[] =>
+    stroke && getLength(stroke) > 1.8 * typicalLength
+      ? applyStroke(box, stroke, (part) => markBox(part, findLongestStroke(sheet, part)))
+      : [box];
+  return boxes.flatMap((box) => markBox(box, strokes.get(box)));
 }

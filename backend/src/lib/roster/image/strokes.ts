@@ -1,5 +1,13 @@
 import { getCenterX, getCenterY, type Rectangle } from "../table/geometry";
-import { createImage, getMaxLevel, snapToPixels, type GrayImage } from "./raster";
+import { findComponents } from "./components";
+import {
+  createImage,
+  cropImage,
+  getLevelQuantile,
+  getMaxLevel,
+  snapToPixels,
+  type GrayImage,
+} from "./raster";
 import {
   BESIDE_HORIZONTAL_RULE,
   BESIDE_VERTICAL_RULE,
@@ -30,6 +38,24 @@ export function computeStrokeMap(sheet: GrayImage, { mask }: RuleMasks): GrayIma
     );
   }
   return strokes;
+}
+
+/** The level of the strongest strokes within `bounds`. */
+export const measurePeak = (strokes: GrayImage, bounds: Rectangle) =>
+  getLevelQuantile(cropImage(strokes, bounds), 0.95);
+
+/** The bounds of each component above `threshold` within `window`, which lies on whole pixels. */
+export function findInkBounds(
+  strokes: GrayImage,
+  window: Rectangle,
+  threshold: number,
+): Rectangle[] {
+  return findComponents(cropImage(strokes, window), threshold).map(({ bounds }) => ({
+    left: window.left + bounds.left,
+    top: window.top + bounds.top,
+    right: window.left + bounds.right,
+    bottom: window.top + bounds.bottom,
+  }));
 }
 
 /** The number of pixels above `threshold` in each row and in each column of `patch`. */

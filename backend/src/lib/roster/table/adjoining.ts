@@ -10,7 +10,8 @@ import type { Block } from "./grids";
 import { TEXT_HEIGHT, type Rule } from "./layout";
 import { groupByBand, groupRules } from "./separators";
 import { getFraction, maxBy } from "./statistics";
-import { isLabel } from "./text-kinds";
+import { followsRows } from "./surroundings";
+import { isLabel, isTime } from "./text-kinds";
 
 // Tables whose rules touch or nearly touch are found as one grid and are told apart here.
 
@@ -20,7 +21,10 @@ const MAX_SHARED_OFFSET = 1.5 * TEXT_HEIGHT;
 /** The product of the numbers of column rules that each part has to itself. */
 const MIN_SPLIT_SCORE = 5;
 
-/** Splits `block` at each empty column where the row rules break off and a column of names follows. */
+/**
+ * Splits `block` at each empty column where the row rules break off, if a column of names follows or
+ * the side panel of an app precedes.
+ */
 export function splitSideBySide(block: Block, horizontalRules: Rule[]): Block[] {
   const { boxes, columns } = block;
   const bands = groupByBand(boxes, columns, getCenterX);
@@ -30,15 +34,25 @@ export function splitSideBySide(block: Block, horizontalRules: Rule[]): Block[] 
       ({ position, start, end }) => position > top && position < bottom && start < x && x < end,
     ).length;
   const gapIndex = bands.findIndex((band, index) => {
-    if (index < MIN_COLUMN_COUNT || index >= bands.length - MIN_COLUMN_COUNT) return false;
+    if (index < 1 || index >= bands.length - MIN_COLUMN_COUNT) return false;
     const [left = 0, right = 0, next = 0] = columns
       .slice(index - 1, index + 2)
       .map(({ position }) => position);
     const stub = bands[index + 1]!;
-    return (
+    const isGap =
       band.length <= 0.1 * stub.length &&
+      countRules((left + right) / 2) < 0.35 * countRules((right + next) / 2);
+    const before = bands.slice(0, index).flat();
+    if (!isGap || before.length === 0) return false;
+    if (
       getFraction(stub, isLabel) > 0.5 &&
-      countRules((left + right) / 2) < 0.25 * countRules((right + next) / 2)
+      getFraction(stub, isTime) < 0.15 &&
+      index >= MIN_COLUMN_COUNT
+    )
+      return true;
+    const after = getUnion(bands.slice(index + 1).flat());
+    return (
+      getFraction(before, isTime) < 0.15 && !followsRows(before, after, boxes, horizontalRules)
     );
   });
   // Cards also have a gap between columns, but beside every one of them.

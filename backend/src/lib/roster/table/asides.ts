@@ -13,17 +13,31 @@ import {
   type Interval,
 } from "./geometry";
 import { TEXT_HEIGHT, type Layout, type Rules, type TextBox } from "./layout";
-import { getFraction } from "./statistics";
-import { isProse } from "./text-kinds";
+import { getFraction, getQuantile } from "./statistics";
+import { isLabel, isProse, isRange, isTime } from "./text-kinds";
 import { groupTextRows, type TextRow } from "./text-rows";
 
 const MIN_ASIDE_GAP = TEXT_HEIGHT;
+const MIN_NAME_COUNT = 4;
 const MAX_ASIDE_FRACTION = 0.3;
 
 /** The fraction of `boxes` that are level with a row of `rows`. */
 export function getLevelFraction(boxes: TextBox[], rows: TextRow[], tolerance: number): number {
   return getFraction(boxes, (box) =>
     rows.some((row) => Math.abs(row.y - getCenterY(box)) < tolerance),
+  );
+}
+
+/** True if several labels stand to the left of all the times. */
+function hasNameColumn(boxes: TextBox[]): boolean {
+  const times = boxes.filter(isTime);
+  const firstX = getQuantile(
+    times.map(({ left }) => left),
+    0.05,
+  );
+  return (
+    times.length > 0 &&
+    boxes.filter((box) => isLabel(box) && box.right < firstX).length >= MIN_NAME_COUNT
   );
 }
 
@@ -45,8 +59,6 @@ function isAside(margin: TextBox[], body: TextBox[], gap: Interval, rules: Rules
   if (isReachedByRows(getCenterX(marginBounds))) return false;
   if (getFraction(margin, isProse) >= (rowRules.length >= 3 ? 0.5 : 0.8)) return true;
 
-  const coveredRanges = mergeIntervals(margin.map(getYRange), 5 * TEXT_HEIGHT);
-  if (getCoverage(coveredRanges, getYRange(bodyBounds)) > 0.55) return false;
   const hasPaperEdge = rules.vertical.some(
     (rule) =>
       rule.position > gap.start &&
@@ -56,6 +68,16 @@ function isAside(margin: TextBox[], body: TextBox[], gap: Interval, rules: Rules
       !isReachedByRows(rule.position),
   );
   const rows = groupTextRows(body);
+  const levelFraction = getLevelFraction(margin, rows, 0.25 * TEXT_HEIGHT);
+  const isMenu =
+    hasPaperEdge &&
+    levelFraction < 0.8 &&
+    hasNameColumn(body) &&
+    getFraction(margin, isLabel) > 0.6 &&
+    !margin.some(isRange);
+  if (isMenu) return true;
+  const coveredRanges = mergeIntervals(margin.map(getYRange), 5 * TEXT_HEIGHT);
+  if (getCoverage(coveredRanges, getYRange(bodyBounds)) > 0.55) return false;
   // A short column of cards has an edge too, but its heading is level with the other headings.
   const widestCount = Math.max(...rows.map((row) => row.boxes.length));
   const headingRows = rows
@@ -63,7 +85,6 @@ function isAside(margin: TextBox[], body: TextBox[], gap: Interval, rules: Rules
     .slice(0, 1);
   if (getLevelFraction(groupTextRows(margin)[0]!.boxes, headingRows, 0.4 * TEXT_HEIGHT) > 0)
     return false;
-  const levelFraction = getLevelFraction(margin, rows, 0.25 * TEXT_HEIGHT);
   if (hasPaperEdge) return levelFraction < 0.9;
   // Without a visible edge, only one compact paragraph is an aside: a sparse column is spread out.
   return (

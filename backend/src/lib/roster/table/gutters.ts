@@ -1,6 +1,7 @@
 import {
   getCenterX,
   getGaps,
+  getLength,
   getMidpoint,
   getUnion,
   getWidth,
@@ -11,7 +12,7 @@ import {
 import { TEXT_HEIGHT, type TextBox } from "./layout";
 import { comparePositions, getBandIndex, groupByBand, type Separator } from "./separators";
 import { maxBy, sumBy } from "./statistics";
-import { MAX_DASH_GAP, mayBeSpeck, meetAtDash } from "./text-kinds";
+import { isRange, MAX_DASH_GAP, mayBeSpeck, meetAtDash } from "./text-kinds";
 import type { TextRow } from "./text-rows";
 
 // A gutter is a column boundary that only white space marks.
@@ -44,7 +45,7 @@ function getVote({ boxes }: TextRow, x: number, separators: Separator[]): number
     next.left - previous.right < (meetAtDash(previous, next) ? MAX_DASH_GAP : 0.7) * TEXT_HEIGHT;
   const hasSpeck = [previous, next].some(mayBeSpeck);
   const areCodes = [previous, next].every(({ text }) => /^[\p{L}\d]{1,3}$/u.test(text));
-  return (isSpace && !areCodes) || hasSpeck ? WEAK_VOTE : 1;
+  return (isSpace && !areCodes && ![previous, next].every(isRange)) || hasSpeck ? WEAK_VOTE : 1;
 }
 
 /** The contiguous rows with the highest sum of votes. */
@@ -74,6 +75,16 @@ export function findGutterRange(rows: TextRow[]): Interval {
     findBestRange(rows.map((row) => getVote(row, x, []))),
   );
   return maxBy(ranges, (range) => range.score) ?? { start: 0, end: 0 };
+}
+
+/** The position within `range` that `rows` object to least. */
+export function findBestBoundary(rows: TextRow[], range: Interval): number {
+  const middle = getMidpoint(range);
+  const positions = listCandidatePositions(rows).filter((x) => x > range.start && x < range.end);
+  const scorePosition = (x: number) =>
+    sumBy(rows, (row) => getVote(row, x, [])) -
+    (WORD_GAP_VOTE * Math.abs(x - middle)) / getLength(range);
+  return maxBy(positions, scorePosition) ?? middle;
 }
 
 /** How much `rows` together support a new boundary at `x`. */

@@ -4,6 +4,8 @@ import { splitSideBySide } from "./adjoining";
 import { removeAsides } from "./asides";
 import { createGridCells, getCellBounds, getPositionConfidence, type Axis } from "./cells";
 import { addSharedGutters, addUnruledColumns, findRuledColumns } from "./columns";
+import { convertDashedRules } from "./dashed-rules";
+import { separateDayColumns, splitAtShiftedHeadings } from "./day-headings";
 import {
   getCenterX,
   getCenterY,
@@ -20,7 +22,7 @@ import { joinBoxes, TEXT_HEIGHT, type Layout, type Rules, type TextBox } from ".
 import { removeStrayMarks } from "./marks";
 import { findRowSeparators } from "./rows";
 import { groupByBand, type Separator } from "./separators";
-import { joinSpanningWords, splitAcrossColumns, splitCodeRuns } from "./split";
+import { joinSpanningWords, splitAcrossColumns, splitCellRuns, splitCodeRuns } from "./split";
 import { groupConsecutive } from "./statistics";
 import { MAX_DASH_GAP, meetAtDash } from "./text-kinds";
 import { groupTextRows } from "./text-rows";
@@ -65,9 +67,8 @@ function createTable(block: Block, rules: Rules, getRegion: RegionLocator): Tabl
   const knownColumns = block.isRuled ? findRuledColumns(block, rules.vertical) : block.columns;
   const rows = findRowSeparators(block.boxes, knownColumns, rules.horizontal, block.isRuled);
   const rowBoxes = groupByBand(block.boxes, rows, getCenterY);
-  const columns = block.isRuled
-    ? addUnruledColumns(rowBoxes, knownColumns)
-    : addSharedGutters(rowBoxes, knownColumns);
+  const addColumns = block.isRuled ? addUnruledColumns : addSharedGutters;
+  const columns = separateDayColumns(block.boxes, addColumns(rowBoxes, knownColumns));
   const boxes = joinSpanningWords(splitAcrossColumns(block.boxes, columns), columns);
   const text = padRectangle(getUnion(boxes), TEXT_HEIGHT / 4);
   const axes = {
@@ -111,20 +112,22 @@ function groupBySide(boxes: TextBox[], areas: Rectangle[]): TextBox[][] {
 }
 
 /** Recovers the tables of a page from its text boxes and rules. */
-export function recoverSheet(layout: Layout, getRegion: RegionLocator): Sheet {
+export function recoverSheet(page: Layout, getRegion: RegionLocator): Sheet {
   const selectOutside = (boxes: TextBox[], blocks: Block[]) => {
     const members = new Set(blocks.flatMap((block) => block.boxes));
     return boxes.filter((box) => !members.has(box));
   };
+  const layout = convertDashedRules(page);
   const { rules } = layout;
-  const pageBoxes = splitCodeRuns(removeStrayMarks(layout));
+  const pageBoxes = splitCellRuns(splitCodeRuns(removeStrayMarks(layout)));
   const bodyBoxes = removeAsides({ boxes: pageBoxes, rules });
   const ruledBlocks = findRuledBlocks({ boxes: bodyBoxes, rules });
   const unruledBlocks = groupBySide(
     selectOutside(bodyBoxes, ruledBlocks),
     ruledBlocks.map((block) => getUnion(block.boxes)),
   )
-    .flatMap((boxes) => findUnruledBlocks(groupTextRows(boxes)))
+    .flatMap((boxes) => splitAtShiftedHeadings(groupTextRows(boxes)))
+    .flatMap(findUnruledBlocks)
     .filter(
       ({ boxes, columns }) =>
         boxes.length > 0.3 * bodyBoxes.length ||

@@ -40,24 +40,37 @@ function isRuleRemnant(box: TextBox, { horizontal, vertical }: Rules): boolean {
   );
 }
 
-/** Doubtful single characters that recur beside words, in the same cell. */
+/** Doubtful single characters that recur before words, or after them at the edge of a card. */
 function findIcons({ boxes, rules }: Layout): TextBox[] {
-  const shareCell = (left: TextBox, right: TextBox, maxGap: number) =>
-    right.left - left.right < maxGap &&
-    !rules.vertical.some(
-      ({ position, start, end }) =>
-        position > left.right && position < right.left && start < left.bottom && end > left.top,
+  const findNextRule = (box: TextBox) =>
+    Math.min(
+      ...rules.vertical
+        .filter(
+          ({ position, start, end }) => position > box.right && start < box.bottom && end > box.top,
+        )
+        .map(({ position }) => position),
     );
+  // A legible letter before a name is an initial.
+  const isBullet = (box: TextBox, label: TextBox) =>
+    (box.confidence < 0.3 || !/\p{L}/u.test(box.text)) &&
+    label.left < Math.min(box.right + 1.5 * TEXT_HEIGHT, findNextRule(box));
+  const isButton = (box: TextBox, label: TextBox) =>
+    mayBeSpeck(box) &&
+    box.left - label.right > TEXT_HEIGHT &&
+    findNextRule(label) > box.right &&
+    findNextRule(label) < box.right + 3 * TEXT_HEIGHT;
   const icons = groupTextRows(boxes).flatMap((row) =>
     row.boxes.filter((box, index) => {
-      if (box.text.length > 1 || box.confidence > MAX_ICON_CONFIDENCE) return false;
-      const isIllegible = box.confidence < 0.2 && getWidth(box) < 1.5 * getHeight(box);
-      // A legible letter beside a name is an initial.
-      if (!isIllegible && /\p{L}/u.test(box.text)) return false;
+      if (
+        box.text.length > 1 ||
+        box.confidence > MAX_ICON_CONFIDENCE ||
+        getWidth(box) > 1.5 * getHeight(box)
+      )
+        return false;
       const [previous, next] = [row.boxes[index - 1], row.boxes[index + 1]];
       return (
-        (next && isLabel(next) && shareCell(box, next, 1.5 * TEXT_HEIGHT)) ||
-        (previous && isLabel(previous) && isIllegible && shareCell(previous, box, Infinity))
+        (next && isLabel(next) && isBullet(box, next)) ||
+        (previous && isLabel(previous) && isButton(box, previous))
       );
     }),
   );

@@ -1,37 +1,40 @@
 import { classifyField } from "../grammar/vocabulary";
+import { isDayRow } from "./day-headings";
 import {
   getCenterX,
   getCenterY,
-  getCoverage,
+  getGaps,
   getHeight,
+  getLength,
+  getMidpoint,
+  getOverlap,
   getUnion,
   getWidth,
-  getXRange,
+  getYRange,
+  mergeIntervals,
 } from "./geometry";
 import { TEXT_HEIGHT, type Rule, type TextBox } from "./layout";
+import { findRuledRows, STUB_COLUMN_COUNT } from "./ruled-rows";
+import { comparePositions, getBandIndex, groupByBand, type Separator } from "./separators";
+import { getFraction, getMedian, groupConsecutive, maxBy } from "./statistics";
 import {
-  comparePositions,
-  dropEmptyMargins,
-  getBandIndex,
-  groupByBand,
-  groupRules,
-  type Separator,
-} from "./separators";
-import { getFraction, getMedian, groupConsecutive } from "./statistics";
-import { isDay, isDayNumber, isLabel, isSingleTime, isTime, isValue } from "./text-kinds";
-import { groupTextRows, type TextRow } from "./text-rows";
+  isDay,
+  isDayNumber,
+  isLabel,
+  isSingleTime,
+  isTime,
+  isValue,
+  mayBeSpeck,
+} from "./text-kinds";
+import { groupPhrases, groupTextRows, type TextRow } from "./text-rows";
 
-const MIN_ROW_COVERAGE = 0.35;
-
-const MAX_BORDER_DISTANCE = 8 * TEXT_HEIGHT;
 /** Lines closer than this overlap vertically, as a centered name does with a two-line cell. */
 const MAX_INTERLOCK_DISTANCE = 1.05 * TEXT_HEIGHT;
+const MAX_LINE_GAP = 1.3 * TEXT_HEIGHT;
 const MAX_INTERLOCKED_LINES = 7;
 const MIN_SUBDIVIDED_CELLS = 3;
 /** One day may take two lines: its weekday and its date. */
 const MIN_DAY_SERIES_LENGTH = 3;
-/** Names and dates stand in this many leading columns. */
-const STUB_COLUMN_COUNT = 3;
 
 const areInterlocked = (upper: TextRow, lower: TextRow) =>
   lower.y - upper.y < MAX_INTERLOCK_DISTANCE;
@@ -80,6 +83,20 @@ function endsWithDay(bands: TextBox[][]): boolean {
   );
 }
 
+/** The lines of each cell that has any. */
+function listCellLines(boxes: TextBox[], columns: Separator[]): TextRow[][] {
+  return groupByBand(boxes, columns, getCenterX)
+    .filter((cell) => cell.length > 0)
+    .map(groupTextRows);
+}
+
+function isCalendarWeek(boxes: TextBox[], columns: Separator[]): boolean {
+  const cells = listCellLines(boxes, columns);
+  return (
+    getFraction(cells, (lines) => lines[0]!.boxes.some(isDayNumber)) > 0.7 && cells.length <= 8
+  );
+}
+
 /** True if the text between two rules is a list of records, not one row of multi-line cells. */
 function holdsSeveralRecords(
   boxes: TextBox[],
@@ -87,13 +104,8 @@ function holdsSeveralRecords(
   tableBoxCount: number,
   typicalHeight: number,
 ): boolean {
-  const cells = groupByBand(boxes, columns, getCenterX)
-    .filter((cell) => cell.length > 0)
-    .map(groupTextRows);
-  if (cells.length === 0) return false;
-  const isCalendarWeek =
-    getFraction(cells, (lines) => isDayNumber(lines[0]!.boxes[0]!)) > 0.7 && cells.length <= 8;
-  if (isCalendarWeek) return false;
+  const cells = listCellLines(boxes, columns);
+  if (cells.length === 0 || isCalendarWeek(boxes, columns)) return false;
   const stub = cells[0]!;
   if (boxes.length > 0.6 * tableBoxCount && stub.length >= 3) return true;
 
@@ -105,15 +117,24 @@ function holdsSeveralRecords(
   const lines = groupTextRows(boxes);
   const isRowPitch = (line: TextRow, index: number) =>
     line.y - lines[index]!.y > 0.85 * typicalHeight;
+  const mayBeWrappedName =
+    stub.length === 2 &&
+    lines.some(({ boxes: [first, second] }) => !second && !first!.text.includes(" "));
   if (stub.length >= 2 && stub.length === lines.length && lines.slice(1).every(isRowPitch))
-    return true;
+    return !mayBeWrappedName;
 
   const minRecordCount = cells.length <= 4 && columns.length <= 6 ? 2 : 3;
   return cells.slice(0, 2).some((cell) => {
-    const recordLines = cell.filter(({ boxes: [label] }) => {
-      const line = lines.find((candidate) => candidate.boxes.includes(label!));
-      const others = line!.boxes.filter((box) => box.left > label!.right);
-      return isLabel(label!) && getFraction(others, isValue) >= 0.5;
+    const recordLines = cell.filter((cellLine) => {
+      const label = cellLine.boxes.find(({ text }) => text.length > 1);
+      if (!label || !isLabel(label)) return false;
+      const line = lines.find((candidate) => candidate.boxes.includes(label))!;
+      return (
+        getFraction(
+          line.boxes.filter((box) => box.left > label.right),
+          isValue,
+        ) >= 0.5
+      );
     });
     const recordCount = groupConsecutive(recordLines, areInterlocked).length;
     return recordCount >= Math.max(minRecordCount, 0.6 * cell.length);
@@ -121,59 +142,38 @@ function holdsSeveralRecords(
 }
 
 /**
- * True for a short rule that divides the labels of the leading columns and whose extension passes
- * between the lines of `band`. Cell fills hide the rest of such a gridline.
+ * Divides the text between two rules, which is normally one row. A title above the point where the
+ * column rules begin is a row of its own, and day headings begin a row.
  */
-function dividesStub(
-  { position, rules }: Separator,
-  band: TextBox[],
-  columns: Separator[],
-): boolean {
-  const isCrossed = (box: TextBox) => Math.abs(getCenterY(box) - position) < 0.3 * getHeight(box);
-  if (getFraction(band, isCrossed) > 0.1) return false;
-  return groupByBand(band, columns, getCenterX)
-    .map((cell, index) => ({
-      cell,
-      start: columns[index - 1]?.position ?? getUnion(cell).left,
-      end: columns[index]?.position ?? Infinity,
-    }))
-    .filter(({ cell }) => cell.length > 0)
-    .slice(0, STUB_COLUMN_COUNT)
-    .some(
-      ({ cell, ...extent }) =>
-        !cell.some(isTime) &&
-        getCoverage(rules, extent) > 0.95 &&
-        band.some((box) => getCenterY(box) < position) &&
-        cell.some((box) => getCenterY(box) > position),
-    );
+function groupEnclosedLines(lines: TextRow[], columns: Separator[]): TextRow[][] {
+  const countRules = ({ y }: TextRow) =>
+    columns.filter(({ rules }) => rules.some(({ start, end }) => start < y && y < end)).length;
+  const ruleCount = Math.max(...lines.map(countRules));
+  const isTitle = (line: TextRow) =>
+    countRules(line) < 0.5 * ruleCount && groupPhrases(line.boxes).length <= 2;
+  return groupConsecutive(
+    lines,
+    (previous, line) =>
+      areInterlocked(previous, line) ||
+      !(isTitle(previous) || isTitle(line) || (previous.boxes.some(isTime) && isDayRow(line))),
+  );
 }
 
-function findRuledRows(
-  boxes: TextBox[],
-  columns: Separator[],
-  horizontalRules: Rule[],
-): Separator[] {
-  const text = getUnion(boxes);
-  const nearbyRules = horizontalRules.filter(
-    (rule) =>
-      rule.position > text.top - MAX_BORDER_DISTANCE &&
-      rule.position < text.bottom + MAX_BORDER_DISTANCE &&
-      rule.end > text.left &&
-      rule.start < text.right,
-  );
-  const candidates = groupRules(nearbyRules, getXRange(text), 0);
-  const long = candidates.filter(
-    ({ rules }) => getCoverage(rules, getXRange(text)) >= MIN_ROW_COVERAGE,
-  );
-  const bands = groupByBand(boxes, long, getCenterY);
-  return dropEmptyMargins(
-    candidates.filter(
-      (candidate) =>
-        long.includes(candidate) ||
-        dividesStub(candidate, bands[getBandIndex(long, candidate.position)]!, columns),
-    ),
-    boxes.map(getCenterY),
-  );
+/** The widest clear gap between each two names of `boxes` that stand further apart than lines do. */
+function separateDistantNames(boxes: TextBox[], columns: Separator[]): Separator[] {
+  const text = boxes.filter((box) => !mayBeSpeck(box) && getHeight(box) > 0.6 * TEXT_HEIGHT);
+  const cells = groupByBand(text, columns, getCenterX).filter((cell) => cell.length > 0);
+  const stub =
+    cells.slice(0, 2).findLast((cell) => !cell.some(isTime) && cell.filter(isLabel).length >= 2) ??
+    [];
+  const clearGaps = getGaps(mergeIntervals(text.map(getYRange), TEXT_HEIGHT));
+  return getGaps(mergeIntervals(stub.map(getYRange), MAX_LINE_GAP)).flatMap((nameGap) => {
+    const gap = maxBy(
+      clearGaps.filter((clearGap) => getOverlap(clearGap, nameGap) > 0),
+      getLength,
+    );
+    return gap ? [{ position: getMidpoint(gap), rules: [] }] : [];
+  });
 }
 
 function separateGroups(groups: TextRow[][]): Separator[] {
@@ -208,8 +208,14 @@ export function findRowSeparators(
     // A short line there is a word such as "Off", centered between the rows of its cell.
     if (isRuled && hasSubdividedCells(lines, columns))
       return separateGroups(lines.filter((line) => line.boxes.length > 2).map((line) => [line]));
-    if (isEnclosed && !holdsSeveralRecords(band, columns, boxes.length, typicalHeight)) return [];
-    return separateGroups(groupInterlockedLines(lines, columns));
+    if (!isEnclosed || holdsSeveralRecords(band, columns, boxes.length, typicalHeight))
+      return separateGroups(groupInterlockedLines(lines, columns));
+    const groups = groupEnclosedLines(lines, columns);
+    const mayLackRules =
+      groups.length === 1 &&
+      getHeight(getUnion(band)) > 1.3 * typicalHeight &&
+      !isCalendarWeek(band, columns);
+    return mayLackRules ? separateDistantNames(band, columns) : separateGroups(groups);
   });
   return [...ruled, ...inferred].sort(comparePositions);
 }

@@ -3,7 +3,7 @@ import { getCrossedSeparators } from "./gutters";
 import { joinBoxes, TEXT_HEIGHT, type TextBox } from "./layout";
 import { groupByBand, type Separator } from "./separators";
 import { getFraction, maxBy } from "./statistics";
-import { getPattern, isLabel, isTime } from "./text-kinds";
+import { getPattern, isDay, isLabel, isProse, isRange, isTime, isValue } from "./text-kinds";
 import { groupPhrases, groupTextRows } from "./text-rows";
 
 /** A gap of this width is more than a space between two words. */
@@ -50,24 +50,19 @@ function splitBox(
   const hasWideGaps = gaps.every(
     (gap) => getLength(gap) >= Math.max(MIN_CELL_GAP, 0.6 * getHeight(box)),
   );
-  const repeatsPattern =
-    new Set(parts.map(getPattern)).size === 1 &&
-    parts.every(({ text }) => /\d/.test(text) || text.length <= 3);
+  const areValues = parts.every(isValue) && (hasGaps || /a9|9a/.test(getPattern(box)));
   const bordersOnTimes = parts
     .slice(1)
     .every((part, index) => isTime(part) || (hasGaps && isTime(parts[index]!)));
   const startsColumn = ({ left }: TextBox) =>
     confinedBoxes.filter((other) => Math.abs(other.left - left) < ALIGNMENT_TOLERANCE).length >=
     MIN_ALIGNED_COUNT;
-  return hasWideGaps ||
-    (isInBody &&
-      parts.every(startsColumn) &&
-      parts.every(({ text }) => /^[\p{Lu}\d]/u.test(text)) &&
-      hasGaps) ||
-    bordersOnTimes ||
-    (repeatsPattern && (hasGaps || /a9|9a/.test(getPattern(box))))
-    ? parts
-    : [box];
+  const continuesColumns =
+    isInBody &&
+    hasGaps &&
+    parts.every((part) => startsColumn(part) && /^[\p{Lu}\d]/u.test(part.text));
+  const isSeries = new Set(parts.map(getPattern)).size === 1 && (areValues || parts.every(isDay));
+  return hasWideGaps || bordersOnTimes || continuesColumns || isSeries ? parts : [box];
 }
 
 /** Splits the boxes that join the text of adjacent cells; a heading over several columns stays whole. */
@@ -77,7 +72,7 @@ export function splitAcrossColumns(boxes: TextBox[], separators: Separator[]): T
   return groupTextRows(boxes).flatMap((row) => {
     const isInBody = getFraction(row.boxes, (box) => confined.has(box)) >= 0.7;
     return row.boxes.flatMap((box) =>
-      confined.has(box)
+      confined.has(box) || isProse(box)
         ? [box]
         : splitBox(box, getCrossedSeparators(box, separators), confinedBoxes, isInBody),
     );
@@ -103,6 +98,23 @@ export function joinSpanningWords(boxes: TextBox[], separators: Separator[]): Te
         !words.every(fitsColumn);
       return isSpanning ? [phrase] : words;
     });
+  });
+}
+
+/** Splits the lines that join the time ranges or the day headings of several cells. */
+export function splitCellRuns(boxes: TextBox[]): TextBox[] {
+  return boxes.flatMap((box) => {
+    const widestGap = Math.max(...box.wordGaps.map(getLength));
+    if (widestGap < MIN_CELL_GAP) return [box];
+    const parts = sliceAtGaps(
+      box,
+      box.wordGaps.filter((gap) => getLength(gap) >= 0.7 * widestGap),
+    );
+    const valueCount = parts.filter((part) => isRange(part) || isDay(part)).length;
+    const areCells = parts.every((part) => isRange(part) || isDay(part) || isLabel(part));
+    return areCells && valueCount >= 2 && new Set(parts.filter(isDay).map(getPattern)).size <= 1
+      ? parts
+      : [box];
   });
 }
 

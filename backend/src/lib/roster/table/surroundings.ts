@@ -1,4 +1,5 @@
 import { getLevelFraction } from "./asides";
+import { isDayRow } from "./day-headings";
 import {
   getCenterX,
   getCenterY,
@@ -14,30 +15,31 @@ import { getCrossedSeparators } from "./gutters";
 import { TEXT_HEIGHT, type Rule, type TextBox } from "./layout";
 import { groupByBand, groupRules } from "./separators";
 import { getFraction } from "./statistics";
-import { groupTextRows } from "./text-rows";
+import { groupTextRows, type TextRow } from "./text-rows";
 
 // The parts of a table that lie outside its rules.
 
 const MAX_ADJACENT_ROW_GAP = 2.5 * TEXT_HEIGHT;
-const MAX_HEADING_GAP = 6 * TEXT_HEIGHT;
+const MAX_HEADING_GAP = 8 * TEXT_HEIGHT;
 const MAX_ENTRY_LENGTH = 28;
 const MAX_LABEL_LINE_COUNT = 3;
 
 /** False for the menu or side panel of an app, whose lines ignore the rows of the grid beside it. */
-function followsRows(
+export function followsRows(
   side: TextBox[],
   grid: Rectangle,
   boxes: TextBox[],
   horizontalRules: Rule[],
 ): boolean {
   const rows = groupTextRows(selectInside(boxes, grid));
-  const crowded = groupByBand(side, groupRules(horizontalRules, getXRange(grid), 0.5), getCenterY)
-    .filter((band) => groupTextRows(band).length > MAX_LABEL_LINE_COUNT)
-    .flat();
+  const bands = groupByBand(side, groupRules(horizontalRules, getXRange(grid), 0.5), getCenterY);
+  const crowdedBands = bands.filter((band) => groupTextRows(band).length > MAX_LABEL_LINE_COUNT);
+  const crowded = crowdedBands.flat();
   const strayCount = crowded.length * (1 - getLevelFraction(crowded, rows, 0.35 * TEXT_HEIGHT));
   return (
     side.length >= Math.max(2, 0.12 * rows.length) &&
-    strayCount < 0.35 * side.length &&
+    // Without row rules, a name may be centered between the lines of its row.
+    strayCount < (crowdedBands.length > 1 ? 0.12 : 0.35) * side.length &&
     getLevelFraction(side, rows, 0.9 * TEXT_HEIGHT) >= 0.75 &&
     getFraction(side, (box) => box.text.length <= MAX_ENTRY_LENGTH) >= 0.75
   );
@@ -72,16 +74,17 @@ function countFilledColumns(boxes: TextBox[], grid: Grid): number {
 
 /** Extends `grid` to a row with one heading for each column, which apps draw in a separate bar. */
 export function includeHeadingBar(grid: Grid, boxes: TextBox[]): Grid {
-  const columnCount = countFilledColumns(selectInside(boxes, grid), grid);
-  const row = groupTextRows(
-    selectInside(boxes, { ...grid, top: grid.top - MAX_HEADING_GAP, bottom: grid.top }),
-  ).at(-1);
-  const isHeadingRow =
-    row &&
-    columnCount >= 4 &&
+  const members = selectInside(boxes, grid);
+  if (groupTextRows(members).slice(0, 2).some(isDayRow)) return grid;
+  const columnCount = countFilledColumns(members, grid);
+  const fillsColumns = (row: TextRow) =>
     row.boxes.length <= columnCount + 1 &&
     countFilledColumns(row.boxes, grid) >= Math.max(4, columnCount - 1);
-  return isHeadingRow ? { ...grid, ...getUnion([grid, ...row.boxes]) } : grid;
+  const above = groupTextRows(
+    selectInside(boxes, { ...grid, top: grid.top - MAX_HEADING_GAP, bottom: grid.top }),
+  );
+  const headings = above.findLast(isDayRow) ?? above.slice(-1).find(fillsColumns);
+  return headings ? { ...grid, ...getUnion([grid, ...headings.boxes]) } : grid;
 }
 
 /** Extends `grid` over the rows above and below its rules that fill its columns, such as headings. */

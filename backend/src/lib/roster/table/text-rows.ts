@@ -1,6 +1,7 @@
 import { getCenterY, getHeight, getWidth, type Rectangle } from "./geometry";
 import { TEXT_HEIGHT, type TextBox } from "./layout";
 import { getMedian, groupConsecutive } from "./statistics";
+import { isRange } from "./text-kinds";
 
 /** The space between two words is narrower than this, also in a monospaced font. */
 const MAX_SPACE_WIDTH = 1.15 * TEXT_HEIGHT;
@@ -49,6 +50,7 @@ export function groupPhrases(boxes: TextBox[]): TextBox[][] {
     boxes,
     (previous, box) =>
       previous.isStruckOut === box.isStruckOut &&
+      ![previous, box].every(isRange) &&
       box.left - previous.right < Math.max(MAX_SPACE_WIDTH, 0.8 * getHeight(box)),
   );
 }
