@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { normalizeZoneName } from "../time/zone-aliases";
 import { isValidTimeZone } from "../time/zones";
 
 // Bounds keep dates inside what PostgreSQL and four-digit ISO strings both represent.
@@ -44,10 +45,12 @@ export const localDateSchema = z.iso
 /** A 24-hour wall-clock time, HH:MM. */
 export const localTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Enter a time");
 
+/** Normalized, because date-fns-tz keeps a formatter for every spelling that it is given. */
 export const timeZoneSchema = z
   .string()
   .max(64)
-  .refine(isValidTimeZone, "Choose a time zone such as Europe/London");
+  .refine(isValidTimeZone, { error: "Choose a time zone such as Europe/London", abort: true })
+  .overwrite(normalizeZoneName);
 
 export const errorResponseSchema = z.object({
   error: z.object({ code: z.string(), message: z.string(), details: z.unknown().optional() }),

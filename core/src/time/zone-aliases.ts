@@ -23,7 +23,7 @@ const ALIAS_PAIRS = [
 
 const supportedNames = new Map<string, string>();
 
-function isSupportedByRuntime(timeZone: string): boolean {
+export function isSupportedByRuntime(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat("en-US", { timeZone });
     return true;
@@ -39,4 +39,10 @@ export function getSupportedZoneName(timeZone: string): string {
   const name = supportedNames.get(timeZone) ?? aliases.find(isSupportedByRuntime) ?? timeZone;
   supportedNames.set(timeZone, name);
   return name;
+}
+
+/** `Intl` accepts a valid zone in any letter case. Both names of a renamed zone are kept. */
+export function normalizeZoneName(timeZone: string): string {
+  if (ALIAS_PAIRS.flat().includes(timeZone)) return timeZone;
+  return new Intl.DateTimeFormat("en-US", { timeZone }).resolvedOptions().timeZone;
 }

@@ -2,7 +2,7 @@ import { addDays } from "./calendar";
 import type { Interval } from "./intervals";
 import { memoizeConversion } from "./memoize";
 import { getOffsetMs, getWallTimeOffsetMs } from "./offsets";
-import { getSupportedZoneName } from "./zone-aliases";
+import { getSupportedZoneName, isSupportedByRuntime } from "./zone-aliases";
 
 // Every conversion between instants and wall-clock time is in this module.
 
@@ -23,12 +23,7 @@ export interface WallInterval {
 export function isValidTimeZone(timeZone: string): boolean {
   // `Intl` also accepts offsets and ambiguous abbreviations, such as "BST" for Bangladesh.
   if (!/^(UTC|GMT|[a-z][\w+/-]{3,})$/i.test(timeZone)) return false;
-  try {
-    toWallTime(new Date(0), timeZone);
-    return true;
-  } catch {
-    return false;
-  }
+  return isSupportedByRuntime(getSupportedZoneName(timeZone));
 }
 
 // `Intl` is slow, and a schedule repeats the same few times in every row.

@@ -1,3 +1,4 @@
+import { timeZoneSchema } from "@rotapin/core/schemas/common";
 import { getShiftIntervalError } from "@rotapin/core/shifts/rules";
 import { resolveShiftInterval } from "@rotapin/core/shifts/wall-time";
 import { addDays, getWeekStart } from "@rotapin/core/time/calendar";
@@ -5,7 +6,6 @@ import { formatDate, formatTime, formatWallTime } from "@rotapin/core/time/forma
 import { getDurationMs, HOUR_MS, isOverlapping } from "@rotapin/core/time/intervals";
 import {
   getDaysInterval,
-  isValidTimeZone,
   resolveWallInterval,
   toInstant,
   toWallInterval,
@@ -86,9 +86,17 @@ test.each([
 test.each(["", "Mars/Olympus", "BST", "+02:00", "2027-01-01T00:00Z"])(
   "%j is not a time zone",
   (name) => {
-    expect(isValidTimeZone(name)).toBe(false);
+    expect(timeZoneSchema.safeParse(name).success).toBe(false);
   },
 );
+
+test.each([
+  ["eUROPE/london", "Europe/London"],
+  ["Asia/Kolkata", "Asia/Kolkata"],
+  ["Europe/Oslo", "Europe/Oslo"],
+])("the zone %s is stored as %s", (name, expected) => {
+  expect(timeZoneSchema.parse(name)).toBe(expected);
+});
 
 describe("around clock changes", () => {
   const timeArbitrary = fc
