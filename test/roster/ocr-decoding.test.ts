@@ -138,6 +138,15 @@ describe("decodeReading", () => {
     expect(decodeFrames(createFrames(recognized)).text).toBe(expected);
   });
 
+  it.each([
+    ["2S January", "25 January"],
+    ["August S, 2028", "August 5, 2028"],
+    ["S April - 1l April", "5 April - 11 April"],
+    ["April S 9-5", "April S 9-5"],
+  ])("restores only the day of a date in %s", (recognized, expected) => {
+    expect(decodeFrames(createFrames(recognized)).text).toBe(expected);
+  });
+
   it("does not respell one member's name as another's", () => {
     expect(decodeFrames(createFrames("Seren"), ["Søren Holm", "Seren Evans"]).text).toBe("Seren");
   });

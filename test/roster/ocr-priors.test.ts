@@ -67,6 +67,7 @@ describe("a doubtful line", () => {
     ["o6:4S-1S:3o", PADDED_RANGES, "06:45-15:30"],
     ["09:00-B:00", PADDED_RANGES, "09:00-13:00"],
     ["10:00-18:5", PADDED_RANGES, "10:00-18:15"],
+    ["0pm-6am", ["9am-5pm", "2pm-10pm"], "10pm-6am"],
     ["ga-Sp", SUFFIXED_RANGES, "9a-5p"],
     ["S apr", ["6 apr", "7 apr", "8 apr", "9 apr"], "5 apr"],
   ])("has the digits of %s restored", (recognized, sheetTexts, expected) => {

@@ -1,5 +1,5 @@
 import { clamp } from "../table/statistics";
-import { createImage, getLevelQuantile, type GrayImage } from "./raster";
+import { createImage, getLevelQuantile, getMaxLevel, type GrayImage } from "./raster";
 
 /** The levels of paper and of full ink in a normalized patch. */
 export const PAPER_LEVEL = 235;
@@ -26,7 +26,7 @@ function dilateLevels(levels: Uint8Array, radius: number): Uint8Array {
     const end = Math.min(levels.length - 1, index + radius);
     let highest = 0;
     for (let other = Math.max(0, index - radius); other <= end; other++)
-      highest = Math.max(highest, levels[other]!);
+      highest = getMaxLevel(highest, levels[other]!);
     result[index] = highest;
   }
   return result;
@@ -41,7 +41,7 @@ function removeShading(patch: GrayImage): void {
   const { width, height, pixels } = patch;
   const lightest = new Uint8Array(width);
   for (let y = Math.floor(0.15 * height); y < 0.85 * height; y++) {
-    for (let x = 0; x < width; x++) lightest[x] = Math.max(lightest[x]!, pixels[y * width + x]!);
+    for (let x = 0; x < width; x++) lightest[x] = getMaxLevel(lightest[x]!, pixels[y * width + x]!);
   }
   // A morphological closing removes the stems of letters and keeps the edge of a shadow.
   const radius = Math.ceil(height / 4);

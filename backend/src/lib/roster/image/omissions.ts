@@ -27,8 +27,11 @@ const MIN_DASH_LENGTH = 0.42;
 const DASH_BAND = { start: 0.3, end: 0.8 };
 const MAX_DASH_THICKNESS = 0.28;
 
-export const DASH_FRAME: Frame = new Map([["-", 1]]);
-/** The blank lets the lexicon close a gap inside an expected word or time. */
+// The blanks let the lexicon reject an insertion inside an expected word or time.
+const DASH_FRAME: Frame = new Map([
+  ["-", 0.975],
+  ["", 0.025],
+]);
 const SPACE_FRAME: Frame = new Map([
   [" ", 0.9],
   ["", 0.1],

@@ -1,4 +1,4 @@
-import { COMPACT_STYLE, ENLARGED_STYLE } from "../ocr/crop";
+import { COMPACT_STYLE, ENLARGED_STYLE, WIDE_STYLE, type CropStyle } from "../ocr/crop";
 import { decodeBestPath, joinEmissions } from "../ocr/ctc";
 import { createLexicon, type Lexicon } from "../ocr/lexicon";
 import { getComparisonKey } from "../ocr/lookalikes";
@@ -9,7 +9,6 @@ import { getWidth } from "../table/geometry";
 import { TEXT_HEIGHT } from "../table/layout";
 import { getFraction, maxBy } from "../table/statistics";
 import { isProse } from "../table/text-kinds";
-import { DASH_FRAME } from "./omissions";
 import {
   decodePasses,
   recognizeSideways,
@@ -26,11 +25,19 @@ export interface RecognizedSegment extends Reading {
   passes: Pass[];
 }
 
-const RETRY_CONFIDENCE = 0.95;
+interface PassOptions {
+  style: CropStyle;
+  context?: Segment;
+  isSelected: (entry: RecognizedSegment) => boolean;
+}
+
 const LEGIBLE_CONFIDENCE = 0.9;
-/** On a sheet where this fraction of the text is not legible, confident readings are checked too. */
+/** With more than this fraction of its lines not legible, a sheet is handwritten or blurred. */
 const DIFFICULT_FRACTION = 0.25;
+const RETRY_CONFIDENCE = 0.95;
 const DIFFICULT_RETRY_CONFIDENCE = 0.99;
+/** The model can read a handwritten "11" as "1" with high confidence. */
+const LONE_ONE = /(?<![\d:.])1(?:[0134][05])?(?!\d)/;
 const MAX_CONTEXT_WIDTH = 5 * TEXT_HEIGHT;
 
 export function decodeSegment(
@@ -39,6 +46,20 @@ export function decodeSegment(
   lexicon: Lexicon,
 ): RecognizedSegment {
   return { segment, passes, ...decodePasses(passes, lexicon) };
+}
+
+function isDifficult(entries: RecognizedSegment[]): boolean {
+  // Single characters are often icons or specks.
+  const lines = entries.filter(({ text }) => text.length > 1);
+  return (
+    getFraction(lines, ({ confidence }) => confidence < LEGIBLE_CONFIDENCE) > DIFFICULT_FRACTION
+  );
+}
+
+function isDoubtful(reading: Reading, minConfidence: number): boolean {
+  return (
+    !isProse(reading) && (reading.confidence < minConfidence || isMalformedRange(reading.text))
+  );
 }
 
 /** The short, legible segment with the most digits. */
@@ -50,37 +71,60 @@ function chooseContext(entries: RecognizedSegment[]): Segment | undefined {
   return maxBy(candidates, ({ text }) => text.replace(/\D/g, "").length)?.segment;
 }
 
-function isConfirmed({ text }: Reading, pass: Pass): boolean {
-  const emissions = decodeBestPath(pass.map(({ frame }) => frame));
-  return getComparisonKey(joinEmissions(emissions)) === getComparisonKey(text);
+function doPassesAgree({ passes }: RecognizedSegment): boolean {
+  const texts = passes.map((pass) => joinEmissions(decodeBestPath(pass.map(({ frame }) => frame))));
+  return new Set(texts.map(getComparisonKey)).size === 1;
 }
 
-/** Reads the doubtful `entries` again from an enlarged crop, and decodes both passes together. */
-async function retryDoubtful(
+/** Adds a pass to the `entries` that `isSelected` accepts, and decodes all their passes together. */
+async function addPass(
+  pixels: SheetPixels,
+  entries: RecognizedSegment[],
+  lexicon: Lexicon,
+  { style, context, isSelected }: PassOptions,
+): Promise<RecognizedSegment[]> {
+  const segments = entries.filter(isSelected).map(({ segment }) => segment);
+  const passes = await recognizeUpright(pixels, segments, style, context);
+  return entries.map((entry) => {
+    const pass = passes[segments.indexOf(entry.segment)];
+    return pass ? decodeSegment(entry.segment, [...entry.passes, pass], lexicon) : entry;
+  });
+}
+
+async function retryClearSheet(
   pixels: SheetPixels,
   entries: RecognizedSegment[],
   lexicon: Lexicon,
 ): Promise<RecognizedSegment[]> {
-  const isDifficult =
-    getFraction(entries, ({ confidence }) => confidence < LEGIBLE_CONFIDENCE) > DIFFICULT_FRACTION;
-  const minConfidence = isDifficult ? DIFFICULT_RETRY_CONFIDENCE : RETRY_CONFIDENCE;
-  const isClear = ({ text, confidence }: Reading) =>
-    confidence >= minConfidence && !isMalformedRange(text);
-  const doubtful = entries.filter(
-    (entry) => !isProse(entry) && (!isClear(entry) || lexicon.hasUnlikelyTime(entry.text)),
+  const retried = await addPass(pixels, entries, lexicon, {
+    style: ENLARGED_STYLE,
+    isSelected: (entry) =>
+      isDoubtful(entry, RETRY_CONFIDENCE) || lexicon.hasUnlikelyTime(entry.text),
+  });
+  // Clear print that both passes read alike is accepted, however unlikely its time is.
+  return retried.map((entry, index) =>
+    isDoubtful(entries[index]!, RETRY_CONFIDENCE) || !doPassesAgree(entry)
+      ? entry
+      : entries[index]!,
   );
-  const retries = await recognizeUpright(
-    pixels,
-    doubtful.map(({ segment }) => segment),
-    ENLARGED_STYLE,
-    isDifficult ? chooseContext(entries) : undefined,
-  );
-  return entries.map((entry) => {
-    const retry = retries[doubtful.indexOf(entry)];
-    if (!retry) return entry;
-    // Clear print that both passes read alike is accepted, however unlikely its time is.
-    if (!isDifficult && isClear(entry) && isConfirmed(entry, retry)) return entry;
-    return decodeSegment(entry.segment, [...entry.passes, retry], lexicon);
+}
+
+async function retryDifficultSheet(
+  pixels: SheetPixels,
+  entries: RecognizedSegment[],
+  lexicon: Lexicon,
+): Promise<RecognizedSegment[]> {
+  const retried = await addPass(pixels, entries, lexicon, {
+    style: ENLARGED_STYLE,
+    context: chooseContext(entries),
+    isSelected: (entry) =>
+      isDoubtful(entry, DIFFICULT_RETRY_CONFIDENCE) || lexicon.hasUnlikelyTime(entry.text),
+  });
+  return addPass(pixels, retried, lexicon, {
+    style: WIDE_STYLE,
+    context: chooseContext(retried),
+    isSelected: (entry) =>
+      LONE_ONE.test(entry.text) || (/\d/.test(entry.text) && isDoubtful(entry, LEGIBLE_CONFIDENCE)),
   });
 }
 
@@ -97,13 +141,15 @@ export async function recognizeSegments(
   );
   const lexicon = createLexicon(hints, firstEntries);
 
+  const retry = isDifficult(firstEntries) ? retryDifficultSheet : retryClearSheet;
+
   const sideways = segments.filter(isSideways);
   const entries = [
-    ...(await retryDoubtful(pixels, firstEntries, lexicon)),
+    ...(await retry(pixels, firstEntries, lexicon)),
     ...segments
       .filter(isDash)
       .map((segment) =>
-        decodeSegment(segment, [[{ x: segment.left, frame: DASH_FRAME }]], lexicon),
+        decodeSegment(segment, [[{ x: segment.left, frame: new Map([["-", 1]]) }]], lexicon),
       ),
     ...(await recognizeSideways(pixels, sideways, lexicon)).map((pass, index) =>
       decodeSegment(sideways[index]!, [pass], lexicon),

@@ -1,15 +1,16 @@
 import type { Hypothesis } from "./ctc";
-import { restoreTimeDigits } from "./lookalikes";
+import { restoreDayDigits, restoreTimeDigits } from "./lookalikes";
 
 /**
- * A plain "1" may be read as a bar, which is otherwise the remnant of a rule, or be lost in the
- * colon beside it. Returns the readings with and without that digit.
+ * A plain "1" may be read as a bar, which is otherwise the remnant of a rule, or be lost, as in
+ * "8:5" and "0pm". Returns the readings with and without that digit.
  */
 export function expandOnes({ text, probability }: Hypothesis): Hypothesis[] {
   const readings = new Set(
-    [text.replace(/\|(?=\d)|(?<=\d)\||(?<=\d[:;])(?=5(?!\d))/g, "1"), text].map((reading) =>
-      reading.replaceAll("|", " "),
-    ),
+    [
+      text.replace(/\|(?=\d)|(?<=\d)\||(?<=\d[:;])(?=5(?!\d))|(?<![\d:.] ?)(?=0 ?[ap]m)/g, "1"),
+      text,
+    ].map((reading) => reading.replaceAll("|", " ")),
   );
   return [...readings].map((reading) => ({
     text: reading,
@@ -23,7 +24,7 @@ export function expandOnes({ text, probability }: Hypothesis): Hypothesis[] {
  * handwritten number.
  */
 export function cleanText(text: string): string {
-  return restoreTimeDigits(text)
+  return restoreDayDigits(restoreTimeDigits(text))
     .replace(/^[●.]*●[.\s]*(?=[\p{L}\d])/u, "")
     .replace(/\s+|(?<=[,;])(?=\p{L})/gu, " ")
     .replace(/^[\s.,:;'"]*(\p{Lu}[\d.]?)[\s.,:;'"]*$/u, "$1")

@@ -37,6 +37,8 @@ export interface LineCrop {
 export const COMPACT_STYLE: CropStyle = { height: 36, inkHeight: 28, squareWidth: 32, gamma: 1 };
 /** Costs twice as much, and reads handwriting better. */
 export const ENLARGED_STYLE: CropStyle = { height: 48, inkHeight: 40, squareWidth: 48, gamma: 0.5 };
+/** Separates condensed digits that touch. */
+export const WIDE_STYLE: CropStyle = { height: 48, inkHeight: 34, squareWidth: 64, gamma: 0.35 };
 
 const SIDE_MARGIN = 8;
 const MAX_CROP_WIDTH = 4000;

@@ -1,3 +1,4 @@
+import { findMonths } from "../grammar/calendar-names";
 import { memoize } from "../interpret/collections";
 import { decodeBestPath, joinEmissions, type Frame } from "./ctc";
 
@@ -27,6 +28,7 @@ const TIME_SHAPE = new RegExp(
   String.raw`(?<!\p{L})${DIGIT}{1,2}[:.hu]${DIGIT}{2}(?=\P{L}|[aApP]|$)`,
   "gu",
 );
+const DAY_SHAPE = /(?<=^|(\p{L}*) )(?:[123Il][OoIlSsbqyu]|[Il]\d|[IlS])(?=$|,| (\p{L}*))/gu;
 /** Three or more letters, unless they may be a misread "9am" or "14:00". */
 const WORD = /(?<!\p{L})(?!..?(?:[ap]m|oo)(?!\p{L}))\p{L}{3,}/giu;
 /** The probability of a digit relative to that of its lookalike. */
@@ -62,9 +64,25 @@ export function addDigitLookalikes(frames: Frame[]): Frame[] {
   );
 }
 
+const convertToDigits = (text: string) =>
+  text.replace(/\D/g, (glyph) => listDigits(glyph)[0] ?? glyph);
+
 /** Replaces the letters in a time such as "1S:4o". */
 export function restoreTimeDigits(text: string): string {
   return text.replace(TIME_SHAPE, (time) =>
-    /\d/.test(time) ? time.replace(/[^\du]/g, (glyph) => listDigits(glyph)[0] ?? glyph) : time,
+    /\d/.test(time) ? time.replace(/[^u]+/g, convertToDigits) : time,
   );
+}
+
+/** Replaces the letters in a day beside its month, as in "2S May" and "May S, 2028". */
+export function restoreDayDigits(text: string): string {
+  if (!/\d/.test(text)) return text;
+  const isMonth = (word = "") => word.length >= 3 && findMonths(word).length > 0;
+  return text.replace(DAY_SHAPE, (day, previousWord?: string, nextWord?: string) => {
+    if (!isMonth(previousWord) && !isMonth(nextWord)) return day;
+    // Without a digit, a year or a second month, "May S" is probably a person.
+    const isDate =
+      /\d/.test(day) || /20\d\d$/.test(text) || text.split(/\P{L}/u).filter(isMonth).length > 1;
+    return isDate && Number(convertToDigits(day)) <= 31 ? convertToDigits(day) : day;
+  });
 }

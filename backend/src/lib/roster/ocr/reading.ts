@@ -17,7 +17,7 @@ interface SearchSettings {
   minRatio: number;
   /** Below 1, it flattens the recognizer's odds. */
   exponent: number;
-  /** The odds that each letter or digit adds. */
+  /** The odds that each `SIGNIFICANT_CHARACTER` adds. */
   characterOdds: number;
 }
 
@@ -45,8 +45,10 @@ function rankHypotheses(
   { minRatio, exponent, characterOdds }: SearchSettings,
 ): KeyedHypothesis[] {
   // The exponent, applied to each product below, must flatten only the recognizer's probability.
-  const combineOdds = (text: string, odds: number) =>
-    (odds * characterOdds ** (text.match(SIGNIFICANT_CHARACTER)?.length ?? 0)) ** (1 / exponent);
+  const combineOdds = (text: string, odds: number) => {
+    const count = characterOdds === 1 ? 0 : (text.match(SIGNIFICANT_CHARACTER)?.length ?? 0);
+    return (odds * characterOdds ** count) ** (1 / exponent);
+  };
   const estimateOdds = memoize((prefix: string) =>
     combineOdds(prefix, lexicon.estimateOdds(prefix)),
   );

@@ -108,11 +108,10 @@ export function isMalformedRange(text: string): boolean {
   );
 }
 
-/** False for "8:5", and for "8" on a sheet that always writes minutes: both lost a digit. */
+/** False if a digit is missing: "8:5", "0pm", or "8" on a sheet that always writes minutes. */
 function isComplete({ text }: TimeToken, { hasBareHours }: TimeNotation): boolean {
-  return listNumbers(text).every(
-    (number) => !/[:;]\d$/.test(number) && (hasBareHours || getDigits(number).length > 2),
-  );
+  if (/[:;]\d(?!\d)|(?<!\d)0 ?[ap]m/i.test(text)) return false;
+  return hasBareHours || listNumbers(text).every((number) => getDigits(number).length > 2);
 }
 
 function isLikely(token: TimeToken, notation: TimeNotation): boolean {
