@@ -175,4 +175,102 @@ export const GRID_LAYOUTS = {
     Name|Sat 6|Sun 7|Mon 8||Name|Tue 9|Wed 10|Thu 11
     Anna Berg|X|X|9-5||Ben Cole|9-5|X|X
     Ben Cole|X|X|2-10||Anna Berg|X|2-10|X`,
+  "the week's date over the names": `
+    08/03/2027|08/03/2027|09/03/2027|10/03/2027
+    Anna Berg|9-5||2-10
+    Ben Cole|2-10|9-5`,
+  "the week's date before the weekdays": `
+    08/03/2027|Monday|Tuesday|Wednesday
+    Anna Berg|9-5||2-10
+    Ben Cole|2-10|9-5`,
+  "a period in two cells above the days": `
+    From|08/03/2027|To|10/03/2027
+    |Monday|Tuesday|Wednesday
+    Anna Berg|9-5||2-10
+    Ben Cole|2-10|9-5`,
+  "a department under each name": `
+    |Mon 8|Tue 9|Wed 10
+    Anna Berg
+    Timber|9-5||2-10
+    Ben Cole
+    Timber|2-10|9-5
+    Cara Diaz
+    Timber|Holiday 9-5`,
+  "names as banners": `
+    Mon 8|Tue 9|Wed 10
+    Anna Berg
+    9-5|OFF|2-10
+    Ben Cole
+    2-10|9-5|OFF`,
+  "time bands as banners": `
+    Mon 8|Tue 9|Wed 10
+    |09:00-17:00
+    Anna Berg|Ben Cole
+    |14:00-22:00
+    Ben Cole||Anna Berg`,
+  "time bands under their names": `
+    |Mon 8|Tue 9|Wed 10
+    Early|Anna Berg|Ben Cole
+    09:00-17:00
+    Late|Ben Cole||Anna Berg
+    14:00-22:00`,
+  "time bands centered beside their rows": `
+    |Mon 8|Tue 9|Wed 10
+    |Anna Berg
+    09:00-17:00
+    ||Ben Cole
+    |Ben Cole
+    14:00-22:00
+    |||Anna Berg`,
+  "names after the last day": `
+    Mon 8|Tue 9|Wed 10|Name
+    9-5||2-10|Anna Berg
+    2-10|9-5||Ben Cole`,
+  "a last day in a grid of its own": `
+    Name|Sun 7|Mon 8|Tue 9
+    Anna Berg||9-5
+    Ben Cole||2-10|9-5
+    Name|Wed 10
+    Anna Berg|2-10`,
+  "a break between each start and end": `
+    Name|Mon 8|||Tue 9|||Wed 10
+    Anna Berg|9:00|0:30|17:00||||14:00|0:30|22:00
+    Ben Cole|14:00|1:00|22:00|9:00|0:30|17:00`,
+  "days over the dash between two hours": `
+    Name||Mon 8|||Tue 9|||Wed 10
+    Anna Berg|9|-|17||||14|-|22
+    Ben Cole|14|-|22|9|-|17`,
+  "a field in each day's heading": `
+    Name|MondayStart|MondayEnd|TuesdayStart|TuesdayEnd|WednesdayStart|WednesdayEnd
+    Anna Berg|09:00|17:00|||14:00|22:00
+    Ben Cole|14:00|22:00|09:00|17:00`,
+  "a date in each cell": `
+    Anna Berg|Mon 8 Mar 09:00-17:00|Tue 9 Mar off|Wed 10 Mar 14:00-22:00
+    Ben Cole|Mon 8 Mar 14:00-22:00|Tue 9 Mar 09:00-17:00|Wed 10 Mar off`,
+  "days by people under the week's date": `
+    08/03/2027|Anna Berg|Ben Cole|Cara Diaz
+    08/03/2027|9-5|2-10
+    09/03/2027||9-5
+    10/03/2027|2-10`,
+  "days by people whose order changes": `
+    |Anna Berg|Ben Cole|Cara Diaz
+    Mon 8 Mar|9-5|2-10
+    |Cara Diaz|Anna Berg|Ben Cole
+    Tue 9 Mar|||9-5
+    Wed 10 Mar||2-10`,
+  "days by people with rows of hours": `
+    Date||Anna Berg|Ben Cole
+    Mon 8 Mar|Start|9:00|14:00
+    |End|17:00|22:00
+    |Hours|8:00|8:00
+    Tue 9 Mar|Start||9:00
+    |End||17:00
+    Wed 10 Mar|Start|14:00
+    |End|22:00`,
+  "time bands by people with marks": `
+    Date|Shift|Anna Berg|Ben Cole
+    08/03/2027|09:00-17:00|x
+    08/03/2027|14:00-22:00||x
+    09/03/2027|09:00-17:00||x
+    10/03/2027|14:00-22:00|x`,
 };

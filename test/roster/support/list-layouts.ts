@@ -99,4 +99,63 @@ export const LIST_LAYOUTS = {
     Mon 8 Mar: Anna Berg 9-5, Ben Cole 2-10
     Tue 9 Mar: Ben Cole 9-5
     Wed 10 Mar: Anna Berg 2-10`,
+  "scheduled and clocked times": `
+    Name|Date|Start|End|Clock in|Clock out
+    Anna Berg|8/3/2027|09:00|17:00|09:04|17:11
+    Ben Cole|8/3/2027|14:00|22:00|13:58|22:02
+    Ben Cole|9/3/2027|09:00|17:00
+    Anna Berg|10/3/2027|14:00|22:00`,
+  "ids and a site's name beside the names": `
+    staff_id|staff_name|date|start|end|branch name
+    s1|Anna Berg|8/3/2027|09:00|17:00|Harbour
+    s2|Ben Cole|8/3/2027|14:00|22:00|Harbour
+    s2|Ben Cole|9/3/2027|09:00|17:00|Harbour
+    s1|Anna Berg|10/3/2027|14:00|22:00|Harbour`,
+  "an unknown heading over the ends": `
+    Name|Date|Start|Knock-out
+    Anna Berg|8/3/2027|09:00|17:00
+    Ben Cole|8/3/2027|14:00|22:00
+    Ben Cole|9/3/2027|09:00|17:00
+    Anna Berg|10/3/2027|14:00|22:00`,
+  "a form for each person": `
+    Employee:|Anna Berg|Manager:|Cara Diaz
+    Date|In|Out
+    8/3/2027|09:00|17:00
+    10/3/2027|14:00|22:00
+    Employee:|Ben Cole|Manager:|Cara Diaz
+    Date|In|Out
+    8/3/2027|14:00|22:00
+    9/3/2027|09:00|17:00`,
+  "dates inside the headings": `
+    Daily plan for Monday 8 March
+    Anna Berg|9-5
+    Ben Cole|2-10
+    Daily plan for Tuesday 9 March
+    Ben Cole|9-5
+    Daily plan for Wednesday 10 March
+    Anna Berg|2-10`,
+  "cards with the name above the date": `
+    Anna Berg
+    Mon 8 Mar
+    9-5
+    Ben Cole
+    Mon 8 Mar
+    2-10
+    Ben Cole
+    Tue 9 Mar
+    9-5
+    Anna Berg
+    Wed 10 Mar
+    2-10`,
+  "several dates for each person": `
+    Name|Date|Start|End|Date|Start|End
+    Ben Cole|8/3/2027|14:00|22:00|9/3/2027|09:00|17:00
+    Anna Berg|8/3/2027|09:00|17:00|10/3/2027|14:00|22:00`,
+  "a row of names over a row of times": `
+    Mon 8 Mar|Anna Berg|Ben Cole
+    Shift|09:00-17:00|14:00-22:00
+    Tue 9 Mar|Anna Berg|Ben Cole
+    Shift|OFF|09:00-17:00
+    Wed 10 Mar|Anna Berg|Ben Cole
+    Shift|14:00-22:00|OFF`,
 };

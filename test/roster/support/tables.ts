@@ -14,9 +14,22 @@ export function createContext({
   };
 }
 
+/** Extends each cell over the cells marked "<" to its right and "^" below it, which it empties. */
+function mergeMarkedCells(cells) {
+  for (const cell of cells.filter(({ text }) => text === "<" || text === "^")) {
+    const [sharedIndex, span] =
+      cell.text === "<" ? ["rowIndex", "columnSpan"] : ["columnIndex", "rowSpan"];
+    cell.text = "";
+    cells
+      .slice(0, cells.indexOf(cell))
+      .findLast((other) => other.text && other[sharedIndex] === cell[sharedIndex])[span] += 1;
+  }
+}
+
 /**
  * Builds a sheet from text in which "|" separates cells and "⏎" separates the lines of a cell.
  * A line that starts with "~" is struck out, and a suffix such as "{0.4}" sets its OCR confidence.
+ * A cell of "<" or "^" is merged into the one on its left or above it.
  */
 export function parseSheet(text, { confidence = 1, name = null } = {}) {
   const cells = text
@@ -31,6 +44,7 @@ export function parseSheet(text, { confidence = 1, name = null } = {}) {
         text: cell.trim().replaceAll("⏎", "\n"),
       })),
     );
+  mergeMarkedCells(cells);
   const sheet = createSheet(
     name,
     cells.filter((cell) => cell.text),
@@ -57,6 +71,30 @@ export const readTable = (text, context) => readSheets([parseSheet(text)], conte
 export const readPhotoTable = (text, context) =>
   readSheets([parseSheet(text, { confidence: 0.98 })], context);
 
+/** Like `readPhotoTable`, with a region for each cell and line. A line of "_" is left blank. */
+export function readPositionedTable(text, context) {
+  const sheet = parseSheet(text, { confidence: 0.98 });
+  const [{ cells, rowCount, columnCount }] = sheet.tables;
+  for (const cell of cells) {
+    const [top, height] = [cell.rowIndex / rowCount, cell.rowSpan / rowCount];
+    cell.region = {
+      pageIndex: 0,
+      left: cell.columnIndex / columnCount,
+      width: cell.columnSpan / columnCount,
+      top,
+      height,
+    };
+    const lineHeight = height / cell.lines.length;
+    cell.lines = cell.lines
+      .map((line, index) => ({
+        ...line,
+        region: { ...cell.region, top: top + index * lineHeight, height: lineHeight },
+      }))
+      .filter((line) => line.text !== "_");
+  }
+  return readSheets([sheet], context);
+}
+
 /** Formats each row as "Anna 03-08 09:00-17:00", followed by its reason if it is flagged; sorted. */
 export function formatRows({ rows }) {
   return rows
@@ -65,6 +103,14 @@ export function formatRows({ rows }) {
     )
     .sort();
 }
+
+/** The shifts that the tables of the layout tests hold, as `formatRows` gives them. */
+export const FOUR_SHIFTS = [
+  "Anna Berg 03-08 09:00-17:00",
+  "Anna Berg 03-10 14:00-22:00",
+  "Ben Cole 03-08 14:00-22:00",
+  "Ben Cole 03-09 09:00-17:00",
+];
 
 export const HEADER = "Name|Mon 8|Tue 9|Wed 10";
 

@@ -3,14 +3,20 @@ import type { BoundBlock, ShiftDraft } from "./bind/draft";
 import { countDistinct, countWhere, getShare, listGroups, maxBy, sumBy } from "./collections";
 import type { Classifier } from "./fragments";
 import { type Cell, createTextCell } from "./grid";
-import { type Block, type DayLabel, UNREAD_LABEL } from "./layout/block";
+import { type Block, type Day, type DayLabel, UNREAD_LABEL } from "./layout/block";
 import { findColumnBlocks } from "./layout/column-blocks";
 import { appendContinuation } from "./layout/continuation";
-import { createLabelReader, getDayStep, hasDay, type LabelReader } from "./layout/day-labels";
+import {
+  createLabelReader,
+  getDayStep,
+  hasDay,
+  hasMonth,
+  type LabelReader,
+} from "./layout/day-labels";
 import { splitMergedRows } from "./layout/merged-rows";
 import { tabulateProse } from "./layout/prose";
 import { createSingleDayBlocks, findRowBlocks } from "./layout/row-blocks";
-import { joinSplitColumns } from "./layout/split-columns";
+import { joinRowCells, joinSplitColumns } from "./layout/split-columns";
 import type { TitledBlock } from "./resolve/dates";
 import { type BoundTable, listNames, removeTemplates, selectRosterTables } from "./roster-tables";
 import { createTitleReader, listCaptionsAbove, type Page } from "./titles";
@@ -72,6 +78,21 @@ function prefersProse(prose: BoundTable, table: BoundTable): boolean {
   return prose.score > 1.5 * table.score && new Set(listDays(prose)).size > 1.5 * shiftCount;
 }
 
+/** True if the days run only across the page. Stacked weeks also put dates in a column, but few. */
+function isDayGrid(columnBlocks: Block[], rowBlocks: Block[]): boolean {
+  const isNamed = ({ label }: Day) => label && (label.weekdayMask || hasMonth(label));
+  // Under named days, a column of bare numbers holds hours or codes.
+  const hasNamedDays = columnBlocks.some(({ days }) => countWhere(days, isNamed) >= 5);
+  const maxDateCount = sumBy(columnBlocks, ({ days }) => Math.min(3, days.length - 2));
+  return (
+    maxDateCount > 0 &&
+    rowBlocks.every(
+      ({ days }) =>
+        countWhere(days, (day) => (hasNamedDays ? isNamed(day) : day.label)) <= maxDateCount,
+    )
+  );
+}
+
 /** Returns a function that reads a table in the layout that explains most. */
 function createTableReader(readLabels: LabelReader, classifier: Classifier) {
   const { findDayTitle } = createTitleReader(classifier);
@@ -89,11 +110,7 @@ function createTableReader(readLabels: LabelReader, classifier: Classifier) {
     };
     const columnBlocks = findColumnBlocks(cells, readLabels, classifier);
     const rowBlocks = findRowBlocks(cells, readLabels, classifier);
-    // Stacked weeks also put dates in a column, but only one for each week.
-    const maxStackedDates = sumBy(columnBlocks, ({ days }) => Math.min(3, days.length - 2));
-    const isGrid =
-      maxStackedDates > 0 &&
-      rowBlocks.every(({ days }) => countWhere(days, ({ label }) => label) <= maxStackedDates);
+    const isGrid = isDayGrid(columnBlocks, rowBlocks);
     const columnLayout = bindLayout(columnBlocks);
     if (isGrid && columnLayout.score > 0) return columnLayout;
     const best = maxBy([columnLayout, bindLayout(rowBlocks)], ({ score }) => score) ?? columnLayout;
@@ -103,12 +120,22 @@ function createTableReader(readLabels: LabelReader, classifier: Classifier) {
       );
       if (prefersProse(prose, best)) return prose;
     }
+    if (!isGrid && cells.length <= MAX_PROSE_CELLS && cells.some(({ source }) => source.region)) {
+      const lines = bindLayout(findRowBlocks(joinRowCells(cells), readLabels, classifier));
+      if (lines.score > 1.3 * best.score + 1) return lines;
+    }
     const hasDays =
       best.score > 0 || [...columnBlocks, ...rowBlocks].some(({ days }) => days.length > 2);
     if (hasDays) return best;
 
-    const tabLabel = readLabels(tabCells).find((label) => label.isDistinctive && !label.remainder);
-    const label = findDayTitle(page, cells) ?? tabLabel;
+    const titleLabel = readLabels([
+      ...tabCells,
+      ...page.captions.slice(0, 3),
+      ...cells.slice(0, 1),
+    ]).find(
+      (label) => label.isDistinctive && !label.remainder && !classifier.isMember(label.cell.text),
+    );
+    const label = findDayTitle(page, cells) ?? titleLabel;
     const singleDay = bindLayout(createSingleDayBlocks(cells, label ?? UNREAD_LABEL, classifier));
     const names = listNames(singleDay);
     if (label) return names.size > 1 ? singleDay : best;

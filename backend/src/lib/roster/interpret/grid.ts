@@ -18,6 +18,7 @@ export interface Cell {
 // Bounds the work for one merged cell; a spreadsheet can merge a million rows.
 const MAX_SPAN = 64;
 const RELATIVE_DAY_CONFIDENCE = 0.3;
+const UNCERTAIN_POSITION_CONFIDENCE = 0.5;
 const MAX_SPECK_CONFIDENCE = 0.35;
 const INSTANT_PATTERN =
   /\d{4}-\d\d-\d\d[T ]\d\d:\d\d(?::\d\d(?:\.\d+)?(?: ?UTC|[+-](?:0\d|1[0-4]):?\d\d(?!:))|(?::[\d.]+)?Z)$/;
@@ -140,6 +141,11 @@ export function createTextCell(text: string): Cell {
   const line = { text, confidence: 1, alternatives: [], isStruckOut: false, region: null };
   const source = createLineCell(line, -1);
   return replaceLines({ row: -1, rowEnd: 0, column: 0, columnEnd: 1, source }, [line]);
+}
+
+/** Marks `cell` as possibly belonging to a neighboring row or column, which flags its shifts. */
+export function distrustPosition(cell: Cell): Cell {
+  return { ...cell, source: { ...cell.source, positionConfidence: UNCERTAIN_POSITION_CONFIDENCE } };
 }
 
 export function sortCells(cells: Cell[]): Cell[] {

@@ -77,7 +77,7 @@ export function interpretDocument(
   const { people, resolvePerson } = resolvePeople(names, context, classifier);
   const dates = resolveDates(blocks, Date.parse(context.today) / DAY_MS, context.timezone);
   const shifts = resolveShifts(drafts, dates, resolvePerson, context);
-  if (!people.some(({ memberId }) => memberId) && !isRoster(pages, blocks, shifts)) {
+  if (!people.some(({ memberId }) => memberId) && !isRoster(pages, blocks, shifts, classifier)) {
     return { rows: [], unreadCells: [], people: [], dates: [], pageImages };
   }
 

@@ -1,7 +1,8 @@
 import { splitWords } from "@rotapin/core/names/normalize";
 import { NON_ROSTER, ROSTER } from "../grammar/vocabulary";
 import { MAX_PARSED_LINE_LENGTH } from "../limits";
-import { countDistinct, getMedian } from "./collections";
+import { countDistinct, countWhere, getMedian } from "./collections";
+import type { Classifier } from "./fragments";
 import type { Cell } from "./grid";
 import { getCellsRegion } from "./layout/continuation";
 import { hasDay } from "./layout/day-labels";
@@ -10,6 +11,7 @@ import { getShiftMinutes, type Shift } from "./resolve/shifts";
 import type { Page } from "./titles";
 
 const TITLE_CELL_COUNT = 12;
+const MIN_ABSENCE_COUNT = 3;
 const MAX_APPOINTMENT_MINUTES = 100;
 const CLOSED_PATTERN = /^(?:closed|geschlossen|ruhetag|cerrado|ferm[eé]|chiuso|gesloten|fechado)$/i;
 
@@ -29,19 +31,33 @@ const isDated = ({ block, periods }: TitledBlock) =>
   periods.some(({ period }) => "readings" in period);
 
 /** Tells a roster that names no member from opening hours, menus and timetables. */
-export function isRoster(pages: Page[], blocks: TitledBlock[], shifts: Shift[]): boolean {
+export function isRoster(
+  pages: Page[],
+  blocks: TitledBlock[],
+  shifts: Shift[],
+  classifier: Classifier,
+): boolean {
   const titleWords = pages
     .flatMap(listTitles)
     .map(({ text }) => splitWords(text.slice(0, MAX_PARSED_LINE_LENGTH)));
+  const cells = pages.flatMap(({ tables }) => tables.flat());
+  const isAbsence = (cell: Cell) =>
+    !CLOSED_PATTERN.test(cell.text) &&
+    /^\p{L}{3}/u.test(cell.text) &&
+    classifier.readCell(cell).every(({ kind }) => kind === "leave" || kind === "dayOff");
+  const namedShifts = shifts.filter(({ draft }) => /^\P{Ll}/u.test(draft.person?.text ?? ""));
+  const namesPeople = countDistinct(namedShifts, ({ person }) => person.match) > 1;
   if (titleWords.some((words) => ROSTER.occursIn(words))) return true;
+  const hasLongShifts =
+    getMedian(shifts.map(({ times }) => (times.end === null ? Infinity : getShiftMinutes(times)))) >
+    MAX_APPOINTMENT_MINUTES;
+  if (namesPeople && hasLongShifts && countWhere(cells, isAbsence) >= MIN_ABSENCE_COUNT)
+    return true;
   if (titleWords.some((words) => NON_ROSTER.occursIn(words))) return false;
   if (shifts.length === 0) return true;
   if (getMedian(shifts.map(({ times }) => getShiftMinutes(times))) <= MAX_APPOINTMENT_MINUTES)
     return shifts.some(({ draft }) => draft.range.endWord && draft.person);
-  const namedShifts = shifts.filter(({ draft }) => /^\P{Ll}/u.test(draft.person?.text ?? ""));
-  if (countDistinct(namedShifts, ({ person }) => person.match) > 1) return true;
-  const hasClosedDay = pages.some(({ tables }) =>
-    tables.flat().some(({ text }) => CLOSED_PATTERN.test(text)),
+  return (
+    namesPeople || (blocks.some(isDated) && !cells.some(({ text }) => CLOSED_PATTERN.test(text)))
   );
-  return !hasClosedDay && blocks.some(isDated);
 }

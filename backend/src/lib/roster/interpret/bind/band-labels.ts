@@ -1,10 +1,16 @@
-import { createClock, getRangeMinutes, getStepMinutes, toMinutes } from "../clock-arithmetic";
+import {
+  createClock,
+  getRangeMinutes,
+  getStepMinutes,
+  MAX_SLOT_MINUTES,
+  toMinutes,
+} from "../clock-arithmetic";
 import { countDistinct, getShare, listPairs } from "../collections";
-import { type Classifier, type FragmentOf, isDefiniteTime, isTimed } from "../fragments";
+import { type Classifier, isDefiniteTime, isMemberName, isTimed } from "../fragments";
 import { type Cell, replaceText } from "../grid";
-import { UNCERTAIN_LABEL_CONFIDENCE } from "../layout/block";
+import { type Block, UNCERTAIN_LABEL_CONFIDENCE } from "../layout/block";
 import { assignRows } from "../layout/ownership";
-import type { LocatedRange } from "./draft";
+import type { Entry, LocatedRange } from "./draft";
 import { pairTimes, toLocatedRange } from "./ranges";
 
 const MIN_SLOT_STEPS = 3;
@@ -13,51 +19,63 @@ const MAX_SLOT_STEP_MINUTES = 240;
 const hasRange = (cell: Cell, classifier: Classifier) =>
   classifier.readCell(cell).some(({ kind }) => kind === "range");
 
-/** The length of each slot in a series such as "9:00, 10:00, 11:00"; empty if `times` are no series. */
-function listSlotLengths(times: FragmentOf<"time">[]): number[] {
-  const steps = listPairs(times).map(([first, second]) =>
-    getStepMinutes(first.clock, second.clock),
+/**
+ * Reads a series of labels such as "9:00, 10:00" or "11-12, 12-1" as slots. Their order settles am
+ * and pm, and a slot without an end lasts until the next one.
+ */
+function readSlots(column: Cell[], classifier: Classifier): [Cell, LocatedRange][] {
+  const slots = column.flatMap((cell) => {
+    const [fragment, ...others] = classifier.readCell(cell);
+    if (fragment?.kind === "time" && others.length === 0) return pairTimes(fragment);
+    return fragment?.kind === "range" && getRangeMinutes(fragment.range) <= MAX_SLOT_MINUTES
+      ? toLocatedRange(fragment)
+      : [];
+  });
+  const steps = listPairs(slots).map(([first, second]) =>
+    getStepMinutes(first.start, second.start),
   );
-  const isSeries =
-    steps.length >= MIN_SLOT_STEPS &&
-    steps.every((step) => step > 0 && step <= MAX_SLOT_STEP_MINUTES);
-  // Row numbers also count upward, but they start near 1.
-  const isRowNumbers = times[0]?.clock.isBareNumber && times[0].clock.hour < 5;
-  return isSeries && !isRowNumbers ? [...steps, ...steps.slice(-1)] : [];
+  const [first] = slots;
+  if (
+    !first ||
+    steps.length < MIN_SLOT_STEPS ||
+    steps.some((step) => step === 0 || step > MAX_SLOT_STEP_MINUTES)
+  )
+    return [];
+  // Row numbers also count upward, and "4-5" can open an evening.
+  const minHour = first.end ? 7 : 5;
+  if (
+    (first.end ? first.start.notation === "plain" : first.start.isBareNumber) &&
+    first.start.hour < minHour
+  )
+    return [];
+
+  const model = { ...first.start, notation: "resolved" as const };
+  let minutes = toMinutes(first.start);
+  return slots.map((slot, index) => {
+    minutes += steps[index - 1] ?? 0;
+    const length = slot.end ? getRangeMinutes(slot) : (steps[index] ?? steps.at(-1) ?? 0);
+    return [
+      slot.fragments[0].cell,
+      { ...slot, start: createClock(minutes, model), end: createClock(minutes + length, model) },
+    ];
+  });
 }
 
-/**
- * Reads the labels of a column that each hold one time: slots that last until the next label or,
- * if `acceptsStarts` is set, the starts of shifts that have no printed end.
- */
+/** Reads a column of slots or, if `acceptsStarts` is set, of bands among which some have only a start. */
 export function readTimeLabels(
   column: Cell[],
   acceptsStarts: boolean,
   classifier: Classifier,
 ): [Cell, LocatedRange][] {
-  const times = column.flatMap((cell) => {
-    const [time, ...others] = classifier.readCell(cell).filter(isTimed);
-    return time?.kind === "time" && others.length === 0 ? time : [];
-  });
-  const plainTimes = times.filter(({ cell }) => classifier.readCell(cell).length === 1);
-  const slotLengths = listSlotLengths(plainTimes);
-  const [first] = plainTimes;
-  if (!first || slotLengths.length === 0) {
-    const timedCells = column.filter((cell) => classifier.readCell(cell).some(isDefiniteTime));
-    return acceptsStarts && timedCells.length >= Math.max(2, column.length / 2)
-      ? times.filter(isDefiniteTime).map((time) => [time.cell, pairTimes(time)])
-      : [];
-  }
-  const model = { ...first.clock, notation: "resolved" as const };
-  let minutes = toMinutes(first.clock);
-  return plainTimes.map((time, index) => {
-    const start = createClock(minutes, model);
-    minutes += slotLengths[index] ?? 0;
-    return [
-      time.cell,
-      { start, end: createClock(minutes, model), endWord: null, fragments: [time] },
-    ];
-  });
+  const slots = readSlots(column, classifier);
+  if (slots.length > 0 || !acceptsStarts) return slots;
+  const timeLists = column
+    .map((cell) => classifier.readCell(cell).filter(isTimed))
+    .filter((times) => times.some(isDefiniteTime));
+  if (timeLists.length < Math.max(2, column.length / 2)) return [];
+  return timeLists.flatMap(([time, other]) =>
+    time?.kind === "time" && !other ? [[time.cell, pairTimes(time)]] : [],
+  );
 }
 
 /** Joins each cell with the next one on the row below, where `join` returns their joint text. */
@@ -127,13 +145,14 @@ export function spanBandLabels(column: Cell[], rows: number[], classifier: Class
     });
 }
 
-/** The one range in the titles of a block that prints no time itself, as in "Saturday cover 8-12". */
-export function findTitleBands(
-  titleCells: Cell[],
-  blockCells: Cell[],
+/** Gives the people of a block without times the one range in its titles, as in "Saturday cover 8:00-12:30". */
+export function applyTitleBand(
+  entries: Entry[],
+  block: Block,
+  captionCells: Cell[],
   classifier: Classifier,
-): LocatedRange[] {
-  const ranges = titleCells
+): Entry[] {
+  const ranges = [...captionCells, ...block.titleCells]
     .flatMap(classifier.readCell)
     .filter((fragment) => fragment.kind === "range")
     .filter(
@@ -143,10 +162,13 @@ export function findTitleBands(
   const isOnlyRange =
     countDistinct(ranges, ({ range }) => `${toMinutes(range.start)}+${getRangeMinutes(range)}`) ===
     1;
-  const titleSources = new Set(titleCells.map(({ source }) => source));
-  const hasOwnTime = (cell: Cell) =>
-    !titleSources.has(cell.source) && getShare(classifier.readCell(cell), isDefiniteTime) >= 0.5;
-  if (!first || !isOnlyRange || blockCells.some(hasOwnTime)) return [];
-  // The range can also be the opening hours.
-  return [{ ...toLocatedRange(first), start: { ...first.range.start, isSuspect: true } }];
+  const hasTime = ({ cell, heading }: Entry) =>
+    heading.bands.length > 0 || getShare(classifier.readCell(cell), isDefiniteTime) >= 0.5;
+  if (!first || !isOnlyRange || entries.some(hasTime)) return entries;
+  // The range can also be the opening hours, so it is marked as suspect.
+  const bands = [{ ...toLocatedRange(first), start: { ...first.range.start, isSuspect: true } }];
+  const memberRows = new Set(entries.filter(isMemberName).map(({ cell }) => cell.row));
+  return entries.map((entry) =>
+    memberRows.has(entry.cell.row) ? { ...entry, heading: { ...entry.heading, bands } } : entry,
+  );
 }

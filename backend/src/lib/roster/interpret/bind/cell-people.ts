@@ -1,29 +1,18 @@
 import { groupBy } from "@rotapin/core/collections";
-import { splitWords } from "@rotapin/core/names/normalize";
-import { ROLE } from "../../grammar/vocabulary";
-import {
-  countDistinct,
-  countWhere,
-  getShare,
-  listGroups,
-  maxBy,
-  memoize,
-  sumBy,
-} from "../collections";
-import { type Classifier, isDefiniteTime, isMemberName, isTimed } from "../fragments";
+import { countDistinct, countWhere, getShare, listGroups, maxBy, memoize } from "../collections";
+import { type Classifier, isMemberName, isTimed } from "../fragments";
 import type { Cell } from "../grid";
 import type { Block } from "../layout/block";
 import type { Entry } from "./draft";
 import { readNameFields } from "./name-fields";
+import { isPersonalSchedule, removeSignature } from "./personal-schedule";
 import { isShiftContent } from "./shift-details";
 import type { TitleName } from "./title-name";
 
-const startsTimedLine = ({ line, text }: Entry) =>
-  line.text.startsWith(text) && /\d/.test(line.text.slice(text.length));
-
-/** Groups names by position: the column of a list, and the line relative to the cell's time. */
+/** Groups names by position: between days, the column of a list, and the line relative to the cell's time. */
 function groupByPosition(names: Entry[], block: Block, classifier: Classifier): Entry[][] {
-  return listGroups(names, ({ cell, line }) => {
+  return listGroups(names, ({ cell, line, day }) => {
+    if (!day.label) return "heading";
     const ranges =
       cell.lines.length <= 6
         ? classifier.readCell(cell).filter(({ kind }) => kind === "range")
@@ -56,75 +45,26 @@ function selectPeople(names: Entry[], block: Block, classifier: Classifier): Ent
     countDistinct(groups, ([name]) => name?.cell.row) === groups.length
   )
     return names;
-  if (names.some(isMemberName)) {
-    return groups.flatMap((group) => (group.some(isMemberName) ? group : group.filter(isInBand)));
-  }
-  const best = maxBy(
-    groups,
-    (group) =>
-      countDistinct(group, ({ text }) => text) *
-      (1 + getShare(group, ({ text }) => text.includes(" "))),
-  );
-  const bestTexts = new Set(best?.map(({ text }) => text));
-  // One text on every row of a personal schedule is the employer or the place.
-  if (bestTexts.size === 1 && names.length > 2 && !names.some(startsTimedLine))
-    return names.filter(isInBand);
-  return groups.flatMap((group) =>
-    group.some(
-      ({ text, heading }) => bestTexts.has(text) || (heading.role && best?.[0]?.heading.role),
-    )
-      ? group
-      : group.filter(isInBand),
-  );
-}
+  const countNames = (group: Entry[]) => countDistinct(group, ({ text }) => text);
+  const getFullNameShare = (group: Entry[]) => getShare(group, ({ text }) => text.includes(" "));
+  const memberGroups = groups.filter((group) => group.some(isMemberName));
+  const best = maxBy(groups, (group) => countNames(group) * (1 + getFullNameShare(group))) ?? [];
+  const known = memberGroups.length > 0 ? memberGroups.flat() : best;
+  const knownTexts = new Set(known.map(({ text }) => text));
 
-/** True if the text that resembles names is the places, tasks and remarks of one person's shifts. */
-function isPersonalSchedule(
-  entries: Entry[],
-  allNames: Entry[],
-  block: Block,
-  titleName: TitleName | null,
-  classifier: Classifier,
-): boolean {
-  const isHeading = ({ day, cell, text }: Entry) =>
-    !day.label &&
-    day !== block.days.at(-1) &&
-    !/notes|ignored/.test(classifier.findField(cell.text.split(":")[0] ?? text) ?? "");
-  const isPerson = (name: Entry) =>
-    isMemberName(name) ||
-    name.heading.field === "name" ||
-    name.heading.bands.length > 0 ||
-    isHeading(name);
-  if (allNames.some(isPerson)) return false;
-  if (titleName?.isLabeled && isMemberName(titleName)) return true;
-  const names = allNames.filter(({ day }) => day.label);
-  const hasStartField = entries.some(({ heading }) => heading.field === "start");
-  const times = entries.filter(
-    (entry) =>
-      isDefiniteTime(entry) && (!hasStartField || /start|end/.test(entry.heading.field ?? "")),
-  );
-  const shiftCount = sumBy(times, ({ kind }) => (kind === "range" ? 1 : 0.5));
-  const dayCount = countDistinct(times, ({ day }) => day);
-  if (names.every((name) => /^\p{Ll}/u.test(name.text) && !name.line.text.startsWith(name.text)))
-    return true;
-  if (
-    shiftCount > (titleName ? 2 : 1.3) * dayCount ||
-    (!hasStartField && getShare(names, startsTimedLine) > 0.5)
-  )
-    return false;
-  return (
-    (titleName !== null && isMemberName(titleName)) ||
-    countDistinct(names, ({ day }) => day) < 0.8 * dayCount ||
-    countWhere(names, ({ text }) => ROLE.occursIn(splitWords(text))) > shiftCount / 2 ||
-    (titleName !== null && countDistinct(names, ({ text }) => text) === 1)
-  );
-}
-
-/** The number of entries of a list up to the end of the last row that has a time. */
-function countEntriesThroughLastTime(entries: Entry[]): number {
-  const lastRow = entries.findLast(isTimed)?.cell.column ?? Infinity;
-  const length = entries.findLastIndex(({ cell }) => cell.column <= lastRow) + 1;
-  return entries.slice(0, length).some(isMemberName) ? entries.length : length;
+  // Further groups hold people if they repeat known names, or are columns of the same kind.
+  const isHeaderless = block.isTransposed && block.labelCells.length === 0;
+  const holdsPeople = (group: Entry[]) =>
+    group.some(isMemberName) ||
+    getShare(group, ({ text }) => knownTexts.has(text)) > (memberGroups.length > 0 ? 0.5 : 0) ||
+    (Boolean(group[0]?.heading.role && known[0]?.heading.role) &&
+      block.isTransposed &&
+      group[0]?.cell.row !== known[0]?.cell.row) ||
+    (isHeaderless &&
+      getFullNameShare(group) === 1 &&
+      group.every(({ text, cell }) => text === cell.text) &&
+      countNames(group) >= Math.min(group.length / 2, 0.75 * countNames(best)));
+  return groups.flatMap((group) => (holdsPeople(group) ? group : group.filter(isInBand)));
 }
 
 /** Returns `entries` with the kind "name" only on people, for a block that has names in its cells. */
@@ -138,17 +78,10 @@ export function markPeople(
   const timedRows = new Set(entries.filter(isTimed).map(({ cell }) => cell.row));
   const isAmongTimes = ({ heading, cell }: Entry) =>
     /start|end|hours/.test(heading.field ?? "") && timedRows.has(cell.row);
-  // Under the last shift of a message to one person, a name is the sender's.
-  const bodyLength =
-    titleName?.isLabeled && block.isTransposed
-      ? countEntriesThroughLastTime(entries)
-      : entries.length;
-  const names = entries
-    .slice(0, bodyLength)
-    .filter(
-      (entry) =>
-        entry.kind === "name" && isShiftContent(entry) && (entry.isMember || !isAmongTimes(entry)),
-    );
+  const names = removeSignature(entries, block, titleName).filter(
+    (entry) =>
+      entry.kind === "name" && isShiftContent(entry) && (entry.isMember || !isAmongTimes(entry)),
+  );
   const linesWithNames = groupBy(names, ({ line }) => line);
   const isPath = memoize((cell: Cell) => {
     const parts = classifier.readCell(cell).filter(({ line }) => /\S\/.+\/\S/.test(line.text));

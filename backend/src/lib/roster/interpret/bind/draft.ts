@@ -42,6 +42,12 @@ export const EMPTY_HEADING: Heading = {
 /** A fragment of a day's cell, with the cell's heading. */
 export type Entry = Fragment & { heading: Heading; day: Day };
 
+/** Returns the entries that form one record with `entry`. */
+export type NeighborLookup = (entry: Entry) => Entry[];
+
+export const toPerson = ({ kind, text, confidence }: Entry): PrintedName | null =>
+  kind === "name" ? { text, confidence } : null;
+
 /** A time range bound to a person and a day, before dates and am or pm are resolved. */
 export interface ShiftDraft {
   /** Null if the shift is unassigned or the sheet prints no name. */

@@ -74,11 +74,11 @@ function listClockedHeadings(cells: Cell[], classifier: Classifier): Cell[] {
  * it. `nameCells` are the labels that name people, if the rows are people.
  */
 export function readRowHeadings(
-  { labelCells, isTransposed }: Block,
-  bodyCells: Cell[],
+  { days, labelCells, isTransposed }: Block,
   nameCells: Cell[] | null,
   classifier: Classifier,
 ): Map<number, Heading> {
+  const bodyCells = days.flatMap(({ cells }) => cells);
   const rows = bodyCells.map(({ row }) => row);
   const personRows = new Set(nameCells?.flatMap(listRows));
   const [nameCell] = nameCells ?? [];
@@ -120,8 +120,9 @@ export function readRowHeadings(
     );
     const heading = readHeading(rowCells, fieldCells, classifier);
     if (clockedRows.has(row)) heading.field = "ignored";
-    if (heading.bands.length === 0)
-      heading.bands = rowCells.flatMap((cell) => slots.get(cell) ?? []);
+    const [slot] = rowCells.flatMap((cell) => slots.get(cell) ?? []);
+    if (slot && heading.bands.every(({ fragments }) => fragments.at(-1) === slot.fragments[0]))
+      heading.bands = [slot];
 
     const isInSection: boolean =
       group?.isSection === true &&

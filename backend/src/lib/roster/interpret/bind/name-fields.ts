@@ -1,13 +1,47 @@
+import { groupBy } from "@rotapin/core/collections";
 import { splitWords } from "@rotapin/core/names/normalize";
 import { countDistinct, getShare, listGroups } from "../collections";
 import { type Classifier, isMemberName } from "../fragments";
 import { type Cell, replaceText } from "../grid";
-import { type Block, getPageRow } from "../layout/block";
+import { type Block, getPageColumn, getPageRow } from "../layout/block";
 import type { Entry } from "./draft";
 import { readPersonName } from "./person-name";
 
 const isNameField = ({ heading, kind }: Entry) =>
   heading.field === "name" && kind !== "struckOut" && kind !== "unassigned";
+const removeNumber = (cell?: Cell) => cell?.text.replace(/\d|\b\p{Lu}$/gu, "").trim();
+
+/**
+ * Ignores the "Name" columns that hold no people: ids beside names, and a column such as "Site
+ * name" that stands apart from the first and has a different heading.
+ */
+function ignoreOtherNameFields(entries: Entry[], block: Block): Entry[] {
+  const columns = groupBy(entries.filter(isNameField), ({ cell }) => getPageColumn(block, cell));
+  if (!block.isTransposed || columns.size < 2) return entries;
+  const nameColumns = [...columns].filter(
+    ([, column]) =>
+      column.some(isMemberName) || getShare(column, ({ cell }) => /[\d@]/.test(cell.text)) < 0.9,
+  );
+  const [main] = nameColumns.filter(([, column]) => column.some(isMemberName)).concat(nameColumns);
+  if (!main) return entries;
+  const [mainIndex, [mainEntry]] = main;
+  const kept = new Set(
+    nameColumns
+      .filter(
+        ([index, column]) =>
+          Math.abs(index - mainIndex) <= 2 ||
+          column.some(isMemberName) ||
+          removeNumber(column[0].heading.title?.cell) ===
+            removeNumber(mainEntry.heading.title?.cell),
+      )
+      .flatMap(([, column]) => column),
+  );
+  return entries.map((entry) =>
+    isNameField(entry) && !kept.has(entry)
+      ? { ...entry, heading: { ...entry.heading, field: "ignored" } }
+      : entry,
+  );
+}
 
 /** "Staff 1" and "Staff 2" are two people, whereas "First name" and "Last name" are one. */
 function hasPersonInEachColumn(entries: Entry[], block: Block): boolean {
@@ -17,7 +51,6 @@ function hasPersonInEachColumn(entries: Entry[], block: Block): boolean {
   const times = entries.filter(({ kind, heading }) => kind === "range" && heading.field === "time");
   const hasTimeForEach =
     block.isTransposed && countDistinct(times, ({ cell }) => cell.row) === titles.length;
-  const removeNumber = (cell?: Cell) => cell?.text.replace(/\d|\b\p{Lu}$/gu, "").trim();
   return hasTimeForEach || countDistinct(titles, removeNumber) < titles.length;
 }
 
@@ -52,7 +85,12 @@ function mergeNameCells(firstCell: Cell, cells: Cell[], classifier: Classifier):
 }
 
 /** Replaces the entries under "Name" headings with one name for each record. */
-export function readNameFields(entries: Entry[], block: Block, classifier: Classifier): Entry[] {
+export function readNameFields(
+  blockEntries: Entry[],
+  block: Block,
+  classifier: Classifier,
+): Entry[] {
+  const entries = ignoreOtherNameFields(blockEntries, block);
   const isCellRecord = hasPersonInEachColumn(entries, block);
   const records = listGroups(entries.filter(isNameField), ({ day }) => day).flatMap((group) =>
     listGroups(group, ({ cell }) => (isCellRecord ? cell : getPageRow(block, cell))),

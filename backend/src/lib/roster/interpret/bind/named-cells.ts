@@ -1,24 +1,28 @@
-import { countDistinct, countWhere, getShare, listGroups, listPairs, sumBy } from "../collections";
+import { countDistinct, countWhere, getShare, listGroups, sumBy } from "../collections";
 import { type Classifier, isDefiniteTime, isMemberName } from "../fragments";
 import { type Block, getPageRow } from "../layout/block";
-import { hasDay, listDaySteps } from "../layout/day-labels";
 import { markPeople } from "./cell-people";
 import { isLeaveRange } from "./conflicts";
-import type { BoundBlock, Entry, PrintedName, UnreadDraft } from "./draft";
+import {
+  type BoundBlock,
+  type Entry,
+  type NeighborLookup,
+  type ShiftDraft,
+  toPerson,
+} from "./draft";
+import { pairWithPrevious } from "./omitted-repeats";
 import { type Item, type Pair, pairItems } from "./pairing";
 import { assembleRanges, pairTimes, preferPrintedRanges, type RangeEntry } from "./ranges";
 import { realignPairs } from "./realignment";
 import { createDraft, isShiftContent } from "./shift-details";
 import type { TitleName } from "./title-name";
+import { listUnreadCells } from "./unread-names";
 
 // More entries than this in one row of one day are not one record; the limit keeps the cost linear.
 const MAX_NEIGHBORS = 60;
 
-const toPerson = ({ kind, text, confidence }: Entry): PrintedName | null =>
-  kind === "name" ? { text, confidence } : null;
-
 /** Returns a lookup of the entries around an entry: its record in a list, and otherwise its cell. */
-function indexNeighbors(entries: Entry[], block: Block): (entry: Entry) => Entry[] {
+function indexNeighbors(entries: Entry[], block: Block): NeighborLookup {
   const neighbors = new Map<Entry, Entry[]>();
   const isOneRecord = (group: Entry[]) =>
     group.length <= MAX_NEIGHBORS && countWhere(group, ({ kind }) => kind === "name") <= 1;
@@ -37,11 +41,7 @@ function indexNeighbors(entries: Entry[], block: Block): (entry: Entry) => Entry
   return (entry) => neighbors.get(entry) ?? [];
 }
 
-function listItems(
-  entries: Entry[],
-  block: Block,
-  getNeighbors: (entry: Entry) => Entry[],
-): Item[] {
+function listItems(entries: Entry[], block: Block, getNeighbors: NeighborLookup): Item[] {
   const content = entries.filter(
     (entry) =>
       isShiftContent(entry) &&
@@ -82,85 +82,39 @@ function listItems(
   });
 }
 
-/** Pairs a range or a name with the one above it, in a list that does not repeat equal values. */
-function pairWithPrevious(items: Item[], pairs: Pair[], unpaired: Item[], block: Block): Pair[] {
-  const pairsByEntry = new Map(
-    pairs.flatMap((pair) => [
-      [pair.name, pair],
-      [pair.rangeEntry.entry, pair],
-    ]),
+/** Pairs the names and ranges of `items`, and returns those that have no partner as well. */
+function pairAllItems(items: Item[], block: Block): { pairs: Pair[]; leftovers: Item[] } {
+  const pairing = realignPairs(pairItems(items, block), items, block);
+  // Where each time heads a row of names, a time without names is an empty band and not a shift.
+  const rowPairs = pairing.pairs.filter(
+    ({ name, rangeEntry: { entry } }) =>
+      block.isTransposed && name.cell.column === entry.cell.column && name.cell !== entry.cell,
   );
-  const repeatsNames = listPairs(pairs).some(
-    ([first, second]) => first.name !== second.name && first.name.text === second.name.text,
+  const hasBandRows = listGroups(rowPairs, ({ rangeEntry }) => rangeEntry).some(
+    (group) => countDistinct(group, ({ name }) => name.cell) > 1,
   );
-  const isGroupedByPerson =
-    block.isTransposed &&
-    listGroups(pairs, ({ name }) => name.text).every((group) => group.length === 1);
-  const unpairedItems = new Set(unpaired);
-  const isConvention = unpaired.length >= pairs.length / 2;
-  const labels = block.days.flatMap(({ label }) => label ?? []);
-  const isSortedByDate = labels.every(hasDay) && listDaySteps(labels).every((step) => step <= 14);
-  let previous: Pair | undefined;
-  let previousName: Entry | undefined;
-  return items.flatMap((item): Pair[] => {
-    const { entry, rangeEntry } = item;
-    const pair = pairsByEntry.get(entry);
-    previousName = pair?.name ?? (entry.kind === "name" ? entry : previousName);
-    if (!unpairedItems.has(item)) {
-      previous = pair ?? (entry.kind === "name" ? undefined : previous);
-      return [];
-    }
-    if (rangeEntry && previousName) {
-      const isSameCell = previousName.cell === entry.cell;
-      const continuesPerson =
-        !repeatsNames && (previousName.day === entry.day || isGroupedByPerson);
-      // An empty cell in a name column is an open shift, unless the list is grouped by person.
-      const isOpenShift =
-        previousName.heading.field === "name" && (!isConvention || isSortedByDate);
-      if (isOpenShift || pairs.length === 0 || !(isSameCell || continuesPerson)) return [];
-      return [{ name: previousName, rangeEntry, isCertain: isConvention || isSameCell }];
-    }
-    if (!previous) return [];
-    const isSameDay = previous.rangeEntry.entry.day === entry.day;
-    const hasTimeColumn =
-      previous.rangeEntry.entry.cell.row < previous.name.cell.row && block.isTransposed;
-    const isSameColumn = entry.kind === "name" && previous.name.cell.row === entry.cell.row;
-    return isSameDay && hasTimeColumn && isSameColumn
-      ? [{ name: entry, rangeEntry: previous.rangeEntry, isCertain: isConvention }]
-      : [];
-  });
+  const unpaired = pairing.unpaired.filter(({ rangeEntry }) => !(hasBandRows && rangeEntry));
+  const pairs = [...pairing.pairs, ...pairWithPrevious(items, pairing.pairs, unpaired, block)];
+  const pairedEntries = new Set(pairs.flatMap(({ name, rangeEntry }) => [name, rangeEntry.entry]));
+  return { pairs, leftovers: unpaired.filter(({ entry }) => !pairedEntries.has(entry)) };
 }
 
-/** Reports a person who has no time, with the text that may stand for one. */
-function toUnread(entry: Entry, neighbors: Entry[], isWorkingDay: boolean): UnreadDraft[] {
-  const { day, cell, heading } = entry;
-  const person = toPerson(entry);
-  const others = neighbors.filter(
-    (other) => other !== entry && isShiftContent(other) && other.heading.field !== "hours",
-  );
-  const struckOut = others.find(({ kind }) => kind === "struckOut");
-  if (struckOut)
-    return [{ kind: "struckOut", person, day, text: struckOut.text, cell: struckOut.cell }];
-  const unparsed = others.find(({ kind, text }) => kind === "illegible" || /\d.*\d/.test(text));
-  const title = heading.field === null || heading.dayPart ? heading.title : null;
-  const code =
-    others.find((other) => other.heading.field === "time") ??
-    (unparsed
-      ? null
-      : (title ?? (isMemberName(entry) ? others.find(({ kind }) => kind !== "name") : null)));
-  if (code && code !== unparsed)
-    return [{ kind: "unknownCode", person, day, text: code.text, cell }];
-  return unparsed || (isMemberName(entry) && isWorkingDay)
-    ? [
-        {
-          kind: "illegible",
-          person,
-          day,
-          text: (unparsed ?? entry).cell.text,
-          cell: (unparsed ?? entry).cell,
-        },
-      ]
-    : [];
+const listDetails = (neighbors: Entry[]) => neighbors.filter(({ kind }) => kind !== "name");
+
+/** A name's own time takes precedence over its band. */
+function createNamedShifts(pairs: Pair[], getNeighbors: NeighborLookup): ShiftDraft[] {
+  const isBand = ({ name, rangeEntry }: Pair) => name === rangeEntry.entry;
+  const namesWithOwnTime = new Set(pairs.filter((pair) => !isBand(pair)).map(({ name }) => name));
+  return pairs.flatMap((pair) => {
+    const { name, rangeEntry, isCertain } = pair;
+    if (isBand(pair) && namesWithOwnTime.has(name)) return [];
+    const details = listDetails(getNeighbors(rangeEntry.entry));
+    const draft = createDraft(rangeEntry, toPerson(name), details);
+    // "Anna (from 10)" in a band changes the band's times.
+    if (isBand(pair) && details.some(({ line, text }) => line === name.line && /\d/.test(text)))
+      draft.conflict = "unclearTime";
+    return { ...draft, isPersonCertain: isCertain };
+  });
 }
 
 /** Binds the times of a block that has names in its cells, or no names: lists, bands and calendars. */
@@ -172,93 +126,49 @@ export function bindNamedCells(
 ): BoundBlock {
   const entries = markPeople(blockEntries, block, titleName, classifier);
   const getNeighbors = indexNeighbors(entries, block);
-  const bodyItems = listItems(entries, block, getNeighbors);
   const names = entries.filter(({ kind }) => kind === "name");
   const hasNamesBesideTimes =
     getShare(
       names,
       (name) => name.heading.bands.length > 0 || getNeighbors(name).some(isDefiniteTime),
     ) > 0.3;
-  const usesTitleName =
-    titleName && !hasNamesBesideTimes && (block.isTransposed || names.length <= 1);
+  const owner =
+    !hasNamesBesideTimes && (block.isTransposed || names.length <= 1) ? titleName : null;
+
+  let items = listItems(entries, block, getNeighbors);
   // Under a grid for one person, the only name is the heading of the next grid.
-  const titledItems: Item[] =
-    block.isTransposed && titleName
-      ? [{ entry: titleName }, ...bodyItems]
-      : bodyItems.filter(({ rangeEntry }) => rangeEntry);
-  const items = usesTitleName ? titledItems : bodyItems;
+  if (owner)
+    items = block.isTransposed
+      ? [{ entry: owner }, ...items]
+      : items.filter(({ rangeEntry }) => rangeEntry);
+  const { pairs, leftovers } = pairAllItems(items, block);
+  const namedShifts = createNamedShifts(pairs, getNeighbors);
 
-  const { pairs, unpaired: unpairedItems } = realignPairs(pairItems(items, block), items, block);
-  // Where each time heads a row of names, a time without names is an empty band and not a shift.
-  const rowPairs = pairs.filter(
-    ({ name, rangeEntry }) =>
-      block.isTransposed &&
-      name.cell.column === rangeEntry.entry.cell.column &&
-      name.cell !== rangeEntry.entry.cell,
-  );
-  const hasBandRows = listGroups(rowPairs, ({ rangeEntry }) => rangeEntry).some(
-    (group) => countDistinct(group, ({ name }) => name.cell) > 1,
-  );
-  const unpaired = unpairedItems.filter(({ rangeEntry }) => !(hasBandRows && rangeEntry));
-  const allPairs = [...pairs, ...pairWithPrevious(items, pairs, unpaired, block)];
-  const pairedEntries = new Set(
-    allPairs.flatMap(({ name, rangeEntry }) => [name, rangeEntry.entry]),
-  );
-  const namesWithOwnTime = new Set(
-    allPairs.filter(({ name, rangeEntry }) => name !== rangeEntry.entry).map(({ name }) => name),
-  );
-  const leftovers = unpaired.filter(({ entry }) => !pairedEntries.has(entry));
-  const getDetails = (entry: Entry) => getNeighbors(entry).filter(({ kind }) => kind !== "name");
-
-  const namedShifts = allPairs.flatMap(({ name, rangeEntry, isCertain }) => {
-    const isBand = name === rangeEntry.entry;
-    if (isBand && namesWithOwnTime.has(name)) return [];
-    const details = getDetails(rangeEntry.entry);
-    const draft = createDraft(rangeEntry, toPerson(name), details);
-    // "Anna (from 10)" in a band changes the band's times.
-    if (isBand && details.some(({ line, text }) => line === name.line && /\d/.test(text)))
-      draft.conflict = "unclearTime";
-    return { ...draft, isPersonCertain: isCertain };
-  });
-  const workingDays = new Set(namedShifts.map(({ day }) => day));
-  const unread = leftovers.flatMap(({ entry }) =>
-    entry.kind === "name" && entry !== titleName
-      ? toUnread(entry, getNeighbors(entry), workingDays.size === 0 || workingDays.has(entry.day))
-      : [],
-  );
+  const unnamedRanges = leftovers.flatMap(({ rangeEntry }) => rangeEntry ?? []);
   // Many shifts on one day belong to several people, whose names were not found.
-  const hasOneShiftPerDay = listGroups(
-    leftovers.filter(({ rangeEntry }) => rangeEntry),
-    ({ entry }) => entry.day,
-  ).every((group) => group.length <= 2);
-  const hasNameField = entries.some(({ heading }) => heading.field === "name");
-  const unnamedShifts = leftovers.flatMap(({ entry, rangeEntry }) => {
-    const details = getDetails(entry);
-    if (!rangeEntry || details.some(({ kind }) => kind === "struckOut" && names.length > 0))
-      return [];
-    const isEmptyName = hasNameField && entry.confidence === 1;
-    const person = usesTitleName ? toPerson(titleName) : null;
-    return {
-      ...createDraft(rangeEntry, person, details),
-      isPersonCertain:
-        (allPairs.length === 0 &&
-          (person !== null || entry.confidence === 1 || hasOneShiftPerDay)) ||
-        isEmptyName,
-    };
-  });
-  const reportedCells = new Set(unread.map(({ cell }) => cell));
-  for (const { kind, day, text, cell } of entries) {
-    if ((kind === "struckOut" || kind === "illegible") && !reportedCells.has(cell))
-      unread.push({ kind, person: null, day, text, cell });
-  }
-
-  const people = [...names, ...(usesTitleName ? [titleName] : [])].filter(
-    (entry) => pairedEntries.has(entry) || isMemberName(entry),
+  const hasOneShiftPerDay = listGroups(unnamedRanges, ({ entry }) => entry.day).every(
+    (group) => group.length <= 2,
   );
+  const isPersonal = pairs.length === 0 && (owner !== null || hasOneShiftPerDay);
+  const allowsOpenShifts =
+    pairs.length === 0 || entries.some(({ heading }) => heading.field === "name");
+  const unnamedShifts = unnamedRanges.flatMap((rangeEntry) => {
+    const details = listDetails(getNeighbors(rangeEntry.entry));
+    if (names.length > 0 && details.some(({ kind }) => kind === "struckOut")) return [];
+    const isPersonCertain = isPersonal || (allowsOpenShifts && rangeEntry.entry.confidence === 1);
+    return { ...createDraft(rangeEntry, owner && toPerson(owner), details), isPersonCertain };
+  });
+
+  const pairedNames = new Set(pairs.map(({ name }) => name));
+  const unpairedNames = leftovers
+    .map(({ entry }) => entry)
+    .filter((entry) => entry.kind === "name" && entry !== owner);
   return {
     block,
     shifts: [...namedShifts, ...unnamedShifts],
-    unread,
-    people: people.flatMap((entry) => toPerson(entry) ?? []),
+    unread: listUnreadCells(entries, unpairedNames, namedShifts, getNeighbors),
+    people: [...names, ...(owner ? [owner] : [])]
+      .filter((entry) => pairedNames.has(entry) || isMemberName(entry))
+      .flatMap((entry) => toPerson(entry) ?? []),
   };
 }

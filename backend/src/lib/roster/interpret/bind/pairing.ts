@@ -26,6 +26,20 @@ const MAX_SHARED_RANGES = 3;
 const isName = ({ entry, rangeEntry }: Item) =>
   !rangeEntry && (entry.kind === "name" || entry.kind === "unassigned");
 
+/** Pairs a cell of names with a cell of as many times, line by line. */
+function splitParallelLines(run: Run): Run[] {
+  const { names, values } = run;
+  const fillsOneCell = (items: Item[]) =>
+    items.every(
+      ({ entry: { cell, line } }, index) =>
+        cell.lines.length === names.length &&
+        cell.lines[index] === line &&
+        cell === items[0]?.entry.cell,
+    );
+  if (names.length !== values.length || ![names, values].every(fillsOneCell)) return [run];
+  return names.map((name, index) => ({ names: [name], values: values.slice(index, index + 1) }));
+}
+
 /** Splits `items` into runs of names with the values that follow them, or that precede them. */
 function listRuns(items: Item[], isNameFirst: boolean): Run[] {
   const runs: Run[] = [];
@@ -37,7 +51,7 @@ function listRuns(items: Item[], isNameFirst: boolean): Run[] {
     runs.at(-1)?.[isName(item) ? "names" : "values"].push(item);
   });
   // Many names beside many times do not say who works when.
-  return runs.filter(({ names, values }) => {
+  return runs.flatMap(splitParallelLines).filter(({ names, values }) => {
     const shorterLength = Math.min(names.length, values.length);
     return shorterLength > 0 && shorterLength <= MAX_SHARED_RANGES;
   });
@@ -61,12 +75,22 @@ function startsWithName(sequences: Item[][]): boolean {
  * Returns a function that picks the people among the names of a run. Where a time has one person
  * almost everywhere, further text beside it is a role or a place.
  */
-function createPeopleSelector(runs: Run[], isCard: boolean, isNameFirst: boolean) {
+function createPeopleSelector(
+  runs: Run[],
+  block: Block,
+  isWideScope: boolean,
+  isNameFirst: boolean,
+) {
+  const isCard = isWideScope && isNameFirst;
   const nameLists = runs.map(({ names }) => names.map(({ entry }) => entry));
   const loneNames = new Set(
     nameLists.flatMap(([name, other]) => (name && !other ? name.text : [])),
   );
-  const isPerson = (name: Entry) => isMemberName(name) || (!isCard && loneNames.has(name.text));
+  // The columns of a list that hold no people have already been excluded.
+  const fillsListCell = ({ text, cell }: Entry) =>
+    block.isTransposed && !isWideScope && text === cell.text;
+  const isPerson = (name: Entry) =>
+    isMemberName(name) || fillsListCell(name) || (!isCard && loneNames.has(name.text));
   const hasOnePersonEach = getShare(nameLists, (names) => countWhere(names, isPerson) > 1) < 0.1;
 
   return (names: Entry[]): Entry[] => {
@@ -95,7 +119,7 @@ export function pairItems(items: Item[], block: Block): { pairs: Pair[]; unpaire
     );
 
   const pairRuns = (runs: Run[], isWideScope: boolean, isNameFirst: boolean) => {
-    const selectPeople = createPeopleSelector(runs, isWideScope && isNameFirst, isNameFirst);
+    const selectPeople = createPeopleSelector(runs, block, isWideScope, isNameFirst);
     for (const { names, values } of runs) {
       const people = selectPeople(names.map(({ entry }) => entry));
       for (const item of [...names, ...values]) unpaired.delete(item);
@@ -153,7 +177,12 @@ export function pairItems(items: Item[], block: Block): { pairs: Pair[]; unpaire
     hasRuns(day) || listGroups(day, ({ entry }) => getColumn(entry)).some(hasRuns);
   const isGroupedByPerson = block.isTransposed && getShare(timedDays, hasPairs) < 0.6;
   if (isGroupedByPerson) {
-    if (countWhere([...unpaired], isName) > pairs.length) pairScopes([[...unpaired]]);
+    // Names head their rows, unless the list starts with a time and ends with a name.
+    const [first, ...others] = unpaired;
+    const last = others.at(-1);
+    const namesFollowRows = first?.rangeEntry && last && isMemberName(last.entry);
+    if (countWhere([...unpaired], isName) > pairs.length)
+      pairRuns(listRuns([...unpaired], !namesFollowRows), true, !namesFollowRows);
   } else {
     pairScopes(listDayScopes(getColumn));
     pairScopes(listDayScopes(() => null));

@@ -10,8 +10,8 @@ const MAX_NAME_LINE_LENGTH = 100;
 const ANNOTATION_PATTERN =
   /^(?:\p{L}?\d{3,} ?-|\d+[.):]?) ?(?=\p{L}{2})|\S+@\S+|[+(#]?\d[\d ().-]{3,}\d\)?(?: ?h\w*)?|\d+(?:[.,:]\d+)? ?(?:h|hrs?|hours|std|%)(?!\p{L})|[$€£]?\d+[.,:]\d+|[([](?!\p{L}\.?\))[^)\]]*[)\]]?|\*/giu;
 
-// "FT" and "PT" after a name of several words are the type of contract.
-const CONTRACT_PATTERN = /(?<=\p{Ll}.* \S+) [FP]\/?T$/u;
+// "FT" and "PT" after a name are the type of contract.
+const CONTRACT_PATTERN = /(?<=\p{Ll}.*) [FP]\/?T$/u;
 // OCR reads o and ó inside a word as digits.
 const MISREAD_O_PATTERN = /(?<=\p{L})[06](?=\p{Ll}{2})/gu;
 

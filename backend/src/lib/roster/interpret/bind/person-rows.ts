@@ -80,8 +80,12 @@ function readRanges({ label, entries }: PersonDay, block: Block, timeColumns: Se
   const isNote = (entry: Entry) =>
     entry.kind === "range" && entry.isInSentence && !(label.person && isInLabelRow(entry, label));
   const content = entries.filter((entry) => isShiftContent(entry) && !isNote(entry));
-  const hasPrintedRange = content.some((entry) => entry.kind === "range" && !entry.isCode);
-  const spansCells = !hasPrintedRange && (printsSeparateTimes || content.some(isDefiniteTime));
+  // Beside a code, plain numbers are hours and balances.
+  const givenRanges = content.filter((entry) => entry.kind === "range");
+  const spansCells =
+    givenRanges.every(({ isCode }) => isCode) &&
+    (content.some((entry) => entry.kind === "time" && isDefiniteTime(entry)) ||
+      (timeColumns !== null && givenRanges.length === 0));
   const { ranges, unusedTimes } = assembleRanges(content, block, spansCells);
 
   // Among starts such as "9:30", a lone "7" is also a start.
@@ -119,8 +123,12 @@ function isOwnerCertain(
   );
   if (spansPeople && isRecognized(entry.line)) return false;
   const ownIds = classifier.findMembers(person?.text ?? "").memberIds;
+  // After a role, as in "Assistant Ben", a name is the colleague to work with.
   const namesOnlyOwner = entries
-    .filter((other) => other.cell === entry.cell && isMemberName(other))
+    .filter(
+      (other, index) =>
+        other.cell === entry.cell && isMemberName(other) && entries[index - 1]?.kind !== "role",
+    )
     .every(({ text }) => classifier.findMembers(text).memberIds.some((id) => ownIds.includes(id)));
   return namesOnlyOwner && owners.get(entry.cell.row)?.isCertain !== false;
 }

@@ -21,11 +21,28 @@ const CONTACT_LABEL_PATTERN = /\b(?:by|manager|supervisor)\W*$/i;
 
 const isName = ({ kind }: Fragment) => kind === "name";
 
-/** The names in a title cell, except those of the author or a contact. */
-function listCandidates(cell: Cell, previous: Cell | undefined, classifier: Classifier) {
-  const text = previous?.text.endsWith(":") ? `${previous.text} ${cell.text}` : cell.text;
+/** Splits the text of `cells[index]` from its label, which can also be the cell before it. */
+function splitLabel(cells: Cell[], index: number, classifier: Classifier) {
+  const [previous, cell, next] = [cells[index - 1], cells[index], cells[index + 1]];
+  const text = cell?.text ?? "";
+  const isFormRow =
+    previous?.row === cell?.row && next?.row !== cell?.row && FULL_NAME_PATTERN.test(text);
+  if (
+    previous &&
+    (previous.text.endsWith(":") || (isFormRow && classifier.findField(previous.text) === "name"))
+  )
+    return { label: previous.text, value: text };
   const [, label = "", value = text.replace(/['’]s .*/, "")] =
     LABELED_TEXT_PATTERN.exec(text) ?? [];
+  return { label, value };
+}
+
+/** The names in a title cell, except those of the author or a contact. */
+function listCandidates(
+  cell: Cell,
+  { label, value }: { label: string; value: string },
+  classifier: Classifier,
+): Candidate[] {
   const words = splitWords(label);
   const field = classifier.findField(label);
   const isLabeled = field === "name" || ROSTER.occursIn(words) || label.endsWith(" ");
@@ -35,20 +52,28 @@ function listCandidates(cell: Cell, previous: Cell | undefined, classifier: Clas
   )
     return [];
 
-  const name = value === text ? null : readPersonName(replaceText(cell, value), classifier);
-  const named = (name ? classifier.readCell(replaceText(cell, name.text)) : []).slice(0, 1);
+  const name =
+    label || value !== cell.text ? readPersonName(replaceText(cell, value), classifier) : null;
+  const [fragment] = name ? classifier.readCell(replaceText(cell, name.text)) : [];
   const isMember = classifier.isMember(name?.text ?? "");
-  const fragments =
-    name && (isMember || field === "name")
-      ? named.map((fragment): Fragment => ({ ...fragment, ...name, kind: "name", isMember }))
-      : classifier.readCell(cell).filter(isMemberName);
-  return fragments.map((fragment): Candidate => ({ ...fragment, isLabeled }));
+  if (
+    name &&
+    fragment &&
+    (isMember || (field === "name" && !ROLE.occursIn(words.filter((word) => word !== "staff"))))
+  )
+    return [{ ...fragment, ...name, kind: "name", isMember, isLabeled }];
+  return classifier
+    .readCell(cell)
+    .filter(isMemberName)
+    .map((member) => ({ ...member, isLabeled }));
 }
 
 /** The last person that `cells` name. A row of several people is a header or a list of the team. */
 function findCandidate(cells: Cell[], classifier: Classifier): Candidate | undefined {
   const candidates = listGroups(
-    cells.flatMap((cell, index) => listCandidates(cell, cells[index - 1], classifier)),
+    cells.flatMap((cell, index) =>
+      listCandidates(cell, splitLabel(cells, index, classifier), classifier),
+    ),
     ({ cell }) => cell.row,
   ).flatMap((row) => (countDistinct(row, ({ text }) => text) > 2 ? [] : row));
   return candidates.findLast(({ isLabeled }) => isLabeled) ?? candidates.at(-1);

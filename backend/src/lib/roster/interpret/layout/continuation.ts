@@ -1,8 +1,9 @@
 import type { PageRegion } from "@rotapin/core/schemas/roster";
-import { maxBy } from "../collections";
+import { getShare, maxBy } from "../collections";
 import type { Classifier } from "../fragments";
 import { type Cell, sortCells } from "../grid";
 
+const COMPARED_CELL_COUNT = 20;
 const LEADING_COLUMN_COUNT = 8;
 
 const getCenter = ({ left, width }: PageRegion) => left + width / 2;
@@ -41,7 +42,6 @@ export function appendContinuation(
 
   const countColumns = (cells: Cell[]) =>
     maxBy(cells, ({ columnEnd }) => columnEnd)?.columnEnd ?? 0;
-  const hasSameColumns = countColumns(table) === countColumns(next);
   const hasTimes = next.some((cell) =>
     classifier
       .readCell(cell)
@@ -55,16 +55,21 @@ export function appendContinuation(
     ),
   );
   const findColumn = ({ column, source: { region: cellRegion } }: Cell) => {
-    if (hasSameColumns || !cellRegion) return column;
+    if (!cellRegion) return column;
     const getAffinity = (other: PageRegion) =>
       getOverlap(other, cellRegion) - Math.abs(getCenter(other) - getCenter(cellRegion));
     // A table that has only the row of days lacks the columns of names.
     if (getCenter(cellRegion) < region.left) return column - LEADING_COLUMN_COUNT;
     return maxBy(columnRegions, ([, other]) => getAffinity(other))?.[0] ?? column;
   };
+  const hasSameColumns =
+    countColumns(table) === countColumns(next) &&
+    (nextRegion.pageIndex > region.pageIndex ||
+      getShare(next.slice(0, COMPARED_CELL_COUNT), (cell) => findColumn(cell) === cell.column) >
+        0.6);
   const rowOffset = maxBy(table, ({ rowEnd }) => rowEnd)?.rowEnd ?? 0;
   const movedCells = next.map((cell) => {
-    const column = findColumn(cell);
+    const column = hasSameColumns ? cell.column : findColumn(cell);
     const columnEnd = hasSameColumns ? cell.columnEnd : column + 1;
     return {
       ...cell,

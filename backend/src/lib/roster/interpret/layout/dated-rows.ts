@@ -7,7 +7,7 @@ import {
   isMemberName,
   isTimed,
 } from "../fragments";
-import { type Cell, isRecognized } from "../grid";
+import { type Cell, isRecognized, listRows, sortCells } from "../grid";
 import { type DayLabel, UNCERTAIN_LABEL_CONFIDENCE, UNREAD_LABEL } from "./block";
 import type { DayColumn } from "./day-columns";
 import { getDayStep } from "./day-labels";
@@ -32,6 +32,7 @@ interface Span {
 
 // The most rows of a card that can stand above its date.
 const MAX_LEADING_ROWS = 2;
+const MIN_LEGIBLE_CONFIDENCE = 0.6;
 const MIN_REGULAR_DAYS = 5;
 
 const isName = ({ kind }: Fragment) => kind === "name";
@@ -181,6 +182,7 @@ function labelBesideDates(
     const marginCell = findMarginCell(row);
     if (row.index >= (owner?.label.rowEnd ?? 0) && (marginCell ?? lostDateRows.has(row.index))) {
       row.label = !marginCell || isUnreadDate(marginCell, row, label) ? { ...UNREAD_LABEL } : null;
+      if (row.label) row.cells = row.cells.filter((cell) => cell !== marginCell);
       if (label) successors.set(label, row.label);
     } else if (label && successors.has(label)) {
       row.label = successors.get(label) ?? null;
@@ -190,29 +192,66 @@ function labelBesideDates(
   }
 }
 
+/** Copies a time that a spreadsheet merges over several rows to each that has its own name or date. */
+function repeatMergedTimes(
+  cells: Cell[],
+  dateCells: DayColumn["remainders"],
+  classifier: Classifier,
+): Cell[] {
+  const merged = cells.filter(
+    (cell) =>
+      cell.rowEnd > cell.row + 1 &&
+      !cell.source.region &&
+      !dateCells.has(cell) &&
+      classifier.readCell(cell).some(isDefiniteTime),
+  );
+  if (merged.length === 0) return cells;
+  const recordRows = new Set(
+    cells
+      .filter((cell) => dateCells.has(cell) || classifier.readCell(cell).some(isName))
+      .map(({ row }) => row),
+  );
+  const copies = merged.flatMap((cell) =>
+    listRows(cell)
+      .slice(1)
+      .filter((row) => recordRows.has(row))
+      .map((row) => ({
+        ...cell,
+        row,
+        rowEnd: row + 1,
+        lines: cell.lines.map((line) => ({ ...line })),
+      })),
+  );
+  return sortCells([...cells, ...copies]);
+}
+
 /** Lists the rows of a table whose days run down the page, each with the day that it belongs to. */
 export function listDatedRows(
   cells: Cell[],
   { labels, remainders }: DayColumn,
   classifier: Classifier,
 ): Row[] {
-  const rows = [...groupBy(cells, ({ row }) => row)].map(([index, rowCells]) => ({
-    ...createRow(
-      index,
-      rowCells.flatMap((cell) => (remainders.has(cell) ? (remainders.get(cell) ?? []) : cell)),
-      classifier,
-    ),
-    hasOwnLabel: rowCells.some((cell) => remainders.has(cell)),
-  }));
+  const rows = [...groupBy(repeatMergedTimes(cells, remainders, classifier), ({ row }) => row)].map(
+    ([index, rowCells]) => ({
+      ...createRow(
+        index,
+        rowCells.flatMap((cell) => (remainders.has(cell) ? (remainders.get(cell) ?? []) : cell)),
+        classifier,
+      ),
+      hasOwnLabel: rowCells.some((cell) => remainders.has(cell)),
+    }),
+  );
   const spans = labels.map((label) => ({ row: label.cell.row, rowEnd: label.cell.rowEnd, label }));
   const dateColumn = labels.at(-1)?.cell.column;
   const findMarginCell = (row: Row) =>
     row.hasOwnLabel ? undefined : row.cells.find(({ column }) => column === dateColumn);
+  const hasLegibleMarginText = (row: Row) =>
+    findMarginCell(row)?.lines.some(({ confidence }) => confidence >= MIN_LEGIBLE_CONFIDENCE);
   const isInMargin =
     countWhere(
       rows,
       (row) => row.hasOwnLabel && row.cells.some(({ column }) => column !== dateColumn),
-    ) > countWhere(rows, (row) => row.index > (spans[0]?.row ?? 0) && findMarginCell(row));
+    ) > countWhere(rows, (row) => row.index > (spans[0]?.row ?? 0) && hasLegibleMarginText(row));
   if (!isInMargin) {
     labelUnderHeadings(rows, spans);
     return rows;

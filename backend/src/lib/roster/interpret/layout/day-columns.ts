@@ -275,12 +275,16 @@ export function findDayColumns(
       (hasDay(primaryLabel) === hasDay(label) && getDayStep(primaryLabel, label) > 0)
     );
   };
+  // Some months of a year have the same weekdays.
+  const isYearPlanner =
+    countWhere(candidates, ({ score }) => score >= 0.8 * primary.score) > 2 &&
+    !primary.labels.some(hasMonth);
   const isParallel = (other: Candidate) =>
     other.heading === primary.heading &&
     Math.abs(other.column - primary.column) > 1 &&
     other.score >= primary.score / 2 &&
     other.labels.some(hasDay) === primary.labels.some(hasDay) &&
-    (other.heading !== "" || getShare(other.labels, isOtherDay) > 0.8);
+    (other.heading !== "" || isYearPlanner || getShare(other.labels, isOtherDay) > 0.8);
   return candidates
     .filter((candidate) => candidate === primary || isParallel(candidate))
     .sort((first, second) => first.column - second.column)

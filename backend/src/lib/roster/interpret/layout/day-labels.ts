@@ -115,7 +115,8 @@ export function joinSplitDates(cells: Cell[]): Cell[] {
       joined.push(cell);
     }
   }
-  return joined;
+  // In a longer row, a single such pair is a title beside the first day.
+  return cells.length - joined.length > 1 || cells.length <= 3 ? joined : cells;
 }
 
 /** Rewrites the headings "MondayStart" and "Start Monday" as "Monday Start". */

@@ -11,6 +11,7 @@ import {
   listDaySteps,
   mergeLabels,
 } from "./day-labels";
+import { splitJoinedHeadings } from "./merged-cells";
 
 /** A row whose cells name the days of the columns below it. */
 export interface DayRow {
@@ -33,6 +34,9 @@ function trimLabels(candidates: LabeledCell[]): LabeledCell[] {
     // Before "Mon", the heading "Monday date" is over the date of each week.
     const repeatsWeekday = next && !hasDay(label) && getDayStep(label, next) === 0;
     if (repeatsWeekday && classifyField(label.cell.text) === "date") return false;
+    // A date without a weekday, before days that have one, is a title.
+    if (!previous && next?.weekdayMask && !label.weekdayMask && getDayStep(label, next) !== 1)
+      return false;
     const isLinked =
       (previous && getDayStep(previous, label) === 1) || (next && getDayStep(label, next) === 1);
     return label.isDistinctive || !isDistinctiveRow || (isLinked && previous && next);
@@ -69,6 +73,14 @@ function isDaySeries(labels: LabeledCell[], candidateCount: number): boolean {
   // One letter can name successive days, so a row of shift codes can resemble a series.
   if (countDistinct(labels, ({ cell }) => cell.text.toLowerCase()) < MIN_INDISTINCT_STEPS)
     return false;
+  const texts = labels.map(({ cell }) => cell.text);
+  if (
+    texts.some(
+      (text, index) =>
+        /^\p{L}$/u.test(text) && text === texts[index + 1] && text === texts[index + 2],
+    )
+  )
+    return false;
   const unitStepCount = countWhere(steps, (step) => step === 1);
   return (
     unitStepCount >= MIN_INDISTINCT_STEPS &&
@@ -77,12 +89,20 @@ function isDaySeries(labels: LabeledCell[], candidateCount: number): boolean {
   );
 }
 
-/** True for the one day that is left over for the last of several stacked grids. */
-function isFinalDay([label, ...others]: LabeledCell[], previous: DayRow | undefined): boolean {
-  const [first, last] = [previous?.labels[0], previous?.labels.at(-1)];
-  if (!label || !first || !last || others.length > 0) return false;
+function isFollowedBy({ labels }: DayRow, { labels: [next] }: DayRow): boolean {
+  const last = labels.at(-1);
+  return last !== undefined && next !== undefined && getDayStep(last, next) === 1;
+}
+
+/** True for the one or two days that are left over for the last of several stacked grids. */
+function hasFinalDays(dayRow: DayRow, previous: DayRow | undefined): boolean {
+  const { labels } = dayRow;
   return (
-    label.isDistinctive && label.cell.column === first.cell.column && getDayStep(last, label) === 1
+    previous !== undefined &&
+    labels.length <= 2 &&
+    labels.every(({ isDistinctive }) => isDistinctive) &&
+    labels[0]?.cell.column === previous.labels[0]?.cell.column &&
+    isFollowedBy(previous, dayRow)
   );
 }
 
@@ -180,13 +200,28 @@ export function findDayRows(
   const candidates = [...rows].map(([row, cells]) => ({
     row,
     lastRow: row,
-    labels: readLabels(joinSplitDates(cells)),
+    labels: readLabels(
+      joinSplitDates(cells.flatMap((cell) => splitJoinedHeadings(cell, readLabels))),
+    ),
   }));
+  const trimmedRows = candidates.map((candidate) => ({
+    ...candidate,
+    labels: trimLabels(candidate.labels),
+  }));
+  const series = new Set(
+    trimmedRows.filter(({ labels }, index) =>
+      isDaySeries(labels, candidates[index]?.labels.length ?? 0),
+    ),
+  );
+  const fullRow = [...series].find(({ labels }) => labels.length > 2);
   const seriesRows: DayRow[] = [];
-  for (const candidate of candidates) {
-    const labels = trimLabels(candidate.labels);
-    if (isDaySeries(labels, candidate.labels.length) || isFinalDay(labels, seriesRows.at(-1)))
-      seriesRows.push({ ...candidate, labels });
+  for (const dayRow of trimmedRows) {
+    // Two dates are a period or part of a record, unless they are the first or last days of a grid.
+    const isPeriod =
+      dayRow.labels.length === 2 &&
+      (fullRow ? !isFollowedBy(dayRow, fullRow) : hasShifts(dayRow.row));
+    if ((series.has(dayRow) && !isPeriod) || hasFinalDays(dayRow, seriesRows.at(-1)))
+      seriesRows.push(dayRow);
   }
 
   const dayRows: DayRow[] = [];
@@ -195,7 +230,10 @@ export function findDayRows(
     const previous = dayRows.at(-1);
     const isDated = dayRow.labels.some(hasDay);
     const gap = dayRow.row - (previous?.lastRow ?? -Infinity);
-    const isAdjacent = gap === 1 || (gap <= MAX_HEADING_ROW_GAP && !hasShifts(dayRow.row - 1));
+    const hasFilledDays =
+      getShare(previous?.labels ?? [], ({ remainder }) => /\d/.test(remainder?.text ?? "")) > 0.4;
+    const isAdjacent =
+      gap <= MAX_HEADING_ROW_GAP && ((gap === 1 && !hasFilledDays) || !hasShifts(dayRow.row - 1));
     const [firstLabel, previousLabel] = [dayRow.labels[0], previous?.labels[0]];
     const repeatsDays = firstLabel && previousLabel && getDayStep(previousLabel, firstLabel) === 0;
     if (

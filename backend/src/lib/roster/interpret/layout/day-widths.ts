@@ -1,9 +1,8 @@
-import { groupBy } from "@rotapin/core/collections";
 import { parseLeadingDate } from "../../grammar/dates";
-import { getShare } from "../collections";
+import { getMedian, getShare, listPairs } from "../collections";
 import { type Classifier, isDefiniteTime } from "../fragments";
 import type { Cell } from "../grid";
-import { type DayLabel, UNCERTAIN_LABEL_CONFIDENCE, UNREAD_LABEL } from "./block";
+import { type DayLabel, UNCERTAIN_LABEL_CONFIDENCE } from "./block";
 import { getDayStep, type LabeledCell, listDaySteps } from "./day-labels";
 
 /** The columns of one day; `end` is exclusive. */
@@ -28,7 +27,7 @@ function distrustMergedHeading(label: LabeledCell): DayLabel {
 }
 
 /** Joins headings that repeat one day, as in "Mon In | Mon Out". */
-export function listHeadedColumns(labels: LabeledCell[]): DayColumns[] {
+function listHeadedColumns(labels: LabeledCell[]): DayColumns[] {
   const days: DayColumns[] = [];
   // A single repeat in a picture is a misread date.
   const repeatsEachDay = listDaySteps(labels).length < 0.6 * labels.length - 1;
@@ -51,13 +50,12 @@ export function listHeadedColumns(labels: LabeledCell[]): DayColumns[] {
 }
 
 /** A heading that is centered over several columns starts to the right of its day's first column. */
-export function alignToContent(
+function alignToContent(
   days: DayColumns[],
   width: number,
-  body: Cell[],
+  cellsByColumn: Map<number, Cell[]>,
   classifier: Classifier,
 ): void {
-  const cellsByColumn = groupBy(body, ({ column }) => column);
   const hasStartHeading = (column: number) =>
     cellsByColumn
       .get(column)
@@ -69,7 +67,13 @@ export function alignToContent(
         .readCell(cell)
         .some((fragment) => fragment.kind === "time" && isDefiniteTime(fragment)),
     ) > 0.4;
-  let offset = 0;
+  // In "9 | - | 5", the heading is over the dash.
+  const isOverDashes =
+    getShare(
+      days.flatMap(({ start }) => cellsByColumn.get(start) ?? []),
+      ({ text }) => /^(?:-|to|bis)$/i.test(text),
+    ) > 0.9;
+  let offset = width > 2 && isOverDashes ? 1 : 0;
   while (offset < width - 1 && hasTimes((days[0]?.start ?? 0) - offset - 1)) offset += 1;
 
   days.forEach((day, index) => {
@@ -82,7 +86,7 @@ export function alignToContent(
 }
 
 /** Extends each day over the unheaded columns before it, such as a column of tasks before "Start". */
-export function includeLeadingColumns(
+function includeLeadingColumns(
   days: DayColumns[],
   width: number,
   cellsByColumn: Map<number, Cell[]>,
@@ -103,10 +107,7 @@ export function includeLeadingColumns(
 }
 
 /** Starts each day at the cells that lie under its heading but begin further left. */
-export function includeOverlappingCells(
-  days: DayColumns[],
-  cellsByColumn: Map<number, Cell[]>,
-): void {
+function includeOverlappingCells(days: DayColumns[], cellsByColumn: Map<number, Cell[]>): void {
   days.forEach((day, index) => {
     const cells = cellsByColumn.get(day.start - 1) ?? [];
     const isFree = day.start > (days[index - 1]?.end ?? 1);
@@ -114,54 +115,17 @@ export function includeOverlappingCells(
   });
 }
 
-/** Splits the days into tables that stand side by side, and restores days whose heading is missing. */
-export function listSegments(
-  days: DayColumns[],
-  width: number,
-  hasNames: (column: number) => boolean,
-): DayColumns[][] {
-  const segments: DayColumns[][] = [[]];
-  days.forEach((day, index) => {
-    const next = days[index + 1];
-    const segment = segments.at(-1) ?? [];
-    const ownEnd = Math.max(day.end, day.start + width);
-    if (!next) return void segment.push({ ...day, end: ownEnd });
-    const gapWidth = next.start - ownEnd;
-    const missingCount = Math.round(gapWidth / width);
-    if (missingCount > 0 && getDayStep(day.label, next.label) === missingCount + 1) {
-      segment.push({ ...day, end: ownEnd });
-      for (let start = ownEnd; start < ownEnd + missingCount * width; start += width) {
-        segment.push({ label: UNREAD_LABEL, start, end: Math.min(start + width, next.start) });
-      }
-    } else if (
-      gapWidth > MAX_DAY_WIDTH ||
-      Array.from({ length: gapWidth }, (_, offset) => ownEnd + offset).some(hasNames)
-    ) {
-      segment.push({ ...day, end: ownEnd });
-      segments.push([]);
-    } else {
-      segment.push({ ...day, end: next.start });
-    }
-  });
-  return segments;
-}
-
-/** Adds the first and last days that have shifts under a heading which OCR could not read. */
-export function extendSegment(
-  segment: DayColumns[],
-  width: number,
-  isUnreadDay: (column: number) => boolean,
-): void {
-  // Where days are skipped, a neighboring column has no predictable date.
-  const steps = listDaySteps(segment.map(({ label }) => label)).filter(Number.isFinite);
-  if (getShare(steps, (step) => step > 1) > 0.2 && steps.length > 6) return;
-  const canGrow = () => segment.length % 7 !== 0 || segment.length >= 28;
-  for (
-    let end = segment[0]?.start ?? 0;
-    canGrow() && end > width && isUnreadDay(end - width);
-    end -= width
-  )
-    segment.unshift({ label: UNREAD_LABEL, start: end - width, end });
-  for (let start = segment.at(-1)?.end ?? 0; canGrow() && isUnreadDay(start); start += width)
-    segment.push({ label: UNREAD_LABEL, start, end: start + width });
+/** Finds the first column of each day, and the number of columns that a day usually has. */
+export function measureDays(
+  labels: LabeledCell[],
+  cellsByColumn: Map<number, Cell[]>,
+  classifier: Classifier,
+) {
+  const days = listHeadedColumns(labels);
+  const distances = listPairs(days).map(([first, second]) => second.start - first.start);
+  const width = Math.min(MAX_DAY_WIDTH, getMedian(distances) || MAX_DAY_WIDTH);
+  if (width > 1 && days.length > 1) alignToContent(days, width, cellsByColumn, classifier);
+  includeOverlappingCells(days, cellsByColumn);
+  includeLeadingColumns(days, width, cellsByColumn, classifier);
+  return { days, width };
 }

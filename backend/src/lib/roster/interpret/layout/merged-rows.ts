@@ -1,12 +1,11 @@
 import type { TextLine } from "../../sheet";
 import { countDistinct, countWhere, listGroups, maxBy } from "../collections";
 import { type Classifier, isDefiniteTime } from "../fragments";
-import { type Cell, replaceLines, sortCells } from "../grid";
+import { type Cell, distrustPosition, replaceLines, sortCells } from "../grid";
 import { type LabelReader, listDaySteps } from "./day-labels";
 
 const MAX_KEY_COLUMNS = 3;
 const MIN_TIMED_CELLS = 3;
-const UNCERTAIN_POSITION_CONFIDENCE = 0.5;
 
 /** The height of a line's center within its cell, from 0 to 1. */
 function getRelativeTop({ region }: TextLine, { source }: Cell): number {
@@ -57,13 +56,12 @@ function splitCell(cell: Cell, keyCell: Cell): Cell[] {
   });
   return listGroups(placements, ({ offset }) => offset).map((group) => {
     const row = cell.row + (group[0]?.offset ?? 0);
-    const source = group.every(({ isLevel }) => isLevel)
-      ? { ...cell.source }
-      : { ...cell.source, positionConfidence: UNCERTAIN_POSITION_CONFIDENCE };
-    return replaceLines(
-      { ...cell, row, rowEnd: row + 1, source },
+    const position = { ...cell, row, rowEnd: row + 1, source: { ...cell.source } };
+    const part = replaceLines(
+      position,
       group.map(({ line }) => line),
     );
+    return group.every(({ isLevel }) => isLevel) ? part : distrustPosition(part);
   });
 }
 

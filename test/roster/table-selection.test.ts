@@ -1,0 +1,82 @@
+import { describe, expect, it } from "vitest";
+import {
+  formatRows,
+  FOUR_SHIFTS,
+  HEADER,
+  parseSheet,
+  readSheets,
+  readTable,
+} from "./support/tables";
+
+const ROSTER = `${HEADER}\nAnna Berg|9-5||2-10\nBen Cole|2-10|9-5`;
+const OTHER_TIMES = "Anna Berg|07:00-20:00|07:00-20:00\nBen Cole||07:00-20:00|07:00-20:00";
+
+const readTabs = (tabs) =>
+  formatRows(readSheets(Object.entries(tabs).map(([name, table]) => parseSheet(table, { name }))));
+
+describe("a workbook gives no shifts from", () => {
+  it("a tab of availability", () => {
+    expect(readTabs({ Availability: `${HEADER}\n${OTHER_TIMES}`, Sheet2: ROSTER })).toEqual(
+      FOUR_SHIFTS,
+    );
+  });
+
+  it("a table of availability under the roster", () => {
+    expect(readTabs({ Sheet1: `${ROSTER}\nAvailability\n${HEADER}\n${OTHER_TIMES}` })).toEqual(
+      FOUR_SHIFTS,
+    );
+  });
+
+  it("an undated template of a dated tab", () => {
+    expect(readTabs({ Sheet1: `Name|Mon|Tue|Wed\n${OTHER_TIMES}`, Sheet2: ROSTER })).toEqual(
+      FOUR_SHIFTS,
+    );
+  });
+
+  it("a tab of hours", () => {
+    const hours = `${HEADER}\nAnna Berg|8:00||8:00\nBen Cole|8:00|8:00`;
+    expect(readTabs({ Sheet1: ROSTER, Sheet2: hours })).toEqual(FOUR_SHIFTS);
+  });
+});
+
+describe("a workbook gives the shifts of", () => {
+  it("its only roster, whatever the tab's name", () => {
+    expect(readTabs({ Template: ROSTER })).toEqual(FOUR_SHIFTS);
+  });
+
+  it("a tab for each person", () => {
+    const tabs = {
+      "Anna Berg": "Date|Shift\n8/3/2027|9-5\n10/3/2027|2-10",
+      "Ben Cole": "Date|Shift\n8/3/2027|2-10\n9/3/2027|9-5",
+    };
+    expect(readTabs(tabs)).toEqual(FOUR_SHIFTS);
+  });
+
+  it("a tab for each weekday", () => {
+    const table = "Week of 8 March\nName|Shift\nAnna|9-5\nBen|2-10";
+    const rows = readTabs({
+      Monday: table,
+      Tuesday: table,
+      Wednesday: table,
+      Thursday: table,
+      Friday: table,
+    });
+    expect(rows.slice(0, 5)).toEqual(
+      ["08", "09", "10", "11", "12"].map((day) => `Anna 03-${day} 09:00-17:00`),
+    );
+  });
+});
+
+describe("a grid that names no member", () => {
+  it("is a roster if it has days off, although it prints no ends", () => {
+    const table = `${HEADER}\nDev|9am|OFF|2pm\nEli|OFF|9am|Holiday`;
+    expect(readTable(table).rows).toHaveLength(3);
+  });
+
+  it("takes ids for its people", () => {
+    expect(formatRows(readTable("|Mon 8|Tue 9|Wed 10\nE101|9-5\nE102||2-10"))).toEqual([
+      "E101 03-08 09:00-17:00",
+      "E102 03-09 14:00-22:00",
+    ]);
+  });
+});
