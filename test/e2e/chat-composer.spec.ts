@@ -3,6 +3,15 @@ import { createChatTeam, listMessages } from "../support/chat";
 import { getButton, getVisibleText, openApp, openSecondApp } from "./support/app";
 import { getComposer, getMessages, typeAndSend } from "./support/chat";
 import { expect, test } from "./support/fixtures";
+import { pickFile } from "./support/imports";
+
+async function attachPhoto(page) {
+  const create = { width: 800, height: 600, channels: 3, background: "teal" };
+  const buffer = await sharp({ create }).png().toBuffer();
+  await getButton(page, "Attach a shift or a photo").click();
+  await pickFile(page, "Choose from library", { name: "week.png", mimeType: "image/png", buffer });
+  await expect(page.getByTestId("draft-attachment")).toBeVisible();
+}
 
 test("text over 2,000 characters is kept but cannot be sent", async ({ page, server }) => {
   const { theo } = await createChatTeam(server);
@@ -31,16 +40,11 @@ test("a member posts a photo, and only an admin is offered its import", async ({
   server,
 }) => {
   const { admin, theo } = await createChatTeam(server);
-  const create = { width: 800, height: 600, channels: 3, background: "teal" };
-  const buffer = await sharp({ create }).png().toBuffer();
+
   const adminPage = await openSecondApp(page, admin, "/app/chat");
   await openApp(page, theo, "/app/chat");
 
-  await getButton(page, "Attach a shift or a photo").click();
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Choose from library").click();
-  await (await fileChooser).setFiles({ name: "week.png", mimeType: "image/png", buffer });
-  await expect(page.getByTestId("draft-attachment")).toBeVisible();
+  await attachPhoto(page);
   await typeAndSend(page, "Next week");
 
   const photo = adminPage.getByRole("img", { name: "Photo from Theo Brask" });

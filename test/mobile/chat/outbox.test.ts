@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { restoreOutbox, sendDraft, sendOutgoingMessage } from "@/lib/chat/outbox";
 import { createSessionClient } from "@/lib/realtime/session-client";
-import { EMPTY_DRAFT, useChatStore } from "@/lib/state/chat-store";
+import { EMPTY_DRAFT, updateDraft, useChatStore } from "@/lib/state/chat-store";
 import { useRealtimeStore } from "@/lib/state/realtime-store";
 import { TEAM_CHANNEL } from "../support/memory-chat";
 import { MEMBERS, SESSION, USER } from "../support/records";
@@ -64,6 +64,20 @@ test("after 30 seconds a message fails, and is sent only when the user retries",
   sendOutgoingMessage(getOutbox()[0]);
   await jest.advanceTimersByTimeAsync(0);
   expect(getStoredBodies()).toEqual(["Five minutes late"]);
+});
+
+test.each([
+  ["file:///wall.jpg", { uri: "file:///wall.jpg" }],
+  ["blob:http://127.0.0.1/wall", null],
+])("a draft with the photo %s is restored with %j", async (uri, expectedPhoto) => {
+  updateDraft(TEAM_CHANNEL.id, { body: "Next week", photo: { uri } });
+
+  await restoreOutbox(USER.id);
+
+  expect(useChatStore.getState().draftsByConversation[TEAM_CHANNEL.id]).toMatchObject({
+    body: "Next week",
+    photo: expectedPhoto,
+  });
 });
 
 describe("state stored in format version 1", () => {

@@ -32,11 +32,19 @@ export const useChatStore = createPersistedStore(INITIAL_STATE, {
   version: 1,
 });
 
+/** A browser revokes a photo's blob URL when the page that picked it unloads. */
+function removeRevokedPhotos(): void {
+  const drafts = Object.entries(useChatStore.getState().draftsByConversation);
+  for (const [conversationId, { photo }] of drafts) {
+    if (photo?.uri.startsWith("blob:")) updateDraft(conversationId, { photo: null });
+  }
+}
+
 /** Loads the stored state if it is this user's, and otherwise discards it. */
 export async function restoreChatState(userId: string): Promise<void> {
   await useChatStore.persist.rehydrate();
-  if (useChatStore.getState().ownerId === userId) return;
-  useChatStore.setState({ ...INITIAL_STATE, ownerId: userId });
+  if (useChatStore.getState().ownerId === userId) removeRevokedPhotos();
+  else useChatStore.setState({ ...INITIAL_STATE, ownerId: userId });
 }
 
 export function clearChatState(): void {
