@@ -1,6 +1,6 @@
 import { createChatTeam } from "../support/chat";
-import { buildInterval, createShift, getTeamDate } from "../support/factories";
-import { openSocket, sendMessage } from "../support/socket-client";
+import { buildInterval, createShift, createTeam, getTeamDate } from "../support/factories";
+import { openDirectConversation, openSocket, sendMessage } from "../support/socket-client";
 import { getButton, getShiftCards, getVisibleText, openApp, openSecondApp } from "./support/app";
 import { getComposer, getMessages, typeAndSend } from "./support/chat";
 import { expect, expectNoAccessibilityViolations, test } from "./support/fixtures";
@@ -98,6 +98,22 @@ test("a direct message counts as unread until it is opened", async ({ page, serv
   await expect(getMessages(page)).toHaveText([/Got a minute\?/]);
   await getButton(page, "Back").click();
   await expect(chatTab).toHaveText("Chat");
+});
+
+test("a direct chat that moves to the top of a long list is in view", async ({ page, server }) => {
+  const memberNames = Array.from({ length: 8 }, (_, index) => `Nurse ${index}`);
+  const { team, admin, members } = await createTeam(server, { memberNames });
+  const sendToAdmin = async (member, body) =>
+    sendMessage(server, member, await openDirectConversation(member, team, admin), body);
+  for (const member of members) await sendToAdmin(member, "Hello");
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, admin, "/app/chat");
+  await page.getByRole("tab", { name: "Direct" }).click();
+  await expect(page.getByTestId("direct-conversation")).toHaveCount(8);
+
+  await sendToAdmin(members[0], "Running late");
+
+  await expect(page.getByText("Running late")).toBeInViewport();
 });
 
 test("a new direct message starts from the member list", async ({ page, server }) => {

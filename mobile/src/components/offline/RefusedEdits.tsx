@@ -8,7 +8,7 @@ import { useCurrentActor } from "@/hooks/useCurrentActor";
 import { useDeleteShift } from "@/hooks/useDeleteShift";
 import { useTimeDisplay } from "@/hooks/useTimeDisplay";
 import { hasErrorStatus } from "@/lib/api/errors";
-import { getAssigneeLabel, joinDetails } from "@/lib/format";
+import { getAssigneeName, joinDetails } from "@/lib/format";
 import { applyEdit, type QueuedEdit } from "@/lib/offline/queued-edit";
 import { editQueue, useQueuedEdits } from "@/lib/offline/shift-edits";
 import { useShift } from "@/lib/queries/shifts";
@@ -35,7 +35,7 @@ function RefusedEditCard({ edit }: { edit: QueuedEdit }) {
   const shift = current ?? edit.shift;
   const summary = joinDetails(
     formatDateAndTimeRange(shift, display),
-    getAssigneeLabel(shift, actor.userId),
+    getAssigneeName(shift),
     isDeleted && "Now deleted",
   );
 

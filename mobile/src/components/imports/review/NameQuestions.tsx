@@ -73,11 +73,11 @@ function NameQuestion({ names }: { names: ImportName[] }) {
       )}
       <Button
         variant="outline"
-        size="compact"
+
         icon={isSuggested ? Check : undefined}
         label={isSuggested ? "Yes" : "Leave unassigned"}
         onPress={() => applyEdit({ type: "mapNames", answers: names })}
-        className="grow"
+        className="grow px-2"
       />
     </QuestionCard>
   );
