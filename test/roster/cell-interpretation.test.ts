@@ -105,6 +105,33 @@ describe("a cell", () => {
     expect(formatRows(result)).toEqual(["Anna 03-08 23:00-07:00"]);
   });
 
+  it.each([
+    ["LD ICU", "07:00-19:00"],
+    ["LD from 9:30", "09:30-19:00 unclearTime"],
+    ["LD (bis 15)", "07:00-15:00 unclearTime"],
+  ])("with the annotated code %s is %s", (text, expected) => {
+    const legend = { LD: { start: "07:00", end: "19:00" } };
+    expect(formatRows(readCell(text, { legend }))).toEqual([`Anna 03-08 ${expected}`]);
+  });
+
+  it.each([
+    ["8.50-16.25|9.00-17.75", "08:30-16:15"],
+    ["8.50-16.50|9.00-17.00", "08:30-16:30 unclearTime"],
+    ["8.50-16.25|9.00-17.30", "08:50-16:25"],
+  ])("takes decimal hours from the whole row %s", (text, expected) => {
+    expect(formatRows(readCell(text))).toContain(`Anna 03-08 ${expected}`);
+  });
+
+  it("is flagged when it equals a repeated shift without its first digit", () => {
+    const rows = formatRows(readCell("11:30-6{0.9}|11:30-6{0.9}|1:30-6{0.9}"));
+    expect(rows).toContain("Anna 03-10 13:30-18:00 unclearTime");
+  });
+
+  it("gives one shift from a duty that is followed by its parts", () => {
+    const rows = formatRows(readCell("07:00-16:30⏎07:00-11:30⏎12:00-16:30"));
+    expect(rows).toEqual(["Anna 03-08 07:00-16:30"]);
+  });
+
   it("does not replace a break with another OCR reading", () => {
     const sheet = parseSheet(`${HEADER}\nAnna|Pause 12:00-12:30{0.9}`);
     sheet.tables[0].cells.at(-1).lines[0].alternatives = [

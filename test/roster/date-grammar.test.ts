@@ -183,6 +183,19 @@ describe("the dates of a sheet", () => {
     expect(readTable("Name|Date|Shift\nAnna|04/05/2027|9-5", { timezone }).rows[0].date).toBe(date);
   });
 
+  it("flag a year that was left unchanged after New Year", () => {
+    const table = "Name|Date|Shift\nAnna|2026-12-30|9-5\nAnna|2026-12-31|9-5\nAnna|2026-01-01|9-5";
+    expect(readTable(table, { today: "2026-12-20" }).rows.at(-1).uncertainty).toMatchObject({
+      reason: "unclearDate",
+      alternatives: [{ date: "2027-01-01" }],
+    });
+  });
+
+  it("ignore a month without a year that fits only nine months ahead", () => {
+    const table = "Nov\nName|Mon 2|Tue 3|Wed 4\nAnna|9-5";
+    expect(readTable(table, { today: "2026-01-30" }).rows[0].date).toBe("2026-02-02");
+  });
+
   it("include days on which nobody works", () => {
     expect(readTable("|Mon 8|Tue 9|Wed 10\nAnna|9-5").dates).toEqual([
       "2027-03-08",

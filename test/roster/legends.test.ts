@@ -80,6 +80,15 @@ describe("a legend", () => {
     ).toEqual(["16:00", "17:00", "18:00"]);
   });
 
+  it("is not read from people with short names who are not members yet", () => {
+    const table = `
+      Monday 8 March 2027
+      Name|Position|In|Out
+      Cara Diaz|Server|9:30 AM|5:30 PM
+      Eli Novak|Server|7:00 AM|3:00 PM`;
+    expect(readTable(table, { members: [] }).rows).toHaveLength(2);
+  });
+
   it("is not read from bands whose initials are also weekdays", () => {
     const table = `
       ||Mañana|Tarde

@@ -20,7 +20,7 @@ const REPAIRS: Rewrite[] = [
   // An icon before the time: "109:00 - 17:00"
   [/^1(?=[012]\d:\d\d ?- ?\d)/, ""],
   // "07has13h20"
-  [/(?<=\dh(?:\d\d)?)as(?=\d)/g, " as "],
+  [/(?<=\dh(?:\d\d)?)as ?(?=\d)/g, " as "],
   // "6am-l pm"
   [/(?<=[\dm.] ?- ?)[lI](?= ?[ap]\.?m\b)/g, "1"],
   // "gam-5pm"

@@ -39,6 +39,8 @@ const NON_TIME = [
   // Periods: "6.12.-11.12.", "12/3-15/3" and "3/12-3/15"
   String.raw`\d\d?\.(?:${MONTH}\.)? ?- ?\d\d?\.${MONTH}\.\d*`,
   String.raw`\d\d?/${MONTH} ?- ?\d\d?/${MONTH}(?![\d:.])|${MONTH}/\d\d? ?- ?${MONTH}/\d\d?(?![\d:.])`,
+  // A time that lost a digit
+  String.raw`\d+[:h]\d(?![\dh:])`,
   // Phone numbers
   String.raw`\(?\d{3}[-). ]+\d{3}[-. ]\d{4}(?!-)|[1-9]\d\d-0\d{3}`,
   // Amounts

@@ -99,13 +99,17 @@ export function selectUsedEntries(stacks: TableEntry[][], tables: Cell[][]): Tab
   );
   const measureUses = memoize((code: string) => {
     const uses = DAY_OFF.equals(splitWords(code)) ? [] : (usesByKey.get(getKey(code)) ?? []);
-    return { count: uses.length, isInGrid: fillsGrid(uses) };
+    return { uses, usesByColumn: groupBy(uses, ({ column }) => column), isInGrid: fillsGrid(uses) };
   });
-  const countEntryUses = ({ definitions }: TableEntry) =>
+  const countEntryUses = ({ definitions, codeCells }: TableEntry) =>
     sumBy(definitions, ({ code, form }) => {
-      const { count, isInGrid } = measureUses(code);
-      // Numbers and initials also occur as days and weekdays.
-      return isInGrid || (form !== "implied" && /\p{L}/u.test(code)) ? count : 0;
+      const codeCell = codeCells.findLast(({ text }) => text.includes(code));
+      if (!codeCell) return 0;
+      const { uses, usesByColumn, isInGrid } = measureUses(code);
+      if (isInGrid) return uses.length;
+      // Numbers and initials also occur as days and weekdays, and names repeat in their own column.
+      if (form === "implied" || !/\p{L}/u.test(code)) return 0;
+      return uses.length - (usesByColumn.get(codeCell.column)?.length ?? 0);
     });
   const hasLetters = ({ anchor }: TableEntry) => /\p{L}/u.test(anchor.text);
 

@@ -11,7 +11,7 @@ import { type Definition, parseDefinitions } from "./definitions";
 import { listStacksOutsideGrid, selectUsedEntries } from "./evidence";
 import { createEntryFinder, type TableEntry } from "./table-entries";
 
-type Entry = Omit<TableEntry, "anchor">;
+type Entry = Pick<TableEntry, "cells" | "definitions">;
 
 const MIN_LEGEND_CONFIDENCE = 0.45;
 

@@ -2,7 +2,7 @@ import { splitWords } from "@rotapin/core/names/normalize";
 import type { Clock } from "../../grammar/clocks";
 import { repairDigits } from "../../grammar/ocr-repair";
 import { type PrintedRange, scanTimes, type TimeToken } from "../../grammar/times";
-import { ROLE } from "../../grammar/vocabulary";
+import { ROLE, SHIFT } from "../../grammar/vocabulary";
 import { countDistinct, listGroups, memoize } from "../collections";
 import type { Cell } from "../grid";
 import type { Lexicon } from "../lexicon";
@@ -17,8 +17,10 @@ import {
 
 /** Cells that have the form of a legend entry, such as "E | Early | 7:00 | 15:00". */
 export interface TableEntry {
-  /** The cell that holds the code. */
+  /** The first cell after any title or row number. */
   anchor: Cell;
+  /** The cells that can hold the code: the anchor, and the next ones if it is a shift's name. */
+  codeCells: Cell[];
   cells: Cell[];
   definitions: Definition[];
 }
@@ -38,6 +40,11 @@ const CONNECTOR_CELL_PATTERN = /^(?:-|=|to|bis|à|as|às)$/;
 const isAdjacent = (left?: Cell, right?: Cell) => left?.columnEnd === (right?.column ?? NaN);
 const isNumber = ({ text }: Cell) => /^\d\d?$/.test(text);
 const isRole = (text: string) => ROLE.covers(splitWords(text));
+
+function isShiftName(text: string): boolean {
+  const words = splitWords(text);
+  return !/\d/.test(text) && (ROLE.covers(words.slice(0, 1)) || SHIFT.occursIn(words));
+}
 
 /** The cells after the last empty cell. */
 function getLastRun(cells: Cell[]): Cell[] {
@@ -93,24 +100,24 @@ export function createEntryFinder(lexicon: Lexicon): (rows: Cell[][]) => TableEn
   };
 
   const createEntry = (labels: Cell[], values: Cell[], ranges: PrintedRange[]): TableEntry[] => {
-    // A title or a row number can precede the code, but a person's name cannot.
-    const codeCells = labels.filter(
-      (cell, index) =>
-        index > 0 ||
-        labels.length === 1 ||
-        !(isHeading(cell) || (isNumber(cell) && isShortCode(labels[1]?.text ?? ""))),
-    );
-    const [anchor] = codeCells;
-    if (!anchor || labels.length > MAX_LABEL_CELLS || ranges.length > MAX_ENTRY_RANGES) return [];
     if (
-      !resemblesCode(anchor.text.split(/[ =:]/)[0] ?? "") &&
-      !ROLE.occursIn(splitWords(anchor.text))
+      labels.length > MAX_LABEL_CELLS ||
+      ranges.length > MAX_ENTRY_RANGES ||
+      labels.some(isRowLabel)
     )
       return [];
-    if (labels.some(isRowLabel)) return [];
-    const label = codeCells.map(({ text }) => text).join(" · ");
+    const [first, second] = labels;
+    const hasPrefix =
+      first && second && (isHeading(first) || (isNumber(first) && isShortCode(second.text)));
+    const [anchor, ...others] = labels.slice(hasPrefix ? 1 : 0);
+    if (!anchor) return [];
+    const label = [anchor, ...others].map(({ text }) => text).join(" · ");
     const definitions = createDefinitions(label, ranges).filter(isPlausible);
-    return definitions.length > 0 ? [{ anchor, cells: [...labels, ...values], definitions }] : [];
+    const codeCells = isShiftName(anchor.text) ? [anchor, ...others] : [anchor];
+    const hasCode = definitions.some(({ code }) =>
+      codeCells.some(({ text }) => text.includes(code)),
+    );
+    return hasCode ? [{ anchor, codeCells, cells: [...labels, ...values], definitions }] : [];
   };
 
   const createTimedEntry = ({ labels, times }: Segment): TableEntry[] => {
@@ -147,7 +154,12 @@ export function createEntryFinder(lexicon: Lexicon): (rows: Cell[][]) => TableEn
 
   const readCellEntries = (cells: Cell[]): TableEntry[] =>
     cells
-      .map((cell) => ({ anchor: cell, cells: [cell], definitions: parseCell(cell.text) }))
+      .map((cell) => ({
+        anchor: cell,
+        codeCells: [cell],
+        cells: [cell],
+        definitions: parseCell(cell.text),
+      }))
       .filter(({ definitions }) => definitions.length > 0);
 
   /** `amountColumns` hold breaks and totals, according to the last row of headings. */

@@ -1,8 +1,13 @@
 import { type DateOrder, getDateParts } from "../../grammar/dates";
-import { getMedian, getShare } from "../collections";
+import { getMedian, getShare, listPairs } from "../collections";
 import { type DayLabel, UNCERTAIN_LABEL_CONFIDENCE } from "../layout/block";
 import { hasDay, hasMonth } from "../layout/day-labels";
-import { type DateEvidence, expandReading, filterByOrder } from "./date-prior";
+import {
+  type DateEvidence,
+  expandReading,
+  filterByOrder,
+  MAX_UNPRINTED_YEAR_DISTANCE_DAYS,
+} from "./date-prior";
 
 export interface ResolvedDay {
   /** Days since 1970-01-01. */
@@ -89,8 +94,22 @@ export function assessDates(
     return gaps.length === 2 && gaps.every((gap) => gap <= maxGap);
   };
 
+  // A jump of one year between neighbors is a year that was mistyped, or left in a template.
+  const skipsYear =
+    listPairs(dates.toSorted((first, second) => first - second)).some(
+      ([first, second]) => second - first > MAX_UNPRINTED_YEAR_DISTANCE_DAYS,
+    ) && days.some(({ gaps }) => gaps.some((gap) => Math.abs(gap - 365) <= 3));
+
   return days.map((day, index) => {
     const { label, date } = day;
+    if (skipsYear && Math.abs(date - today) > MAX_UNPRINTED_YEAR_DISTANCE_DAYS) {
+      const otherYears = expandReading({ ...getDateParts(date), year: undefined }, today);
+      return {
+        date,
+        isCertain: false,
+        alternatives: otherYears.filter((other) => Math.abs(other - today) < 183),
+      };
+    }
     const rivalDates = rivals
       .flatMap((rival) => rival[index] ?? [])
       .filter((other) => other !== date);

@@ -16,6 +16,10 @@ export interface DateEvidence {
 
 const EXPECTED_START_BONUS = 4;
 const LONE_DATE_WEIGHT = 0.3;
+export const MAX_UNPRINTED_YEAR_DISTANCE_DAYS = 200;
+
+const hasYear = (period: Period) =>
+  ("readings" in period ? period.readings[0] : period)?.year !== undefined;
 
 /** The dates that `reading` can mean, within a year of `near` if parts are missing. */
 export function expandReading(
@@ -97,9 +101,7 @@ function getPeriodBonus(
     return offset < 0 && offset > -dayCount ? 5 : 0;
   });
   // A printed year outweighs any distance from the upload date.
-  const hasYear =
-    period.kind === "month" || period.kind === "week" ? period.year : period.readings[0]?.year;
-  return Math.max(0, ...bonuses) * (hasYear ? 1.6 : 1);
+  return Math.max(0, ...bonuses) * (hasYear(period) ? 1.6 : 1);
 }
 
 /** Rosters are uploaded shortly before their first day, or while they are in force. */
@@ -115,10 +117,16 @@ export function createStartPrior(evidence: DateEvidence, dayCount: number) {
   const namesPeriod = evidence.periods.some(
     ({ period, weight }) => weight > LONE_DATE_WEIGHT && /start|end/.test(period.kind),
   );
+  const isYearKnown =
+    evidence.expectedStarts.length > 0 || evidence.periods.some(({ period }) => hasYear(period));
   const periods = evidence.periods.map(({ period, weight }) => ({
     period,
     weight: namesPeriod && period.kind === "day" ? LONE_DATE_WEIGHT * weight : weight,
-    starts: listPeriodStarts(period, dayCount, evidence),
+    starts: listPeriodStarts(period, dayCount, evidence).filter(
+      (start) =>
+        isYearKnown ||
+        Math.abs(start - evidence.today) <= MAX_UNPRINTED_YEAR_DISTANCE_DAYS + dayCount,
+    ),
   }));
   const getSupport = (start: number) => {
     const bonuses = periods.map(

@@ -3,7 +3,13 @@ import { listPairs, sumBy } from "../collections";
 import type { DayLabel } from "../layout/block";
 import { getDayStep, hasDay } from "../layout/day-labels";
 import { assessDates, compareLabel, type ResolvedDay } from "./date-certainty";
-import { createStartPrior, type DateEvidence, expandReading, filterByOrder } from "./date-prior";
+import {
+  createStartPrior,
+  type DateEvidence,
+  expandReading,
+  filterByOrder,
+  MAX_UNPRINTED_YEAR_DISTANCE_DAYS,
+} from "./date-prior";
 
 export interface ResolvedSequence {
   days: ResolvedDay[];
@@ -22,7 +28,6 @@ const WEEKDAY_MISMATCH_COST = 2.5;
 const ORDER_MISMATCH_COST = 6;
 /** A reading whose cost is within this margin of the best one is an open alternative. */
 export const AMBIGUITY_MARGIN = 1;
-const MAX_UNPRINTED_YEAR_DISTANCE_DAYS = 200;
 
 function getLabelCost(label: DayLabel, date: number, order: DateOrder): number {
   const { mismatchCount, hasWrongWeekday } = compareLabel(label, date, order);

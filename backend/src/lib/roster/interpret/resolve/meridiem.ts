@@ -156,6 +156,7 @@ export function createMeridiemResolver(
     memberId,
   }));
   const sheetTimes = sheetRanges
+    .filter((range) => !listClocks(range).some(({ isSuspect }) => isSuspect))
     .map((range) => chooseReading(listReadings(range, uses24HourClock)))
     .filter(({ alternatives }) => alternatives.length === 0);
   const knownTimes = [...sheetTimes, ...pastTimes];

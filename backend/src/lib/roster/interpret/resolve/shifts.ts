@@ -3,6 +3,7 @@ import type { PrintedName, ShiftDraft } from "../bind/draft";
 import { listGroups, sumBy } from "../collections";
 import type { Day } from "../layout/block";
 import type { ResolvedDay } from "./date-certainty";
+import { createDecimalHourConverter } from "./decimal-hours";
 import {
   createMeridiemResolver,
   getDurationMinutes,
@@ -35,20 +36,17 @@ function isAdjacent(first: Shift, second: Shift): boolean {
   return Math.abs(firstRow - secondRow) <= 2;
 }
 
-const getCell = ({ draft }: Shift) => draft.sources[0]?.cell;
-
-/** Keeps only the first range of a cell if the others divide it into tasks. */
+/** Keeps only the first range of a person's day if the others divide it into tasks. */
 function removeSegments(shifts: Shift[]): Shift[] {
-  return listGroups(shifts, getCell).flatMap((cellShifts) => {
-    const [whole, ...segments] = cellShifts;
+  const getRecord = ({ draft }: Shift) => (draft.person ? draft.day : draft.sources[0]?.cell);
+  return listGroups(shifts, getRecord).flatMap((record) => {
+    const [whole, ...segments] = record;
     const isDivided =
       whole &&
-      segments.every(
-        (segment) => segment.times.start >= whole.times.start && getEnd(segment) <= getEnd(whole),
-      ) &&
-      segments.every(({ draft }) => draft.role) &&
-      sumBy(segments, ({ times }) => getShiftMinutes(times)) === getShiftMinutes(whole.times);
-    return isDivided ? whole : cellShifts;
+      segments[0]?.times.start === whole.times.start &&
+      segments.map(getEnd).at(-1) === getEnd(whole) &&
+      sumBy(segments, ({ times }) => getShiftMinutes(times)) <= getShiftMinutes(whole.times);
+    return isDivided ? whole : record;
   });
 }
 
@@ -106,9 +104,16 @@ export function resolveShifts(
   resolvePerson: (name: PrintedName | null) => ResolvedPerson,
   context: RosterContext,
 ): Shift[] {
-  const located = drafts.flatMap((draft) =>
-    listDays(draft.day, dates).map((day) => ({ draft, day, person: resolvePerson(draft.person) })),
-  );
+  const convertHours = createDecimalHourConverter(drafts.map(({ range }) => range));
+  const located = drafts
+    .map((draft) => ({ ...draft, range: { ...draft.range, ...convertHours(draft.range) } }))
+    .flatMap((draft) =>
+      listDays(draft.day, dates).map((day) => ({
+        draft,
+        day,
+        person: resolvePerson(draft.person),
+      })),
+    );
   const resolveTimes = createMeridiemResolver(
     located.map(({ draft }) => draft.range),
     context.pastShifts,
