@@ -1,5 +1,6 @@
 import { findColumnPencil } from "@rotapin/backend/lib/roster/image/alignment";
-import { fitDisplacement } from "@rotapin/backend/lib/roster/image/mesh";
+import { fitFlattening } from "@rotapin/backend/lib/roster/image/flatten";
+import { fitDisplacement, FOLDED } from "@rotapin/backend/lib/roster/image/mesh";
 import { createHomography, fitPencil } from "@rotapin/backend/lib/roster/image/perspective";
 import { createImage, fillRectangle, warpImage } from "@rotapin/backend/lib/roster/image/raster";
 import { findRules } from "@rotapin/backend/lib/roster/image/rules";
@@ -84,7 +85,7 @@ describe("fitDisplacement", () => {
   it.each([
     ["curl", (x) => 0.004 * x * x],
     ["fold", (x) => 0.08 * Math.abs(x)],
-    ["raised flap", (x) => 0.01 * Math.max(0, x) ** 2],
+    ["raised edge", (x) => 0.01 * Math.max(0, x) ** 2],
   ])("levels the rows of a sheet with a %s", (_, getOffset) => {
     const toImage = ({ x, y }) => ({ x, y: y + getOffset(x) });
     const getDisplacement = fitDisplacement(
@@ -95,12 +96,24 @@ describe("fitDisplacement", () => {
         right: 24,
         bottom: 24,
       },
-      0.48,
+      FOLDED,
     );
     const levels = OFFSETS.map((x) => toImage({ x, y: 2 })).map(
       (point) => point.y + getDisplacement(point),
     );
     expect(Math.max(...levels) - Math.min(...levels)).toBeLessThan(0.25);
+  });
+});
+
+describe("fitFlattening", () => {
+  it("levels an unruled sheet that curls more toward its bottom, from its words alone", () => {
+    const toImage = ({ x, y }) => ({ x, y: y + 0.0003 * (y + 20) * x * x });
+    const words = createRowGuides(toImage)
+      .filter((_, index) => index % 2 === 0)
+      .map((guide) => ({ ...guide, deviation: 0.2 }));
+    const { toSheet } = fitFlattening([], [], words);
+    const levels = OFFSETS.map((x) => toSheet(toImage({ x, y: 16 })).y);
+    expect(Math.max(...levels) - Math.min(...levels)).toBeLessThan(0.3);
   });
 });
 

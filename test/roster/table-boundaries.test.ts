@@ -149,6 +149,11 @@ describe("marks that are not text", () => {
     expect(recoverTexts([...createWeekBoxes(), kink], createGridRules(5, 4))).toEqual([WEEK]);
   });
 
+  it("drops the initials in avatars", () => {
+    const avatars = ["AB", "BC", "CO"].map((text, index) => createCellBox(text, index + 1, -0.4));
+    expect(recoverTexts([...createWeekBoxes(), ...avatars], createGridRules(5, 4))).toEqual([WEEK]);
+  });
+
   it("drops the color markers before names", () => {
     const markers = [1, 2, 3].map((rowIndex) => ({
       ...createCellBox("0", rowIndex, -0.36),

@@ -112,6 +112,17 @@ describe("findRules", () => {
 });
 
 describe("markStrikeouts", () => {
+  it("marks a short, legible time whose stroke sticks out at both ends", () => {
+    const plain = [158, 188].map((centerY) => createBox("7:00-15:00", 50, centerY));
+    const ink = [
+      ...[150, 180].flatMap((top) => createWord(60, top)),
+      ...createWord(55, 100).slice(0, 3),
+      createRectangle(50, 107, 30, 2),
+    ];
+    const [box] = markStrikeouts(drawSheet(ink), [createBox("10p", 50, 108), ...plain]);
+    expect(box.isStruckOut).toBe(true);
+  });
+
   it("marks both of two struck times that were detected as one line", () => {
     const plain = [158, 188].map((centerY) => createBox("7:00-15:00", 50, centerY));
     const ink = [

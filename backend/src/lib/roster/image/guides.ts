@@ -10,9 +10,9 @@ import {
   type PointTransform,
   type Rectangle,
 } from "../table/geometry";
-import { getFraction, sumBy } from "../table/statistics";
+import { getFraction, getQuantile, sumBy } from "../table/statistics";
 import { STRIP_HEIGHT, traceEdges, type EdgeDirection } from "./edges";
-import type { Guide } from "./perspective";
+import { getSlope, type Guide } from "./perspective";
 import {
   createImage,
   cropImage,
@@ -35,6 +35,7 @@ const RELIABLE_EDGE_LENGTH = 16;
 const TEXT_PROXIMITY = 3;
 const MIN_PAPER_BRIGHTNESS = 0.75;
 const MIN_GRID_CROSSING_COUNT = 12;
+const MIN_DIRECTED_LINE_LENGTH = 3;
 export const TEXT_DEVIATION = 0.2;
 
 /** Guides along the rules and fill boundaries near `lines`. Vertical guides are transposed. */
@@ -127,3 +128,17 @@ function extendAlongGrid(
 }
 
 export const isReliableEdge = (guide: Guide) => guide.deviation <= 1.6 * EDGE_DEVIATION;
+
+export const getEndpoints = (guides: Guide[]) => guides.flatMap(({ from, to }) => [from, to]);
+
+export const isDirected = ({ from, to }: Guide) => to.x - from.x >= MIN_DIRECTED_LINE_LENGTH;
+
+/** True if long edges lie far enough apart to locate their vanishing point. */
+export function determinesPencil(guides: Guide[]): boolean {
+  const intercepts = guides
+    .filter(isReliableEdge)
+    .map((guide) => guide.from.y - getSlope(guide) * guide.from.x);
+  return (
+    intercepts.length >= 20 && getQuantile(intercepts, 0.85) - getQuantile(intercepts, 0.15) > 12
+  );
+}

@@ -5,15 +5,46 @@ import type { Guide } from "./perspective";
 /** A linear combination of node values. */
 type Terms = { node: number; factor: number }[];
 
+/** The shapes that a sheet is expected to take. */
+export interface ShapePrior {
+  /** The standard deviation of the finite difference between nodes, of order `x` and `y`. */
+  differences: { x: 0 | 1 | 2 | 3; y: 0 | 1 | 2; deviation: number }[];
+  /** A guide that is much steeper than this is an outlier. */
+  maxSlope: number;
+}
+
+export const NEARLY_FLAT: ShapePrior = {
+  differences: [
+    { x: 0, y: 0, deviation: 10 },
+    { x: 0, y: 1, deviation: 1 },
+    { x: 2, y: 0, deviation: 0.06 },
+    { x: 1, y: 1, deviation: 0.06 },
+  ],
+  maxSlope: 0.12,
+};
+
+export const FOLDED: ShapePrior = { ...NEARLY_FLAT, maxSlope: 0.48 };
+
+/** Bends far, but the bend changes slowly along and across the rows. */
+export const CURLED: ShapePrior = {
+  differences: [
+    { x: 0, y: 0, deviation: 20 },
+    { x: 0, y: 1, deviation: 4 },
+    { x: 2, y: 0, deviation: 0.6 },
+    { x: 1, y: 1, deviation: 0.6 },
+    { x: 3, y: 0, deviation: 0.1 },
+    { x: 2, y: 1, deviation: 0.1 },
+    { x: 1, y: 2, deviation: 0.02 },
+  ],
+  maxSlope: 0.48,
+};
+
 // Lengths are in text heights. Curl and folds bend a row quickly along its length, while adjacent
 // rows bend alike, so nodes are denser along x.
 const NODE_SPACING = { x: 4, y: 8 };
 const MAX_NODE_COUNT = { x: 32, y: 16 };
-/** Prior standard deviations of the finite differences between nodes. */
-const BEND_DEVIATION = 0.06;
-const TWIST_DEVIATION = 0.06;
-const STRETCH_DEVIATION = 1;
-const OFFSET_DEVIATION = 10;
+/** The factors of the finite difference of each order. */
+const DIFFERENCES = [[1], [1, -1], [1, -2, 1], [1, -3, 3, -1]] as const;
 /** The slope error at which a guide loses most of its weight in the last reweighting pass. */
 const MIN_OUTLIER_SLOPE = 0.03;
 
@@ -28,6 +59,13 @@ class BandedSystem {
   ) {
     this.matrix = new Float64Array(size * bandwidth);
     this.vector = new Float64Array(size);
+  }
+
+  clone(): BandedSystem {
+    const copy = new BandedSystem(this.size, this.bandwidth);
+    copy.matrix.set(this.matrix);
+    copy.vector.set(this.vector);
+    return copy;
   }
 
   addEquation(terms: Terms, target: number, deviation: number): void {
@@ -69,33 +107,32 @@ class BandedSystem {
   }
 }
 
-function addSmoothnessPrior(system: BandedSystem, columnCount: number, rowCount: number): void {
-  for (let node = 0; node < columnCount * rowCount; node++) {
-    const addStencil = (offsets: number[], factors: number[], deviation: number) => {
-      const terms = offsets.map((offset, index) => ({
-        node: node + offset,
-        factor: factors[index]!,
-      }));
+function addPrior(
+  system: BandedSystem,
+  prior: ShapePrior,
+  columnCount: number,
+  rowCount: number,
+): void {
+  for (const { x, y, deviation } of prior.differences) {
+    const stencil = DIFFERENCES[x].flatMap((factorX, column) =>
+      DIFFERENCES[y].map((factorY, row) => ({
+        offset: column * rowCount + row,
+        factor: factorX * factorY,
+      })),
+    );
+    for (let node = 0; node < (columnCount - x) * rowCount; node++) {
+      if (node % rowCount >= rowCount - y) continue;
+      const terms = stencil.map(({ offset, factor }) => ({ node: node + offset, factor }));
       system.addEquation(terms, 0, deviation);
-    };
-    const columnsAfter = columnCount - 1 - Math.floor(node / rowCount);
-    const hasRowBelow = node % rowCount < rowCount - 1;
-    addStencil([0], [1], OFFSET_DEVIATION);
-    if (hasRowBelow) addStencil([0, 1], [1, -1], STRETCH_DEVIATION);
-    if (columnsAfter >= 2) addStencil([0, rowCount, 2 * rowCount], [1, -2, 1], BEND_DEVIATION);
-    if (columnsAfter >= 1 && hasRowBelow)
-      addStencil([0, 1, rowCount, rowCount + 1], [1, -1, -1, 1], TWIST_DEVIATION);
+    }
   }
 }
 
-/**
- * Fits a smooth field d over `area` such that y + d is equal at both ends of each guide. A guide
- * that is much steeper than `maxSlope` counts as an outlier.
- */
+/** Fits a smooth field d over `area` such that y + d is equal at both ends of each guide. */
 export function fitDisplacement(
   guides: Guide[],
   area: Rectangle,
-  maxSlope: number,
+  prior: ShapePrior,
 ): (point: Point) => number {
   const columnCount = clamp(Math.ceil(getWidth(area) / NODE_SPACING.x), 2, MAX_NODE_COUNT.x);
   const rowCount = clamp(Math.ceil(getHeight(area) / NODE_SPACING.y), 2, MAX_NODE_COUNT.y);
@@ -119,14 +156,15 @@ export function fitDisplacement(
   const bandwidth = equations.reduce(
     (widest, { terms }) =>
       Math.max(widest, Math.abs(terms[0]!.node - terms[4]!.node) + rowCount + 2),
-    2 * rowCount + 1,
+    3 * rowCount + 1,
   );
 
   let values: Float64Array = new Float64Array(columnCount * rowCount);
   const evaluate = (terms: Terms) => sumBy(terms, ({ node, factor }) => values[node]! * factor);
-  for (let outlierSlope = maxSlope; outlierSlope >= MIN_OUTLIER_SLOPE; outlierSlope /= 2) {
-    const system = new BandedSystem(values.length, bandwidth);
-    addSmoothnessPrior(system, columnCount, rowCount);
+  const priorSystem = new BandedSystem(values.length, bandwidth);
+  addPrior(priorSystem, prior, columnCount, rowCount);
+  for (let outlierSlope = prior.maxSlope; outlierSlope >= MIN_OUTLIER_SLOPE; outlierSlope /= 2) {
+    const system = priorSystem.clone();
     for (const { guide, terms } of equations) {
       const target = guide.from.y - guide.to.y;
       const tolerance = outlierSlope * Math.abs(guide.to.x - guide.from.x) + guide.deviation;

@@ -7,15 +7,20 @@ import {
   padRectangle,
   rotatePoint,
   transposePoint,
-  type Point,
   type PointTransform,
-  type Rectangle,
 } from "../table/geometry";
 import { getFraction, getMedian, getQuantile } from "../table/statistics";
-import { findColumnPencil, findRowPencil, linkRowNeighbors } from "./alignment";
+import { findColumnPencil, findRowPencil } from "./alignment";
 import { hasDrawnFrames } from "./drawn-frames";
-import { isReliableEdge, TEXT_DEVIATION, traceEdgeGuides } from "./guides";
-import { fitDisplacement } from "./mesh";
+import { fitFlattening } from "./flatten";
+import {
+  determinesPencil,
+  getEndpoints,
+  isDirected,
+  isReliableEdge,
+  TEXT_DEVIATION,
+  traceEdgeGuides,
+} from "./guides";
 import {
   createHomography,
   fitPencil,
@@ -33,14 +38,8 @@ const TRACING_MARGIN = { x: 100, y: 10 };
 const SHEET_MARGIN = 4;
 /** A survey with fewer lines may have found only the headings. */
 const MIN_BODY_LINE_COUNT = 20;
-const MIN_DIRECTED_LINE_LENGTH = 3;
 /** In radians. Screenshots and scans within this of a right angle are not resampled at a slant. */
 const SNAP_ANGLE = 0.01;
-const MAX_CURL_SLOPE = 0.12;
-/** Many rules outvote a stray edge, so a ruled sheet may bend more than an unruled one. */
-const MAX_FOLD_SLOPE = 0.48;
-
-const getEndpoints = (guides: Guide[]) => guides.flatMap(({ from, to }) => [from, to]);
 
 /** Rotates the text upright, centers it and scales it to a text height of 1. */
 function createDeskewTransform({ lines, angle, textHeight }: TextSurvey): InvertibleTransform {
@@ -72,58 +71,6 @@ function createTextGuides(survey: TextSurvey, toSheet: PointTransform): Guide[] 
       return { from, to, deviation: TEXT_DEVIATION };
     })
     .filter((guide) => Math.abs(getSlope(guide)) < 0.7);
-}
-
-const isDirected = ({ from, to }: Guide) => to.x - from.x >= MIN_DIRECTED_LINE_LENGTH;
-
-/** True if long edges lie far enough apart to locate their vanishing point. */
-function determinesPencil(guides: Guide[]): boolean {
-  const intercepts = guides
-    .filter(isReliableEdge)
-    .map((guide) => guide.from.y - getSlope(guide) * guide.from.x);
-  return (
-    intercepts.length >= 20 && getQuantile(intercepts, 0.85) - getQuantile(intercepts, 0.15) > 12
-  );
-}
-
-/** Fits the offsets that level the rows of a sheet with few or no rules. */
-function fitTextRows(edges: Guide[], lines: Guide[], area: Rectangle): (point: Point) => number {
-  const guides = [...edges, ...lines.filter(isDirected)];
-  let getOffset = fitDisplacement(guides, area, MAX_CURL_SLOPE);
-  // Each fit brings more cells of a row level, and their links then constrain the next fit.
-  for (let iteration = 0; iteration < 2; iteration++) {
-    const links = linkRowNeighbors(lines, (point) => point.y + getOffset(point));
-    getOffset = fitDisplacement([...guides, ...links], area, MAX_CURL_SLOPE);
-  }
-  return getOffset;
-}
-
-/** Removes the curl and folds that remain after the homography. `verticalEdges` are transposed. */
-function fitFlattening(
-  horizontalEdges: Guide[],
-  verticalEdges: Guide[],
-  lines: Guide[],
-): InvertibleTransform {
-  const points = getEndpoints([...horizontalEdges, ...lines]);
-  const area = padRectangle(getBounds(points), SHEET_MARGIN);
-  const getOffsetY = determinesPencil(horizontalEdges)
-    ? fitDisplacement([...horizontalEdges, ...lines.filter(isDirected)], area, MAX_FOLD_SLOPE)
-    : fitTextRows(horizontalEdges, lines, area);
-  const transposedArea = padRectangle(getBounds(points.map(transposePoint)), SHEET_MARGIN);
-  const getTransposedOffset = fitDisplacement(
-    verticalEdges.filter(isReliableEdge),
-    transposedArea,
-    MAX_CURL_SLOPE,
-  );
-  const getOffsetX = (point: Point) => getTransposedOffset(transposePoint(point));
-  return {
-    toSheet: (point) => ({ x: point.x + getOffsetX(point), y: point.y + getOffsetY(point) }),
-    toImage(point) {
-      // The offsets vary slowly, so two fixed-point iterations invert them.
-      const estimate = { x: point.x - getOffsetX(point), y: point.y - getOffsetY(point) };
-      return { x: point.x - getOffsetX(estimate), y: point.y - getOffsetY(estimate) };
-    },
-  };
 }
 
 function fitSheetTransform(

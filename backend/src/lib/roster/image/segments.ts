@@ -22,7 +22,7 @@ import type { RuleMasks } from "./rules";
 import { completeSidewaysHeadings } from "./sideways";
 import { isSpeckled, trimSpecks } from "./specks";
 import { computeStrokeMap, measurePeak, padUpToRules, projectStrokes } from "./strokes";
-import { findMarks, selectUndetectedSegments } from "./undetected";
+import { enclosesText, findMarks, selectUndetectedSegments } from "./undetected";
 
 /** The ink of a run of text that crosses no rule and has no wide gap. */
 export interface Segment extends Rectangle {
@@ -117,7 +117,7 @@ export function findSegments(
     .map((segment) => includeDescenders(segment, strokes, masks));
   const remainder = { ...strokes, pixels: strokes.pixels.slice() };
   for (const segment of detected) fillRectangle(remainder, padRectangle(segment, 1, 3), 0);
-  const marks = findMarks(remainder, typicalPeak);
+  const marks = findMarks(remainder, typicalPeak).filter((mark) => !enclosesText(mark, detected));
   const segments = [...detected, ...selectUndetectedSegments(marks, remainder, typicalPeak, masks)];
   checkTextCount(segments.length);
   const joined = groupLinked(

@@ -21,11 +21,17 @@ const MAX_ACCIDENTAL_LENGTH = 2.6;
 const MIN_DOUBTFUL_LENGTH = 2.2;
 const DOUBTFUL_CONFIDENCE = 0.5;
 const MIN_PARTIAL_STROKE_LENGTH = 3.5;
+const MAX_STROKE_THICKNESS = 0.35;
 const MAX_END_GAP = 0.2;
 const MIN_INTACT_LENGTH = 1.5;
 
+interface Stroke extends Interval {
+  /** True if both ends stick out of the glyphs, which an accidental line seldom does. */
+  hasFreeEnds: boolean;
+}
+
 /** The x range of the longest unbroken, straight line of ink through the middle of the text. */
-function findLongestStroke(sheet: GrayImage, bounds: Rectangle): Interval {
+function findLongestStroke(sheet: GrayImage, bounds: Rectangle): Stroke {
   const patch = normalizeInk(cropImage(sheet, padRectangle(bounds, 0, 2)));
   const { width, height, pixels } = cropImage(patch, padRectangle(getFrame(patch), 0, -2));
   // A highlighter tints the middle of the line, and it is that tint which a stroke must exceed.
@@ -58,7 +64,16 @@ function findLongestStroke(sheet: GrayImage, bounds: Rectangle): Interval {
       }
     }
   }
-  return { start: bounds.left + longest.start, end: bounds.left + longest.end };
+  const isFree = (x: number) => {
+    let inkCount = 0;
+    for (let y = 0; y < height; y++) inkCount += ink[y * width + x] ?? 0;
+    return inkCount <= MAX_STROKE_THICKNESS * height;
+  };
+  return {
+    start: bounds.left + longest.start,
+    end: bounds.left + longest.end,
+    hasFreeEnds: isFree(longest.start + 2) && isFree(longest.end - 3),
+  };
 }
 
 function markStruckOut(box: TextBox): TextBox {
@@ -75,22 +90,24 @@ function markStruckOut(box: TextBox): TextBox {
 /** `markPart` examines the words that `stroke` leaves, which may have strokes of their own. */
 function applyStroke(
   box: TextBox,
-  stroke: Interval,
+  stroke: Stroke,
   markPart: (part: TextBox) => TextBox[],
 ): TextBox[] {
   const height = getHeight(box);
   const length = getLength(stroke) / height;
+  // A hyphen has free ends too.
+  const isEvident = stroke.hasFreeEnds && !/.-./.test(box.text);
   const remainders = [
     { start: box.left, end: stroke.start },
     { start: stroke.end, end: box.right },
   ];
   if (remainders.every((range) => getLength(range) <= MAX_END_GAP * height)) {
-    const isLegible = box.confidence >= (/\d-\d/.test(box.text) ? 0.7 : 0.95);
-    if (length > (isLegible ? MAX_ACCIDENTAL_LENGTH : MIN_STROKE_LENGTH))
+    const mayBeAccidental = !isEvident && box.confidence >= (/\d-\d/.test(box.text) ? 0.7 : 0.95);
+    if (length > (mayBeAccidental ? MAX_ACCIDENTAL_LENGTH : MIN_STROKE_LENGTH))
       return [markStruckOut(box)];
   }
   if (length < MIN_DOUBTFUL_LENGTH) return [box];
-  if (length < MIN_PARTIAL_STROKE_LENGTH)
+  if (length < MIN_PARTIAL_STROKE_LENGTH && !isEvident)
     return [{ ...box, confidence: Math.min(box.confidence, DOUBTFUL_CONFIDENCE) }];
   const intact = remainders.filter((range) => getLength(range) >= MIN_INTACT_LENGTH * height);
   if (intact.length === 0) return [markStruckOut(box)];
@@ -111,7 +128,7 @@ export function markStrikeouts(sheet: GrayImage, boxes: TextBox[]): TextBox[] {
   );
   // In a blurred picture glyphs run together, so a stroke must be much longer than is typical.
   const typicalLength = getQuantile([...strokes.values()].map(getLength), 0.4);
-  const markBox = (box: TextBox, stroke?: Interval): TextBox[] =>
+  const markBox = (box: TextBox, stroke?: Stroke): TextBox[] =>
     stroke && getLength(stroke) > 1.8 * typicalLength
       ? applyStroke(box, stroke, (part) => markBox(part, findLongestStroke(sheet, part)))
       : [box];

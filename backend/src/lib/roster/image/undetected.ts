@@ -4,6 +4,7 @@ import {
   getXRange,
   getYRange,
   padRectangle,
+  selectInside,
   type Interval,
   type Rectangle,
 } from "../table/geometry";
@@ -19,6 +20,7 @@ import { findInkBounds, measurePeak } from "./strokes";
 
 /** Relative to the typical text. Print that shows through the paper is fainter. */
 const MIN_CONTRAST = 0.22;
+const MAX_LINE_HEIGHT = 1.6 * TEXT_HEIGHT;
 
 /** The bounds of the ink in `remainder`. A mark's own contrast sets its threshold, as fills and glare dim it. */
 export function findMarks(remainder: GrayImage, typicalPeak: number): Rectangle[] {
@@ -39,7 +41,8 @@ function hasGlyphSize(bounds: Rectangle): boolean {
   const height = getHeight(bounds) / TEXT_HEIGHT;
   const width = getWidth(bounds) / TEXT_HEIGHT;
   if (isDash(bounds)) return height > 0.15 && width > 0.3 && width < 1.8;
-  const maxHeight = width > 0.4 * height ? MAX_GLYPH_HEIGHT : 2;
+  // A tall, thin mark is a piece of a fold or a color bar.
+  const maxHeight = width > 0.36 * height ? MAX_GLYPH_HEIGHT : 1.55;
   return height > 0.55 && height < maxHeight && width > 0.2 && width < 12;
 }
 
@@ -47,7 +50,20 @@ function hasGlyphSize(bounds: Rectangle): boolean {
 function standsOut(bounds: Rectangle, remainder: GrayImage, typicalPeak: number): boolean {
   const surroundings = cropImage(remainder, padRectangle(bounds, TEXT_HEIGHT / 2));
   const peak = measurePeak(remainder, bounds);
-  return peak > MIN_CONTRAST * typicalPeak && getLevelQuantile(surroundings, 0.4) < 0.1 * peak;
+  // Faint marks of other shapes are creases, watermarks and the lines of the paper.
+  const hasLetterShape =
+    Math.min(getWidth(bounds), getHeight(bounds)) > TEXT_HEIGHT / 2 &&
+    getHeight(bounds) <= MAX_LINE_HEIGHT;
+  const minContrast = hasLetterShape ? MIN_CONTRAST : 1.7 * MIN_CONTRAST;
+  return peak > minContrast * typicalPeak && getLevelQuantile(surroundings, 0.4) < 0.1 * peak;
+}
+
+/** True for a circle or a frame around one of the `detected` segments. */
+export function enclosesText(bounds: Rectangle, detected: Segment[]): boolean {
+  return (
+    getHeight(bounds) > MAX_LINE_HEIGHT &&
+    selectInside(detected, bounds).some((segment) => getWidth(segment) > 1.5 * getHeight(segment))
+  );
 }
 
 /** True for the arc that joins the ends of two sides of a card or a pill. */

@@ -1,3 +1,4 @@
+import { isMenu } from "./asides";
 import {
   getCenterX,
   getCoverage,
@@ -40,19 +41,17 @@ export function splitSideBySide(block: Block, horizontalRules: Rule[]): Block[] 
       .map(({ position }) => position);
     const stub = bands[index + 1]!;
     const isGap =
-      band.length <= 0.1 * stub.length &&
+      band.length <= 0.15 * stub.length &&
       countRules((left + right) / 2) < 0.35 * countRules((right + next) / 2);
     const before = bands.slice(0, index).flat();
+    const after = bands.slice(index + 1).flat();
     if (!isGap || before.length === 0) return false;
-    if (
-      getFraction(stub, isLabel) > 0.5 &&
-      getFraction(stub, isTime) < 0.15 &&
-      index >= MIN_COLUMN_COUNT
-    )
-      return true;
-    const after = getUnion(bands.slice(index + 1).flat());
+    const startsWithNames = getFraction(stub, isLabel) > 0.5 && getFraction(stub, isTime) < 0.15;
     return (
-      getFraction(before, isTime) < 0.15 && !followsRows(before, after, boxes, horizontalRules)
+      (startsWithNames && index >= MIN_COLUMN_COUNT) ||
+      isMenu(before, after) ||
+      (getFraction(before, isTime) < 0.15 &&
+        !followsRows(before, getUnion(after), boxes, horizontalRules))
     );
   });
   // Cards also have a gap between columns, but beside every one of them.

@@ -41,9 +41,26 @@ function hasNameColumn(boxes: TextBox[]): boolean {
   );
 }
 
+/** True for labels that ignore the rows of a `body` which has names of its own. */
+export function isMenu(margin: TextBox[], body: TextBox[]): boolean {
+  return (
+    getFraction(margin, isLabel) > 0.6 &&
+    !margin.some(isRange) &&
+    hasNameColumn(body) &&
+    getLevelFraction(margin, groupTextRows(body), 0.25 * TEXT_HEIGHT) < 0.8
+  );
+}
+
+/** True if `margin` has times and repeats the names in `body`. */
+function continuesSchedule(margin: TextBox[], body: TextBox[]): boolean {
+  const labels = new Set(body.filter(isLabel).map(({ text }) => text));
+  return margin.some(isTime) && margin.filter(({ text }) => labels.has(text)).length >= 2;
+}
+
 /** Decides whether `margin`, which `gap` separates from `body`, is another notice or a side note. */
 function isAside(margin: TextBox[], body: TextBox[], gap: Interval, rules: Rules): boolean {
-  if (margin.length > MAX_ASIDE_FRACTION * body.length) return false;
+  if (margin.length > MAX_ASIDE_FRACTION * body.length || continuesSchedule(margin, body))
+    return false;
   const bodyBounds = getUnion(body);
   const marginBounds = getUnion(margin);
 
@@ -69,13 +86,7 @@ function isAside(margin: TextBox[], body: TextBox[], gap: Interval, rules: Rules
   );
   const rows = groupTextRows(body);
   const levelFraction = getLevelFraction(margin, rows, 0.25 * TEXT_HEIGHT);
-  const isMenu =
-    hasPaperEdge &&
-    levelFraction < 0.8 &&
-    hasNameColumn(body) &&
-    getFraction(margin, isLabel) > 0.6 &&
-    !margin.some(isRange);
-  if (isMenu) return true;
+  if (hasPaperEdge && isMenu(margin, body)) return true;
   const coveredRanges = mergeIntervals(margin.map(getYRange), 5 * TEXT_HEIGHT);
   if (getCoverage(coveredRanges, getYRange(bodyBounds)) > 0.55) return false;
   // A short column of cards has an edge too, but its heading is level with the other headings.

@@ -84,7 +84,11 @@ function findFirstLine(box: TextBox, boxes: TextBox[], axes: Axes): TextBox {
   )
     return box;
   const extent = getBandExtent(axes.rows, open);
-  const rowPitch = getLength(getBandExtent(axes.rows, { ...row, start: rowIndex - 1 })) / 2;
+  const rowPitch = Math.min(
+    ...[row, { start: rowIndex - 1, end: rowIndex }].map((band) =>
+      getLength(getBandExtent(axes.rows, band)),
+    ),
+  );
   const maxPitch = Math.min(2.2 * TEXT_HEIGHT, 0.85 * rowPitch);
   const previous = boxes.find((other) => {
     const pitch = getCenterY(box) - getCenterY(other);

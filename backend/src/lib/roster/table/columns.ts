@@ -18,7 +18,7 @@ import {
   groupRules,
   type Separator,
 } from "./separators";
-import { getFraction, getMedian, maxBy } from "./statistics";
+import { getMedian, maxBy } from "./statistics";
 import { mayBeSpeck } from "./text-kinds";
 import { groupPhrases, groupTextRows, type TextRow } from "./text-rows";
 
@@ -88,13 +88,6 @@ function selectWideBands(bands: TextBox[][]): TextBox[][] {
 export function addUnruledColumns(rows: TextBox[][], ruled: Separator[]): Separator[] {
   const boxes = rows.flat();
   const bands = groupByBand(boxes, ruled, getCenterX).filter((band) => band.length > 0);
-  const wideBands = selectWideBands(bands);
-  // Apps draw each person's initials in an avatar beside the name.
-  const hasAvatars = (band: TextBox[]) =>
-    getFraction(band, ({ text }) => /^\W?\p{Lu}{2}\W?$/u.test(text)) > 0.2;
-  const divisibleBands = bands.filter(
-    (band, index) => wideBands.includes(band) || (index === 0 && hasAvatars(band)),
-  );
   // Gaps inside multi-line cells, as between a name and a time in a calendar, are not columns.
   const lineGroups = rows.map(groupTextRows).filter((lines) => lines.length > 0);
   const singleLines = lineGroups
@@ -105,7 +98,7 @@ export function addUnruledColumns(rows: TextBox[][], ruled: Separator[]): Separa
       boxes: groupByBand(line.boxes, ruled, getCenterX).flatMap(groupPhrases).map(joinBoxes),
     }));
   return addClearGutters(
-    divisibleBands.flat(),
+    selectWideBands(bands).flat(),
     addGutters(singleLines, ruled, Math.max(3, 0.4 * lineGroups.length)),
   );
 }

@@ -134,7 +134,7 @@ export function findRuledBlocks({ boxes, rules }: Layout): Block[] {
     includeAdjacentRows(
       includeHeadingBar(includeAdjacentColumns(grid, boxes, rules.horizontal), boxes),
       looseBoxes,
-      selectInside(boxes, grid).length,
+      selectInside(boxes, grid),
     ),
   );
   const areas = groupLinked(sections, areSections).map((group) =>

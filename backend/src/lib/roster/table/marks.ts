@@ -2,9 +2,12 @@ import { getLevelFraction } from "./asides";
 import {
   containsPoint,
   getCenter,
+  getCenterY,
   getHeight,
+  getOverlap,
   getUnion,
   getWidth,
+  getXRange,
   transposePoint,
   type Point,
 } from "./geometry";
@@ -77,9 +80,40 @@ function findIcons({ boxes, rules }: Layout): TextBox[] {
   return icons.length >= MIN_ICON_COUNT ? icons : [];
 }
 
+/** The avatars in a column where some show the initials of the name beside them. */
+function findAvatars(boxes: TextBox[]): TextBox[] {
+  const labels = boxes.filter((box) => isLabel(box) && box.text.length > 3);
+  const candidates = boxes.flatMap((box) => {
+    if (box.text.length > 2) return [];
+    const name = labels.find(
+      (label) =>
+        label.left >= box.right &&
+        label.left < box.right + 3 * TEXT_HEIGHT &&
+        Math.abs(getCenterY(label) - getCenterY(box)) < 1.3 * TEXT_HEIGHT &&
+        getCenterY(label) < box.bottom,
+    );
+    return name
+      ? {
+          box,
+          hasInitials:
+            /^\p{L}{2}$/u.test(box.text) &&
+            name.text.replace(/\P{Lu}/gu, "") === box.text.toUpperCase(),
+        }
+      : [];
+  });
+  const initials = candidates.filter(({ hasInitials }) => hasInitials);
+  return candidates
+    .map(({ box }) => box)
+    .filter(
+      (box) =>
+        initials.filter((other) => getOverlap(getXRange(other.box), getXRange(box)) > 0).length >=
+        2,
+    );
+}
+
 /** Specks and scratches read as punctuation; a printed dash or a scrawl is level with other text. */
 export function removeStrayMarks(layout: Layout): TextBox[] {
-  const icons = new Set(findIcons(layout));
+  const icons = new Set([...findIcons(layout), ...findAvatars(layout.boxes)]);
   const boxes = layout.boxes.filter((box) => !icons.has(box) && !isRuleRemnant(box, layout.rules));
   const rows = groupTextRows(boxes.filter(isText));
   const bounds = getUnion(boxes.filter(isText));

@@ -14,30 +14,16 @@ import {
   mergeIntervals,
 } from "./geometry";
 import { TEXT_HEIGHT, type Rule, type TextBox } from "./layout";
-import { findRuledRows, STUB_COLUMN_COUNT } from "./ruled-rows";
+import { holdsSeveralRecords, isCalendarWeek } from "./records";
+import { findRuledRows } from "./ruled-rows";
 import { comparePositions, getBandIndex, groupByBand, type Separator } from "./separators";
-import { getFraction, getMedian, groupConsecutive, maxBy } from "./statistics";
-import {
-  isDay,
-  isDayNumber,
-  isLabel,
-  isSingleTime,
-  isTime,
-  isValue,
-  mayBeSpeck,
-} from "./text-kinds";
-import { groupPhrases, groupTextRows, type TextRow } from "./text-rows";
+import { getMedian, getQuantile, groupConsecutive, maxBy } from "./statistics";
+import { isDayNumber, isLabel, isSingleTime, isTime, mayBeSpeck } from "./text-kinds";
+import { areInterlocked, groupPhrases, groupTextRows, type TextRow } from "./text-rows";
 
-/** Lines closer than this overlap vertically, as a centered name does with a two-line cell. */
-const MAX_INTERLOCK_DISTANCE = 1.05 * TEXT_HEIGHT;
 const MAX_LINE_GAP = 1.3 * TEXT_HEIGHT;
 const MAX_INTERLOCKED_LINES = 7;
 const MIN_SUBDIVIDED_CELLS = 3;
-/** One day may take two lines: its weekday and its date. */
-const MIN_DAY_SERIES_LENGTH = 3;
-
-const areInterlocked = (upper: TextRow, lower: TextRow) =>
-  lower.y - upper.y < MAX_INTERLOCK_DISTANCE;
 
 /** Groups the lines that overlap vertically but occupy different columns. */
 function groupInterlockedLines(lines: TextRow[], columns: Separator[]): TextRow[][] {
@@ -83,64 +69,6 @@ function endsWithDay(bands: TextBox[][]): boolean {
   );
 }
 
-/** The lines of each cell that has any. */
-function listCellLines(boxes: TextBox[], columns: Separator[]): TextRow[][] {
-  return groupByBand(boxes, columns, getCenterX)
-    .filter((cell) => cell.length > 0)
-    .map(groupTextRows);
-}
-
-function isCalendarWeek(boxes: TextBox[], columns: Separator[]): boolean {
-  const cells = listCellLines(boxes, columns);
-  return (
-    getFraction(cells, (lines) => lines[0]!.boxes.some(isDayNumber)) > 0.7 && cells.length <= 8
-  );
-}
-
-/** True if the text between two rules is a list of records, not one row of multi-line cells. */
-function holdsSeveralRecords(
-  boxes: TextBox[],
-  columns: Separator[],
-  tableBoxCount: number,
-  typicalHeight: number,
-): boolean {
-  const cells = listCellLines(boxes, columns);
-  if (cells.length === 0 || isCalendarWeek(boxes, columns)) return false;
-  const stub = cells[0]!;
-  if (boxes.length > 0.6 * tableBoxCount && stub.length >= 3) return true;
-
-  const listsDays = (cell: TextRow[]) =>
-    cell.filter((line) => isDay(line.boxes[0]!)).length >= MIN_DAY_SERIES_LENGTH;
-  if (cells.slice(0, STUB_COLUMN_COUNT).some(listsDays)) return true;
-
-  // A rule that is too faint to find leaves lines that are a whole row apart.
-  const lines = groupTextRows(boxes);
-  const isRowPitch = (line: TextRow, index: number) =>
-    line.y - lines[index]!.y > 0.85 * typicalHeight;
-  const mayBeWrappedName =
-    stub.length === 2 &&
-    lines.some(({ boxes: [first, second] }) => !second && !first!.text.includes(" "));
-  if (stub.length >= 2 && stub.length === lines.length && lines.slice(1).every(isRowPitch))
-    return !mayBeWrappedName;
-
-  const minRecordCount = cells.length <= 4 && columns.length <= 6 ? 2 : 3;
-  return cells.slice(0, 2).some((cell) => {
-    const recordLines = cell.filter((cellLine) => {
-      const label = cellLine.boxes.find(({ text }) => text.length > 1);
-      if (!label || !isLabel(label)) return false;
-      const line = lines.find((candidate) => candidate.boxes.includes(label))!;
-      return (
-        getFraction(
-          line.boxes.filter((box) => box.left > label.right),
-          isValue,
-        ) >= 0.5
-      );
-    });
-    const recordCount = groupConsecutive(recordLines, areInterlocked).length;
-    return recordCount >= Math.max(minRecordCount, 0.6 * cell.length);
-  });
-}
-
 /**
  * Divides the text between two rules, which is normally one row. A title above the point where the
  * column rules begin is a row of its own, and day headings begin a row.
@@ -151,11 +79,14 @@ function groupEnclosedLines(lines: TextRow[], columns: Separator[]): TextRow[][]
   const ruleCount = Math.max(...lines.map(countRules));
   const isTitle = (line: TextRow) =>
     countRules(line) < 0.5 * ruleCount && groupPhrases(line.boxes).length <= 2;
+  const beginsHeadings = (previous: TextRow, line: TextRow) =>
+    (previous.boxes.some(isTime) || line.y - previous.y > TEXT_HEIGHT + MAX_LINE_GAP) &&
+    isDayRow(line);
   return groupConsecutive(
     lines,
     (previous, line) =>
       areInterlocked(previous, line) ||
-      !(isTitle(previous) || isTitle(line) || (previous.boxes.some(isTime) && isDayRow(line))),
+      !(isTitle(previous) || isTitle(line) || beginsHeadings(previous, line)),
   );
 }
 
@@ -193,13 +124,11 @@ export function findRowSeparators(
 ): Separator[] {
   const ruled = findRuledRows(boxes, columns, horizontalRules);
   const bands = groupByBand(boxes, ruled, getCenterY);
-  const typicalHeight = getMedian(
-    ruled
-      .slice(1)
-      .flatMap(({ position }, index) =>
-        bands[index + 1]!.length > 0 ? [position - ruled[index]!.position] : [],
-      ),
-  );
+  const heights = ruled
+    .slice(1)
+    .flatMap(({ position }, index) =>
+      bands[index + 1]!.length > 0 ? [position - ruled[index]!.position] : [],
+    );
   const enclosedCount = endsWithDay(bands) ? bands.length : ruled.length;
   const inferred = bands.flatMap((band, index) => {
     const isEnclosed =
@@ -208,12 +137,12 @@ export function findRowSeparators(
     // A short line there is a word such as "Off", centered between the rows of its cell.
     if (isRuled && hasSubdividedCells(lines, columns))
       return separateGroups(lines.filter((line) => line.boxes.length > 2).map((line) => [line]));
-    if (!isEnclosed || holdsSeveralRecords(band, columns, boxes.length, typicalHeight))
+    if (!isEnclosed || holdsSeveralRecords(band, columns, boxes.length, getMedian(heights)))
       return separateGroups(groupInterlockedLines(lines, columns));
     const groups = groupEnclosedLines(lines, columns);
     const mayLackRules =
       groups.length === 1 &&
-      getHeight(getUnion(band)) > 1.3 * typicalHeight &&
+      getHeight(getUnion(band)) > 1.3 * getQuantile(heights, 0.25) &&
       !isCalendarWeek(band, columns);
     return mayLackRules ? separateDistantNames(band, columns) : separateGroups(groups);
   });

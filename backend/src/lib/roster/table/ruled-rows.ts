@@ -12,6 +12,7 @@ import { isTime } from "./text-kinds";
 
 const MIN_ROW_COVERAGE = 0.35;
 const MAX_BORDER_DISTANCE = 8 * TEXT_HEIGHT;
+const MAX_HEADING_HEIGHT = 3 * TEXT_HEIGHT;
 /** Names and dates stand in this many leading columns. */
 export const STUB_COLUMN_COUNT = 3;
 
@@ -35,7 +36,9 @@ function dividesBand(
       end: columns[index]?.position ?? Infinity,
     }))
     .filter(({ boxes }) => boxes.length > 0);
-  const isUnderHeadings = isTopBand && cells[0]!.boxes.every(isBelow);
+  const isUnderHeadings =
+    isTopBand &&
+    cells[0]!.boxes.every((box) => isBelow(box) || box.bottom < position - MAX_HEADING_HEIGHT);
   return cells.some(
     (cell, index) =>
       (isUnderHeadings || (index < STUB_COLUMN_COUNT && !cell.boxes.some(isTime))) &&
@@ -63,7 +66,7 @@ export function findRuledRows(
     ({ rules }) => getCoverage(rules, getXRange(text)) >= MIN_ROW_COVERAGE,
   );
   const bands = groupByBand(boxes, long, getCenterY);
-  const topBand = bands.find((band) => band.length > 0);
+  const topBand = bands.find((band) => band.length >= Math.max(1, columns.length / 2));
   const drawn = candidates.filter((candidate) => {
     const band = bands[getBandIndex(long, candidate.position)]!;
     return long.includes(candidate) || dividesBand(candidate, band, columns, band === topBand);

@@ -43,7 +43,7 @@ function splitBox(
   });
   const parts = sliceAtGaps(box, gaps);
   const fitsColumn = (part: TextBox) => confinedBoxes.some((other) => areAligned(part, other));
-  const isFragment = ({ text }: TextBox) => /^[.:]|^- ?\d|\d ?[-:]$/.test(text);
+  const isFragment = ({ text }: TextBox) => /^[.:]\S|^- ?\d|\d ?[-:]$/.test(text);
   if (parts.length < 2 || parts.some(isFragment) || !parts.every(fitsColumn)) return [box];
 
   const hasGaps = gaps.every((gap) => getLength(gap) > 0);

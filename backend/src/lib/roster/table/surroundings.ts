@@ -15,6 +15,7 @@ import { getCrossedSeparators } from "./gutters";
 import { TEXT_HEIGHT, type Rule, type TextBox } from "./layout";
 import { groupByBand, groupRules } from "./separators";
 import { getFraction } from "./statistics";
+import { isRange } from "./text-kinds";
 import { groupTextRows, type TextRow } from "./text-rows";
 
 // The parts of a table that lie outside its rules.
@@ -88,7 +89,8 @@ export function includeHeadingBar(grid: Grid, boxes: TextBox[]): Grid {
 }
 
 /** Extends `grid` over the rows above and below its rules that fill its columns, such as headings. */
-export function includeAdjacentRows(grid: Grid, boxes: TextBox[], gridBoxCount: number): Grid {
+export function includeAdjacentRows(grid: Grid, boxes: TextBox[], members: TextBox[]): Grid {
+  const hasRanges = getFraction(members, isRange) > 0.15;
   const above = groupTextRows(
     selectInside(boxes, { ...grid, top: -Infinity, bottom: grid.top }),
   ).reverse();
@@ -98,7 +100,7 @@ export function includeAdjacentRows(grid: Grid, boxes: TextBox[], gridBoxCount: 
     .map((rows) => rows.flatMap((row) => row.boxes))
     .filter(
       (side) =>
-        side.length > Math.max(8, 0.7 * gridBoxCount) &&
+        side.length > Math.max(8, 0.7 * members.length) &&
         getFraction(side, (box) => isConfined(box, grid)) > 0.8,
     );
   let area = getUnion([grid, ...continuations.flat()]);
@@ -107,7 +109,14 @@ export function includeAdjacentRows(grid: Grid, boxes: TextBox[], gridBoxCount: 
       const fillsColumns =
         countFilledColumns(row.boxes, grid) >= Math.max(3, 0.6 * (grid.columns.length - 1)) ||
         (rows === above && row.boxes.length >= 5);
-      if (!fillsColumns || getDistance(area, getUnion(row.boxes)) > MAX_ADJACENT_ROW_GAP) break;
+      // The cards of a person with few shifts may touch no other card.
+      const isPersonRow =
+        row.boxes.every((box) => isConfined(box, grid)) &&
+        row.boxes.some(isRange) &&
+        countFilledColumns(row.boxes, grid) >= 2 &&
+        hasRanges;
+      const isAdjacent = getDistance(area, getUnion(row.boxes)) <= MAX_ADJACENT_ROW_GAP;
+      if (!isAdjacent || !(fillsColumns || isPersonRow)) break;
       area = getUnion([area, ...row.boxes]);
     }
   }

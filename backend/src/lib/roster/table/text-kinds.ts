@@ -23,7 +23,8 @@ export const isTime = ({ text }: Text) =>
   !/^\D*\d+-\d+-\d+\D*$/.test(text) &&
   /\d[:h]\d\d|\d\S*\s*[-–]\s*\d|\d ?[ap]\.?m?\b|^[012]?\d[0-5][05]$/i.test(text);
 
-export const isRange = (box: Text) => isTime(box) && /\d\D{0,4}[-–] ?\d/.test(box.text);
+export const isRange = (box: Text) =>
+  isTime(box) && /\d\D{0,4}(?:[-–]| to| bis| [aà]s?) ?\d/.test(box.text);
 
 export const isSingleTime = ({ text }: Text) => /^\d\d?[:.]\d\d$/.test(text);
 

@@ -6,11 +6,17 @@ import { isRange } from "./text-kinds";
 /** The space between two words is narrower than this, also in a monospaced font. */
 const MAX_SPACE_WIDTH = 1.15 * TEXT_HEIGHT;
 
+/** Lines closer than this overlap vertically, as a centered name does with a two-line cell. */
+const MAX_INTERLOCK_DISTANCE = 1.05 * TEXT_HEIGHT;
+
 /** Boxes that are level with each other, left to right. */
 export interface TextRow<Box = TextBox> {
   y: number;
   boxes: Box[];
 }
+
+export const areInterlocked = (upper: TextRow, lower: TextRow) =>
+  lower.y - upper.y < MAX_INTERLOCK_DISTANCE;
 
 /** Groups boxes around the most populated y values first, so stray text cannot chain two rows. */
 export function groupTextRows<Box extends Rectangle>(boxes: Box[]): TextRow<Box>[] {
