@@ -44,6 +44,11 @@ describe("a CSV file", () => {
     },
   );
 
+  it("with whole numbers written as decimals is read", async () => {
+    const content = "Name,Date,Start,End\nAnna,2027-03-08,930.0,1700.0";
+    expect(formatRows(await readFile(content))).toEqual(["Anna 03-08 09:30-17:00"]);
+  });
+
   it("with an unclosed quotation mark is refused with its row", async () => {
     await expect(readFile(CSV.replace("Ben", '"Ben'))).rejects.toThrow(
       "Row 3 has a quotation mark",
@@ -176,6 +181,13 @@ describe("an XLSX file", () => {
       createListTab(`Tab ${index}`, "Anna"),
     );
     await expect(readFile(createWorkbook(tabs))).rejects.toMatchObject({ code: "FILE_TOO_LARGE" });
+  });
+
+  it("with too many cells is refused before its XML is parsed", async () => {
+    const workbook = createWorkbook([createListTab("Bar", "Anna")], {
+      "xl/worksheets/sheet0.xml": "<unclosed>" + "<c><v>1</v></c>".repeat(MAX_FILE_CELLS + 1),
+    });
+    await expect(readFile(workbook)).rejects.toMatchObject({ code: "FILE_TOO_LARGE" });
   });
 
   it("that unpacks past the limit is refused", async () => {

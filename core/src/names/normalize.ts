@@ -15,8 +15,12 @@ const BASE_LETTERS: Record<string, string> = {
 const LOST_SPACE_PATTERN =
   /(\p{Ll})(?<!Ma?c|\b(?:D[aeiu]|L[ae]))(?=\p{Lu})|(\p{Lu})(?=\p{Lu}\p{Ll}{2})/gu;
 
+// Most text has only these characters, and needs no normalization.
+const PLAIN_ASCII_PATTERN = /^[ -&(-_a-~]*$/;
+
 /** Lower-cases `text` and removes accents and apostrophes. */
 export function foldText(text: string): string {
+  if (PLAIN_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return text
     .toLowerCase()
     .normalize("NFKD")

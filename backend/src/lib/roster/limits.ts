@@ -1,5 +1,5 @@
 export const MAX_WORKBOOK_TABS = 60;
-/** Non-empty cells in a CSV file or a workbook's visible tabs. Each line of a cell counts once. */
+/** Non-empty cells in a CSV file or a workbook. Each line of a cell counts once. */
 export const MAX_FILE_CELLS = 200_000;
 /** Lines of text, and shifts, in any document except the app's own export, which is cheaper to read. */
 export const MAX_INTERPRETED_ENTRIES = 80_000;

@@ -10,6 +10,14 @@ export interface SpreadsheetCell extends Pick<
   isStruckOut?: boolean;
 }
 
+export function checkCellCount(cellCount: number): void {
+  if (cellCount <= MAX_FILE_CELLS) return;
+  throw new RosterFileError(
+    "FILE_TOO_LARGE",
+    `This file has more than ${MAX_FILE_CELLS.toLocaleString("en-US")} filled cells. Keep only the weeks you need.`,
+  );
+}
+
 /** Returns a function to call with each cell's text, which throws past `MAX_FILE_CELLS`. */
 export function createCellCounter(): (text: string) => void {
   let cellCount = 0;
@@ -18,11 +26,7 @@ export function createCellCounter(): (text: string) => void {
       text.split("\n", MAX_CELL_LINES).length,
       Math.floor(text.length / MAX_PARSED_LINE_LENGTH),
     );
-    if (cellCount <= MAX_FILE_CELLS) return;
-    throw new RosterFileError(
-      "FILE_TOO_LARGE",
-      `This file has more than ${MAX_FILE_CELLS.toLocaleString("en-US")} filled cells. Keep only the weeks you need.`,
-    );
+    checkCellCount(cellCount);
   };
 }
 
@@ -46,17 +50,28 @@ export function createSheet(name: string | null, cells: SpreadsheetCell[]): Shee
     rowCount: cells.reduce((count, cell) => Math.max(count, cell.rowIndex + 1), 0),
     columnCount: cells.reduce((count, cell) => Math.max(count, cell.columnIndex + 1), 0),
     hasInferredRows: false,
-    cells: cells.map(({ text, isStruckOut = false, ...position }) => {
-      const cellReference = `${referencePrefix}${formatColumn(position.columnIndex)}${position.rowIndex + 1}`;
-      const lines = splitLines(text, cellReference).map((lineText) => ({
-        text: lineText,
-        confidence: 1,
-        alternatives: [],
-        isStruckOut,
-        region: null,
-      }));
-      return { ...position, lines, positionConfidence: 1, region: null, cellReference };
-    }),
+    cells: cells.map(
+      ({ rowIndex, columnIndex, rowSpan, columnSpan, text, isStruckOut = false }) => {
+        const cellReference = `${referencePrefix}${formatColumn(columnIndex)}${rowIndex + 1}`;
+        const lines = splitLines(text, cellReference).map((lineText) => ({
+          text: lineText,
+          confidence: 1,
+          alternatives: [],
+          isStruckOut,
+          region: null,
+        }));
+        return {
+          rowIndex,
+          columnIndex,
+          rowSpan,
+          columnSpan,
+          lines,
+          positionConfidence: 1,
+          region: null,
+          cellReference,
+        };
+      },
+    ),
   };
   return { name, tables: [table], captions: [] };
 }

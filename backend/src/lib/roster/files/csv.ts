@@ -27,9 +27,11 @@ export function extractCsvDocument(bytes: Uint8Array): ExtractedDocument {
         const message = `Row ${rowIndex + 1} has a quotation mark that is never closed.`;
         throw new RosterFileError("CORRUPT_FILE", message);
       }
-      data.forEach((text, columnIndex) => {
-        if (!text.trim()) return;
-        countCell(text);
+      data.forEach((value, columnIndex) => {
+        if (!value.trim()) return;
+        countCell(value);
+        // Data tools write the whole numbers of a column that has gaps as "900.0".
+        const text = value.replace(/(?<=^\d{1,5})\.0$/, "");
         cells.push({ rowIndex, columnIndex, rowSpan: 1, columnSpan: 1, text });
       });
       rowIndex += 1;

@@ -6,6 +6,7 @@ import { MAX_WORKBOOK_TABS } from "../limits";
 import type { ExtractedDocument } from "../sheet";
 import { createCellCounter, createSheet, type SpreadsheetCell } from "./cells";
 import { listStruckOutStyles } from "./strikethrough";
+import { pruneWorksheets } from "./worksheet-xml";
 import { unzipWithinLimit } from "./zip";
 
 type Workbook = Awaited<ReturnType<typeof convertBinary>> & { struckOutStyles: boolean[] };
@@ -76,12 +77,12 @@ function readVisibleCells(worksheet: Worksheet, workbook: Workbook): Spreadsheet
 
 async function loadWorkbook(bytes: Uint8Array): Promise<Workbook> {
   try {
-    const entries = unzipWithinLimit(bytes);
+    const entries = pruneWorksheets(unzipWithinLimit(bytes));
     // The converter gets the checked entries, so that it never inflates the upload itself.
     const archive = Buffer.from(zipSync(entries, { level: 0 }));
     const workbook = await convertBinary(archive, "roster.xlsx", {
       cellFormulas: true,
-      skipStyledEmptyCells: true,
+      reportUnsupported: false,
     });
     return { ...workbook, struckOutStyles: listStruckOutStyles(entries["xl/styles.xml"]) };
   } catch (cause) {

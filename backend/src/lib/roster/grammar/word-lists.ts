@@ -133,7 +133,8 @@ export const IGNORED_FIELD_WORDS = `
   updated birth dob hire hired opening_hours opening_times store_hours business_hours
   trading_hours open_hours legend key telefon telefono saldo soll ist uberstunden offnungszeiten
   unterschrift legende leyenda firma podpis swap offer approved approver issued assinatura
-  handtekening initials`;
+  handtekening initials client_name customer_name patient_name resident_name site_name store_name
+  branch_name project_name company_name location_name department_name`;
 
 /** The first words of buttons and links in screenshots. */
 export const COMMAND_WORDS = `

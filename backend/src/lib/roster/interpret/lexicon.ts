@@ -82,7 +82,10 @@ export function createLexicon(
     new Map([...codes].map(([code, ranges]) => [getKey(code), ranges]));
   const codesByKey = indexCodes(getCodeKey);
   const codesByLookalikeKey = indexCodes(getLookalikeKey);
-  const findMembers = memoize(createMemberFinder(context.members, context.nameAliases));
+  const findCandidates = createMemberFinder(context.members, context.nameAliases);
+  const findMembers = memoize((name: string) =>
+    findCandidates(name.slice(0, MAX_PARSED_LINE_LENGTH)),
+  );
   const isMember = (name: string) => findMembers(name).memberIds.length > 0;
   const listItems = new Set(
     [...new Set(texts)].flatMap((text) =>
@@ -99,7 +102,11 @@ export function createLexicon(
       codes.get(text) ??
       codesByKey.get(getCodeKey(text)) ??
       codesByLookalikeKey.get(getLookalikeKey(text)),
-    findField: memoize((heading) => (findMembers(heading).isExact ? null : classifyField(heading))),
+    findField: memoize((heading) =>
+      heading.length > MAX_PARSED_LINE_LENGTH || findMembers(heading).isExact
+        ? null
+        : classifyField(heading),
+    ),
     timeWords: new Map(
       Object.entries(context.timeWords ?? {}).map(([word, time]) => [foldText(word), time]),
     ),
