@@ -29,6 +29,12 @@ describe("a recognized name", () => {
   });
 });
 
+describe("a member's name", () => {
+  it.each(["1. Anna Berg", "Anna Berg 80%"])("is read from %s", (text) => {
+    expect(readThursday(readTable, text)).toMatchObject([{ memberId: "Anna Berg" }]);
+  });
+});
+
 describe("a name that matches no member", () => {
   it("is trusted when it has the form of the other names", () => {
     expect(readThursday(readTable, "Dev Patel")).toMatchObject([{ uncertainty: null }]);

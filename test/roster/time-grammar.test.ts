@@ -27,10 +27,11 @@ const CLOCK_FORMATS = [
   (hour, minute) => `${hour % 12 || 12}${minute ? padNumber(minute) : ""}${hour < 12 ? "a" : "p"}`,
 ];
 
+const createTime = (minHour, maxHour) =>
+  fc.integer({ min: minHour * 12, max: maxHour * 12 }).map((steps) => steps * 5);
+
 describe("scanTimes", () => {
   it("reads back any shift that includes 13:00, in any notation", () => {
-    const createTime = (minHour, maxHour) =>
-      fc.integer({ min: minHour * 12, max: maxHour * 12 }).map((steps) => steps * 5);
     const connector = fc.constantFrom("-", " - ", " to ", " bis ", " à ", "~");
     const property = fc.property(
       createTime(5, 11),
@@ -45,6 +46,30 @@ describe("scanTimes", () => {
       },
     );
     fc.assert(property, { seed: 1, numRuns: 2000 });
+  });
+
+  it("reads back both parts of any split shift", () => {
+    const property = fc.property(
+      fc.tuple(
+        ...[
+          [6, 10],
+          [11, 14],
+          [15, 18],
+          [19, 23],
+        ].map(([minHour, maxHour]) => createTime(minHour, maxHour)),
+      ),
+      fc.constantFrom(...CLOCK_FORMATS),
+      fc.constantFrom(" ", "/", " / ", ", ", "; ", " & ", "+", " y "),
+      (times, format, separator) => {
+        const formatRanges = (formatTime) =>
+          [times.slice(0, 2), times.slice(2)].map((range) => range.map(formatTime).join("-"));
+        const text = formatRanges((minutes) => format(Math.floor(minutes / 60), minutes % 60)).join(
+          separator,
+        );
+        expect(readRanges(text), text).toEqual(formatRanges(formatMinutes));
+      },
+    );
+    fc.assert(property, { seed: 1, numRuns: 1000 });
   });
 
   it("returns only valid clock times for any text", () => {
@@ -122,6 +147,7 @@ describe("repairDigits", () => {
     ["Mon 90ct", "Mon 9Oct"],
     ["SABAD0 12/10", "SABADO 12/10"],
     ["o9ho0-15ho0", "09h00-15h00"],
+    ["M0N TVE", "MON TUE"],
     ["gam-5pm", "9am-5pm"],
     ["Olli 9-5", "Olli 9-5"],
   ])("turns %s into %s", (text, expected) => {

@@ -17,6 +17,9 @@ const REPAIRS: Rewrite[] = [
   [/(?<![:.]\d?)0(?=[ck]t)|(?<=^|\d\d|[^\d:.])0(?=ut|ff)/gi, "O"],
   // "SABAD0" and "N0VEMBER"
   [/(?<=\p{Lu}{3})0(?![\d:.-])|(?<=\p{Lu})0(?=\p{Lu}{3})/gu, "O"],
+  // "M0N" and "TVE"
+  [/\bM0(?=N\b)/g, "MO"],
+  [/(?<=\bT)V(?=ES?\b)|(?<=\bTH)V|(?<=\bS)V(?=N\b)/g, "U"],
   // An icon before the time: "109:00 - 17:00"
   [/^1(?=[012]\d:\d\d ?- ?\d)/, ""],
   // "07has13h20"

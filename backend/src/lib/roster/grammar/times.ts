@@ -49,7 +49,6 @@ const NON_TIME = [
 const ATOM_PATTERN = new RegExp(`(${NON_TIME})|(${DIGITS})(${SUFFIX})?|\\p{L}+|\\?+`, "giu");
 const CONNECTOR_PATTERN =
   /^[\s.]*(?:-+>?|=>|[~>→➔➜⇒÷_]|to|'?till?|until|thru|through|t\/m|s\/d|at[eé]|a[zž]|bis|[aà]|[aà]s|a las|alle|au|hasta|tot|do|до)[\s.]*$/iu;
-const ZONE_PATTERN = /(?<=:\d\d|\d ?[AaPp][Mm]) (?:[PMCE][SD]T|BST|GMT|CES?T|IST|AE[SD]T)\b/g;
 const OPEN_END_PATTERN =
   /^(?:\?+|c|cl|cls|clo|close[ds]?|closing|f|fin|finish|end|ende|late|l|tb[acd]|bd|cut|vol|cierre|fermeture|chiusura|schluss|sluit|fecho|last)$/;
 const START_PREFIX_PATTERN = /(?:^@|(?:^|[ (])(?:from|ab|vanaf|dalle|desde|od|fra|från|dès)) ?$/i;
@@ -167,9 +166,9 @@ function createRange(start: Clock, { clock, text }: Atom): PrintedRange {
   return { start, end: null, endWord: text.startsWith("?") ? null : text };
 }
 
-/** True for "4 au 17 mars". A capitalized month can be a name, as in "9-17 April". */
+/** True for "4 au 17 mars". Without a year, "April" in "9-17 April" can be a name. */
 function isDayRange(rangeText: string, textAfter: string): boolean {
-  const word = /^ (?:de )?(\p{Ll}{4,})/u.exec(textAfter)?.[1];
+  const word = /^ (?:de )?(\p{Ll}{4,}|\p{L}{3,}(?= 20\d\d))/u.exec(textAfter)?.[1];
   return word !== undefined && /^\d\d?\D+\d\d?$/.test(rangeText) && findMonths(word).length > 0;
 }
 

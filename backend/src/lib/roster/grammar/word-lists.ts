@@ -39,7 +39,7 @@ export const MORNING_WORDS = `
   am morning mornings early earlies breakfast brunch opener day days lunch fruh fruhdienst
   fruhschicht vormittag tagdienst manana matin mattina mattino manha ochtend vroeg rano morgon
   morgen aamu утро день matutino matinee diurno vroege dagdienst ochtenddienst ranni dagvakt
-  dagvagt formiddag delelott dimineata sabah pagi`;
+  dagvagt formiddag delelott dimineata pagi`;
 
 export const EVENING_WORDS = `
   pm afternoon afternoons evening evenings eve late lates dinner closer closing close twilight
@@ -55,18 +55,19 @@ export const NIGHT_WORDS = `
 export const ROLE_WORDS = `
   manager managers management mgr mod assistant asst deputy supervisor supervisors lead leader
   leaders senior junior head general duty shift team crew staff trainee training intern volunteer
-  server servers waiter waitress waiters host hosts hostess bar bartender bartenders barback barista
-  busser runner expo cook cooks chef chefs sous line prep grill fry pizza salad dish dishes
-  dishwasher kp porter kitchen floor front back of house foh boh patio counter drive thru till tills
-  clerk cashier cashiers register checkout stock stockroom warehouse sales associate service customer deli
-  bakery baker produce driver drivers delivery reception receptionist desk office admin security
-  guard cleaner cleaning housekeeping maintenance nurse nurses rn lpn cna hca charge doctor doctors
-  registrar consultant carer pharmacist pharmacy tech technician ward clinic icu triage theatre lab
-  support operator agent lifeguard on call oncall cover float meeting full part time casual weekend
-  store shop mid middle open long double split kuche theke kasse leitung pflege empfang lager buro
-  verkauf cocina barra sala caja camarero camarera cocinero encargado cuisine salle caisse plonge
-  accueil serveur serveuse cucina cassa keuken bediening kassa cozinha kierownik sprzedawca turno
-  dienst schicht`;
+  server servers waiter waitress waiters host hosts hostess bar bartender bartenders barback
+  barista busser runner expo cook cooks chef chefs sous line prep grill fry pizza salad dish
+  dishes dishwasher kp porter kitchen floor front back of house foh boh patio counter drive thru
+  till tills clerk cashier cashiers register checkout stock stockroom warehouse sales associate
+  service customer deli bakery baker produce driver drivers delivery reception receptionist desk
+  office admin security guard cleaner cleaning housekeeping maintenance nurse nurses rn lpn cna
+  hca charge doctor doctors registrar consultant carer pharmacist pharmacy tech technician ward
+  clinic icu triage theatre lab support operator agent lifeguard on call oncall cover float
+  meeting full part time casual weekend store shop mid middle open long double split kuche theke
+  kasse leitung pflege empfang lager buro verkauf cocina barra sala caja camarero camarera
+  cocinero encargado cuisine salle caisse plonge accueil serveur serveuse cucina cassa keuken
+  bediening kassa cozinha kierownik sprzedawca turno dienst schicht intermedio partido azubi
+  aushilfe stagiaire`;
 
 export const SHIFT_WORDS = `
   shift shifts duty dienst schicht turno poste zmiana smena vakt vagt pass vuoro muszak tura`;

@@ -52,6 +52,9 @@ export function readKnownText(text: string, lexicon: Lexicon): Token[] | undefin
 function segmentWords(text: string, lexicon: Lexicon): Token[] | undefined {
   const words = text.split(" ");
   if (words.length > MAX_SEGMENTED_WORDS || mentionsLeave(text)) return undefined;
+  // A list number or a share of full time: "1. Anna Berg" and "Anna Berg 80%".
+  const bareName = text.replace(/^\d+[.)] | \d+ ?%$/g, "");
+  if (bareName !== text && lexicon.isMember(bareName)) return readWords(bareName, lexicon);
   // Where a sheet prints first names, "Anna Ben" is two people.
   if (words.every(lexicon.isPrintedAlone) && !lexicon.isMember(text))
     return words.map((word) => classifyPiece(word, lexicon));

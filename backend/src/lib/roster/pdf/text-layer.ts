@@ -10,7 +10,7 @@ import {
   type Size,
 } from "../table/geometry";
 import { checkTextCount } from "../table/layout";
-import { getFraction, sumBy } from "../table/statistics";
+import { getFraction } from "../table/statistics";
 import { createClipTransform } from "./clipping";
 import { hasTextAsGraphics } from "./graphics";
 import { createPixelTransform, readNumbers, type PdfHandle } from "./pdfium";

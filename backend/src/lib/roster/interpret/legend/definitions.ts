@@ -1,5 +1,6 @@
 import { splitWords } from "@rotapin/core/names/normalize";
 import { repairDigits } from "../../grammar/ocr-repair";
+import { applyRewrites, type Rewrite } from "../../grammar/rewrites";
 import { type PrintedRange, scanTimes } from "../../grammar/times";
 import { DAY_OFF, findDayPart, isLeave, ROLE, SHIFT } from "../../grammar/vocabulary";
 import { MAX_PARSED_LINE_LENGTH } from "../../limits";
@@ -23,6 +24,11 @@ const SPLIT_SHIFT_SEPARATOR_PATTERN = /^[\s/+&,]*(?:y|e|et|und|and)?$/;
 // "U = Urlaub" and "Urlaub (U)"
 const ABSENCE_PATTERN =
   /(?<![^\s,;(])(\p{Lu}[\p{Lu}/\d]{0,3}|\p{L}{1,2}) ?[=:] ?(?=([\p{L} ]+))|(\p{L}[\p{L} ]{2,30})\((\p{L}{1,3})\)/gu;
+// The codes in "1: 07:00-15:00" and "AM: 7-3 PM: 2-10" are no part of a time.
+const CODE_SEPARATIONS: Rewrite[] = [
+  [/(?<=\d): (?=\d\d?[:.]\d\d)/g, " · "],
+  [/(?<=^AM\b\D*[\d:.]+ ?- ?[\d:.]+) (?=PM[ :=]+\d)/, ", "],
+];
 const MAX_LABEL_WORDS = 4;
 const MAX_SHORT_CODE_LENGTH = 3;
 
@@ -84,8 +90,7 @@ function listLabeledRanges(text: string): { label: string; ranges: PrintedRange[
   const groups: PrintedRange[][] = [];
   const labels: string[] = [];
   let label = "";
-  // In "1: 07:00", the first colon is no part of a time.
-  for (const token of scanTimes(repairDigits(text).replace(/(?<=\d): (?=\d\d?[:.]\d\d)/g, " · "))) {
+  for (const token of scanTimes(applyRewrites(repairDigits(text), CODE_SEPARATIONS))) {
     if (token.kind !== "range") {
       label += ` ${token.text}`;
       continue;

@@ -11,7 +11,7 @@ import { type Definition, parseDefinitions } from "./definitions";
 import { listStacksOutsideGrid, selectUsedEntries } from "./evidence";
 import { createEntryFinder, type TableEntry } from "./table-entries";
 
-type Entry = Pick<TableEntry, "cells" | "definitions">;
+type Entry = Omit<TableEntry, "anchor" | "codeCells">;
 
 const MIN_LEGEND_CONFIDENCE = 0.45;
 
@@ -94,11 +94,11 @@ export function readLegend(captions: Cell[], tables: Cell[][], lexicon: Lexicon)
       .filter((definition) => isCode(definition, lexicon)),
   );
   // One cell with one entry, such as "E 7-15", is also a shift or the label of a band.
-  const isOnlyLegend = ({ cells, definitions }: Entry) => {
+  const isOnlyLegend = ({ cells, definitions, isAmongEntries }: Entry) => {
     const accepted = definitions.filter(({ code }) => legend.has(code));
     return accepted.some(
       ({ form, ranges }) =>
-        form === "explicit" || cells.length > 1 || ranges !== accepted[0]?.ranges,
+        form === "explicit" || cells.length > 1 || isAmongEntries || ranges !== accepted[0]?.ranges,
     );
   };
   return {

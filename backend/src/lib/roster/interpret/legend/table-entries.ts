@@ -1,7 +1,5 @@
 import { splitWords } from "@rotapin/core/names/normalize";
-import type { Clock } from "../../grammar/clocks";
-import { repairDigits } from "../../grammar/ocr-repair";
-import { type PrintedRange, scanTimes, type TimeToken } from "../../grammar/times";
+import type { PrintedRange } from "../../grammar/times";
 import { ROLE, SHIFT } from "../../grammar/vocabulary";
 import { countDistinct, listGroups, memoize } from "../collections";
 import type { Cell } from "../grid";
@@ -14,6 +12,7 @@ import {
   LEGEND_TITLE_PATTERN,
   parseDefinitions,
 } from "./definitions";
+import { createTimeCellReader, isNumber } from "./time-cells";
 
 /** Cells that have the form of a legend entry, such as "E | Early | 7:00 | 15:00". */
 export interface TableEntry {
@@ -23,6 +22,8 @@ export interface TableEntry {
   codeCells: Cell[];
   cells: Cell[];
   definitions: Definition[];
+  /** True for a single cell in a row that holds nothing but such entries. */
+  isAmongEntries?: boolean;
 }
 
 /** Part of a row: cells without times, then cells with times. */
@@ -34,16 +35,17 @@ interface Segment {
 const MAX_LABEL_CELLS = 3;
 const MAX_TRAILING_CELLS = 3;
 const MAX_ENTRY_RANGES = 3;
-const MAX_TIME_CELL_LENGTH = 60;
 const CONNECTOR_CELL_PATTERN = /^(?:-|=|to|bis|à|as|às)$/;
 
 const isAdjacent = (left?: Cell, right?: Cell) => left?.columnEnd === (right?.column ?? NaN);
-const isNumber = ({ text }: Cell) => /^\d\d?$/.test(text);
 const isRole = (text: string) => ROLE.covers(splitWords(text));
 
 function isShiftName(text: string): boolean {
   const words = splitWords(text);
-  return !/\d/.test(text) && (ROLE.covers(words.slice(0, 1)) || SHIFT.occursIn(words));
+  const isCompound = /(?:shift|dienst|schicht|va[gk]t|vuoro)\b/i.test(text);
+  return (
+    !/\d/.test(text) && (isCompound || ROLE.covers(words.slice(0, 1)) || SHIFT.occursIn(words))
+  );
 }
 
 /** The cells after the last empty cell. */
@@ -51,53 +53,20 @@ function getLastRun(cells: Cell[]): Cell[] {
   return cells.slice(cells.findLastIndex((cell, index) => !isAdjacent(cells[index - 1], cell)));
 }
 
-/** Pairs starts with ends. A later pair that does not follow the first is a break and a total. */
-function pairClocks([start, end, ...others]: Clock[]): PrintedRange[] {
-  if (!start || !end) return [];
-  const [nextStart, nextEnd] = others;
-  const isSplit =
-    nextStart &&
-    nextEnd &&
-    start.hour < end.hour &&
-    end.hour <= nextStart.hour &&
-    nextStart.hour < nextEnd.hour;
-  return [{ start, end, endWord: null }, ...(isSplit ? pairClocks(others) : [])];
-}
-
 /** Returns a function that lists the candidate legend entries in the rows of one table. */
 export function createEntryFinder(lexicon: Lexicon): (rows: Cell[][]) => TableEntry[] {
-  const scanText = memoize((text: string): TimeToken[] =>
-    text.length <= MAX_TIME_CELL_LENGTH && /\d/.test(text) ? scanTimes(repairDigits(text)) : [],
-  );
+  const { hasTime, readRanges } = createTimeCellReader();
   const resemblesCode = memoize(
     (code: string) =>
       (isShortCode(code) || /\d/.test(code) || isRole(code)) && !lexicon.findMembers(code).isExact,
   );
   const isPlausible = ({ code, form }: Definition) => form === "explicit" || resemblesCode(code);
   const parseCell = memoize((text: string) => parseDefinitions(text).filter(isPlausible));
-  const isHeading = ({ text }: { text: string }) =>
+  const isHeading = ({ text }: Cell) =>
     !text.replace(LEGEND_TITLE_PATTERN, "") || lexicon.findField(text) !== null;
   const isRowLabel = ({ text }: Cell) =>
     (!isShortCode(text) && lexicon.isMember(text)) ||
     (text.length > 1 && /start|end/.test(lexicon.findField(text) ?? ""));
-  const hasTime = (cell: Cell) => {
-    const [first, second] = scanText(cell.text);
-    if (first?.kind === "time") return !second && !isNumber(cell);
-    // "de 7 a 15" and "Early 7-15" are times, but "Berg 7-15" is a shift.
-    if (first?.kind === "text")
-      return (
-        second?.kind === "range" &&
-        (/^\P{Lu}/u.test(first.text) || isRole(first.text) || isHeading(first))
-      );
-    return first !== undefined;
-  };
-
-  const readRanges = (cells: Cell[]): PrintedRange[] => {
-    const tokens = cells.flatMap(({ text }) => scanText(text));
-    const ranges = tokens.flatMap((token) => (token.kind === "range" ? token.range : []));
-    if (ranges.length > 0) return ranges;
-    return pairClocks(tokens.flatMap((token) => (token.kind === "time" ? token.clock : [])));
-  };
 
   const createEntry = (labels: Cell[], values: Cell[], ranges: PrintedRange[]): TableEntry[] => {
     if (
@@ -152,15 +121,18 @@ export function createEntryFinder(lexicon: Lexicon): (rows: Cell[][]) => TableEn
     return segments;
   };
 
-  const readCellEntries = (cells: Cell[]): TableEntry[] =>
-    cells
-      .map((cell) => ({
-        anchor: cell,
-        codeCells: [cell],
-        cells: [cell],
-        definitions: parseCell(cell.text),
-      }))
-      .filter(({ definitions }) => definitions.length > 0);
+  /** Reads the cells that hold whole entries, such as "E 7-15". */
+  const readCellEntries = (row: Cell[]): TableEntry[] => {
+    const entryCells = row.filter(({ text }) => parseCell(text).length > 0);
+    const fillsRow = entryCells.length === row.length && row[0]?.column === 0;
+    return entryCells.map((cell) => ({
+      anchor: cell,
+      codeCells: [cell],
+      cells: [cell],
+      definitions: parseCell(cell.text),
+      isAmongEntries: fillsRow && row.length > 1,
+    }));
+  };
 
   /** `amountColumns` hold breaks and totals, according to the last row of headings. */
   const readRow = (row: Cell[], amountColumns: Set<number>): TableEntry[] => {

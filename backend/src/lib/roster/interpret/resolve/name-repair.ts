@@ -17,7 +17,7 @@ const INITIAL_REPAIRS: Rewrite[] = [
   [/(?<=\p{L}{2}) ?0\.?$/u, " O"],
 ];
 // A speck before the name, or a remark after it.
-const STRAY_TEXT_PATTERN = /^[Il1O0|] (?=\S+ \S)|(?<=\S \S+) \p{Ll}+\.?$/u;
+const STRAY_TEXT_PATTERN = /^[Il1O0|] |(?<=\S \S+) \p{Ll}+\.?$/u;
 
 /** Each spelling of `text` in which one small i or l is the other. */
 function swapEachStroke(text: string): string[] {
