@@ -25,6 +25,12 @@ export interface RecognizedSegment extends Reading {
   passes: Pass[];
 }
 
+interface RecognizedSheet {
+  entries: RecognizedSegment[];
+  /** Learned from the sheet's own readings. */
+  lexicon: Lexicon;
+}
+
 interface PassOptions {
   style: CropStyle;
   context?: Segment;
@@ -76,84 +82,100 @@ function doPassesAgree({ passes }: RecognizedSegment): boolean {
   return new Set(texts.map(getComparisonKey)).size === 1;
 }
 
-/** Adds a pass to the `entries` that `isSelected` accepts, and decodes all their passes together. */
+/** Adds a pass to the `entries` that `isSelected` accepts. Their readings stay as they are. */
 async function addPass(
   pixels: SheetPixels,
   entries: RecognizedSegment[],
-  lexicon: Lexicon,
   { style, context, isSelected }: PassOptions,
 ): Promise<RecognizedSegment[]> {
   const segments = entries.filter(isSelected).map(({ segment }) => segment);
   const passes = await recognizeUpright(pixels, segments, style, context);
   return entries.map((entry) => {
     const pass = passes[segments.indexOf(entry.segment)];
-    return pass ? decodeSegment(entry.segment, [...entry.passes, pass], lexicon) : entry;
+    return pass ? { ...entry, passes: [...entry.passes, pass] } : entry;
   });
+}
+
+/** Updates the readings of the `entries` that have `passCount` passes. */
+function decodeAgain(entries: RecognizedSegment[], passCount: number, lexicon: Lexicon) {
+  return entries.map((entry) =>
+    entry.passes.length === passCount ? decodeSegment(entry.segment, entry.passes, lexicon) : entry,
+  );
 }
 
 async function retryClearSheet(
   pixels: SheetPixels,
-  entries: RecognizedSegment[],
-  lexicon: Lexicon,
-): Promise<RecognizedSegment[]> {
-  const retried = await addPass(pixels, entries, lexicon, {
+  { entries, lexicon }: RecognizedSheet,
+): Promise<RecognizedSheet> {
+  const retried = await addPass(pixels, entries, {
     style: ENLARGED_STYLE,
     isSelected: (entry) =>
       isDoubtful(entry, RETRY_CONFIDENCE) || lexicon.hasUnlikelyTime(entry.text),
   });
   // Clear print that both passes read alike is accepted, however unlikely its time is.
-  return retried.map((entry, index) =>
-    isDoubtful(entries[index]!, RETRY_CONFIDENCE) || !doPassesAgree(entry)
-      ? entry
-      : entries[index]!,
-  );
+  const isAccepted = (entry: RecognizedSegment) =>
+    !isDoubtful(entry, RETRY_CONFIDENCE) && doPassesAgree(entry);
+  return {
+    entries: retried.map((entry) =>
+      isAccepted(entry) ? entry : decodeSegment(entry.segment, entry.passes, lexicon),
+    ),
+    lexicon,
+  };
 }
 
 async function retryDifficultSheet(
   pixels: SheetPixels,
-  entries: RecognizedSegment[],
-  lexicon: Lexicon,
-): Promise<RecognizedSegment[]> {
-  const retried = await addPass(pixels, entries, lexicon, {
+  first: RecognizedSheet,
+  hints: ExtractionHints,
+): Promise<RecognizedSheet> {
+  const enlarged = await addPass(pixels, first.entries, {
     style: ENLARGED_STYLE,
+    context: chooseContext(first.entries),
+    isSelected: (entry) =>
+      isDoubtful(entry, DIFFICULT_RETRY_CONFIDENCE) || first.lexicon.hasUnlikelyTime(entry.text),
+  });
+  // First passes misread a recurring value alike each time, so the lexicon is learned again.
+  const teamLexicon = createLexicon(hints);
+  const lexicon = createLexicon(
+    hints,
+    enlarged.map(({ passes }) => decodePasses(passes.slice(-1), teamLexicon)),
+  );
+  const entries = decodeAgain(enlarged, 2, lexicon);
+
+  const widened = await addPass(pixels, entries, {
+    style: WIDE_STYLE,
     context: chooseContext(entries),
     isSelected: (entry) =>
-      isDoubtful(entry, DIFFICULT_RETRY_CONFIDENCE) || lexicon.hasUnlikelyTime(entry.text),
+      entry.passes.length === 2 &&
+      (LONE_ONE.test(entry.text) ||
+        (/\d/.test(entry.text) && isDoubtful(entry, LEGIBLE_CONFIDENCE))),
   });
-  return addPass(pixels, retried, lexicon, {
-    style: WIDE_STYLE,
-    context: chooseContext(retried),
-    isSelected: (entry) =>
-      LONE_ONE.test(entry.text) || (/\d/.test(entry.text) && isDoubtful(entry, LEGIBLE_CONFIDENCE)),
-  });
+  return { entries: decodeAgain(widened, 3, lexicon), lexicon };
 }
 
-/** Also returns the lexicon that it learned from the sheet. */
 export async function recognizeSegments(
   pixels: SheetPixels,
   segments: Segment[],
   hints: ExtractionHints,
-): Promise<{ entries: RecognizedSegment[]; lexicon: Lexicon }> {
+): Promise<RecognizedSheet> {
   const upright = segments.filter((segment) => !isDash(segment) && !isSideways(segment));
   const teamLexicon = createLexicon(hints);
   const firstEntries = (await recognizeUpright(pixels, upright, COMPACT_STYLE)).map((pass, index) =>
     decodeSegment(upright[index]!, [pass], teamLexicon),
   );
-  const lexicon = createLexicon(hints, firstEntries);
+  const first = { entries: firstEntries, lexicon: createLexicon(hints, firstEntries) };
+  const { entries, lexicon } = isDifficult(firstEntries)
+    ? await retryDifficultSheet(pixels, first, hints)
+    : await retryClearSheet(pixels, first);
 
-  const retry = isDifficult(firstEntries) ? retryDifficultSheet : retryClearSheet;
-
+  const dashEntries = segments
+    .filter(isDash)
+    .map((segment) =>
+      decodeSegment(segment, [[{ x: segment.left, frame: new Map([["-", 1]]) }]], lexicon),
+    );
   const sideways = segments.filter(isSideways);
-  const entries = [
-    ...(await retry(pixels, firstEntries, lexicon)),
-    ...segments
-      .filter(isDash)
-      .map((segment) =>
-        decodeSegment(segment, [[{ x: segment.left, frame: new Map([["-", 1]]) }]], lexicon),
-      ),
-    ...(await recognizeSideways(pixels, sideways, lexicon)).map((pass, index) =>
-      decodeSegment(sideways[index]!, [pass], lexicon),
-    ),
-  ];
-  return { entries, lexicon };
+  const sidewaysEntries = (await recognizeSideways(pixels, sideways, lexicon)).map((pass, index) =>
+    decodeSegment(sideways[index]!, [pass], lexicon),
+  );
+  return { entries: [...entries, ...dashEntries, ...sidewaysEntries], lexicon };
 }

@@ -54,7 +54,7 @@ function rankHypotheses(
   );
   const hypotheses = passes.flatMap((frames, passIndex) => {
     // A later pass reads a larger crop and is the more reliable.
-    const weight = (passIndex + 1) / getProduct(frames.map(getFrameTotal));
+    const weight = (passIndex === 0 ? 1 : 3) / getProduct(frames.map(getFrameTotal));
     return searchBeam(frames, minRatio, estimateOdds)
       .flatMap(expandOnes)
       .map((hypothesis) => {
