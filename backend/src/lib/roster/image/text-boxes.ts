@@ -15,6 +15,7 @@ import { getWordGaps } from "./omissions";
 import type { SheetPixels } from "./passes";
 import { decodeSegment, recognizeSegments, type RecognizedSegment } from "./recognition";
 import type { Segment } from "./segments";
+import { padUpToRules } from "./strokes";
 
 const TRUNCATED_CONFIDENCE = 0.5;
 /** In pixels of the picture. On smaller text, the recognizer misreads digits with high confidence. */
@@ -57,9 +58,11 @@ function createTextBox(
 }
 
 /** True if the boundary of the picture may have cut characters off either end of `segment`. */
-function touchesFrame(segment: Segment, { source, view }: SheetPixels): boolean {
+function touchesFrame(segment: Segment, { source, view, masks }: SheetPixels): boolean {
+  // The remnant of a last character can be too small to be part of the segment.
+  const { right } = padUpToRules(segment, { x: TEXT_HEIGHT / 2, y: 0 }, masks);
   const y = getCenterY(segment);
-  return [segment.left - 1.5, segment.right + 4].some(
+  return [segment.left - 1.5, Math.max(segment.right + 4, right + 1)].some(
     (x) => !containsPoint(getFrame(source), view.toSource({ x, y })),
   );
 }
