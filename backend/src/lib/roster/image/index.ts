@@ -51,6 +51,9 @@ export async function extractImageDocument(
   bytes: Uint8Array,
   hints: ExtractionHints,
 ): Promise<ExtractedDocument> {
-  const { sheet, pageImage } = await readPage(await decodePicture(bytes), 0, hints);
+  // Awaiting the picture here would retain its pixels until the whole sheet is read.
+  const { sheet, pageImage } = await decodePicture(bytes).then((picture) =>
+    readPage(picture, 0, hints),
+  );
   return { sheets: [sheet], pageImages: [pageImage] };
 }

@@ -8,14 +8,15 @@ import {
   rotatePoint,
   type PointTransform,
   type Rectangle,
+  type Size,
 } from "../table/geometry";
 import { clamp } from "../table/statistics";
 import type { PageImage } from "../types";
 import type { ColorImage } from "./raster";
 
 /** A picture or rendered PDF page, and the clockwise quarter turns that make it upright. */
-export interface OrientedPage {
-  picture: ColorImage;
+export interface OrientedPage<Picture extends Size = ColorImage> {
+  picture: Picture;
   pageIndex: number;
   turnCount: number;
 }
@@ -40,7 +41,7 @@ export async function encodePageImage({ picture, turnCount }: OrientedPage): Pro
 
 /** The region of the page image that shows `rectangle`, which `toPicture` maps to picture pixels. */
 export function getPageRegion(
-  { picture, pageIndex, turnCount }: OrientedPage,
+  { picture, pageIndex, turnCount }: OrientedPage<Size>,
   toPicture: PointTransform,
   rectangle: Rectangle,
 ): PageRegion {

@@ -5,7 +5,7 @@ import { loadModels } from "./models";
 /** The detector needs both input dimensions to be multiples of this. */
 const INPUT_STRIDE = 32;
 /** Larger images are detected in bands, which bounds the memory that inference needs. */
-const MAX_BAND_PIXELS = 480_000;
+const MAX_BAND_PIXELS = 420_000;
 const BAND_OVERLAP = 20;
 /** Contrast is stretched, but no further than this range, so that noise does not become text. */
 const MIN_LEVEL_RANGE = 80;

@@ -7,8 +7,8 @@ import { loadModels } from "./models";
 /** The recognizer outputs one frame for this many pixels of crop width. */
 export const FRAME_WIDTH = 8;
 const WIDTH_STEP = 2 * FRAME_WIDTH;
-/** The sum of the crop widths in one inference call. */
-const MAX_BATCH_WIDTH = 2400;
+/** Bounds the memory that inference needs. */
+const MAX_BATCH_PIXELS = 64_000;
 const MIN_CHARACTER_PROBABILITY = 0.002;
 /** The odds of a time can outweigh a much lower probability than those of a word can. */
 const MIN_DIGIT_PROBABILITY = 0.0001;
@@ -38,7 +38,7 @@ const getPaddedWidth = ({ width }: GrayImage) => Math.ceil(width / WIDTH_STEP) *
 /** Crops of one padded width share a batch, so a crop's reading does not depend on the others. */
 function createBatches(crops: GrayImage[]): GrayImage[][] {
   return [...groupBy(crops, getPaddedWidth)].flatMap(([width, group]) => {
-    const size = Math.ceil(MAX_BATCH_WIDTH / width);
+    const size = Math.ceil(MAX_BATCH_PIXELS / (width * group[0].height));
     return Array.from({ length: Math.ceil(group.length / size) }, (_, index) =>
       group.slice(index * size, (index + 1) * size),
     );
