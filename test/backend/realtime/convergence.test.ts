@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { getConversationsKey, getMessagesKey } from "../../../mobile/src/lib/queries/chat-cache";
 import { getMembersKey, getShiftListKey } from "../../../mobile/src/lib/queries/keys";
 import { applyTeamEvent } from "../../../mobile/src/lib/realtime/apply-event";
-import { refreshQueries } from "../../../mobile/src/lib/realtime/query-updates";
+import { refreshQueries } from "../../../mobile/src/lib/queries/query-updates";
 import { createChatTeam, listMessages } from "../../support/chat";
 import { buildInterval, createShift, getTeamDate, listShifts } from "../../support/factories";
 import { createRealtimeClient } from "../../support/realtime-client";

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { QueryClient, QueryObserver } from "@tanstack/react-query";
 import { removeTeamData } from "../../../mobile/src/lib/queries/shift-cache";
 import { applyTeamEvent } from "../../../mobile/src/lib/realtime/apply-event";
-import { refreshQueries } from "../../../mobile/src/lib/realtime/query-updates";
+import { refreshQueries } from "../../../mobile/src/lib/queries/query-updates";
 import { createApiClient } from "../api-client";
 import { createRealtimeClient } from "../realtime-client";
 import { buildCachedReads } from "./cached-reads";

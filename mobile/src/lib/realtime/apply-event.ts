@@ -1,3 +1,4 @@
+// Server tests run this module in Node, so it and its imports use no "@/" alias.
 import { messageSchema } from "@rotapin/core/schemas/chat";
 import type { EventFrame } from "@rotapin/core/schemas/frames";
 import type { Team } from "@rotapin/core/schemas/teams";
@@ -7,10 +8,10 @@ import {
   applyNewMessage,
   applyReadPosition,
   MESSAGES_RESOURCE,
-} from "@/lib/queries/chat-cache";
-import { SHIFTS_KEY, TEAMS_KEY } from "@/lib/queries/keys";
-import { patchQuery, refreshQueries } from "@/lib/queries/query-updates";
-import { applyShiftsToCache } from "@/lib/queries/shift-cache";
+} from "../queries/chat-cache";
+import { SHIFTS_KEY, TEAMS_KEY } from "../queries/keys";
+import { patchQuery, refreshQueries } from "../queries/query-updates";
+import { applyShiftsToCache } from "../queries/shift-cache";
 
 const [SHIFTS_RESOURCE] = SHIFTS_KEY;
 const SHIFT_DERIVED_RESOURCES = ["reminders", "acknowledgements", "swaps"];
