@@ -58,6 +58,11 @@ describe("a doubtful line", () => {
     );
   });
 
+  it("has a finite confidence when it holds a whole row of recurring ranges", () => {
+    const ranges = new Array(22).fill("10:00-18:00");
+    expect(decodeOnSheet(ranges, createFrames(ranges.join(" "))).confidence).toBeCloseTo(1);
+  });
+
   it("keeps odd minutes on a sheet that has others", () => {
     const frames = createFrames("7:0", { 6: 0.9, 0: 0.1 }, "-15:30");
     expect(decodeOnSheet(["6:12-14:42", "9:24-17:54"], frames).text).toBe("7:06-15:30");

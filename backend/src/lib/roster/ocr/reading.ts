@@ -44,27 +44,29 @@ function rankHypotheses(
   lexicon: Lexicon,
   { minRatio, exponent, characterOdds }: SearchSettings,
 ): KeyedHypothesis[] {
-  // The exponent, applied to each product below, must flatten only the recognizer's probability.
-  const combineOdds = (text: string, odds: number) => {
-    const count = characterOdds === 1 ? 0 : (text.match(SIGNIFICANT_CHARACTER)?.length ?? 0);
-    return (odds * characterOdds ** count) ** (1 / exponent);
-  };
-  const estimateOdds = memoize((prefix: string) =>
-    combineOdds(prefix, lexicon.estimateOdds(prefix)),
+  const getLengthOdds = (text: string) =>
+    characterOdds === 1 ? 1 : characterOdds ** (text.match(SIGNIFICANT_CHARACTER)?.length ?? 0);
+  // `exponent` is applied to whole products below, so odds are first raised to its reciprocal.
+  const estimateOdds = memoize(
+    (prefix: string) => (lexicon.estimateOdds(prefix) * getLengthOdds(prefix)) ** (1 / exponent),
   );
-  const hypotheses = passes.flatMap((frames, passIndex) => {
+  const candidates = passes.flatMap((frames, passIndex) => {
     // A later pass reads a larger crop and is the more reliable.
     const weight = (passIndex === 0 ? 1 : 3) / getProduct(frames.map(getFrameTotal));
     return searchBeam(frames, minRatio, estimateOdds)
       .flatMap(expandOnes)
       .map((hypothesis) => {
         const text = cleanText(hypothesis.text);
-        return {
-          text,
-          probability: weight * hypothesis.probability * combineOdds(text, lexicon.getOdds(text)),
-        };
+        const odds = lexicon.getOdds(text) * getLengthOdds(text);
+        return { text, odds, probability: weight * hypothesis.probability };
       });
   });
+  // Relative odds cannot overflow on a line of many times.
+  const maxOdds = Math.max(...candidates.map(({ odds }) => odds));
+  const hypotheses = candidates.map(({ text, odds, probability }) => ({
+    text,
+    probability: probability * (odds / maxOdds) ** (1 / exponent),
+  }));
   const groups = groupBy(sortByProbability(hypotheses), ({ text }) => getComparisonKey(text));
   const posteriors = [...groups].map(([key, group]) => ({
     key,
