@@ -82,6 +82,8 @@ describe("the first date of a grid", () => {
     ["Semana del 15 al 21 de marzo", "Lun|Mar|Mié", "2027-03-15"],
     ["Dienstplan KW 11", "Montag|Dienstag|Mittwoch", "2027-03-15"],
     ["15.03. - 21.03.2027|Stand: 02.03.2027", "Montag|Dienstag|Mittwoch", "2027-03-15"],
+    ["Ward 4 - 15 March 2027", "Mon|Tue|Wed", "2027-03-15"],
+    ["Week 15 - 21 March", "Mon|Tue|Wed", "2027-03-15"],
     ["WE 21/03/2027", "Mon|Tue|Wed", "2027-03-15"],
     ["March 15th-21st", "Mon|Tue|Wed", "2027-03-15"],
     ["15.03-21.03.2027", "Mon|Tue|Wed", "2027-03-15"],
@@ -122,6 +124,11 @@ describe("the first date of a grid", () => {
     ).toMatchObject({
       reason: "unclearDate",
     });
+  });
+
+  it("is flagged when the weekdays fit another month than the title's", () => {
+    const header = "Mon 1|Tue 2|Wed 3|Thu 4|Fri 5|Sat 6|Sun 7";
+    expect(readFirstRow("May 2027", header).uncertainty).toMatchObject({ reason: "unclearDate" });
   });
 
   it("is flagged when its weekday contradicts it", () => {
@@ -194,6 +201,15 @@ describe("the dates of a sheet", () => {
   it("ignore a month without a year that fits only nine months ahead", () => {
     const table = "Nov\nName|Mon 2|Tue 3|Wed 4\nAnna|9-5";
     expect(readTable(table, { today: "2026-01-30" }).rows[0].date).toBe("2026-02-02");
+  });
+
+  it.each([
+    ["April", "2027-03-28", "2027-04-01", "2027-04-30"],
+    ["February", "2027-01-28", "2027-02-01", "2027-02-28"],
+  ])("end with %s although the template has 31 days", (title, today, firstDate, lastDate) => {
+    const header = Array.from({ length: 31 }, (_, index) => index + 1).join("|");
+    const { rows, dates } = readTable(`${title}\nName|${header}\nAnna|9-5`, { today });
+    expect([rows[0].date, rows[0].uncertainty, dates.at(-1)]).toEqual([firstDate, null, lastDate]);
   });
 
   it("include days on which nobody works", () => {

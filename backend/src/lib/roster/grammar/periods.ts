@@ -12,6 +12,12 @@ export type Period =
   | { kind: "week"; week: number; year?: number }
   | { kind: "year"; year: number };
 
+interface TitleDate {
+  readings: DateReading[];
+  prefix: string;
+  rest: string;
+}
+
 const PRINT_DATE_PATTERN =
   /\b(?:print|generat|created|updated|modified|revised|issued|posted|published|exported|as of|run (?:on|date)|report date|stand\b|entwurf|erstellt|gedruckt|druck|imprim|impres|edite|mis a jour|actualizad|atualizad|emiss|stampa|aggiornat|afgedrukt|wydruk|utskri|tulost)\D{0,24}(?:\d+[-/.]\d+(?:[-/.]\d+)?|\d+\D{0,12}\d{4}|\d+(?: \p{L}+)?)/gu;
 const WEEK = String.raw`(?:week|wk|kw|woche|semaine|semana|settimana|vecka|\buge|\buke|viikko|vko|tydzien|tyden|\bhet|saptamana)`;
@@ -39,6 +45,8 @@ const RANGE_CONNECTOR = String.raw`\s*(?:[-~]|to|thru|through|till?|until|bis(?:
 const LEADING_DAY_PATTERN = new RegExp(
   String.raw`(?<![\d/.-])(\d{1,2})(?:st|nd|rd|th|er|\.)?${RANGE_CONNECTOR}$`,
 );
+const NUMBERED_NOUN_PATTERN =
+  /(?:#|\b(?:week|wk|kw|period|ward|store|unit|team|station|version|rev|v|n[or]))\W{0,2}$/;
 // The month of "Week of June 28, 2027" can be illegible while its day is not.
 const DAY_WITHOUT_MONTH_PATTERN =
   /(?<!\d)(\d{1,2}), ?20\d\d|(?:week ?(?:of|[a-z]+ing)|w\/[ce])\D{0,12}(\d{1,2})(?!\d)/;
@@ -65,7 +73,7 @@ function moveToFirstDay(
 }
 
 /** Finds each date that has a month, together with the text before and after it. */
-function findDates(text: string): { readings: DateReading[]; prefix: string; rest: string }[] {
+function findDates(text: string): TitleDate[] {
   const dates = [];
   let consumedLength = 0;
   for (const { index } of text.matchAll(/\p{L}{3,}|\d+/gu)) {
@@ -89,10 +97,19 @@ export function isPrintStamp(line: string): boolean {
   return foldText(line).search(PRINT_DATE_PATTERN) >= 0 && /\d[/.]\d+[/.]\d|20\d\d/.test(line);
 }
 
+/** The first day of a range that ends on `date`. In "Ward 4 - 15 March", 4 is no day. */
+function findFirstDay({ prefix, readings }: TitleDate): number | null {
+  const match = LEADING_DAY_PATTERN.exec(prefix);
+  if (!match) return null;
+  const firstDay = Number(match[1]);
+  const spansWeek = readings.some(({ day }) => day - firstDay === 6 || firstDay - day >= 22);
+  return spansWeek || !NUMBERED_NOUN_PATTERN.test(prefix.slice(0, match.index)) ? firstDay : null;
+}
+
 function parseDatedPeriod(text: string, year?: number): Period | null {
   const [date, endDate] = findDates(text);
   if (!date) return null;
-  const firstDay = Number(LEADING_DAY_PATTERN.exec(date.prefix)?.[1]);
+  const firstDay = findFirstDay(date);
   const readings = date.readings.map((reading) => {
     const crossesNewYear =
       reading.month === 12 && endDate?.readings.some(({ month }) => month === 1);
@@ -100,7 +117,7 @@ function parseDatedPeriod(text: string, year?: number): Period | null {
     return firstDay ? moveToFirstDay(dated, firstDay) : dated;
   });
   if (!firstDay && PERIOD_END_PATTERN.test(date.prefix)) return { kind: "end", readings };
-  const isRange = firstDay > 0 || endDate !== undefined || /^to ?\d/.test(date.rest);
+  const isRange = firstDay !== null || endDate !== undefined || /^to ?\d/.test(date.rest);
   if (isRange || PERIOD_START_PATTERN.test(date.prefix)) return { kind: "start", readings };
   return { kind: /^(?!00:00)\d\d?:\d\d/.test(date.rest) ? "event" : "day", readings };
 }

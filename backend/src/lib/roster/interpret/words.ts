@@ -12,6 +12,7 @@ const NAME_PATTERN = /^\p{L}[\p{L}\p{M}'’.,_ -]*[\p{L}\p{M}.](?:[ _-]?\d{1,4})
 const SURNAME_FIRST_PATTERN = /^[\p{Lu}'’ -]{2,}, ?\p{L}*\p{Ll}[^,]*$/u;
 // One lower-case word beside a capitalized name, other than a particle such as "van".
 const REMARK_PATTERN = /^(\p{Ll}{4,} )?(\p{Lu}\S*(?: \p{Lu}\S*)*)( \p{Ll}{3,})?$/u;
+const PARTICLE_PATTERN = /^(?:d[aeo]s?|del|l[ao]s?|v[ao]n|de[nr]|bin)$/;
 const SURNAME_ROLE_PATTERN =
   /^(?:cook|baker|porter|day|ward|head|long|fry|house|sales|sala|driver|stock)$/i;
 
@@ -131,7 +132,7 @@ function classifyPiece(text: string, lexicon: Lexicon): Token {
   const isName =
     (isMember || !(namesWeekday(words) || isCommand)) &&
     NAME_PATTERN.test(text) &&
-    words.length <= 5 &&
+    countWhere(words, (word) => !PARTICLE_PATTERN.test(word)) <= 5 &&
     !isHeading &&
     !isProse;
   return isName ? { kind: "name", isMember, text } : { kind: "text", text };

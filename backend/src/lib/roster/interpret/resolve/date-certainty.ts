@@ -22,8 +22,8 @@ interface DatedRun {
   /** Other dates for the same labels that are almost as likely. */
   rivals: number[][];
   isList: boolean;
-  /** True if the run lies far from the upload date although nothing prints its year. */
-  isRemote: boolean;
+  /** True if the run contradicts its title, or lies far from the upload date with no printed year. */
+  isUnsupported: boolean;
 }
 
 const MIN_OUTLIER_DAYS = 14;
@@ -44,6 +44,13 @@ export function compareLabel(label: DayLabel, date: number, order: DateOrder) {
   };
 }
 
+/** True if `label` counts on past the end of a month, as a template does with "31" in April. */
+export function isPastMonthEnd({ readings: [reading] }: DayLabel, date: number): boolean {
+  if (!reading || reading.month !== undefined || reading.day < 29) return false;
+  const { day } = getDateParts(date);
+  return reading.day === getDateParts(date - day).day + day;
+}
+
 /** The dates near `date` that the label's day, or else its weekday, would give on its own. */
 function listLiteralDates(label: DayLabel, date: number, near: number, order: DateOrder): number[] {
   const maxDistance = hasMonth(label) ? 183 : 16;
@@ -58,7 +65,7 @@ function listLiteralDates(label: DayLabel, date: number, near: number, order: Da
 
 /** Decides which dates of a run are certain, and lists alternatives for the others. */
 export function assessDates(
-  { labels, dates, rivals, isList, isRemote }: DatedRun,
+  { labels, dates, rivals, isList, isUnsupported }: DatedRun,
   { order, today }: DateEvidence,
 ): ResolvedDay[] {
   const days = labels.map((label, index) => {
@@ -86,6 +93,7 @@ export function assessDates(
     const { label, date, gaps, mismatchCount, agrees } = day;
     // The neighboring days can confirm a mistyped weekday, or a label that OCR misread or missed.
     const isConfirmed = isRegularGrid && isConsecutive(day);
+    if (isPastMonthEnd(label, date)) return false;
     if (label.confidence === 1) return agrees || (isConfirmed && mismatchCount === 0);
     const isLegible = label.confidence >= MIN_LABEL_CONFIDENCE;
     if (agrees && isLegible && Math.abs(date - medianDate) <= maxDistance) return true;
@@ -113,9 +121,9 @@ export function assessDates(
     const rivalDates = rivals
       .flatMap((rival) => rival[index] ?? [])
       .filter((other) => other !== date);
-    if (isReliable(day) && !isRemote && rivalDates.length === 0)
+    if (isReliable(day) && !isUnsupported && rivalDates.length === 0)
       return { date, isCertain: true, alternatives: [] };
-    const literalDates = listLiteralDates(label, date, isRemote ? today : date, order);
+    const literalDates = listLiteralDates(label, date, isUnsupported ? today : date, order);
     return { date, isCertain: false, alternatives: [...rivalDates, ...literalDates] };
   });
 }

@@ -111,23 +111,39 @@ function getDistanceCost(start: number, dayCount: number, today: number): number
   return 0.5 + 1.2 * elapsedShare + Math.log1p(Math.max(0, today - start - dayCount) / 14);
 }
 
-/** Returns how well each first date is supported by titles and neighbors, and what it costs. */
-export function createStartPrior(evidence: DateEvidence, dayCount: number) {
-  // Beside a title that names the period, a lone date is that of the printout or of a note.
-  const namesPeriod = evidence.periods.some(
-    ({ period, weight }) => weight > LONE_DATE_WEIGHT && /start|end/.test(period.kind),
-  );
+/** Each title's period with its weight and the first days that it can mean. */
+function weighPeriods(evidence: DateEvidence, dayCount: number) {
   const isYearKnown =
     evidence.expectedStarts.length > 0 || evidence.periods.some(({ period }) => hasYear(period));
-  const periods = evidence.periods.map(({ period, weight }) => ({
-    period,
-    weight: namesPeriod && period.kind === "day" ? LONE_DATE_WEIGHT * weight : weight,
-    starts: listPeriodStarts(period, dayCount, evidence).filter(
-      (start) =>
-        isYearKnown ||
-        Math.abs(start - evidence.today) <= MAX_UNPRINTED_YEAR_DISTANCE_DAYS + dayCount,
-    ),
+  const isPlausible = (start: number) =>
+    isYearKnown || Math.abs(start - evidence.today) <= MAX_UNPRINTED_YEAR_DISTANCE_DAYS + dayCount;
+  const periods = evidence.periods.map((entry) => ({
+    ...entry,
+    starts: listPeriodStarts(entry.period, dayCount, evidence).filter(isPlausible),
   }));
+  // Beside a title that names the period, a lone date is that of the printout or of a note.
+  const namesPeriod = periods.some(
+    ({ period, weight, starts }) =>
+      weight > LONE_DATE_WEIGHT && starts.length > 0 && /start|end/.test(period.kind),
+  );
+  return periods.map((entry) =>
+    namesPeriod && entry.period.kind === "day"
+      ? { ...entry, weight: LONE_DATE_WEIGHT * entry.weight }
+      : entry,
+  );
+}
+
+/** True if the block's own titles name a month and a year, and none of `dates` is in that month. */
+export function contradictsMonthTitle(dates: number[], { periods }: DateEvidence): boolean {
+  const months = periods.flatMap(({ period, weight }) =>
+    period.kind === "month" && period.year && weight > LONE_DATE_WEIGHT ? period.months : [],
+  );
+  return months.length > 0 && !dates.some((date) => months.includes(getDateParts(date).month));
+}
+
+/** Returns how well each first date is supported by titles and neighbors, and what it costs. */
+export function createStartPrior(evidence: DateEvidence, dayCount: number) {
+  const periods = weighPeriods(evidence, dayCount);
   const getSupport = (start: number) => {
     const bonuses = periods.map(
       ({ period, weight, starts }) => weight * getPeriodBonus(period, starts, start, dayCount),

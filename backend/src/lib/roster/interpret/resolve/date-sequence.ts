@@ -1,9 +1,10 @@
 import type { DateOrder } from "../../grammar/dates";
 import { listPairs, sumBy } from "../collections";
 import type { DayLabel } from "../layout/block";
-import { getDayStep, hasDay } from "../layout/day-labels";
-import { assessDates, compareLabel, type ResolvedDay } from "./date-certainty";
+import { getDayStep, hasDay, hasMonth } from "../layout/day-labels";
+import { assessDates, compareLabel, isPastMonthEnd, type ResolvedDay } from "./date-certainty";
 import {
+  contradictsMonthTitle,
   createStartPrior,
   type DateEvidence,
   expandReading,
@@ -26,10 +27,12 @@ const BEAM_WIDTH = 24;
 const BEAM_COST_RANGE = 16;
 const WEEKDAY_MISMATCH_COST = 2.5;
 const ORDER_MISMATCH_COST = 6;
+const PAST_MONTH_END_COST = 1.2;
 /** A reading whose cost is within this margin of the best one is an open alternative. */
 export const AMBIGUITY_MARGIN = 1;
 
 function getLabelCost(label: DayLabel, date: number, order: DateOrder): number {
+  if (isPastMonthEnd(label, date)) return PAST_MONTH_END_COST;
   const { mismatchCount, hasWrongWeekday } = compareLabel(label, date, order);
   // A recognition error is more likely than a typing error.
   const mismatchCost = mismatchCount === 0 ? 0 : (label.confidence < 1 ? 4 : 11) + mismatchCount;
@@ -126,5 +129,7 @@ export function resolveSequence(
     !hasYear &&
     prior.getSupport(start) === 0 &&
     Math.abs(start - today) > MAX_UNPRINTED_YEAR_DISTANCE_DAYS;
-  return { days: assessDates({ labels, dates, rivals, isList, isRemote }, evidence), cost };
+  const isUnsupported =
+    isRemote || (!labels.some(hasMonth) && contradictsMonthTitle(dates, evidence));
+  return { days: assessDates({ labels, dates, rivals, isList, isUnsupported }, evidence), cost };
 }

@@ -13,7 +13,7 @@ import {
 } from "../collections";
 import { type Day, type DayLabel, UNCERTAIN_LABEL_CONFIDENCE } from "../layout/block";
 import { getDayStep, hasDay, hasMonth } from "../layout/day-labels";
-import type { ResolvedDay } from "./date-certainty";
+import { isPastMonthEnd, type ResolvedDay } from "./date-certainty";
 import { createStartPrior, type DateEvidence } from "./date-prior";
 import { AMBIGUITY_MARGIN, type ResolvedSequence, resolveSequence } from "./date-sequence";
 
@@ -48,8 +48,12 @@ function listRuns(blocks: TitledBlock[]): Run[] {
   for (const { block, periods, shifts } of blocks) {
     const days = block.days.filter((day): day is LabeledDay => day.label !== null);
     const previous = runs.at(-1);
-    if (previous && block.continuesPrevious) previous.days.push(...days);
-    else if (days.length > 0) runs.push({ days, periods, shifts, isList: block.isTransposed });
+    if (previous && block.continuesPrevious) {
+      previous.days.push(...days);
+      previous.shifts.push(...shifts);
+    } else if (days.length > 0) {
+      runs.push({ days, periods, shifts: [...shifts], isList: block.isTransposed });
+    }
   }
   return runs;
 }
@@ -166,9 +170,11 @@ function resolveRuns(runs: Run[], today: number, order: DateOrder) {
       ? resolveSequence(labels, run.isList, evidence)
       : resolveWeekdays(run, evidence, previous?.first.isCertain ?? false);
     cost += sequence.cost;
+    const workedDays = new Set(run.shifts.map(({ day }) => day));
     run.days.forEach((day, index) => {
       const resolved = sequence.days[index];
       if (!resolved || !isSupportedDate(resolved.date)) return;
+      if (isPastMonthEnd(day.label, resolved.date) && !workedDays.has(day)) return;
       dates.set(day, { ...resolved, alternatives: resolved.alternatives.filter(isSupportedDate) });
     });
     const [first, last] = [sequence.days[0], sequence.days.at(-1)];
