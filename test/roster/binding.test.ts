@@ -53,6 +53,17 @@ describe("one person's schedule", () => {
     ]);
   });
 
+  it("can have a column for each month", () => {
+    const weekdays = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
+    const rows = Array.from({ length: 28 }, (_, index) => {
+      const day = `${index + 1}|${weekdays[index % 7]}`;
+      return `${day}||${day}|${index === 7 ? "9-5" : ""}|${index + 1}|${weekdays[(index + 3) % 7]}`;
+    });
+    expect(readRows(`Rota 2027\nFebruary|<|<|March|<|<|April\n${rows.join("\n")}`)).toEqual([
+      "03-08 09:00-17:00",
+    ]);
+  });
+
   it("can start a duty on one row and end it on a later one", () => {
     const table =
       "Date|Start|Trip|End\n8/3/2027|09:00|401|\n||402|17:00\n10/3/2027|14:00|403|22:00";
@@ -119,6 +130,13 @@ describe("a list", () => {
     ]);
   });
 
+  it("does not extend its last time band over a table beside it", () => {
+    expect(listNames("Date|06:00-14:00|14:00-22:00\n8/3/2027|Anna|Ben|Cara|32")).toEqual([
+      "Anna",
+      "Ben",
+    ]);
+  });
+
   it("gives no end under a heading that has only a start", () => {
     expect(readRows("Date|07:30|13:00-19:00\n8/3/2027|Anna|Ben")).toEqual([
       "Anna 03-08 07:30-? missingEnd",
@@ -132,6 +150,15 @@ describe("a grid", () => {
     expect(readRows(`${HEADER}\nAnna|9:30\nBen|10:30\nCara|11`)).toContain(
       "Cara 03-08 11:00-? missingEnd",
     );
+  });
+
+  it("keeps its rows of people under a row that names members", () => {
+    const table = `${HEADER}\nKeyholder|Anna|Ben|Cara\nAnna|9-5\nBen||2-10`;
+    expect(readRows(table)).toEqual(["Anna 03-08 09:00-17:00", "Ben 03-09 14:00-22:00"]);
+  });
+
+  it("takes no name from a remark after the time of a card", () => {
+    expect(listNames("Mon 8|Tue 9|Wed 10\nAnna⏎9-5 shadows|Ben⏎9-5")).toEqual(["Anna", "Ben"]);
   });
 
   it("does not pair the amounts under a code", () => {

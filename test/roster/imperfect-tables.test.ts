@@ -14,6 +14,10 @@ describe("a picture is read in full despite", () => {
         "Name⏎Anna Berg|Mon 8⏎9-5|Tue 9|Wed 10⏎2-10\nBen Cole|2-10|9-5",
       "headings that touch": `Name|Mon 8|Tue 9Wed 10|<\n${BODY}`,
       "times that touch": `${HEADER}\nAnna Berg|9-5 OFF|<|2-10\nBen Cole|2-10 9-5|<`,
+      "a missing rule between people who have details": `${HEADER}\nAnna Berg⏎16 hrs⏎Ben Cole⏎16 hrs|9-5⏎2-10|_⏎9-5|2-10⏎_`,
+      "misread weekdays before legible dates": `Name|M0N 8/3|TVE 9/3{0.6}|WFD 10/3{0.6}\n${BODY}`,
+      "names that slant onto a second row":
+        "|Anna Berg||Cara Diaz\n||Ben Cole|Dev Patel\n8 Mar|9-5|2-10\n9 Mar||9-5\n10 Mar|2-10",
       "a speck above a date": `Name|Mon 8|j⏎Tue 9|Wed 10\n${BODY}`,
       "names that lie in two columns":
         "Name||Mon 8|Tue 9|Wed 10\nAnna Berg||9-5||2-10\n|Ben Cole|2-10|9-5",

@@ -106,7 +106,7 @@ function repairCapitals(line: TextLine): TextLine {
   if (!isRecognized(line)) return line;
   return {
     ...line,
-    text: line.text.replace(/(?<=\p{Lu}{3})0(?=\p{Lu}| |$)|(?<=\p{Lu})0(?=\p{Lu}{2})/gu, "O"),
+    text: line.text.replace(/(?<=\p{Lu}{3})0(?= |$)|(?<=\p{Lu})0(?=\p{Lu})/gu, "O"),
   };
 }
 

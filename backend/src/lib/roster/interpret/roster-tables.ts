@@ -19,6 +19,7 @@ const MIN_WEEK_LENGTH = 5;
 const MAX_TITLE_WORDS = 4;
 
 const listShifts = ({ blocks }: BoundTable) => blocks.flatMap(({ shifts }) => shifts);
+const countWorkingDays = (table: BoundTable) => countDistinct(listShifts(table), ({ day }) => day);
 
 export const listNames = (table: BoundTable) =>
   new Set(listShifts(table).flatMap(({ person }) => person?.text ?? []));
@@ -70,19 +71,23 @@ export function selectRosterTables(allTables: BoundTable[], lexicon: Lexicon): B
   const getEndShare = (table: BoundTable) =>
     getShare(listShifts(table), ({ range }) => range.end ?? range.endWord);
   const printsEnds = getEndShare(best) > 0.8;
+  const namesMember = ({ blocks }: BoundTable) =>
+    blocks.some(({ people }) => people.some(({ text }) => lexicon.isMember(text)));
+  const minDayCount = namesMember(best) ? Math.min(2, countWorkingDays(best)) : 1;
 
   return tables.filter((table) => {
     if (table.score === best.score) return true;
     // Single times for the people of a roster of ranges are their hours, or a step in a calculation.
     const repeatsPeople = getShare([...listNames(table)], (name) => bestNames.has(name)) > 0.5;
     if (repeatsPeople && printsEnds && getEndShare(table) < 0.2) return false;
-    const hasMembers = table.blocks.some(({ people }) =>
-      people.some(({ text }) => lexicon.isMember(text)),
-    );
+    const hasMembers = namesMember(table);
     const hasShifts = listShifts(table).some(
       ({ person, day }) => (day.label ?? hasMembers) && (person ?? !namesPeople),
     );
-    const isSubstantial = hasMembers || table.score >= Math.min(MIN_WEEK_LENGTH, best.score / 20);
+    const isSubstantial =
+      hasMembers ||
+      (table.score >= Math.min(MIN_WEEK_LENGTH, best.score / 20) &&
+        countWorkingDays(table) >= minDayCount);
     return hasUnknownCodes(table) || (hasShifts && isSubstantial);
   });
 }

@@ -15,7 +15,7 @@ export function promoteBanners(block: Block, classifier: Classifier): Block {
     sortCells([...block.labelCells, ...block.days.flatMap(({ cells }) => cells)]),
     ({ row }) => row,
   );
-  const isOneCell = (row: Cell[]) => row.every(({ source }) => source === row[0]?.source);
+  const isOneCell = (row: Cell[]) => row.every(({ lines }) => lines === row[0]?.lines);
   const otherCells = rows.filter((row) => !isOneCell(row)).flat();
   const labelCells = new Set(block.labelCells);
   const bannerRows = ["name", "range"].flatMap((kind) => {

@@ -89,11 +89,20 @@ export function markPeople(
       ({ kind, text }) => kind === "role" || (kind === "text" && /^\d+$/.test(text)),
     );
   });
+  const capitalizedCells = new Set(
+    names.filter(({ text }) => /^\p{Lu}/u.test(text)).map(({ cell }) => cell),
+  );
+  const isRemark = ({ text, cell, line }: Entry) =>
+    /^\p{Ll}+$/u.test(text) &&
+    capitalizedCells.has(cell) &&
+    /^\d/.test(line.text) &&
+    countWhere(classifier.readCell(cell), isTimed) === 1;
   // In "Anna (Patio)", the text in brackets describes the person before it.
-  // So does a path such as "Store 12/Grocery/Cashier".
+  // So do a lower-case word after the time and a path such as "Store 12/Grocery/Cashier".
   const isAnnotation = (entry: Entry) =>
     !isMemberName(entry) &&
     ((linesWithNames.get(entry.line)?.length !== 1 && entry.line.text.includes(`(${entry.text}`)) ||
+      isRemark(entry) ||
       (entry.line.text.includes("/") && isPath(entry.cell)));
   const people = new Set(
     isPersonalSchedule(entries, names, block, titleName, classifier)

@@ -1,8 +1,8 @@
 import { groupBy } from "@rotapin/core/collections";
 import { type Field, findDayPart } from "../../grammar/vocabulary";
-import { countDistinct, getShare, listGroups } from "../collections";
+import { countDistinct, getShare, listGroups, listPairs, maxBy } from "../collections";
 import { type Classifier, type Fragment, isTimed } from "../fragments";
-import { type Cell, listRows } from "../grid";
+import { type Cell, listRows, sortCells } from "../grid";
 import type { Block } from "../layout/block";
 import { readTimeLabels, spanBandLabels } from "./band-labels";
 import { EMPTY_HEADING, type Heading } from "./draft";
@@ -69,6 +69,19 @@ function listClockedHeadings(cells: Cell[], classifier: Classifier): Cell[] {
   return headings.length - clocked.length >= 2 ? clocked : [];
 }
 
+/** Where the last of several bands across a page ends: it is no wider than the widest of the others. */
+function findBandsEnd(cells: Cell[], classifier: Classifier): number {
+  const bands = sortCells(
+    cells.filter((cell) => classifier.readCell(cell).some(({ kind }) => kind === "range")),
+  );
+  const maxWidth = maxBy(
+    listPairs(bands).map(([left, right]) => right.row - left.row),
+    (width) => width,
+  );
+  const labelsEnd = cells.reduce((end, { rowEnd }) => Math.max(end, rowEnd), 0);
+  return maxWidth ? Math.max(labelsEnd, (bands.at(-1)?.row ?? 0) + maxWidth) : Infinity;
+}
+
 /**
  * Reads the heading of each row. A time band or an absence also applies to the unlabeled rows below
  * it. `nameCells` are the labels that name people, if the rows are people.
@@ -107,6 +120,7 @@ export function readRowHeadings(
     ({ row }) => row,
   );
 
+  const bandsEnd = isTransposed ? findBandsEnd(cells, classifier) : Infinity;
   const headings = new Map<number, Heading>();
   const bodyRows = new Set(rows);
   // A label on a row of its own heads a section, which also contains labeled rows.
@@ -138,7 +152,7 @@ export function readRowHeadings(
         column === undefined || personRows.has(row)
           ? null
           : { heading, column, isSection: !bodyRows.has(row) };
-    } else if (group) {
+    } else if (group && row < bandsEnd) {
       heading.bands = group.heading.bands;
       heading.title = group.heading.title;
       heading.dayPart ??= group.heading.dayPart;

@@ -51,11 +51,15 @@ function listItems(entries: Entry[], block: Block, getNeighbors: NeighborLookup)
   const printsSingleTimes =
     countWhere(content, ({ kind }) => kind === "time") >
     sumBy(allRanges, ({ isCode }) => (isCode ? 0.5 : 2));
+  const hasStartField = content.some(
+    ({ kind, heading }) => kind === "time" && heading.field === "start",
+  );
   const rangeEntries = listGroups(content, ({ day }) => day).flatMap((dayEntries) => {
     const { ranges, unusedTimes } = assembleRanges(dayEntries, block, printsSingleTimes);
     const timedRows = new Set(ranges.map(({ entry }) => getPageRow(block, entry.cell)));
     const starts = unusedTimes.filter(
       (entry) =>
+        !hasStartField &&
         isDefiniteTime(entry) &&
         entry.heading.field !== "end" &&
         entry.heading.bands.length === 0 &&

@@ -1,7 +1,7 @@
 import { groupBy } from "@rotapin/core/collections";
 import { countDistinct, countWhere, getShare, maxBy } from "../collections";
 import { type Classifier, type Fragment, isMemberName } from "../fragments";
-import { type Cell, getConfidence, isRecognized } from "../grid";
+import { type Cell, getConfidence, isRecognized, listRows } from "../grid";
 import type { Block } from "../layout/block";
 import type { NameLabel } from "./draft";
 import { readPersonName } from "./person-name";
@@ -62,12 +62,19 @@ function arePeople(
   body: Fragment[],
   classifier: Classifier,
 ): boolean {
-  if (block.isTransposed && hasNameField(block, body, classifier)) return false;
-  const names = listNames(labels);
   const minCount = block.isTransposed ? 2 : 1;
-  const memberCount = new Set(names.filter(classifier.isMember)).size;
-  const bodyMemberCount = countDistinct(body.filter(isMemberName), ({ text }) => text);
-  if (names.length < minCount || bodyMemberCount > Math.max(memberCount, 1)) return false;
+  if (listNames(labels).length < minCount) return false;
+  if (block.isTransposed && hasNameField(block, body, classifier)) return false;
+  const members = labels.filter(({ person }) => classifier.isMember(person?.text ?? ""));
+  const memberCount = new Set(listNames(members)).size;
+  if (memberCount > 1 && !block.isTransposed) {
+    // A row such as "Keyholder" can name members too, but their own rows rarely do.
+    const rows = new Set(members.flatMap(listRows));
+    const rowBody = body.filter(({ cell }) => rows.has(cell.row));
+    return getShare(rowBody, isMemberName) < 0.25;
+  }
+  if (countDistinct(body.filter(isMemberName), ({ text }) => text) > Math.max(memberCount, 1))
+    return false;
   return (
     memberCount >= minCount || hasNameHeading || resemblePeople(labels, block, body, classifier)
   );

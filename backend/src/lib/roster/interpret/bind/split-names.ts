@@ -1,6 +1,6 @@
 import { countDistinct, countWhere, getShare } from "../collections";
 import type { Classifier, Fragment } from "../fragments";
-import { type Cell, replaceText } from "../grid";
+import { type Cell, isRecognized, listRows, replaceText, sortCells } from "../grid";
 import type { Block } from "../layout/block";
 import { readPersonName } from "./person-name";
 
@@ -46,7 +46,16 @@ export function joinNameColumns(cells: Cell[], block: Block, classifier: Classif
       parts.every(hasOneWordNames) && (parts.every(hasNameHeading) || parts.every(hasUnknownNames));
     if (countExact(joined) > countExact(cells) || areNameParts) return joined;
   }
-  return cells;
+  // A name can also lie wholly in the neighboring column.
+  const rows = new Set(cells.flatMap(listRows));
+  const strayNames = block.labelCells.filter(
+    (cell) =>
+      Math.abs(cell.column - column) === 1 &&
+      !rows.has(cell.row) &&
+      cell.lines.some(isRecognized) &&
+      classifier.isMember(cell.text),
+  );
+  return sortCells([...cells, ...strayNames]);
 }
 
 /** The rows labeled "End" directly under a row labeled "Start". */

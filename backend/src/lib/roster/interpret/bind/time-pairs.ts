@@ -160,6 +160,17 @@ function pairByPosition(
   );
 }
 
+/** In a row that prints times as "10:00", two bare numbers are counts. */
+function removeCountPairs(pairs: TimePair[], block: Block): TimePair[] {
+  const getRow = ([{ cell }]: TimePair) => getPageRow(block, cell);
+  const matches = (pair: TimePair, pattern: RegExp) =>
+    pair.every((time) => pattern.test(time?.text ?? ""));
+  const fullRows = new Set(
+    pairs.filter((pair) => matches(pair, /:\d\d/) && !matches(pair, /:[1-5]/)).map(getRow),
+  );
+  return pairs.filter((pair) => !(fullRows.has(getRow(pair)) && matches(pair, /^\d\d?$/)));
+}
+
 /** Pairs starts with ends by their headings or, where one of those is missing or illegible, by position. */
 export function findTimePairs(entries: Entry[], block: Block, spansCells: boolean): TimePair[] {
   if (!entries.some(isTime)) return [];
@@ -173,7 +184,7 @@ export function findTimePairs(entries: Entry[], block: Block, spansCells: boolea
   const times = entries.filter(
     (entry) => isCandidate(entry) && (isTime(entry) || isOpenEnd(entry)),
   );
-  const positionPairs = pairByPosition(times, entries, block, spansCells);
+  const positionPairs = removeCountPairs(pairByPosition(times, entries, block, spansCells), block);
   const pairedStarts = new Set(positionPairs.flat());
   return [...positionPairs, ...fieldPairs.filter(([start]) => !pairedStarts.has(start))];
 }

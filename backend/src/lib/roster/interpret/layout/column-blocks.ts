@@ -1,5 +1,5 @@
 import { groupBy } from "@rotapin/core/collections";
-import { getShare, listGroups } from "../collections";
+import { countWhere, getShare, listGroups } from "../collections";
 import { type Classifier, isDefiniteTime } from "../fragments";
 import { type Cell, listRows, transposeCell } from "../grid";
 import type { Block, Day } from "./block";
@@ -64,9 +64,9 @@ export function findColumnBlocks(
   classifier: Classifier,
 ): Block[] {
   const rows = groupBy(cells, ({ row }) => row);
-  const hasShifts = (row: number) =>
-    (rows.get(row) ?? []).some((cell) => classifier.readCell(cell).some(isDefiniteTime));
-  const dayRows = findDayRows(rows, readLabels, hasShifts);
+  const countTimedCells = (row: number) =>
+    countWhere(rows.get(row) ?? [], (cell) => classifier.readCell(cell).some(isDefiniteTime));
+  const dayRows = findDayRows(rows, readLabels, countTimedCells);
 
   let sectionIndex = 0;
   const sections = groupBy(cells, ({ row }) => {

@@ -54,7 +54,9 @@ export function appendContinuation(
       source.region && columnEnd === column + 1 ? [[column, source.region]] : [],
     ),
   );
-  const findColumn = ({ column, source: { region: cellRegion } }: Cell) => {
+  const findColumn = ({ column, lines, source }: Cell) => {
+    // Without rules, a cell reaches far beyond its text.
+    const cellRegion = lines[0]?.region ?? source.region;
     if (!cellRegion) return column;
     const getAffinity = (other: PageRegion) =>
       getOverlap(other, cellRegion) - Math.abs(getCenter(other) - getCenter(cellRegion));

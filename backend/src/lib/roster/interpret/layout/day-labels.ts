@@ -1,4 +1,4 @@
-import { resolveWeekdayMasks, shiftWeekdayMask } from "../../grammar/calendar-names";
+import { findWeekdays, resolveWeekdayMasks, shiftWeekdayMask } from "../../grammar/calendar-names";
 import {
   type DateReading,
   parseLeadingDate,
@@ -32,6 +32,7 @@ interface ParsedCell {
   lines: TextLine[];
 }
 
+const MIN_WORD_CONFIDENCE = 0.9;
 const MAX_LABEL_LINES = 3;
 const MIN_TIME_LIKE_STEPS = 3;
 const MAX_LIST_STEP_DAYS = 14;
@@ -128,6 +129,15 @@ function moveFieldAfterDay(text: string): string {
   return isField(first) ? `${second} ${first}` : `${first} ${second}`;
 }
 
+/** Corrects the digits of a recognized line, and drops an illegible weekday before a numeric date. */
+function repairDateLine(line: TextLine): string {
+  if (!isRecognized(line)) return line.text;
+  const [, word = "", date = ""] = /^(\p{L}{3}) ?(\d\d?\/\d\d?(?:\/\d+)?)$/u.exec(line.text) ?? [];
+  return date && !findWeekdays(word) && line.confidence < MIN_WORD_CONFIDENCE
+    ? date
+    : repairDigits(line.text);
+}
+
 function createCellParser(acceptsTimeLikeDates: boolean) {
   const parseText = memoize((text: string) =>
     text.length > MAX_PARSED_LINE_LENGTH
@@ -137,9 +147,7 @@ function createCellParser(acceptsTimeLikeDates: boolean) {
   const parseFrom = (cell: Cell, start: number): ParsedCell | undefined => {
     for (let end = Math.min(start + MAX_LABEL_LINES, cell.lines.length); end > start; end--) {
       const lines = cell.lines.slice(start, end);
-      const text = lines
-        .map((line) => (isRecognized(line) ? repairDigits(line.text) : line.text))
-        .join(" ");
+      const text = lines.map(repairDateLine).join(" ");
       const date = parseText(text);
       if (!date || (date.rest && end > 1)) continue;
       // "T. Hill" is a name.

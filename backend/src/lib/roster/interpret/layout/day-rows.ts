@@ -1,5 +1,4 @@
-import { classifyField } from "../../grammar/vocabulary";
-import { countDistinct, countWhere, getMedian, getShare, listPairs } from "../collections";
+import { countDistinct, getMedian, getShare, listPairs } from "../collections";
 import type { Cell } from "../grid";
 import {
   getDayStep,
@@ -11,6 +10,7 @@ import {
   listDaySteps,
   mergeLabels,
 } from "./day-labels";
+import { isDaySeries, trimLabels } from "./day-series";
 import { splitJoinedHeadings } from "./merged-cells";
 
 /** A row whose cells name the days of the columns below it. */
@@ -23,87 +23,37 @@ export interface DayRow {
   weekdayRow?: DayRow;
 }
 
-const MIN_INDISTINCT_STEPS = 4;
+type TimedCellCounter = (row: number) => number;
+
 const MAX_HEADING_ROW_GAP = 2;
 
-/** Removes what only resembles a day at either end of the row, such as a row number or a total. */
-function trimLabels(candidates: LabeledCell[]): LabeledCell[] {
-  const isDistinctiveRow = getShare(candidates, (label) => label.isDistinctive) >= 0.5;
-  const labels = candidates.filter((label, index) => {
-    const [previous, next] = [candidates[index - 1], candidates[index + 1]];
-    // Before "Mon", the heading "Monday date" is over the date of each week.
-    const repeatsWeekday = next && !hasDay(label) && getDayStep(label, next) === 0;
-    if (repeatsWeekday && classifyField(label.cell.text) === "date") return false;
-    // A date without a weekday, before days that have one, is a title.
-    if (!previous && next?.weekdayMask && !label.weekdayMask && getDayStep(label, next) !== 1)
-      return false;
-    const isLinked =
-      (previous && getDayStep(previous, label) === 1) || (next && getDayStep(label, next) === 1);
-    return label.isDistinctive || !isDistinctiveRow || (isLinked && previous && next);
-  });
-  const links = listPairs(labels).map(([first, second]) => {
-    const step = getDayStep(first, second);
-    if (!isDistinctiveRow) return step === 1 || step === 2;
-    return hasDay(first) && hasDay(second) ? true : step <= 3;
-  });
-  return labels.slice(Math.max(0, links.indexOf(true)), links.lastIndexOf(true) + 2);
+/** True for the one day that is left over for the last of several stacked grids. */
+function isFinalDay([label, other]: LabeledCell[], previous: DayRow | undefined): boolean {
+  const [first, last] = [previous?.labels[0], previous?.labels.at(-1)];
+  if (!label?.isDistinctive || other || !first || !last) return false;
+  return label.cell.column === first.cell.column && getDayStep(last, label) === 1;
 }
 
-/** True for codes such as "12N" and "F1", each of which is also a day and a weekday's initial. */
-function areShiftCodes(labels: LabeledCell[]): boolean {
-  const advancesDaily = ([first, second]: [LabeledCell, LabeledCell]) =>
-    getDayStep(first, second) === 1 && getDayStep({ ...first, readings: [] }, second) === 1;
-  return (
-    labels.every(({ cell }) => /^(?:\d+ ?\p{L}|\p{L}\d+)$/u.test(cell.text)) &&
-    getShare(listPairs(labels), advancesDaily) <= 0.5
-  );
-}
-
-function isDaySeries(labels: LabeledCell[], candidateCount: number): boolean {
-  if (areShiftCodes(labels)) return false;
-  const steps = listDaySteps(labels);
-  if (getShare(labels, (label) => label.isDistinctive) >= 0.5) {
-    if (steps.length === 1)
-      return (
-        labels.every((label) => !label.remainder) &&
-        (labels.every((label) => hasDay(label) || label.cell.text.length > 5) || steps[0] === 1)
-      );
-    return getShare(steps, (step) => step <= (labels.some(hasDay) ? 14 : 2)) >= 0.5;
+/** Selects the rows whose labels are a series of days. */
+function listSeriesRows(candidates: DayRow[], countTimedCells: TimedCellCounter): DayRow[] {
+  const rows = candidates.map((candidate) => {
+    const labels = trimLabels(candidate.labels);
+    return {
+      dayRow: { ...candidate, labels },
+      isSeries: isDaySeries(labels, candidate.labels.length),
+    };
+  });
+  const hasFullRow = rows.some(({ dayRow, isSeries }) => isSeries && dayRow.labels.length > 2);
+  // Two dates can also be the ends of one shift, or of the grid's period.
+  const isPeriod = ({ row, labels }: DayRow) =>
+    labels.length === 2 &&
+    (countTimedCells(row) > 1 || (hasFullRow && listDaySteps(labels).some((step) => step > 1)));
+  const seriesRows: DayRow[] = [];
+  for (const { dayRow, isSeries } of rows) {
+    if (isSeries ? !isPeriod(dayRow) : isFinalDay(dayRow.labels, seriesRows.at(-1)))
+      seriesRows.push(dayRow);
   }
-  // One letter can name successive days, so a row of shift codes can resemble a series.
-  if (countDistinct(labels, ({ cell }) => cell.text.toLowerCase()) < MIN_INDISTINCT_STEPS)
-    return false;
-  const texts = labels.map(({ cell }) => cell.text);
-  if (
-    texts.some(
-      (text, index) =>
-        /^\p{L}$/u.test(text) && text === texts[index + 1] && text === texts[index + 2],
-    )
-  )
-    return false;
-  const unitStepCount = countWhere(steps, (step) => step === 1);
-  return (
-    unitStepCount >= MIN_INDISTINCT_STEPS &&
-    unitStepCount >= 0.7 * steps.length &&
-    unitStepCount >= 0.45 * candidateCount
-  );
-}
-
-function isFollowedBy({ labels }: DayRow, { labels: [next] }: DayRow): boolean {
-  const last = labels.at(-1);
-  return last !== undefined && next !== undefined && getDayStep(last, next) === 1;
-}
-
-/** True for the one or two days that are left over for the last of several stacked grids. */
-function hasFinalDays(dayRow: DayRow, previous: DayRow | undefined): boolean {
-  const { labels } = dayRow;
-  return (
-    previous !== undefined &&
-    labels.length <= 2 &&
-    labels.every(({ isDistinctive }) => isDistinctive) &&
-    labels[0]?.cell.column === previous.labels[0]?.cell.column &&
-    isFollowedBy(previous, dayRow)
-  );
+  return seriesRows;
 }
 
 /** Returns a lookup of the label of `dayRow` that lies over a cell. */
@@ -191,65 +141,45 @@ function addPartialWeeks(seriesRows: DayRow[], candidates: DayRow[]): DayRow[] {
   });
 }
 
-/** Finds the rows that head columns of days. `hasShifts` tells whether a row holds any time. */
+/** True if two rows form one heading, such as the weekdays and their dates. */
+function isOneHeading(upper: DayRow, lower: DayRow, countTimedCells: TimedCellCounter): boolean {
+  const gap = lower.row - upper.lastRow;
+  const hasFilledDays =
+    getShare(upper.labels, ({ remainder }) => /\d/.test(remainder?.text ?? "")) > 0.4;
+  if (
+    gap > MAX_HEADING_ROW_GAP ||
+    ((gap > 1 || hasFilledDays) && countTimedCells(lower.row - 1) > 0)
+  )
+    return false;
+  if (upper.labels.some(hasDay) !== lower.labels.some(hasDay)) return true;
+  const repeatsDays =
+    listDaySteps([upper, lower].flatMap(({ labels }) => labels.slice(0, 1))).length === 0;
+  return gap === 1 && (repeatsDays || continuesRow(upper, lower));
+}
+
+/** Finds the rows that head columns of days. */
 export function findDayRows(
   rows: Map<number, Cell[]>,
   readLabels: LabelReader,
-  hasShifts: (row: number) => boolean,
+  countTimedCells: TimedCellCounter,
 ): DayRow[] {
-  const candidates = [...rows].map(([row, cells]) => ({
-    row,
-    lastRow: row,
-    labels: readLabels(
-      joinSplitDates(cells.flatMap((cell) => splitJoinedHeadings(cell, readLabels))),
-    ),
-  }));
-  const trimmedRows = candidates.map((candidate) => ({
-    ...candidate,
-    labels: trimLabels(candidate.labels),
-  }));
-  const series = new Set(
-    trimmedRows.filter(({ labels }, index) =>
-      isDaySeries(labels, candidates[index]?.labels.length ?? 0),
-    ),
-  );
-  const fullRow = [...series].find(({ labels }) => labels.length > 2);
-  const seriesRows: DayRow[] = [];
-  for (const dayRow of trimmedRows) {
-    // Two dates are a period or part of a record, unless they are the first or last days of a grid.
-    const isPeriod =
-      dayRow.labels.length === 2 &&
-      (fullRow ? !isFollowedBy(dayRow, fullRow) : hasShifts(dayRow.row));
-    if ((series.has(dayRow) && !isPeriod) || hasFinalDays(dayRow, seriesRows.at(-1)))
-      seriesRows.push(dayRow);
-  }
-
+  const candidates = [...rows].map(([row, cells]) => {
+    const headings = joinSplitDates(cells.flatMap((cell) => splitJoinedHeadings(cell, readLabels)));
+    return { row, lastRow: row, labels: readLabels(headings) };
+  });
   const dayRows: DayRow[] = [];
   let weekdayRow: DayRow | undefined;
-  for (const dayRow of addPartialWeeks(seriesRows, candidates)) {
+  for (const dayRow of addPartialWeeks(listSeriesRows(candidates, countTimedCells), candidates)) {
     const previous = dayRows.at(-1);
     const isDated = dayRow.labels.some(hasDay);
-    const gap = dayRow.row - (previous?.lastRow ?? -Infinity);
-    const hasFilledDays =
-      getShare(previous?.labels ?? [], ({ remainder }) => /\d/.test(remainder?.text ?? "")) > 0.4;
-    const isAdjacent =
-      gap <= MAX_HEADING_ROW_GAP && ((gap === 1 && !hasFilledDays) || !hasShifts(dayRow.row - 1));
-    const [firstLabel, previousLabel] = [dayRow.labels[0], previous?.labels[0]];
-    const repeatsDays = firstLabel && previousLabel && getDayStep(previousLabel, firstLabel) === 0;
-    if (
-      previous &&
-      isAdjacent &&
-      (previous.labels.some(hasDay) !== isDated ||
-        (gap === 1 && (repeatsDays || continuesRow(previous, dayRow))))
-    ) {
+    if (previous && isOneHeading(previous, dayRow, countTimedCells)) {
       previous.labels = isDated ? mergeRows(dayRow, previous) : mergeRows(previous, dayRow);
       previous.lastRow = dayRow.row;
       previous.weekdayRow = isDated ? weekdayRow : undefined;
     } else if (
       isDated &&
       weekdayRow &&
-      weekdayRow.labels.length <= 7 &&
-      dayRow.labels.length <= 7
+      Math.max(weekdayRow.labels.length, dayRow.labels.length) <= 7
     ) {
       dayRows.push({ ...dayRow, labels: mergeRows(dayRow, weekdayRow), weekdayRow });
     } else {

@@ -71,10 +71,13 @@ export function findDaySegments(
   const fieldColumns = new Set(
     cornerCells.filter(({ text }) => classifier.findField(text)).map(({ column }) => column),
   );
-  const hasNames = (column: number) =>
-    fieldColumns.has(column) || getCellShare(column, ([first]) => first?.kind === "name") > 0.5;
-
   const isFromOcr = labels.some(({ cell }) => cell.lines.some(isRecognized));
+  const getNameShare = (column: number) =>
+    getCellShare(column, ([first]) => first?.kind === "name");
+  const hasNames = (column: number) =>
+    fieldColumns.has(column) ||
+    (getNameShare(column) > 0.5 && (!isFromOcr || getNameShare(days[0]?.start ?? 0) <= 0.5));
+
   const isRange = ({ kind }: Token) => kind === "range";
   const isTime = (token: Token) => token.kind === "time" && (width > 1 || isDefiniteTime(token));
   // A day has the same kind of content as the first day.

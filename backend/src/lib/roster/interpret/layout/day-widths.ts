@@ -16,12 +16,12 @@ export const MAX_DAY_WIDTH = 64;
 
 /** A heading that also names another day stands over two columns that were not told apart. */
 function distrustMergedHeading(label: LabeledCell): DayLabel {
-  const other = label.remainder && parseLeadingDate(label.remainder.text.slice(0, 40));
-  return other?.weekdays &&
-    !other.rest &&
-    other.weekdayWord.length > 1 &&
-    label.weekdayMask &&
-    label.cell.source.region
+  const other =
+    label.cell.source.region && parseLeadingDate(label.remainder?.text.slice(0, 40) ?? "");
+  if (!other || other.rest) return label;
+  const isNextDate =
+    getDayStep(label, { weekdayMask: 0, readings: other.readings, confidence: 1 }) === 1;
+  return isNextDate || (label.weekdayMask && other.weekdayWord.length > 1)
     ? { ...label, confidence: UNCERTAIN_LABEL_CONFIDENCE }
     : label;
 }

@@ -1,15 +1,18 @@
 import { groupBy } from "@rotapin/core/collections";
+import { parseLeadingDate } from "../../grammar/dates";
 import { getShare } from "../collections";
 import { type Classifier, isDefiniteTime } from "../fragments";
 import { type Cell, isRecognized, listRows, replaceLines, replaceText, sortCells } from "../grid";
 
+const LABEL_COLUMN_COUNT = 3;
+const MAX_DATE_LENGTH = 40;
 const MAX_HEADING_CELLS = 2;
 // Fewer cells beside an empty column are more often a day that has lost its heading.
 const MIN_BODY_CELLS = 3;
 
 /**
  * Joins the neighboring columns of a picture that never share a row: a heading and the cells that it
- * does not quite stand over, or names that are unevenly indented.
+ * does not quite stand over, or names or dates that are unevenly indented.
  */
 export function joinSplitColumns(cells: Cell[], classifier: Classifier): Cell[] {
   if (!cells.some(({ lines }) => lines.some(isRecognized))) return cells;
@@ -26,6 +29,8 @@ export function joinSplitColumns(cells: Cell[], classifier: Classifier): Cell[] 
   const isName = (cell: Cell) =>
     classifier.findField(cell.text) === "name" ||
     classifier.readCell(cell).every(({ kind }) => kind === "name");
+  const isDate = ({ text }: Cell) =>
+    text.length <= MAX_DATE_LENGTH && parseLeadingDate(text)?.readings[0]?.month;
   const isHeadingOf = (heading: Cell[], body: Cell[]) =>
     body.length >= MIN_BODY_CELLS &&
     heading.length <= MAX_HEADING_CELLS &&
@@ -44,7 +49,10 @@ export function joinSplitColumns(cells: Cell[], classifier: Classifier): Cell[] 
       right.length > 0 &&
       (isHeadingOf(left, right) ||
         (leftColumn > 0 && isHeadingOf(right, left)) ||
-        (getShare(left, isName) > 0.5 && right.every(isName))) &&
+        (leftColumn < LABEL_COLUMN_COUNT &&
+          [isName, isDate].some(
+            (isKind) => getShare(left, isKind) > 0.5 && right.every(isKind),
+          ))) &&
       !shareRow(left, right, column);
     newColumns.push(isJoined ? leftColumn : leftColumn + 1);
     left = isJoined ? sortCells([...left, ...right]) : right;
