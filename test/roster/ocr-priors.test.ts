@@ -60,7 +60,8 @@ describe("a doubtful line", () => {
 
   it("has a finite confidence when it holds a whole row of recurring ranges", () => {
     const ranges = new Array(22).fill("10:00-18:00");
-    expect(decodeOnSheet(ranges, createFrames(ranges.join(" "))).confidence).toBeCloseTo(1);
+    const frames = createFrames(ranges.join(" "), " ", { A: 0.5, E: 0.5 });
+    expect(decodeOnSheet(ranges, frames).confidence).toBeCloseTo(0.5);
   });
 
   it("keeps odd minutes on a sheet that has others", () => {
