@@ -2,7 +2,7 @@ import type { ExtractionHints, Sheet } from "../sheet";
 import { recoverSheet } from "../table";
 import type { PageImage } from "../types";
 import { locateText } from "./locate-text";
-import { encodePageImage, getPageRegion, getTurnCount, type OrientedPage } from "./page-image";
+import { encodePageImage, getPageRegion, getTurnCount } from "./page-image";
 import { convertToGray, type ColorImage, type GrayImage } from "./raster";
 import { markStrikeouts } from "./strikeout";
 import { surveyText, type TextSurvey } from "./survey";
