@@ -1,4 +1,5 @@
 import { findColumnPencil } from "@rotapin/backend/lib/roster/image/alignment";
+import { traceEdges } from "@rotapin/backend/lib/roster/image/edges";
 import { fitFlattening } from "@rotapin/backend/lib/roster/image/flatten";
 import { fitDisplacement, FOLDED } from "@rotapin/backend/lib/roster/image/mesh";
 import { createHomography, fitPencil } from "@rotapin/backend/lib/roster/image/perspective";
@@ -62,6 +63,11 @@ describe("perspective", () => {
       }),
       PROPERTY_OPTIONS,
     );
+  });
+
+  it("rejects a direction of edges that contradicts the columns of text", () => {
+    const lines = createRowGuides((point) => point);
+    expect(findColumnPencil(lines, { slope: 0.3, convergence: 0.01 }).slope).toBeCloseTo(0, 2);
   });
 
   it("finds the direction of unruled columns from left-aligned text", () => {
@@ -154,6 +160,16 @@ describe("findRules", () => {
     ["dark-mode", 20, 70],
   ])("finds %s rules", (_, paperLevel, ruleLevel) => {
     expect(findPositions(drawColumnRules(paperLevel, ruleLevel))).toEqual(COLUMN_POSITIONS);
+  });
+
+  it("ignores the moiré stripes between the rules", () => {
+    const image = drawColumnRules(220, 60);
+    image.pixels.forEach((level, index) => {
+      const x = index % image.width;
+      if (x > 200 && x < 360) image.pixels[index] = level + 8 * Math.sin(x);
+    });
+    const edges = traceEdges(image, "vertical", 100, 1);
+    expect(edges.filter(([{ x }]) => x > 215 && x < 265)).toEqual([]);
   });
 
   it("ignores a fold that runs through the text and beyond the table", () => {

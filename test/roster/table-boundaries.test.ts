@@ -71,6 +71,14 @@ describe("day headings", () => {
     expect(rows[1]).toEqual(["Ida", ...DAYS.map(() => "09:00-17:00")]);
   });
 
+  it("are split from one line although one is misread", () => {
+    const codes = [1, 2, 3, 4].flatMap((rowIndex) =>
+      [0, 1, 2, 3, 4, 5].map((index) => createBox("E1", 20 + 70 * index, 30 * rowIndex)),
+    );
+    const headings = ["25 Dec", "26 Dec", "2T Dec", "Z8 Dec", "29 Dec", "30 Dec"];
+    expect(recoverTexts([createBox(headings.join(" "), 0, 0), ...codes])[0][0]).toEqual(headings);
+  });
+
   it("start a new table where a stacked week has other column widths", () => {
     const week = [
       ["Name", ...DAYS],

@@ -45,6 +45,19 @@ describe("findSegments", () => {
     expect(segments.map(({ left }) => left)).toEqual([99, 99, 99]);
   });
 
+  it("keeps a leading digit that touches a letter with a descender", () => {
+    const tops = [50, 120, 190];
+    const createPair = (top) =>
+      [0, 4, 8, 12, 16, 20].map((offset) =>
+        createRectangle(70 + offset, offset < 10 ? top - 3 : top, 2, 19),
+      );
+    const segments = segmentSheet(
+      tops.flatMap((top) => [...createPair(top), ...createWord(100, top)]),
+      tops.map((top) => createRectangle(72, top + 3, 100, 10)),
+    );
+    expect(segments.map(({ left }) => left)).toEqual([69, 69, 69]);
+  });
+
   it("leaves out a dot that recurs before the text", () => {
     const tops = [50, 120, 190];
     const segments = segmentSheet(

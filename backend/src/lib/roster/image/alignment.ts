@@ -79,13 +79,22 @@ function searchPencil(pointSets: Point[][], initial: Pencil, stepCount: number):
   return best;
 }
 
-/** For sheets without vertical rules: the pencil that best aligns the starts, middles or ends of `lines`. */
-export function findColumnPencil(lines: Guide[]): Pencil {
-  return searchPencil(
-    [lines.map((line) => line.from), lines.map(getMiddle), lines.map((line) => line.to)],
-    PARALLEL_PENCIL,
-    20,
-  );
+/**
+ * The pencil that best aligns the starts, middles or ends of `lines`. `edgePencil`, which comes from
+ * vertical edges, is preferred unless it aligns them worse than no correction at all.
+ */
+export function findColumnPencil(lines: Guide[], edgePencil?: Pencil): Pencil {
+  const pointSets = [
+    lines.map((line) => line.from),
+    lines.map(getMiddle),
+    lines.map((line) => line.to),
+  ];
+  const histogram = new Float32Array(ALIGNMENT_BIN_COUNT);
+  const countPairs = (pencil: Pencil) =>
+    sumBy(pointSets, (points) => countAlignedPairs(points, pencil, histogram));
+  return edgePencil && countPairs(edgePencil) >= 0.85 * countPairs(PARALLEL_PENCIL)
+    ? edgePencil
+    : searchPencil(pointSets, PARALLEL_PENCIL, 20);
 }
 
 /** For grids of short codes, which have no direction of their own: refines `estimate` to level them. */

@@ -30,6 +30,8 @@ const MIN_GRADIENT = 2.5 * STRIP_HEIGHT;
 const NOISE_MULTIPLE = 3.5;
 const RINGING_RADIUS = 5;
 const FLANK_OFFSET = 3;
+const MAX_STRIPE_GRADIENT = 30 * STRIP_HEIGHT;
+const MAX_STRIPE_PERIOD = 12;
 const SLOPE_WINDOW = 5;
 
 function computeStripGradients(
@@ -91,7 +93,19 @@ function findPeaks(gradients: Int16Array, stripIndex: number, threshold: number)
   return peaks;
 }
 
-/** False in the ringing beside a far stronger edge, and on the soft edge of a shadow. */
+/** True for a weak edge between two like it: the moiré in a photo of a screen. */
+function isStripe(gradients: Int16Array, column: number): boolean {
+  const gradient = gradients[column]!;
+  if (Math.abs(gradient) > MAX_STRIPE_GRADIENT) return false;
+  return [-1, 1].every((side) => {
+    let ratio = 0;
+    for (let offset = FLANK_OFFSET; offset <= MAX_STRIPE_PERIOD; offset++)
+      ratio = Math.max(ratio, (gradients[column + side * offset] ?? 0) / gradient);
+    return ratio > 0.6 && ratio < 1.7;
+  });
+}
+
+/** False in moiré, in the ringing beside a far stronger edge, and on the soft edge of a shadow. */
 function isDistinct(gradients: Int16Array, column: number): boolean {
   const gradient = gradients[column]!;
   const end = Math.min(gradients.length - 1, column + RINGING_RADIUS);
@@ -99,7 +113,7 @@ function isDistinct(gradients: Int16Array, column: number): boolean {
     if (Math.abs(gradients[index]!) >= 3.5 * Math.abs(gradient)) return false;
   }
   const flanks = (gradients[column - FLANK_OFFSET] ?? 0) + (gradients[column + FLANK_OFFSET] ?? 0);
-  return flanks / gradient < 1.1;
+  return flanks / gradient < 1.1 && !isStripe(gradients, column);
 }
 
 function predictNextX(last: Peak): number {

@@ -38,13 +38,19 @@ const MIN_GRID_CROSSING_COUNT = 12;
 const MIN_DIRECTED_LINE_LENGTH = 3;
 export const TEXT_DEVIATION = 0.2;
 
-/** Guides along the rules and fill boundaries near `lines`. Vertical guides are transposed. */
+export interface EdgeGuides {
+  horizontal: Guide[];
+  /** Transposed. */
+  vertical: Guide[];
+}
+
+/** Guides along the rules and fill boundaries near `lines`. */
 export async function traceEdgeGuides(
   source: GrayImage,
   toSource: PointTransform,
   area: Rectangle,
   lines: Guide[],
-): Promise<{ horizontal: Guide[]; vertical: Guide[] }> {
+): Promise<EdgeGuides> {
   const scale = Math.min(
     TRACING_PIXELS_PER_UNIT,
     Math.sqrt(MAX_TRACING_PIXELS / (getWidth(area) * getHeight(area))),

@@ -39,22 +39,25 @@ function isOutline(
   strokes: GrayImage,
 ): boolean {
   if (getLength(first) < 0.75 * getHeight(segment)) return false;
-  // A bracket that touches a digit is as tall as an icon, but not in its middle.
-  const inset = 0.35 * getLength(first);
-  const icon = measureInkRows(strokes, segment, {
-    start: first.start + inset,
-    end: first.end - inset,
-  });
   const text = measureInkRows(strokes, segment, {
     start: second.start,
     end: second.start + getHeight(segment),
   });
-  const [above, below] = [text.start - icon.start, icon.end - text.end];
-  return (
-    Math.min(above, below) > 0 &&
-    Math.abs(above - below) <= MAX_SIZE_DIFFERENCE &&
-    getLength(text) > 0.65 * getLength(icon)
-  );
+  // Two touching characters, such as "4p" or "(9", protrude together but not each on its own.
+  const middle = getMidpoint(first);
+  const halves = [
+    { start: first.start, end: middle - 2 },
+    { start: middle + 2, end: first.end },
+  ];
+  return halves.every((half) => {
+    const icon = measureInkRows(strokes, segment, half);
+    const [above, below] = [text.start - icon.start, icon.end - text.end];
+    return (
+      Math.min(above, below) > 0 &&
+      Math.abs(above - below) <= MAX_SIZE_DIFFERENCE &&
+      getLength(text) > 0.65 * getLength(icon)
+    );
+  });
 }
 
 /** True for a filled circle or square, followed by a space. */

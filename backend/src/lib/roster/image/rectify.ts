@@ -20,6 +20,7 @@ import {
   isReliableEdge,
   TEXT_DEVIATION,
   traceEdgeGuides,
+  type EdgeGuides,
 } from "./guides";
 import {
   createHomography,
@@ -40,6 +41,8 @@ const SHEET_MARGIN = 4;
 const MIN_BODY_LINE_COUNT = 20;
 /** In radians. Screenshots and scans within this of a right angle are not resampled at a slant. */
 const SNAP_ANGLE = 0.01;
+const MAX_TEXT_SLOPE = 0.03;
+const NO_EDGES: EdgeGuides = { horizontal: [], vertical: [] };
 
 /** Rotates the text upright, centers it and scales it to a text height of 1. */
 function createDeskewTransform({ lines, angle, textHeight }: TextSurvey): InvertibleTransform {
@@ -73,10 +76,7 @@ function createTextGuides(survey: TextSurvey, toSheet: PointTransform): Guide[] 
     .filter((guide) => Math.abs(getSlope(guide)) < 0.7);
 }
 
-function fitSheetTransform(
-  edges: { horizontal: Guide[]; vertical: Guide[] },
-  lines: Guide[],
-): InvertibleTransform {
+function fitSheetTransform(edges: EdgeGuides, lines: Guide[]): InvertibleTransform {
   const isAxisAligned = (guides: Guide[]) =>
     getFraction(guides.filter(isReliableEdge), (guide) => Math.abs(getSlope(guide)) < 0.001) > 0.6;
   if (
@@ -104,13 +104,17 @@ function fitSheetTransform(
       isReliableEdge(guide) &&
       containsPoint(padRectangle(interior, 2, 0), transposePoint(guide.from)),
   );
-  const verticalEdges = hasColumnRules ? edges.vertical : [];
+  const edgePencil =
+    hasColumnRules && determinesPencil(edges.vertical) ? fitPencil(edges.vertical) : undefined;
+  const columnPencil = findColumnPencil(lines, edgePencil);
+  const isRefuted = edgePencil !== undefined && columnPencil !== edgePencil;
+  const verticalEdges = hasColumnRules && !isRefuted ? edges.vertical : [];
   const rowPencil = fitPencil([...edges.horizontal, ...lines.filter(isDirected)]);
   const isUnruledCodeGrid =
     getFraction(lines, isDirected) < 0.3 && !determinesPencil(edges.horizontal);
   const homography = createHomography(
     isUnruledCodeGrid ? findRowPencil(lines, rowPencil) : rowPencil,
-    determinesPencil(verticalEdges) ? fitPencil(verticalEdges) : findColumnPencil(lines),
+    columnPencil,
   );
   const toTransposedSheet: PointTransform = (point) =>
     transposePoint(homography.toSheet(transposePoint(point)));
@@ -125,6 +129,28 @@ function fitSheetTransform(
   };
 }
 
+/** Ignores `edges` if they leave the text slanted, as stripes, shadows and wood grain do. */
+function fitToTrustedEdges(
+  edges: EdgeGuides,
+  lines: Guide[],
+): InvertibleTransform & { edges: EdgeGuides } {
+  const fit = (guides: EdgeGuides) => {
+    const transform = fitSheetTransform(guides, lines);
+    const slopes = lines
+      .filter(isDirected)
+      .map((line) => Math.abs(getSlope(transformGuide(line, transform.toSheet))));
+    return {
+      ...transform,
+      edges: guides,
+      slope: slopes.length < MIN_BODY_LINE_COUNT ? 0 : getMedian(slopes),
+    };
+  };
+  const withEdges = fit(edges);
+  if (withEdges.slope < MAX_TEXT_SLOPE) return withEdges;
+  const textOnly = fit(NO_EDGES);
+  return textOnly.slope < withEdges.slope / 2 ? textOnly : withEdges;
+}
+
 /** Renders the part of `source` that holds text with horizontal rows and vertical columns. */
 export async function rectifySheet(source: GrayImage, survey: TextSurvey): Promise<View> {
   const deskew = createDeskewTransform(survey);
@@ -135,10 +161,8 @@ export async function rectifySheet(source: GrayImage, survey: TextSurvey): Promi
     getBounds(corners),
   );
   const tracedEdges = await traceEdgeGuides(source, deskew.toImage, tracingArea, lines);
-  const edges = hasDrawnFrames(tracedEdges.horizontal, lines, deskew.toImage)
-    ? { horizontal: [], vertical: [] }
-    : tracedEdges;
-  const { toSheet, toImage } = fitSheetTransform(edges, lines);
+  const isFramed = hasDrawnFrames(tracedEdges.horizontal, lines, deskew.toImage);
+  const { edges, toSheet, toImage } = fitToTrustedEdges(isFramed ? NO_EDGES : tracedEdges, lines);
 
   // Rules extend the area to cells whose text the survey missed.
   const content = [

@@ -8,6 +8,7 @@ import {
   getXRange,
   getYRange,
   mergeIntervals,
+  padRectangle,
   type Interval,
   type Rectangle,
 } from "../table/geometry";
@@ -15,7 +16,7 @@ import { TEXT_HEIGHT } from "../table/layout";
 import { clamp, getMedian, sumBy } from "../table/statistics";
 import type { Component } from "./components";
 import { findRuns } from "./profiles";
-import { cropImage, type GrayImage } from "./raster";
+import { cropImage, getLevelQuantile, type GrayImage } from "./raster";
 import type { RuleMasks } from "./rules";
 import { isTall, type Segment } from "./segments";
 import { findInkBounds, measurePeak, padUpToRules, projectStrokes } from "./strokes";
@@ -118,7 +119,10 @@ export function refineCore(
 ): Segment[] {
   const peak = measurePeak(strokes, core);
   if (peak < MIN_STROKE_LEVEL) return [];
-  const threshold = STROKE_THRESHOLD * peak;
+  // Faint text on moiré or a halftone fill barely exceeds its background.
+  const texture =
+    3 * getLevelQuantile(cropImage(strokes, padRectangle(core, 0, TEXT_HEIGHT / 2)), 0.25);
+  const threshold = clamp(texture, STROKE_THRESHOLD * peak, 2 * STROKE_THRESHOLD * peak);
   const lineRanges = findLineRanges(strokes, core, threshold, masks);
   const mayBeLarge =
     sumBy(lineRanges, getLength) > 1.4 * TEXT_HEIGHT && getWidth(core) < 2.5 * getHeight(core);

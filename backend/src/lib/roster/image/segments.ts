@@ -83,12 +83,15 @@ function belongToOneSegment(first: Segment, second: Segment, masks: RuleMasks): 
   if (gap > 0.7 * TEXT_HEIGHT) return false;
   const overlapY = getOverlap(getYRange(first), getYRange(second));
   if (overlapY < 0.6 * Math.min(getHeight(first), getHeight(second))) return false;
-  if (gap < 0) return true;
-  if (
-    Math.abs(getCenterY(first) - getCenterY(second)) >
-    0.3 * Math.max(getHeight(first), getHeight(second))
-  )
+  const offsetY = Math.abs(getCenterY(first) - getCenterY(second));
+  // A tall mark must not chain the lines beside it together.
+  const [shorter, taller] =
+    getHeight(first) < getHeight(second) ? [first, second] : [second, first];
+  const isLine = shorter.isDetected && getWidth(shorter) > 2 * TEXT_HEIGHT && !isDash(shorter);
+  if (isLine && (offsetY > 0.75 * TEXT_HEIGHT || getHeight(taller) > 1.8 * getHeight(shorter)))
     return false;
+  if (gap < 0) return true;
+  if (offsetY > 0.3 * Math.max(getHeight(first), getHeight(second))) return false;
   if (gap > 2 && Math.min(getWidth(first), getWidth(second)) > 1.6 * TEXT_HEIGHT) return false;
   const leftSegment = first.left < second.left ? first : second;
   return padUpToRules(leftSegment, { x: gap, y: 0 }, masks).right === leftSegment.right + gap;

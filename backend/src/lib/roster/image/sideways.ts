@@ -1,5 +1,6 @@
 import {
   getCenterY,
+  getDistance,
   getHeight,
   getOverlap,
   getWidth,
@@ -48,6 +49,8 @@ export function completeSidewaysHeadings(
   masks: RuleMasks,
 ): Segment[] {
   const isNarrow = (bounds: Rectangle) => getWidth(bounds) < MAX_HEADING_WIDTH;
+  const lines = segments.filter((segment) => !isNarrow(segment));
+  const overlapsLine = (bounds: Rectangle) => lines.some((line) => getDistance(line, bounds) < 0);
   const headings = segments
     .filter(
       (segment) =>
@@ -56,7 +59,7 @@ export function completeSidewaysHeadings(
         getHeight(segment) > 1.4 * TEXT_HEIGHT,
     )
     .map((segment) => extendVertically(segment, MAX_LETTER_GAP, strokes, masks))
-    .filter(isTall);
+    .filter((bounds) => isTall(bounds) && !overlapsLine(bounds));
   return segments.map((segment) => {
     if (headings.length < MIN_HEADING_COUNT || !isNarrow(segment)) return segment;
     const whole = extendVertically(segment, MAX_WORD_GAP, strokes, masks);
@@ -65,6 +68,7 @@ export function completeSidewaysHeadings(
     );
     const isTurned =
       levelHeadings.length >= MIN_HEADING_COUNT &&
+      !overlapsLine(whole) &&
       getHeight(whole) > 1.4 * Math.max(TEXT_HEIGHT, getWidth(whole));
     return isTurned ? { ...segment, ...whole, angle: SIDEWAYS_ANGLE } : segment;
   });

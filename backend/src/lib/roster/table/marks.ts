@@ -80,35 +80,39 @@ function findIcons({ boxes, rules }: Layout): TextBox[] {
   return icons.length >= MIN_ICON_COUNT ? icons : [];
 }
 
+/** One letter on the same line as `name` is part of the name. */
+function showsInitials(box: TextBox, name: TextBox): boolean {
+  const isOnOwnLine = getCenterY(box) - getCenterY(name) > 0.3 * TEXT_HEIGHT;
+  return (
+    (box.text.length === 2 || isOnOwnLine) &&
+    name.text.replace(/\P{Lu}/gu, "").startsWith(box.text.toUpperCase())
+  );
+}
+
 /** The avatars in a column where some show the initials of the name beside them. */
 function findAvatars(boxes: TextBox[]): TextBox[] {
   const labels = boxes.filter((box) => isLabel(box) && box.text.length > 3);
   const candidates = boxes.flatMap((box) => {
-    if (box.text.length > 2) return [];
-    const name = labels.find(
+    if (box.text === "" || box.text.length > 2) return [];
+    const names = labels.filter(
       (label) =>
         label.left >= box.right &&
         label.left < box.right + 3 * TEXT_HEIGHT &&
-        Math.abs(getCenterY(label) - getCenterY(box)) < 1.3 * TEXT_HEIGHT &&
-        getCenterY(label) < box.bottom,
+        Math.abs(getCenterY(label) - getCenterY(box)) < 1.3 * TEXT_HEIGHT,
     );
-    return name
-      ? {
-          box,
-          hasInitials:
-            /^\p{L}{2}$/u.test(box.text) &&
-            name.text.replace(/\P{Lu}/gu, "") === box.text.toUpperCase(),
-        }
-      : [];
+    return names.length > 0 ? { box, names } : [];
   });
-  const initials = candidates.filter(({ hasInitials }) => hasInitials);
+  const initials = candidates.filter(({ box, names }) =>
+    names.some((name) => showsInitials(box, name)),
+  );
   return candidates
     .map(({ box }) => box)
-    .filter(
-      (box) =>
-        initials.filter((other) => getOverlap(getXRange(other.box), getXRange(box)) > 0).length >=
-        2,
-    );
+    .filter((box) => {
+      const countAligned = (others: typeof candidates) =>
+        others.filter((other) => getOverlap(getXRange(other.box), getXRange(box)) > 0).length;
+      // In a column of codes or weekdays, a few match a name by chance.
+      return initials.length >= 2 && countAligned(initials) >= 0.3 * countAligned(candidates);
+    });
 }
 
 /** Specks and scratches read as punctuation; a printed dash or a scrawl is level with other text. */

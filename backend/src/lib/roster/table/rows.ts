@@ -21,7 +21,7 @@ import { getMedian, getQuantile, groupConsecutive, maxBy } from "./statistics";
 import { isDayNumber, isLabel, isSingleTime, isTime, mayBeSpeck } from "./text-kinds";
 import { areInterlocked, groupPhrases, groupTextRows, type TextRow } from "./text-rows";
 
-const MAX_LINE_GAP = 1.3 * TEXT_HEIGHT;
+const MAX_LINE_GAP = 1.05 * TEXT_HEIGHT;
 const MAX_INTERLOCKED_LINES = 7;
 const MIN_SUBDIVIDED_CELLS = 3;
 
@@ -97,7 +97,7 @@ function separateDistantNames(boxes: TextBox[], columns: Separator[]): Separator
   const stub =
     cells.slice(0, 2).findLast((cell) => !cell.some(isTime) && cell.filter(isLabel).length >= 2) ??
     [];
-  const clearGaps = getGaps(mergeIntervals(text.map(getYRange), TEXT_HEIGHT));
+  const clearGaps = getGaps(mergeIntervals(text.map(getYRange), 0.8 * TEXT_HEIGHT));
   return getGaps(mergeIntervals(stub.map(getYRange), MAX_LINE_GAP)).flatMap((nameGap) => {
     const gap = maxBy(
       clearGaps.filter((clearGap) => getOverlap(clearGap, nameGap) > 0),

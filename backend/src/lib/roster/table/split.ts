@@ -11,6 +11,9 @@ const MIN_CELL_GAP = 0.7 * TEXT_HEIGHT;
 const MIN_CODE_GAP = 0.35 * TEXT_HEIGHT;
 /** Longer than a shift such as "9 am to 5 pm". */
 const MIN_CODE_RUN_LENGTH = 6;
+/** As in "Mon 8 Tue 9 Wed 10", whose words are as short as codes. */
+const DATE_RUN = /(?:\p{L}{3} \d\d? ){2}\p{L}{3}/u;
+const MIN_SERIES_LENGTH = 5;
 const MIN_ALIGNED_COUNT = 4;
 const ALIGNMENT_TOLERANCE = 0.35 * TEXT_HEIGHT;
 
@@ -35,15 +38,31 @@ function splitBox(
   confinedBoxes: TextBox[],
   isInBody: boolean,
 ): TextBox[] {
-  const gaps = crossed.map(({ position }) => {
-    const nearbyGaps = box.wordGaps.filter(
-      (gap) => Math.abs(getMidpoint(gap) - position) < (getLength(gap) + TEXT_HEIGHT) / 2,
-    );
-    return maxBy(nearbyGaps, getLength) ?? { start: position, end: position };
+  const gaps = crossed.map(({ position, rules }) => {
+    const findGap = (maxDistance: number) =>
+      maxBy(
+        box.wordGaps.filter(
+          ({ start, end }) => position > start - maxDistance && position < end + maxDistance,
+        ),
+        getLength,
+      );
+    // Unlike a rule, a gutter is only roughly in its place.
+    const distantGap = rules.length === 0 ? findGap(1.2 * TEXT_HEIGHT) : undefined;
+    return findGap(TEXT_HEIGHT / 2) ?? distantGap ?? { start: position, end: position };
   });
   const parts = sliceAtGaps(box, gaps);
   const fitsColumn = (part: TextBox) => confinedBoxes.some((other) => areAligned(part, other));
   const isFragment = ({ text }: TextBox) => /^[.:]\S|^- ?\d|\d ?[-:]$/.test(text);
+  // A long row of headings is split even if a few of them are misread.
+  const isHeadingRow =
+    parts.length >= MIN_SERIES_LENGTH &&
+    parts.some(
+      (model) =>
+        (isDay(model) || /\d/.test(model.text)) &&
+        getFraction(parts, (part) => getPattern(part) === getPattern(model) && fitsColumn(part)) >
+          0.6,
+    );
+  if (isHeadingRow) return parts;
   if (parts.length < 2 || parts.some(isFragment) || !parts.every(fitsColumn)) return [box];
 
   const hasGaps = gaps.every((gap) => getLength(gap) > 0);
@@ -62,7 +81,13 @@ function splitBox(
     hasGaps &&
     parts.every((part) => startsColumn(part) && /^[\p{Lu}\d]/u.test(part.text));
   const isSeries = new Set(parts.map(getPattern)).size === 1 && (areValues || parts.every(isDay));
-  return hasWideGaps || bordersOnTimes || continuesColumns || isSeries ? parts : [box];
+  return hasWideGaps ||
+    bordersOnTimes ||
+    continuesColumns ||
+    isSeries ||
+    (hasGaps && parts.slice(-2).every(isDay))
+    ? parts
+    : [box];
 }
 
 /** Splits the boxes that join the text of adjacent cells; a heading over several columns stays whole. */
@@ -95,7 +120,7 @@ export function joinSpanningWords(boxes: TextBox[], separators: Separator[]): Te
       const isSpanning =
         isHeading &&
         getCrossedSeparators(phrase, separators).length > 0 &&
-        !words.every(fitsColumn);
+        getFraction(words, fitsColumn) < 0.7;
       return isSpanning ? [phrase] : words;
     });
   });
@@ -122,10 +147,15 @@ export function splitCellRuns(boxes: TextBox[]): TextBox[] {
 export function splitCodeRuns(boxes: TextBox[]): TextBox[] {
   const countTrailingCodes = ({ text }: TextBox) =>
     /(?:(?:^| )[\p{L}\d]{1,3})+$/u.exec(text)?.[0].trim().split(" ").length ?? 0;
-  if (!boxes.some((box) => countTrailingCodes(box) >= MIN_CODE_RUN_LENGTH && !isTime(box)))
+  if (
+    !boxes.some(
+      (box) =>
+        countTrailingCodes(box) >= MIN_CODE_RUN_LENGTH && !isTime(box) && !DATE_RUN.test(box.text),
+    )
+  )
     return boxes;
   return boxes.flatMap((box) => {
-    if (/\d[:.]\d|\d ?[ap]m/i.test(box.text)) return [box];
+    if (/\d[:.]\d|\d ?[ap]m/i.test(box.text) || DATE_RUN.test(box.text)) return [box];
     const parts = sliceAtGaps(
       box,
       box.wordGaps.filter((gap) => getLength(gap) >= MIN_CODE_GAP),

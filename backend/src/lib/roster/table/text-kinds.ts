@@ -43,7 +43,7 @@ export const getPattern = ({ text }: Text) =>
   text
     .replace(/\p{L}+/gu, "a")
     .replace(/\d+/g, "9")
-    .replace(/\s/g, "");
+    .replace(/[\s.,]/g, "");
 
 export const mayBeSpeck = (box: Text & { confidence: number }) =>
   box.confidence < 0.5 && box.text.length < 3;
