@@ -84,6 +84,7 @@ describe("the first date of a grid", () => {
     ["15.03. - 21.03.2027|Stand: 02.03.2027", "Montag|Dienstag|Mittwoch", "2027-03-15"],
     ["Ward 4 - 15 March 2027", "Mon|Tue|Wed", "2027-03-15"],
     ["Week 15 - 21 March", "Mon|Tue|Wed", "2027-03-15"],
+    ["Rota for next week|14:32", "Mon|Tue|Wed", "2027-03-08"],
     ["WE 21/03/2027", "Mon|Tue|Wed", "2027-03-15"],
     ["March 15th-21st", "Mon|Tue|Wed", "2027-03-15"],
     ["15.03-21.03.2027", "Mon|Tue|Wed", "2027-03-15"],

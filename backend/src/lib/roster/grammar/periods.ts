@@ -29,7 +29,7 @@ const PERIOD_END_PATTERN =
 // "Week 11", "11. KW", and "W11", "S11" or "v.11", which count only as the last words of a title.
 const WEEK_NUMBER_PATTERN = new RegExp(
   [
-    String.raw`(?:${WEEK}|\bcw|\bsem)\W{0,3}(?:(?:number|nummer|n[or]?)\W{1,2})?(\d{1,2})(?![\d/]|\.\d|st|nd|rd|th)`,
+    String.raw`(?:${WEEK}|\bcw|\bsem)\W{0,3}(?:(?:number|nummer|n[or]?)\W{1,2})?(\d{1,2})(?![\d/]|[.:-]\d|st|nd|rd|th)`,
     String.raw`(?<![\d.])(\d{1,2})\. ?(?:kalender)?${WEEK}`,
     String.raw`\b[wsv]\.? ?(\d\d)$`,
   ].join("|"),
