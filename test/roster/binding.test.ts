@@ -64,6 +64,14 @@ describe("one person's schedule", () => {
     ]);
   });
 
+  it("can label a break in the cell before it", () => {
+    expect(
+      readRows(
+        "Monday 8 March\nTills|9am-5pm\nMeal|4:30pm-5pm\nWednesday 10 March\nTills|2pm-10pm",
+      ),
+    ).toEqual(UNNAMED_SHIFTS);
+  });
+
   it("can start a duty on one row and end it on a later one", () => {
     const table =
       "Date|Start|Trip|End\n8/3/2027|09:00|401|\n||402|17:00\n10/3/2027|14:00|403|22:00";
@@ -137,6 +145,11 @@ describe("a list", () => {
     ]);
   });
 
+  it("takes its one day from its heading and not from a date picker", () => {
+    const table = "Mon|Tue|Wed|Thu|Fri\n8|9|10|11|12\nMonday 8 March\n|Anna 9-5";
+    expect(readRows(table)).toEqual(["Anna 03-08 09:00-17:00"]);
+  });
+
   it("gives no end under a heading that has only a start", () => {
     expect(readRows("Date|07:30|13:00-19:00\n8/3/2027|Anna|Ben")).toEqual([
       "Anna 03-08 07:30-? missingEnd",
@@ -159,6 +172,12 @@ describe("a grid", () => {
 
   it("takes no name from a remark after the time of a card", () => {
     expect(listNames("Mon 8|Tue 9|Wed 10\nAnna⏎9-5 shadows|Ben⏎9-5")).toEqual(["Anna", "Ben"]);
+  });
+
+  it("reports a ditto mark", () => {
+    expect(readTable(`${HEADER}\nAnna|9-5|"`).unreadCells).toMatchObject([
+      { kind: "illegible", date: "2027-03-09" },
+    ]);
   });
 
   it("does not pair the amounts under a code", () => {

@@ -18,6 +18,8 @@ describe("a picture is read in full despite", () => {
       "misread weekdays before legible dates": `Name|M0N 8/3|TVE 9/3{0.6}|WFD 10/3{0.6}\n${BODY}`,
       "names that slant onto a second row":
         "|Anna Berg||Cara Diaz\n||Ben Cole|Dev Patel\n8 Mar|9-5|2-10\n9 Mar||9-5\n10 Mar|2-10",
+      "a date one column right of its weekday":
+        "|Mon|Tue||Wed|Thu|Fri\n|8||9|10|11|12\nAnna Berg|9-5|||2-10\nBen Cole|2-10|9-5",
       "a speck above a date": `Name|Mon 8|j⏎Tue 9|Wed 10\n${BODY}`,
       "names that lie in two columns":
         "Name||Mon 8|Tue 9|Wed 10\nAnna Berg||9-5||2-10\n|Ben Cole|2-10|9-5",
@@ -36,6 +38,13 @@ describe("a picture is read in full despite", () => {
     }),
   )("%s", (_, table) => {
     expect(readRows(table)).toEqual(FOUR_SHIFTS);
+  });
+
+  it("a dash after a name", () => {
+    expect(readPositionedTable(`${HEADER}\nAnna-|9-5\nBen||2-10`).rows).toMatchObject([
+      { memberId: "Anna Berg" },
+      { memberId: "Ben Cole" },
+    ]);
   });
 
   it("zeros for the letter O and an id before a name", () => {

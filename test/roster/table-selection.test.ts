@@ -67,10 +67,26 @@ describe("a workbook gives the shifts of", () => {
   });
 });
 
-describe("a grid that names no member", () => {
+describe("a table that names no member", () => {
   it("is a roster if it has days off, although it prints no ends", () => {
-    const table = `${HEADER}\nDev|9am|OFF|2pm\nEli|OFF|9am|Holiday`;
+    const table = `${HEADER}\nDev|9am|OFF|2pm\nEli|OFF|9am|OFF`;
     expect(readTable(table).rows).toHaveLength(3);
+  });
+
+  it("is a roster if it lists several names and starts for a day", () => {
+    const table = "Date|Name|Start\n8/3/2027|Dev|09:00\n8/3/2027|Eli|11:00\n8/3/2027|Fay|14:00";
+    expect(readTable(table).rows).toHaveLength(3);
+  });
+
+  it("is no roster if it lists one event for each day", () => {
+    expect(
+      readTable("Date|Name|Start\n8/3/2027|Open Mic|19:00\n9/3/2027|Jazz Trio|20:00").rows,
+    ).toEqual([]);
+  });
+
+  it("is no roster if it gives opening hours with holidays", () => {
+    const rows = ["Harbour", "Old Town", "Airport"].map((name) => `${name}|9-5|Holiday|9-5`);
+    expect(readTable(`Opening hours\n|Mon|Tue|Wed\n${rows.join("\n")}`).rows).toEqual([]);
   });
 
   it("takes ids for its people", () => {

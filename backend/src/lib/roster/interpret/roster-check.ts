@@ -11,7 +11,8 @@ import { getShiftMinutes, type Shift } from "./resolve/shifts";
 import type { Page } from "./titles";
 
 const TITLE_CELL_COUNT = 12;
-const MIN_ABSENCE_COUNT = 3;
+const MIN_DAY_OFF_COUNT = 3;
+const MIN_DAILY_START_COUNT = 3;
 const MAX_APPOINTMENT_MINUTES = 100;
 const CLOSED_PATTERN = /^(?:closed|geschlossen|ruhetag|cerrado|ferm[eé]|chiuso|gesloten|fechado)$/i;
 
@@ -30,6 +31,23 @@ const isDated = ({ block, periods }: TitledBlock) =>
   block.days.some(({ label }) => label && hasDay(label)) ||
   periods.some(({ period }) => "readings" in period);
 
+function hasDaysOff(cells: Cell[], classifier: Classifier): boolean {
+  const isDayOff = (cell: Cell) =>
+    /^\p{L}{3}/u.test(cell.text) &&
+    !CLOSED_PATTERN.test(cell.text) &&
+    classifier.readCell(cell)[0]?.kind === "dayOff";
+  return countWhere(cells, isDayOff) >= MIN_DAY_OFF_COUNT;
+}
+
+/** True for a list of names and starts that, unlike a list of events, has several on each day. */
+function listsDailyStarts(titles: Cell[], shifts: Shift[], classifier: Classifier): boolean {
+  const fields = new Set(titles.map(({ text }) => classifier.findField(text)));
+  const dayCount = countDistinct(shifts, ({ day }) => day.date);
+  return (
+    fields.has("name") && fields.has("start") && shifts.length >= MIN_DAILY_START_COUNT * dayCount
+  );
+}
+
 /** Tells a roster that names no member from opening hours, menus and timetables. */
 export function isRoster(
   pages: Page[],
@@ -37,27 +55,26 @@ export function isRoster(
   shifts: Shift[],
   classifier: Classifier,
 ): boolean {
-  const titleWords = pages
-    .flatMap(listTitles)
-    .map(({ text }) => splitWords(text.slice(0, MAX_PARSED_LINE_LENGTH)));
+  const titles = pages.flatMap(listTitles);
+  const titleWords = titles.map(({ text }) => splitWords(text.slice(0, MAX_PARSED_LINE_LENGTH)));
+  if (titleWords.some((words) => ROSTER.occursIn(words))) return true;
+
   const cells = pages.flatMap(({ tables }) => tables.flat());
-  const isAbsence = (cell: Cell) =>
-    !CLOSED_PATTERN.test(cell.text) &&
-    /^\p{L}{3}/u.test(cell.text) &&
-    classifier.readCell(cell).every(({ kind }) => kind === "leave" || kind === "dayOff");
   const namedShifts = shifts.filter(({ draft }) => /^\P{Ll}/u.test(draft.person?.text ?? ""));
   const namesPeople = countDistinct(namedShifts, ({ person }) => person.match) > 1;
-  if (titleWords.some((words) => ROSTER.occursIn(words))) return true;
-  const hasLongShifts =
-    getMedian(shifts.map(({ times }) => (times.end === null ? Infinity : getShiftMinutes(times)))) >
-    MAX_APPOINTMENT_MINUTES;
-  if (namesPeople && hasLongShifts && countWhere(cells, isAbsence) >= MIN_ABSENCE_COUNT)
+  // The median is 0 where most shifts have no end.
+  const medianMinutes = getMedian(shifts.map(({ times }) => getShiftMinutes(times)));
+  const hasLongShifts = medianMinutes > MAX_APPOINTMENT_MINUTES;
+  if (namesPeople && (hasLongShifts || medianMinutes === 0) && hasDaysOff(cells, classifier))
     return true;
   if (titleWords.some((words) => NON_ROSTER.occursIn(words))) return false;
   if (shifts.length === 0) return true;
-  if (getMedian(shifts.map(({ times }) => getShiftMinutes(times))) <= MAX_APPOINTMENT_MINUTES)
-    return shifts.some(({ draft }) => draft.range.endWord && draft.person);
+  if (hasLongShifts)
+    return (
+      namesPeople || (blocks.some(isDated) && !cells.some(({ text }) => CLOSED_PATTERN.test(text)))
+    );
   return (
-    namesPeople || (blocks.some(isDated) && !cells.some(({ text }) => CLOSED_PATTERN.test(text)))
+    shifts.some(({ draft }) => draft.range.endWord && draft.person) ||
+    (medianMinutes === 0 && listsDailyStarts(titles, shifts, classifier))
   );
 }

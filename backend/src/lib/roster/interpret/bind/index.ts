@@ -1,6 +1,7 @@
 import type { Classifier, Fragment } from "../fragments";
 import { type Cell, listRows } from "../grid";
 import { type Block, getPageColumn, getPageRow } from "../layout/block";
+import { isLabeledBreak } from "../tokens";
 import { applyTitleBand } from "./band-labels";
 import { promoteBanners } from "./banners";
 import { readColumnHeadings } from "./column-headings";
@@ -70,13 +71,15 @@ export function bindBlock(source: Block, captionCells: Cell[], classifier: Class
   );
   const entries = expandMarks(
     body.days.flatMap((day) =>
-      day.cells.flatMap((cell) => {
+      day.cells.flatMap((cell, index) => {
         const heading = getHeading(cell, rowHeadings, columnHeadings);
-        return listFragments(cell, heading, classifier).map((fragment) => ({
-          ...fragment,
-          heading,
-          day,
-        }));
+        return listFragments(cell, heading, classifier)
+          .filter((fragment) => !isLabeledBreak(fragment, [day.cells[index - 1]?.text ?? ""]))
+          .map((fragment) => ({
+            ...fragment,
+            heading,
+            day,
+          }));
       }),
     ),
   );

@@ -29,6 +29,7 @@ const MAX_CODE_LENGTH = 24;
 const MAX_DAY_ENTRIES = 60;
 const PARTIAL_RANGE_PATTERN = /\d ?-|- ?\d/;
 
+const isDitto = ({ cell, line }: Entry) => /^["”〃]$/.test(cell.text) && !isRecognized(line);
 const isInLabelRow = ({ cell }: Entry, label: Cell) =>
   cell.row < label.rowEnd && cell.rowEnd > label.row;
 
@@ -156,7 +157,7 @@ function findUnreadEntry(
     ({ kind, text }) => kind === "leave" || (kind === "dayOff" && /\p{L}/u.test(text)),
   );
   const mayBeShift = (entry: Entry) =>
-    entry.kind !== "dayOff" &&
+    (entry.kind !== "dayOff" || isDitto(entry)) &&
     (isInLabelRow(entry, label) || PARTIAL_RANGE_PATTERN.test(entry.text));
   return isAbsent ? undefined : leftovers.find(mayBeShift);
 }
@@ -165,7 +166,7 @@ function getUnreadKind({ kind, cell, confidence }: Entry): UnreadDraft["kind"] {
   if (kind === "struckOut" || kind === "illegible") return kind;
   const resemblesTime =
     /\d.*\d.*\d/.test(cell.text.slice(0, MAX_CODE_LENGTH)) || PARTIAL_RANGE_PATTERN.test(cell.text);
-  const resemblesCode = cell.text.length <= MAX_CODE_LENGTH && !resemblesTime;
+  const resemblesCode = kind !== "dayOff" && cell.text.length <= MAX_CODE_LENGTH && !resemblesTime;
   return resemblesCode && confidence >= MIN_CODE_CONFIDENCE ? "unknownCode" : "illegible";
 }
 

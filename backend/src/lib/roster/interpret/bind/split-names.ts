@@ -82,8 +82,13 @@ export function joinWrappedNames(
     const halves = [upper, lower];
     if (lower.row - upper.rowEnd > 1 || !halves.every(({ text }) => /\p{L}/u.test(text)))
       return false;
+    const [upperIds = [], lowerIds = []] = halves.map(
+      ({ text }) => classifier.findMembers(text).memberIds,
+    );
+    const areTwoMembers =
+      upperIds.length > 0 && lowerIds.length > 0 && !upperIds.some((id) => lowerIds.includes(id));
     return (
-      /\p{L}[,-]$|^\p{Lu}\.$/u.test(upper.text) ||
+      (/\p{L}[,-]$|^\p{Lu}\.$/u.test(upper.text) && !areTwoMembers) ||
       classifier.findMembers(joinCells(upper, lower).text).isExact ||
       (endRows.has(lower.row) &&
         lower.text !== upper.text &&

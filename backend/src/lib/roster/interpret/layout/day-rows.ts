@@ -71,6 +71,21 @@ function indexByColumn({ labels }: DayRow): (cell: Cell) => LabeledCell | undefi
   return (cell) => labelsByColumn.get(cell.columnEnd - 1) ?? labelsByColumn.get(cell.column);
 }
 
+/** Joins a weekday with the date in the next column, where no day is missing between the dates. */
+function joinOffsetLabels(labels: LabeledCell[]): LabeledCell[] {
+  const joined: LabeledCell[] = [];
+  for (const label of labels) {
+    const [date, weekday] = [joined.at(-2), joined.at(-1)];
+    if (date && weekday && !hasDay(weekday) && !label.weekdayMask && getDayStep(date, label) === 1)
+      joined[joined.length - 1] = {
+        ...mergeLabels(label, weekday),
+        cell: { ...label.cell, column: weekday.cell.column },
+      };
+    else joined.push(label);
+  }
+  return joined;
+}
+
 /** Merges the labels of two rows by column. A day that only one row has is kept. */
 function mergeRows(dayRow: DayRow, other: DayRow): LabeledCell[] {
   const findOther = indexByColumn(other);
@@ -86,8 +101,8 @@ function mergeRows(dayRow: DayRow, other: DayRow): LabeledCell[] {
     const cell = isWithinOther && isSameWeek ? { ...label.cell, column, columnEnd } : label.cell;
     return { ...mergeLabels(label, otherLabel), cell };
   });
-  return [...merged, ...unusedLabels].sort(
-    (first, second) => first.cell.column - second.cell.column,
+  return joinOffsetLabels(
+    [...merged, ...unusedLabels].sort((first, second) => first.cell.column - second.cell.column),
   );
 }
 

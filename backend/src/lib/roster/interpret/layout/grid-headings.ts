@@ -2,7 +2,7 @@ import { countWhere, getShare } from "../collections";
 import { type Classifier, isDefiniteTime } from "../fragments";
 import { type Cell, replaceLines } from "../grid";
 import { FULL_NAME_PATTERN } from "../tokens";
-import { type LabelReader, listDaySteps } from "./day-labels";
+import { hasDay, hasMonth, type LabelReader, listDaySteps } from "./day-labels";
 import type { DayRow } from "./day-rows";
 
 /** Removes a first date that stands over the names or the time bands, such as the week's start. */
@@ -77,7 +77,11 @@ export function isAgenda(body: Cell[], dayRow: DayRow, readLabels: LabelReader):
   const firstColumn = dayRow.labels[0]?.cell.column ?? 0;
   if (body.some(({ column }) => column < firstColumn)) return false;
   const labels = readLabels(body.filter(({ column }) => column === firstColumn));
-  return listDaySteps(labels.filter((label) => label.isDistinctive && label.weekdayMask)).some(
-    (step) => step < 7,
+  const days = labels.filter((label) => label.isDistinctive && label.weekdayMask);
+  const startsWithDay = days.some(
+    (label) => label.cell === body[0] && hasMonth(label) && !label.remainder,
+  );
+  return (
+    (startsWithDay && dayRow.labels.every(hasDay)) || listDaySteps(days).some((step) => step < 7)
   );
 }
