@@ -45,6 +45,10 @@ describe("a cell", () => {
     ]);
   });
 
+  it("takes a third shift for a night", () => {
+    expect(readCell("10-6⏎Third shift").rows).toMatchObject([{ start: "22:00", end: "06:00" }]);
+  });
+
   it("has no end when it ends with an unknown word", () => {
     expect(readCell("5-close").rows).toMatchObject([
       { start: "17:00", end: null, endWord: "close", uncertainty: { reason: "missingEnd" } },

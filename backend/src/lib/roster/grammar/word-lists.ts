@@ -50,7 +50,7 @@ export const EVENING_WORDS = `
 export const NIGHT_WORDS = `
   night nights overnight ovn graveyard nacht nachtdienst nachtschicht noche nuit notte noite noc
   nocna natt ночь nite nightshift nachtwache nocturno noturno notturno nocka nocni nattevakt
-  nattevagt ejszaka noapte gece malam`;
+  nattevagt ejszaka noapte gece malam third_shift 3rd_shift`;
 
 export const ROLE_WORDS = `
   manager managers management mgr mod assistant asst deputy supervisor supervisors lead leader
