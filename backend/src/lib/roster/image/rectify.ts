@@ -41,7 +41,6 @@ const SHEET_MARGIN = 4;
 const MIN_BODY_LINE_COUNT = 20;
 /** In radians. Screenshots and scans within this of a right angle are not resampled at a slant. */
 const SNAP_ANGLE = 0.01;
-const MAX_TEXT_SLOPE = 0.03;
 const NO_EDGES: EdgeGuides = { horizontal: [], vertical: [] };
 
 /** Rotates the text upright, centers it and scales it to a text height of 1. */
@@ -129,28 +128,6 @@ function fitSheetTransform(edges: EdgeGuides, lines: Guide[]): InvertibleTransfo
   };
 }
 
-/** Ignores `edges` if they leave the text slanted, as stripes, shadows and wood grain do. */
-function fitToTrustedEdges(
-  edges: EdgeGuides,
-  lines: Guide[],
-): InvertibleTransform & { edges: EdgeGuides } {
-  const fit = (guides: EdgeGuides) => {
-    const transform = fitSheetTransform(guides, lines);
-    const slopes = lines
-      .filter(isDirected)
-      .map((line) => Math.abs(getSlope(transformGuide(line, transform.toSheet))));
-    return {
-      ...transform,
-      edges: guides,
-      slope: slopes.length < MIN_BODY_LINE_COUNT ? 0 : getMedian(slopes),
-    };
-  };
-  const withEdges = fit(edges);
-  if (withEdges.slope < MAX_TEXT_SLOPE) return withEdges;
-  const textOnly = fit(NO_EDGES);
-  return textOnly.slope < withEdges.slope / 2 ? textOnly : withEdges;
-}
-
 /** Renders the part of `source` that holds text with horizontal rows and vertical columns. */
 export async function rectifySheet(source: GrayImage, survey: TextSurvey): Promise<View> {
   const deskew = createDeskewTransform(survey);
@@ -162,7 +139,8 @@ export async function rectifySheet(source: GrayImage, survey: TextSurvey): Promi
   );
   const tracedEdges = await traceEdgeGuides(source, deskew.toImage, tracingArea, lines);
   const isFramed = hasDrawnFrames(tracedEdges.horizontal, lines, deskew.toImage);
-  const { edges, toSheet, toImage } = fitToTrustedEdges(isFramed ? NO_EDGES : tracedEdges, lines);
+  const edges = isFramed ? NO_EDGES : tracedEdges;
+  const { toSheet, toImage } = fitSheetTransform(edges, lines);
 
   // Rules extend the area to cells whose text the survey missed.
   const content = [

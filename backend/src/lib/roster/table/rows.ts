@@ -130,9 +130,13 @@ export function findRowSeparators(
       bands[index + 1]!.length > 0 ? [position - ruled[index]!.position] : [],
     );
   const enclosedCount = endsWithDay(bands) ? bands.length : ruled.length;
+  // A rule far above the first line is the edge of the paper and encloses no row.
+  const { top } = getUnion(boxes);
+  const firstRuleIndex = ruled.findIndex(({ position }) => position > top - 2.5 * TEXT_HEIGHT);
   const inferred = bands.flatMap((band, index) => {
     const isEnclosed =
-      isRuled || (index > 0 && index < enclosedCount && ruled.length >= 4 && columns.length > 0);
+      isRuled ||
+      (index > firstRuleIndex && index < enclosedCount && ruled.length >= 4 && columns.length > 0);
     const lines = groupTextRows(band);
     // A short line there is a word such as "Off", centered between the rows of its cell.
     if (isRuled && hasSubdividedCells(lines, columns))

@@ -31,6 +31,23 @@ function sliceAtGaps(box: TextBox, gaps: Interval[]): TextBox[] {
   return cuts.slice(1).flatMap((end, index) => box.slice({ start: cuts[index]!, end }) ?? []);
 }
 
+/** The space in `box` at which `separator` cuts it; empty if there is none nearby. */
+function findCut({ wordGaps }: TextBox, { position, rules }: Separator): Interval {
+  const findGap = (maxDistance: number) =>
+    maxBy(
+      wordGaps.filter(
+        ({ start, end }) => position > start - maxDistance && position < end + maxDistance,
+      ),
+      getLength,
+    );
+  // Unlike a rule, a gutter is only roughly in its place.
+  const distantGap = rules.length === 0 ? findGap(1.2 * TEXT_HEIGHT) : undefined;
+  return findGap(TEXT_HEIGHT / 2) ?? distantGap ?? { start: position, end: position };
+}
+
+const isFragment = ({ text }: TextBox) => /^[.:]\S|^- ?\d|\d ?[-:]$/.test(text);
+const startsEntry = (box: TextBox) => /^[\p{Lu}\d]/u.test(box.text) || isDay(box);
+
 /** `isInBody` is true if nearly all other boxes of the row keep to their columns. */
 function splitBox(
   box: TextBox,
@@ -38,30 +55,15 @@ function splitBox(
   confinedBoxes: TextBox[],
   isInBody: boolean,
 ): TextBox[] {
-  const gaps = crossed.map(({ position, rules }) => {
-    const findGap = (maxDistance: number) =>
-      maxBy(
-        box.wordGaps.filter(
-          ({ start, end }) => position > start - maxDistance && position < end + maxDistance,
-        ),
-        getLength,
-      );
-    // Unlike a rule, a gutter is only roughly in its place.
-    const distantGap = rules.length === 0 ? findGap(1.2 * TEXT_HEIGHT) : undefined;
-    return findGap(TEXT_HEIGHT / 2) ?? distantGap ?? { start: position, end: position };
-  });
+  const gaps = crossed.map((separator) => findCut(box, separator));
   const parts = sliceAtGaps(box, gaps);
   const fitsColumn = (part: TextBox) => confinedBoxes.some((other) => areAligned(part, other));
-  const isFragment = ({ text }: TextBox) => /^[.:]\S|^- ?\d|\d ?[-:]$/.test(text);
   // A long row of headings is split even if a few of them are misread.
   const isHeadingRow =
     parts.length >= MIN_SERIES_LENGTH &&
-    parts.some(
-      (model) =>
-        (isDay(model) || /\d/.test(model.text)) &&
-        getFraction(parts, (part) => getPattern(part) === getPattern(model) && fitsColumn(part)) >
-          0.6,
-    );
+    getFraction(parts, (part) => startsEntry(part) && fitsColumn(part) && !isFragment(part)) >=
+      0.8 &&
+    new Set(parts.map(getPattern)).size <= parts.length / 2;
   if (isHeadingRow) return parts;
   if (parts.length < 2 || parts.some(isFragment) || !parts.every(fitsColumn)) return [box];
 
@@ -77,17 +79,11 @@ function splitBox(
     confinedBoxes.filter((other) => Math.abs(other.left - left) < ALIGNMENT_TOLERANCE).length >=
     MIN_ALIGNED_COUNT;
   const continuesColumns =
-    isInBody &&
-    hasGaps &&
-    parts.every((part) => startsColumn(part) && /^[\p{Lu}\d]/u.test(part.text));
+    isInBody && hasGaps && parts.every((part) => startsColumn(part) && startsEntry(part));
   const isSeries = new Set(parts.map(getPattern)).size === 1 && (areValues || parts.every(isDay));
-  return hasWideGaps ||
-    bordersOnTimes ||
-    continuesColumns ||
-    isSeries ||
-    (hasGaps && parts.slice(-2).every(isDay))
-    ? parts
-    : [box];
+  const endsWithDays = hasGaps && parts.slice(-2).every(isDay);
+  const areCells = hasWideGaps || bordersOnTimes || continuesColumns || isSeries || endsWithDays;
+  return areCells ? parts : [box];
 }
 
 /** Splits the boxes that join the text of adjacent cells; a heading over several columns stays whole. */
