@@ -107,6 +107,22 @@ describe("a doubtful binding is flagged", () => {
     ]);
   });
 
+  it("for a leftover time and name among complete cards", () => {
+    const table = "Mon 8|Tue 9|Wed 10\n8-8\nAnna⏎9-5|Anna⏎9-5|Anna⏎9-5\nHarbour";
+    expect(readRows(table)).toContainEqual(expect.stringMatching(/03-08 08:00-20:00 \w+/));
+  });
+
+  it("for a row that an empty row parts from the last person", () => {
+    expect(readRows(`${HEADER}\nAnna|9-5\n\n||9-5`)).toContain(
+      "Anna 03-09 09:00-17:00 unclearName",
+    );
+  });
+
+  it("for a timeline with a time in one slot", () => {
+    const table = "Mon 8 Mar|9:00|10:00|11:00|12:00|13:00\nAnna|8:15|1|1|1";
+    expect(readRows(table)).toEqual(["Anna 03-08 10:00-13:00 unclearTime"]);
+  });
+
   it("for a row of times just above a name that has none", () => {
     const table = `${HEADER}\nAnna|OFF\n|9-5|9-5|9-5\nBen\nCara|OFF\nDev|OFF`;
     expect(readRows(table)[0]).toBe("Ben 03-08 09:00-17:00 unclearName");
@@ -114,6 +130,13 @@ describe("a doubtful binding is flagged", () => {
 });
 
 describe("a shift that cannot be bound is reported", () => {
+  it("and not given to the person above a name that is struck out", () => {
+    expect(readPositionedTable("Monday 8 March\nAnna|9-5\n~Ben|17:00-21:00")).toMatchObject({
+      rows: [{ start: "09:00" }],
+      unreadCells: [{ kind: "struckOut" }],
+    });
+  });
+
   it.each([
     ["without a name", `${HEADER}\n|9-5\nAnna|OFF\nBen|2-10\nCara|OFF`, "9-5"],
     [

@@ -56,6 +56,18 @@ export function expandMarks(entries: Entry[]): Entry[] {
   if (!isMark || countWhere(entries, isDefiniteTime) > countWhere(bandEntries, isMark) / 2)
     return entries;
   const headCounts = new Set(isTimeline ? listHeadCounts(bandEntries) : []);
+  // A time in a slot, such as "7:15" in the first, changes the shift that the other slots mark.
+  const amendedLines = new Set(
+    bandEntries
+      .filter((entry) => isTimeline && isDefiniteTime(entry))
+      .map(({ cell }) => cell.column),
+  );
+  const toRange = (band: LocatedRange, entry: Entry): LocatedRange => {
+    const range = narrowBand(band, entry);
+    return amendedLines.has(entry.cell.column)
+      ? { ...range, start: { ...range.start, isSuspect: true } }
+      : range;
+  };
   return entries.flatMap((entry): Entry[] => {
     if (entry.heading.bands.length === 0) return [entry];
     if (headCounts.has(entry) || entry.cell.text === "0") return [];
@@ -65,7 +77,7 @@ export function expandMarks(entries: Entry[]): Entry[] {
       ...entry,
       heading,
       kind: "range",
-      range: narrowBand(band, entry),
+      range: toRange(band, entry),
       isCode: true,
       isInSentence: false,
     }));

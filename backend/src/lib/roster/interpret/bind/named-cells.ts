@@ -87,7 +87,11 @@ function listItems(entries: Entry[], block: Block, getNeighbors: NeighborLookup)
 }
 
 /** Pairs the names and ranges of `items`, and returns those that have no partner as well. */
-function pairAllItems(items: Item[], block: Block): { pairs: Pair[]; leftovers: Item[] } {
+function pairAllItems(
+  items: Item[],
+  block: Block,
+  getNeighbors: NeighborLookup,
+): { pairs: Pair[]; leftovers: Item[] } {
   const pairing = realignPairs(pairItems(items, block), items, block);
   // Where each time heads a row of names, a time without names is an empty band and not a shift.
   const rowPairs = pairing.pairs.filter(
@@ -98,7 +102,12 @@ function pairAllItems(items: Item[], block: Block): { pairs: Pair[]; leftovers: 
     (group) => countDistinct(group, ({ name }) => name.cell) > 1,
   );
   const unpaired = pairing.unpaired.filter(({ rangeEntry }) => !(hasBandRows && rangeEntry));
-  const pairs = [...pairing.pairs, ...pairWithPrevious(items, pairing.pairs, unpaired, block)];
+  const isBesideBlank = ({ entry }: Item) =>
+    !getNeighbors(entry).some(({ kind }) => kind === "struckOut" || kind === "illegible");
+  const pairs = [
+    ...pairing.pairs,
+    ...pairWithPrevious(items, pairing.pairs, unpaired.filter(isBesideBlank), block),
+  ];
   const pairedEntries = new Set(pairs.flatMap(({ name, rangeEntry }) => [name, rangeEntry.entry]));
   return { pairs, leftovers: unpaired.filter(({ entry }) => !pairedEntries.has(entry)) };
 }
@@ -145,7 +154,7 @@ export function bindNamedCells(
     items = block.isTransposed
       ? [{ entry: owner }, ...items]
       : items.filter(({ rangeEntry }) => rangeEntry);
-  const { pairs, leftovers } = pairAllItems(items, block);
+  const { pairs, leftovers } = pairAllItems(items, block, getNeighbors);
   const namedShifts = createNamedShifts(pairs, getNeighbors);
 
   const unnamedRanges = leftovers.flatMap(({ rangeEntry }) => rangeEntry ?? []);

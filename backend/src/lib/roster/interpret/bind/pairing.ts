@@ -120,12 +120,23 @@ export function pairItems(items: Item[], block: Block): { pairs: Pair[]; unpaire
 
   const pairRuns = (runs: Run[], isWideScope: boolean, isNameFirst: boolean) => {
     const selectPeople = createPeopleSelector(runs, block, isWideScope, isNameFirst);
+    // Where most names stand beside their times, a distant one may only be left over.
+    const isUnusual = isWideScope && runs.length < pairs.length / 2;
     for (const { names, values } of runs) {
       const people = selectPeople(names.map(({ entry }) => entry));
       for (const item of [...names, ...values]) unpaired.delete(item);
       for (const { rangeEntry } of values) {
         if (!rangeEntry) continue;
-        for (const name of people) pairs.push({ name, rangeEntry, isCertain: true });
+        for (const name of people) {
+          const distance = Math.abs(
+            getPageRow(block, name.cell) - getPageRow(block, rangeEntry.entry.cell),
+          );
+          pairs.push({
+            name,
+            rangeEntry,
+            isCertain: !isUnusual || (distance <= 1 && isMemberName(name)),
+          });
+        }
       }
     }
   };

@@ -51,6 +51,18 @@ function reviewStrayRows(
   }
 }
 
+/** Rows that an empty row parts from the last person's can belong to nobody. */
+function reviewTrailingRows(owners: Owners, rows: number[], last: NameLabel | undefined): void {
+  const lastRows = rows.filter((row) => row >= (last?.row ?? Infinity));
+  const [, firstDetachedRow = Infinity] =
+    listPairs(lastRows).find(([upper, lower]) => lower > Math.max(upper + 1, last?.rowEnd ?? 0)) ??
+    [];
+  for (const row of lastRows.filter((other) => other >= firstDetachedRow)) {
+    const owner = owners.get(row);
+    if (owner) owners.set(row, { ...owner, isCertain: false });
+  }
+}
+
 /** Assigns each row of a grid to the label of its person. */
 export function findOwners(entries: Entry[], labels: NameLabel[]): Owners {
   const firstRow = labels[0]?.row ?? 0;
@@ -64,6 +76,7 @@ export function findOwners(entries: Entry[], labels: NameLabel[]): Owners {
   );
   const labeledRows = new Set(labels.flatMap(listRows));
   joinStartAndEndRows(owners, entries, labeledRows);
+  reviewTrailingRows(owners, listDistinctRows(entries), labels.at(-1));
   reviewStrayRows(owners, entries, labels, labeledRows);
   return owners;
 }
