@@ -119,6 +119,18 @@ describe("row boundaries", () => {
     expect(recoverTexts(createCellBoxes(rows), rules)).toEqual([rows]);
   });
 
+  it("keeps a long day heading apart from the row above it where their rule is missing", () => {
+    const rows = [0, 1, 2, 4, 5, 6].flatMap((index) => [
+      createBox("Ida", 10, (index + 0.5) * ROW_HEIGHT),
+      createBox("9:00-17:00", 90, (index + 0.5) * ROW_HEIGHT),
+    ]);
+    const heading = createBox("Tuesday October 17", 10, 3.5 * ROW_HEIGHT);
+    const horizontal = createGridRules(7, 2).horizontal.toSpliced(3, 1);
+    expect(recoverLayout([...rows, heading], { horizontal }).tables).toMatchObject([
+      { rowCount: 7 },
+    ]);
+  });
+
   it("gives each date a row where only the weeks are ruled", () => {
     const rows = Array.from({ length: 21 }, (_, index) => [
       `2027-03-${10 + index}`,

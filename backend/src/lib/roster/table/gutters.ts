@@ -40,9 +40,9 @@ function getVote({ boxes }: TextRow, x: number, separators: Separator[]): number
   if (!previous) return 0;
   if (getBandIndex(separators, getCenterX(previous)) !== getBandIndex(separators, getCenterX(next)))
     return 0;
-  // The detector sometimes splits a line at an ordinary space, and spaces beside a dash look wide.
-  const isSpace =
-    next.left - previous.right < (meetAtDash(previous, next) ? MAX_DASH_GAP : 0.7) * TEXT_HEIGHT;
+  // The detector sometimes splits a line at a space, which looks wide beside a dash or an initial.
+  const looksWide = meetAtDash(previous, next) || /^\p{Lu}\.$/u.test(previous.text);
+  const isSpace = next.left - previous.right < (looksWide ? MAX_DASH_GAP : 0.7) * TEXT_HEIGHT;
   const hasSpeck = [previous, next].some(mayBeSpeck);
   const areCodes = [previous, next].every(({ text }) => /^[\p{L}\d]{1,3}$/u.test(text));
   return (isSpace && !areCodes && ![previous, next].every(isRange)) || hasSpeck ? WEAK_VOTE : 1;

@@ -1,9 +1,9 @@
-import { getCenterX } from "./geometry";
+import { getCenterX, getUnion } from "./geometry";
 import { TEXT_HEIGHT, type TextBox } from "./layout";
 import { STUB_COLUMN_COUNT } from "./ruled-rows";
 import { groupByBand, type Separator } from "./separators";
 import { getFraction, groupConsecutive } from "./statistics";
-import { isDay, isDayNumber, isLabel, isValue } from "./text-kinds";
+import { isDay, isDayNumber, isLabel, isProse, isValue } from "./text-kinds";
 import { areInterlocked, groupTextRows, type TextRow } from "./text-rows";
 
 /** One day may take two lines: its weekday and its date. */
@@ -63,7 +63,15 @@ export function holdsSeveralRecords(
   const lines = groupTextRows(boxes);
   const isRowPitch = (line: TextRow, index: number) =>
     line.y - lines[index]!.y > 0.85 * typicalHeight;
-  if (stub.length >= 2 && stub.length === lines.length && lines.slice(1).every(isRowPitch))
+  const stubEnd = getUnion(stub.flatMap((line) => line.boxes)).right;
+  const isParagraph = lines.length > 2 && boxes.some(isProse);
+  const startsInStub = (line: TextRow) => line.boxes[0]!.left < stubEnd;
+  if (
+    lines.length >= 2 &&
+    !isParagraph &&
+    lines.every(startsInStub) &&
+    lines.slice(1).every(isRowPitch)
+  )
     return !mayBeWrappedName(lines);
 
   const minRecordCount = cells.length <= 4 && columns.length <= 6 ? 2 : 3;
