@@ -216,8 +216,8 @@ describe("detectRosterFileType", () => {
 
   it.each([
     ["an empty file", "", "empty"],
-    ["binary data", [1, 2, 3, 0, 0, 0, 250, 7], "Choose a photo"],
-    ["a web page", "<!doctype html><p>Rota</p>", "Choose a photo"],
+    ["binary data", [1, 2, 3, 0, 0, 0, 250, 7], "aren't text"],
+    ["a web page", "<!doctype html><p>Rota</p>", "web page"],
     ["an XLS file", [0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1, 0x1a, 0xe1, 0, 0], "Save it as XLSX"],
   ])("refuses %s with the cause", async (_, content, message) => {
     await expect(detectRosterFileType(Buffer.from(content))).rejects.toThrow(message);

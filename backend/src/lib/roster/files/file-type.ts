@@ -16,9 +16,18 @@ const MESSAGES_BY_EXTENSION: Record<string, string> = {
   ods: "This is an OpenDocument spreadsheet. Save it as XLSX or CSV.",
   docx: "This is a Word document. Save it as a PDF.",
 };
-const DEFAULT_MESSAGE = "Choose a photo (JPEG or PNG), a PDF, an Excel file (XLSX) or a CSV file.";
+const SUPPORTED_TYPES_MESSAGE =
+  "Choose a photo (JPEG or PNG), a PDF, an Excel file (XLSX) or a CSV file.";
 const TEXT_SAMPLE_BYTES = 4096;
-const BINARY_OR_MARKUP_PATTERN = /(?![\t\n\r\f\u0080-\u009f])\p{Cc}|^\s*(?:<[!?a-z]|\{)/iu;
+const CONTROL_CHARACTER_PATTERN = /(?![\t\n\r\f\u0080-\u009f])\p{Cc}/u;
+const MARKUP_PATTERN = /^\s*(?:<(?:[!?]|html|table)|\{)/i;
+
+/** Why a file without a supported signature is not CSV; null if it may be. */
+function findCsvObstacle(bytes: Uint8Array): string | null {
+  const sample = ensureString(bytes.subarray(0, TEXT_SAMPLE_BYTES));
+  if (CONTROL_CHARACTER_PATTERN.test(sample)) return "This file has characters that aren't text.";
+  return MARKUP_PATTERN.test(sample) ? "This is a web page, XML or JSON." : null;
+}
 
 /** Identifies a file by its content. Throws `RosterFileError` if the reader does not support it. */
 export async function detectRosterFileType(bytes: Uint8Array): Promise<RosterFileType> {
@@ -30,10 +39,11 @@ export async function detectRosterFileType(bytes: Uint8Array): Promise<RosterFil
   const fileType = FILE_TYPES_BY_EXTENSION[extension];
   if (fileType) return fileType;
   // Text has no signature, and its first letters can equal one, such as "BM" for a bitmap.
-  const sample = ensureString(bytes.subarray(0, TEXT_SAMPLE_BYTES));
-  if (!BINARY_OR_MARKUP_PATTERN.test(sample)) return "csv";
+  const obstacle = findCsvObstacle(bytes);
+  if (!obstacle) return "csv";
+  const reason = extension ? `${extension.toUpperCase()} files can't be read.` : obstacle;
   throw new RosterFileError(
     "UNSUPPORTED_FILE",
-    MESSAGES_BY_EXTENSION[extension] ?? DEFAULT_MESSAGE,
+    MESSAGES_BY_EXTENSION[extension] ?? `${reason} ${SUPPORTED_TYPES_MESSAGE}`,
   );
 }
