@@ -187,7 +187,7 @@ export function createMeridiemResolver(
       return (
         (hasWorkingHours ? Math.min(1.5, (0.35 * minutesOutside) / 60) : 0) +
         (dayPart ? getDayPartCost(dayPart, start / 60) : 0) +
-        (earliestStart !== undefined && start < earliestStart ? 3 : 0) +
+        (earliestStart !== undefined && start < earliestStart ? 4.5 : 0) +
         (isFollowed && start >= 16 * 60 ? 2.5 : 0) -
         (knownStarts.has(start) ? 0.5 : 0) -
         (pastKeys.has(`${start}-${end}`) ? 4.5 : 0) -
