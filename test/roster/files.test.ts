@@ -44,6 +44,11 @@ describe("a CSV file", () => {
     },
   );
 
+  it("with dates and times as serial numbers is read", async () => {
+    const content = "Name,Start,End\nAnna,46454.375,46454.70833";
+    expect(formatRows(await readFile(content))).toEqual(["Anna 03-08 09:00-17:00"]);
+  });
+
   it("with whole numbers written as decimals is read", async () => {
     const content = "Name,Date,Start,End\nAnna,2027-03-08,930.0,1700.0";
     expect(formatRows(await readFile(content))).toEqual(["Anna 03-08 09:30-17:00"]);

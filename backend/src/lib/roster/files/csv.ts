@@ -1,5 +1,6 @@
 import "./text-decoder-polyfill";
 import { ensureString } from "ensure-string";
+import { format } from "numfmt";
 import Papa from "papaparse";
 import { RosterFileError } from "../errors";
 import type { ExtractedDocument } from "../sheet";
@@ -7,6 +8,14 @@ import { createCellCounter, createSheet, type SpreadsheetCell } from "./cells";
 
 // The comma is last because it also occurs in names and decimals of files with other delimiters.
 const DELIMITERS = ["\t", ";", "|", ","];
+const DAY_MINUTES = 1440;
+
+/** Excel saves an unformatted date and time as a serial number, such as "46454.375". */
+function formatSerialDateTime(text: string): string {
+  if (!/^[45]\d{4}[.,]\d*[1-9]$/.test(text)) return text;
+  const minutes = Math.round(Number(text.replace(",", ".")) * DAY_MINUTES);
+  return format("yyyy-mm-dd hh:mm", minutes / DAY_MINUTES);
+}
 
 export function extractCsvDocument(bytes: Uint8Array): ExtractedDocument {
   const content = ensureString(bytes).replace(/\r\n?/g, "\n");
@@ -32,7 +41,13 @@ export function extractCsvDocument(bytes: Uint8Array): ExtractedDocument {
         countCell(value);
         // Data tools write the whole numbers of a column that has gaps as "900.0".
         const text = value.replace(/(?<=^\d{1,5})\.0$/, "");
-        cells.push({ rowIndex, columnIndex, rowSpan: 1, columnSpan: 1, text });
+        cells.push({
+          rowIndex,
+          columnIndex,
+          rowSpan: 1,
+          columnSpan: 1,
+          text: formatSerialDateTime(text),
+        });
       });
       rowIndex += 1;
     },
