@@ -131,6 +131,18 @@ describe("row boundaries", () => {
     ]);
   });
 
+  it("keeps the weekday and the number of a date badge in one row", () => {
+    const boxes = ["Mon", "Tue", "Wed", "Thu"].flatMap((weekday, index) => [
+      createCellBox(weekday, index - 0.25, 0),
+      createCellBox(`${8 + index}`, index + 0.25, 0),
+      ...[1, 2, 3].map((columnIndex) => createCellBox("9:00-17:00", index - 0.25, columnIndex)),
+    ]);
+    const rules = createGridRules(4, 4);
+    for (const index of [0, 1, 2, 3])
+      rules.horizontal.push({ position: (index + 0.5) * ROW_HEIGHT, start: 0, end: COLUMN_WIDTH });
+    expect(recoverTexts(boxes, rules)[0][1][0]).toBe("Tue⏎9");
+  });
+
   it("gives each date a row where only the weeks are ruled", () => {
     const rows = Array.from({ length: 21 }, (_, index) => [
       `2027-03-${10 + index}`,

@@ -136,6 +136,11 @@ export function selectRules(groups: EdgeGroup[], textAreas: Rectangle[]): EdgeGr
       group.position > textStart &&
       group.position < textEnd,
   );
+  // The pieces of one fold are not each other's peers.
+  const peerCount = mergeIntervals(
+    peers.map(({ group: { position } }) => ({ start: position, end: position })),
+    MAX_COLLINEAR_OFFSET,
+  ).length;
   const typical = {
     strength: getMedian(peers.map(({ group }) => group.strength)),
     clearLength: getMedian(peers.map(({ clearLength }) => clearLength)),
@@ -158,11 +163,11 @@ export function selectRules(groups: EdgeGroup[], textAreas: Rectangle[]): EdgeGr
       if (textFraction < 0.06)
         return (
           textFraction === 0 ||
-          peers.length < MIN_PEER_COUNT ||
+          peerCount < MIN_PEER_COUNT ||
           Math.min(...overshoots) < MAX_OVERSHOOT
         );
       return (
-        peers.length >= MIN_PEER_COUNT &&
+        peerCount >= MIN_PEER_COUNT &&
         group.strength >= 0.4 * typical.strength &&
         clearLength >= 0.3 * typical.clearLength &&
         Math.max(...overshoots) < MAX_OVERSHOOT

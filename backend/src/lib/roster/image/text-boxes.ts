@@ -1,4 +1,5 @@
 import type { Lexicon } from "../ocr/lexicon";
+import { completeCutName } from "../ocr/spelling";
 import type { ExtractionHints } from "../sheet";
 import {
   containsPoint,
@@ -57,14 +58,16 @@ function createTextBox(
   };
 }
 
-/** True if the boundary of the picture may have cut characters off either end of `segment`. */
-function touchesFrame(segment: Segment, { source, view, masks }: SheetPixels): boolean {
+/** The ends of `segment` from which the boundary of the picture may have cut characters. */
+function findCutEnds(segment: Segment, { source, view, masks }: SheetPixels) {
+  const isOutside = (x: number) =>
+    !containsPoint(getFrame(source), view.toSource({ x, y: getCenterY(segment) }));
   // The remnant of a last character can be too small to be part of the segment.
   const { right } = padUpToRules(segment, { x: TEXT_HEIGHT / 2, y: 0 }, masks);
-  const y = getCenterY(segment);
-  return [segment.left - 1.5, Math.max(segment.right + 4, right + 1)].some(
-    (x) => !containsPoint(getFrame(source), view.toSource({ x, y })),
-  );
+  return {
+    isStartCut: isOutside(segment.left - 1.5),
+    isEndCut: isOutside(Math.max(segment.right + 4, right + 1)),
+  };
 }
 
 function getSourceHeight({ left, top, bottom }: Segment, { view }: SheetPixels): number {
@@ -103,8 +106,10 @@ export async function readSegments(
   const { entries, lexicon } = await recognizeSegments(pixels, segments, hints);
   return entries.flatMap((entry) => {
     const { segment } = entry;
-    const maxConfidence = touchesFrame(segment, pixels) ? TRUNCATED_CONFIDENCE : sheetConfidence;
-    const box = createTextBox(entry, maxConfidence, lexicon);
+    const { isStartCut, isEndCut } = findCutEnds(segment, pixels);
+    const maxConfidence = isStartCut || isEndCut ? TRUNCATED_CONFIDENCE : sheetConfidence;
+    const text = isStartCut ? completeCutName(entry.text, hints.names) : entry.text;
+    const box = createTextBox({ ...entry, text }, maxConfidence, lexicon);
     return isNoise(box, segment) ? [] : [box];
   });
 }

@@ -58,6 +58,14 @@ function standsOut(bounds: Rectangle, remainder: GrayImage, typicalPeak: number)
   return peak > minContrast * typicalPeak && getLevelQuantile(surroundings, 0.4) < 0.1 * peak;
 }
 
+/** True for a hatched cell, which has strokes all over, unlike a large glyph. */
+function isHatching(bounds: Rectangle, remainder: GrayImage): boolean {
+  return (
+    Math.min(getWidth(bounds), getHeight(bounds)) > 2 * TEXT_HEIGHT &&
+    getLevelQuantile(cropImage(remainder, bounds), 0.35) > 0.15 * measurePeak(remainder, bounds)
+  );
+}
+
 /** True for a circle or a frame around one of the `detected` segments. */
 export function enclosesText(bounds: Rectangle, detected: Segment[]): boolean {
   return (
@@ -93,6 +101,7 @@ export function selectUndetectedSegments(
       (bounds) =>
         hasGlyphSize(bounds) &&
         standsOut(bounds, remainder, typicalPeak) &&
+        !isHatching(bounds, remainder) &&
         !isRoundCorner(bounds, rules),
     )
     .map((bounds) => ({ ...bounds, inkRuns: [getXRange(bounds)], isDetected: false, angle: 0 }));

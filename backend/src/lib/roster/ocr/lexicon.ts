@@ -20,6 +20,7 @@ const CALENDAR_NAME_ODDS = 5;
 const SHORT_WORD_ODDS = 8;
 /** A longer word is less likely to resemble an expected one by chance. */
 const LONG_WORD_ODDS = 30;
+const MIN_WEEKDAY_COUNT = 4;
 const MIN_LONG_WORD_LENGTH = 5;
 /** With less, digits resemble a time or date only by chance. */
 const MIN_NUMERIC_ODDS = 4;
@@ -79,6 +80,17 @@ export function createLexicon({ names, codes }: ExtractionHints, samples: Sample
     /^\p{L}\d*$/u.test(text) ? [getComparisonKey(text)] : [],
   );
 
+  const sampleWeekdays = [...new Set(samples.map(({ text }) => text))].flatMap((text) =>
+    text.length > 1 ? (findWeekdays(text) ?? []) : [],
+  );
+  // Two letters are a weekday in some language by chance, so the sheet must use that language.
+  const continuesWeekdays = (text: string) =>
+    text.length === 2 &&
+    [...(findWeekdays(text)?.keys() ?? [])].some(
+      (language) =>
+        sampleWeekdays.filter((masks) => masks.has(language)).length >= MIN_WEEKDAY_COUNT,
+    );
+
   const getWordOdds = (word: string) => {
     if (nameKeys.has(getComparisonKey(restoreSpelling(word))))
       return word.length >= MIN_LONG_WORD_LENGTH ? LONG_WORD_ODDS : SHORT_WORD_ODDS;
@@ -120,6 +132,7 @@ export function createLexicon({ names, codes }: ExtractionHints, samples: Sample
       const key = getComparisonKey(text);
       return getProduct([
         codeKeys.has(key) ? SHORT_WORD_ODDS : 1,
+        continuesWeekdays(text) ? LONG_WORD_ODDS : 1,
         getCodeRecurrence(key),
         getNumericOdds(text),
         getRegularityOdds(text),

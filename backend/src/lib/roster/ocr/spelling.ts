@@ -1,5 +1,6 @@
 import { foldText } from "@rotapin/core/names/normalize";
 import { findMonths } from "../grammar/calendar-names";
+import { maxBy } from "../table/statistics";
 import { getComparisonKey } from "./lookalikes";
 
 /** Letters that the recognizer lacks or rarely outputs, and a pattern of what it outputs instead. */
@@ -18,6 +19,8 @@ const SUBSTITUTES: [letters: string, pattern: string][] = [
   ["žźż", "z?"],
 ];
 
+const MIN_REMNANT_LENGTH = 4;
+
 /** A word and then a lookalike of "I" or "O" that no time or date continues. */
 const WORD_AND_INITIAL = /(\p{L}{3,})( ?[01]| [lo])(?=$|[,;] ?\p{L}| \d| ?\()/gu;
 
@@ -34,6 +37,30 @@ function createMisreadingPattern(word: string): RegExp | null {
 
 export function listNameWords(names: string[]): string[] {
   return [...new Set(names.flatMap((name) => name.normalize().match(/\p{L}{3,}/gu) ?? []))];
+}
+
+/** Completes the leading words of `text` if they are a part of exactly one of `names`. */
+export function completeCutName(text: string, names: string[]): string {
+  const findWords = (name: string, key: string) => {
+    const words = name.split(" ");
+    const runs = words.flatMap((_, start) =>
+      words.slice(start).map((_, index) => words.slice(start, start + index + 1).join(" ")),
+    );
+    return maxBy(
+      runs.filter((run) => getComparisonKey(run).includes(key)),
+      (run) => -run.length,
+    );
+  };
+  return text.replace(/^\P{L}?(\p{L}[\p{L} ]{2,}\p{L})/u, (match, remnant: string) => {
+    // The first character may be only a part of a letter.
+    const [completion, rival] =
+      [remnant, remnant.slice(1)]
+        .map(getComparisonKey)
+        .filter((key) => key.length >= MIN_REMNANT_LENGTH)
+        .map((key) => names.flatMap((name) => findWords(name, key) ?? []))
+        .find((completions) => completions.length > 0) ?? [];
+    return completion && !rival ? completion : match;
+  });
 }
 
 /** Returns a function that restores, in `names`, the letters that the recognizer lacks or confuses. */

@@ -15,7 +15,7 @@ import {
 import { TEXT_HEIGHT, type TextBox } from "./layout";
 import { getBandIndex, type Separator } from "./separators";
 import { clamp } from "./statistics";
-import { isTime } from "./text-kinds";
+import { isTime, isValue } from "./text-kinds";
 
 /** The boxes of one cell. `rows` and `columns` are ranges of band indices. */
 export interface GridCell {
@@ -72,17 +72,12 @@ function findFirstLine(box: TextBox, boxes: TextBox[], axes: Axes): TextBox {
   const row = { start: rowIndex, end: rowIndex + 1 };
   const open = findOpenRange(axes.rows, row, getXRange(box));
   if (open.start === rowIndex) return box;
-  // A fill hides the rule above a time that is level with the other times of its row.
-  const isLevelTime = (other: TextBox) =>
-    Math.abs(getCenterY(other) - getCenterY(box)) < 0.3 * TEXT_HEIGHT && isTime(other);
-  if (
-    isTime(box) &&
-    boxes.some(
-      (other) =>
-        isLevelTime(other) && findOpenRange(axes.rows, row, getXRange(other)).start === rowIndex,
-    )
-  )
-    return box;
+  // A fill hides the rule above a time or code that is level with others like it in its row.
+  const isPeer = (other: TextBox) =>
+    Math.abs(getCenterY(other) - getCenterY(box)) < 0.3 * TEXT_HEIGHT &&
+    isValue(other) &&
+    findOpenRange(axes.rows, row, getXRange(other)).start === rowIndex;
+  if ((isTime(box) || /^\p{L}\d{1,2}$/u.test(box.text)) && boxes.some(isPeer)) return box;
   const extent = getBandExtent(axes.rows, open);
   const rowPitch = Math.min(
     ...[row, { start: rowIndex - 1, end: rowIndex }].map((band) =>

@@ -3,12 +3,14 @@ import { findBestBoundary } from "./gutters";
 import { TEXT_HEIGHT, type TextBox } from "./layout";
 import { comparePositions, getBandIndex, type Separator } from "./separators";
 import { groupConsecutive } from "./statistics";
-import { getPattern, isDay } from "./text-kinds";
+import { getPattern, isDay, isDayNumber } from "./text-kinds";
 import { groupPhrases, groupTextRows, type TextRow } from "./text-rows";
 
 // A row of day headings is the best evidence of where a table begins and of its columns.
 
 const MIN_DAY_COUNT = 4;
+/** More than the hours on the time axis of a working day. */
+const MIN_MONTH_DAY_COUNT = 18;
 const MAX_HEADING_SHIFT = 1.2 * TEXT_HEIGHT;
 
 /** The day headings in `row`, or none if it is not a heading row. */
@@ -22,12 +24,21 @@ export function listDayHeadings({ boxes }: TextRow): TextBox[] {
 
 export const isDayRow = (row: TextRow) => listDayHeadings(row).length > 0;
 
+/** The numbers in `row`, if most of them count up by one, as the days of a month do. */
+function listDayNumbers({ boxes }: TextRow): TextBox[] {
+  const numbers = boxes.filter(isDayNumber);
+  const successors = numbers.filter(
+    ({ text }, index) => Number(text) === Number(numbers[index - 1]?.text) + 1,
+  );
+  return successors.length >= MIN_MONTH_DAY_COUNT ? numbers : [];
+}
+
 /** Adds a boundary wherever the headings of two days share a column. */
 export function separateDayColumns(boxes: TextBox[], known: Separator[]): Separator[] {
   const rows = groupTextRows(boxes);
-  const headingIndex = rows.findIndex(isDayRow);
-  if (headingIndex < 0) return known;
-  const days = listDayHeadings(rows[headingIndex]!);
+  const headings = rows.map((row) => (isDayRow(row) ? listDayHeadings(row) : listDayNumbers(row)));
+  const headingIndex = headings.findIndex((row) => row.length > 0);
+  const days = headings[headingIndex] ?? [];
   const gutters = days.slice(1).flatMap((day, index) => {
     const previous = days[index]!;
     const [start, end] = [getCenterX(previous), getCenterX(day)];

@@ -77,8 +77,9 @@ function groupEnclosedLines(lines: TextRow[], columns: Separator[]): TextRow[][]
   const countRules = ({ y }: TextRow) =>
     columns.filter(({ rules }) => rules.some(({ start, end }) => start < y && y < end)).length;
   const ruleCount = Math.max(...lines.map(countRules));
+  const firstRuledIndex = lines.findIndex((line) => countRules(line) >= 0.5 * ruleCount);
   const isTitle = (line: TextRow) =>
-    countRules(line) < 0.5 * ruleCount && groupPhrases(line.boxes).length <= 2;
+    lines.indexOf(line) < firstRuledIndex && groupPhrases(line.boxes).length <= 2;
   const beginsHeadings = (previous: TextRow, line: TextRow) =>
     (previous.boxes.some(isTime) || line.y - previous.y > TEXT_HEIGHT + MAX_LINE_GAP) &&
     isDayRow(line);

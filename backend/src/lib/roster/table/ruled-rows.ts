@@ -8,13 +8,17 @@ import {
   type Separator,
 } from "./separators";
 import { getFraction } from "./statistics";
-import { isTime } from "./text-kinds";
+import { isDayNumber, isLabel, isTime } from "./text-kinds";
 
 const MIN_ROW_COVERAGE = 0.35;
 const MAX_BORDER_DISTANCE = 8 * TEXT_HEIGHT;
 const MAX_HEADING_HEIGHT = 3 * TEXT_HEIGHT;
 /** Names and dates stand in this many leading columns. */
 export const STUB_COLUMN_COUNT = 3;
+
+/** Apps draw a line between the weekday and the number of one date. */
+const isDateBadge = (boxes: TextBox[]) =>
+  boxes.length <= 3 && boxes.filter(isDayNumber).length === 1 && boxes.some(isLabel);
 
 /**
  * True for a short rule that divides the labels of the leading columns, or any cell of the top band,
@@ -42,6 +46,7 @@ function dividesBand(
   return cells.some(
     (cell, index) =>
       (isUnderHeadings || (index < STUB_COLUMN_COUNT && !cell.boxes.some(isTime))) &&
+      !isDateBadge(cell.boxes) &&
       getCoverage(rules, cell) > (isUnderHeadings ? 0.7 : 0.95) &&
       cell.boxes.some(isBelow),
   );

@@ -64,7 +64,13 @@ function splitBox(
     getFraction(parts, (part) => startsEntry(part) && fitsColumn(part) && !isFragment(part)) >=
       0.8 &&
     new Set(parts.map(getPattern)).size <= parts.length / 2;
-  if (isHeadingRow) return parts;
+  const isRecurring = ({ text }: TextBox) =>
+    text.length > 1 && confinedBoxes.filter((other) => other.text === text).length >= 2;
+  if (
+    isHeadingRow ||
+    (parts.length > 1 && parts.every((part) => isLabel(part) && isRecurring(part)))
+  )
+    return parts;
   if (parts.length < 2 || parts.some(isFragment) || !parts.every(fitsColumn)) return [box];
 
   const hasGaps = gaps.every((gap) => getLength(gap) > 0);
@@ -74,14 +80,17 @@ function splitBox(
   const areValues = parts.every(isValue) && (hasGaps || /a9|9a/.test(getPattern(box)));
   const bordersOnTimes = parts
     .slice(1)
-    .every((part, index) => isTime(part) || (hasGaps && isTime(parts[index]!)));
+    .every(
+      (part, index) =>
+        isTime(part) || ((hasGaps || /^\p{L}{3,}$/u.test(part.text)) && isTime(parts[index]!)),
+    );
   const startsColumn = ({ left }: TextBox) =>
     confinedBoxes.filter((other) => Math.abs(other.left - left) < ALIGNMENT_TOLERANCE).length >=
     MIN_ALIGNED_COUNT;
   const continuesColumns =
     isInBody && hasGaps && parts.every((part) => startsColumn(part) && startsEntry(part));
   const isSeries = new Set(parts.map(getPattern)).size === 1 && (areValues || parts.every(isDay));
-  const endsWithDays = hasGaps && parts.slice(-2).every(isDay);
+  const endsWithDays = hasGaps && parts.slice(-2).every((part) => isDay(part) && isLabel(part));
   const areCells = hasWideGaps || bordersOnTimes || continuesColumns || isSeries || endsWithDays;
   return areCells ? parts : [box];
 }
@@ -103,7 +112,8 @@ export function splitAcrossColumns(boxes: TextBox[], separators: Separator[]): T
 /** Joins the words of a title or heading over several columns, which the detector may have split. */
 export function joinSpanningWords(boxes: TextBox[], separators: Separator[]): TextBox[] {
   const fitsColumn = (box: TextBox) =>
-    boxes.filter((other) => areAligned(box, other)).length >= MIN_ALIGNED_COUNT;
+    boxes.filter((other) => areAligned(box, other) || other.text === box.text).length >=
+    MIN_ALIGNED_COUNT;
   return groupTextRows(boxes).flatMap((row) => {
     const drawn = separators.filter(({ rules }) =>
       rules.some(({ start, end }) => start < row.y && row.y < end),
