@@ -9,6 +9,14 @@ describe("a cell", () => {
     ]);
   });
 
+  it.each(["18:00-26:00", "18⏎26"])("with %s ends on the next day", (text) => {
+    expect(formatRows(readCell(text))).toEqual(["Anna 03-08 18:00-02:00 unclearTime"]);
+  });
+
+  it("with a range of days above 24 is no shift", () => {
+    expect(readCell("22-28").rows).toEqual([]);
+  });
+
   it.each(["9-5 holiday cover", "9-5 leave early", "9-5 Personal Care"])(
     "with %s is a shift",
     (text) => {

@@ -78,7 +78,9 @@ describe("scanTimes", () => {
       const clocks = scanTimes(line)
         .flatMap(({ clock, range }) => [clock, range?.start, range?.end])
         .filter(Boolean);
-      expect(clocks.filter(({ hour, minute }) => !(hour <= 24 && minute <= 59))).toEqual([]);
+      const isValid = ({ hour, minute, isSuspect }) =>
+        hour <= (isSuspect ? 30 : 24) && minute <= 59;
+      expect(clocks.filter((clock) => !isValid(clock))).toEqual([]);
     });
     fc.assert(property, { seed: 1, numRuns: 2000 });
   });

@@ -1,6 +1,6 @@
 /** A time of day as printed, before a missing am or pm is resolved. */
 export interface Clock {
-  /** From 0 to 24. If `notation` is "resolved", this is on the 24-hour clock. */
+  /** From 0 to 24, or higher for an end after midnight. If `notation` is "resolved", this is on the 24-hour clock. */
   hour: number;
   minute: number;
   /** "resolved" has am, pm or a known meaning; "padded" has a leading zero. */
@@ -13,6 +13,11 @@ export interface Clock {
   /** True if the digits are probably wrong, as in the typing error "17015". */
   isSuspect: boolean;
 }
+
+// Sheets that subtract the start from the end print 2 am on the next day as 26.
+const MAX_NEXT_DAY_HOUR = 30;
+
+export const isNextDayClock = ({ hour }: Pick<Clock, "hour">) => hour > 24;
 
 export function createResolvedClock(time: string): Clock {
   const [hour = 0, minute = 0] = time.split(":").map(Number);
@@ -46,7 +51,7 @@ function splitDigits(digits: string): { hour: number; minute: number } | null {
 /** Parses the digits of a time and the letters after them; null if they are no time of day. */
 export function parseClock(digits: string, suffix: string): Clock | null {
   const parts = splitDigits(digits);
-  if (!parts || parts.hour > 24 || parts.minute > 59) return null;
+  if (!parts || parts.hour > MAX_NEXT_DAY_HOUR || parts.minute > 59) return null;
   const marker = suffix.trim().toLowerCase()[0] ?? "";
   const hasMeridiem = /[apnm]/.test(marker) && parts.hour <= 12;
   if (/[nm]/.test(marker) && parts.hour !== 12) return null;
@@ -59,6 +64,6 @@ export function parseClock(digits: string, suffix: string): Clock | null {
     isBareNumber: isAmount && !hasMeridiem && !/uhr/i.test(suffix),
     fraction: /^\d+[.,]\d+$/.test(digits) ? Number(digits.replace(/\d+./, "0.")) : undefined,
     hasMinutes: digits.length > 2,
-    isSuspect: /^\d{5}$/.test(digits),
+    isSuspect: /^\d{5}$/.test(digits) || isNextDayClock(parts),
   };
 }

@@ -1,6 +1,6 @@
 import { foldText } from "@rotapin/core/names/normalize";
 import { findMonths } from "./calendar-names";
-import { type Clock, createResolvedClock, parseClock } from "./clocks";
+import { type Clock, createResolvedClock, isNextDayClock, parseClock } from "./clocks";
 import { normalizeTimes } from "./time-spellings";
 import type { DayPart } from "./vocabulary";
 
@@ -94,9 +94,14 @@ function listAtoms(text: string, timeWords?: TimeWords): Atom[] {
     if (digits) {
       // "7-3AMDEL" ends at 3 am, unless the letters are a name such as AMBER.
       const isAmJoined = !suffix && /^AM\p{Lu}{2,4}$/u.test(text.slice(position.end));
-      if (!isAmJoined) return { ...position, clock: parseClock(digits, suffix) };
-      const clock = parseClock(digits, "am");
-      return { ...position, end: position.end + 2, clock: clock && { ...clock, isSuspect: true } };
+      const clock = parseClock(digits, isAmJoined ? "am" : suffix);
+      // An hour above 24 is a time only as a lone number or in a range such as "18:00-26:00".
+      const allowsNextDay =
+        (atomText === text && clock?.isBareNumber) ||
+        /\d:\d\d ?- ?\d\d:\d\d$/.test(text.slice(0, position.end));
+      if (!clock || (isNextDayClock(clock) && !allowsNextDay)) return { ...position, clock: null };
+      if (!isAmJoined) return { ...position, clock };
+      return { ...position, end: position.end + 2, clock: { ...clock, isSuspect: true } };
     }
     const word = foldText(atomText);
     const time = timeWords?.get(word) ?? FIXED_TIME_WORDS.get(word);

@@ -1,8 +1,11 @@
+import { isNextDayClock } from "../../grammar/clocks";
 import { createClock, toMinutes } from "../clock-arithmetic";
 import type { Fragment, FragmentOf } from "../fragments";
 import { type Block, getPageRow } from "../layout/block";
 import type { Entry, LocatedRange } from "./draft";
 import { findTimePairs, isTime, isUnlabeled, type TimeEntry } from "./time-pairs";
+
+const MIN_LATE_START_HOUR = 14;
 
 /** A range in a day's cells, with the entry that holds its start. */
 export interface RangeEntry {
@@ -26,6 +29,15 @@ export function pairTimes(start: FragmentOf<"time">, end?: Fragment): LocatedRan
 
 const isMidnight = (entry?: Entry) =>
   entry?.kind === "time" && entry.clock.hour === 0 && entry.clock.minute === 0;
+
+/** A number above 24 is a count or a code unless it ends a late shift. */
+function hasPlausibleHours([start, end]: [TimeEntry, Entry?]): boolean {
+  if (isNextDayClock(start.clock)) return false;
+  return (
+    end?.kind !== "time" || !isNextDayClock(end.clock) || start.clock.hour >= MIN_LATE_START_HOUR
+  );
+}
+
 /** Ends a range after the hours that its record prints. They can exclude a break, so the end is suspect. */
 function addDuration(start: TimeEntry, hours: TimeEntry): LocatedRange {
   const decimalHours = Number(hours.text.replace(",", "."));
@@ -41,7 +53,7 @@ function addDuration(start: TimeEntry, hours: TimeEntry): LocatedRange {
  * start and an end in different cells without headings. `unusedTimes` are in no range.
  */
 export function assembleRanges(entries: Entry[], block: Block, spansCells: boolean) {
-  const pairs = findTimePairs(entries, block, spansCells);
+  const pairs = findTimePairs(entries, block, spansCells).filter(hasPlausibleHours);
   const usedEntries = new Set(pairs.flat());
   const hasEndField = entries.some(({ heading }) => heading.field === "end");
   const hoursByRow = new Map(
