@@ -77,6 +77,26 @@ describe("one person's schedule", () => {
       "Date|Start|Trip|End\n8/3/2027|09:00|401|\n||402|17:00\n10/3/2027|14:00|403|22:00";
     expect(readRows(table)).toEqual(UNNAMED_SHIFTS);
   });
+
+  it("belongs to the name that has an employee number after it", () => {
+    expect(listNames("Depot|||Anna Berg 325841\n|Mon 8|Tue 9|Wed 10\n|9-5||2-10")).toEqual([
+      "Anna Berg",
+    ]);
+  });
+
+  const WEEKS =
+    "Anna Berg\n8 March 2027 - 28 March 2027\n|Mon|Tue|Wed\n08/03|9-5\n15/03||9-5\n22/03|||9-5";
+  const WEEKLY_SHIFTS = ["03-08", "03-16", "03-24"].map((date) => `Anna Berg ${date} 09:00-17:00`);
+
+  it("dates each week by its row and not by the title", () => {
+    expect(readRows(WEEKS)).toEqual(WEEKLY_SHIFTS);
+  });
+
+  it("keeps a footer out of the last week", () => {
+    expect(
+      readRows(`${WEEKS}\nKey||Resource Planning|Front desk\nShift length|10h|Payroll Office`),
+    ).toEqual(WEEKLY_SHIFTS);
+  });
 });
 
 describe("a time with several people", () => {
@@ -200,5 +220,25 @@ describe("a grid", () => {
 
   it("prefers the line that names a member to the grade above it", () => {
     expect(listNames(`${HEADER}\nST - Locum⏎Anna Berg|9-5`)).toEqual(["Anna Berg"]);
+  });
+
+  it("adds a length in hours to its start", () => {
+    expect(readRows(`${HEADER}\nAnna|13:30 10h`)).toEqual(["Anna 03-08 13:30-23:30 unclearTime"]);
+  });
+
+  it("pairs a cell of two starts with a cell of two ends", () => {
+    const table = "|Mon 8||Tue 9||Wed 10\nAnna|08:30⏎12:00|11:00⏎17:00";
+    expect(readRows(table)).toEqual(["Anna 03-08 08:30-11:00", "Anna 03-08 12:00-17:00"]);
+  });
+
+  it("takes no people from the rows that count their shifts", () => {
+    const table = `${HEADER}\n9-5|Anna|Ben|Anna\n2-10|Ben|Anna|Ben\nAnna|1|1|1\nBen|1|1|1`;
+    expect(readTable(table).rows).toHaveLength(6);
+  });
+
+  it("does not give a card without a name to the person above it", () => {
+    const table =
+      "Mon 8|Tue 9|Wed 10\n9am-1pm⏎Anna Berg⏎Server|9am-1pm⏎Ben Cole⏎Server\n5pm-9pm⏎Server⏎Kitchen";
+    expect(readRows(table)).not.toContain("Anna Berg 03-08 17:00-21:00");
   });
 });

@@ -37,6 +37,12 @@ describe("a workbook gives no shifts from", () => {
     const hours = `${HEADER}\nAnna Berg|8:00||8:00\nBen Cole|8:00|8:00`;
     expect(readTabs({ Sheet1: ROSTER, Sheet2: hours })).toEqual(FOUR_SHIFTS);
   });
+
+  it("a tab of hours by activity that lists more people", () => {
+    const rows = ["Anna Berg", "Ben Cole", "Dev Rao", "Eli Fox"].map((name) => `${name}|0:00|6:00`);
+    const hours = `8 March 2027\nName|Sales|Training\n${rows.join("\n")}`;
+    expect(readTabs({ Sheet1: ROSTER, Sheet2: hours })).toEqual(FOUR_SHIFTS);
+  });
 });
 
 describe("a workbook gives the shifts of", () => {

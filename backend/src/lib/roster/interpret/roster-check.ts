@@ -12,6 +12,7 @@ import type { Page } from "./titles";
 
 const TITLE_CELL_COUNT = 12;
 const MIN_DAY_OFF_COUNT = 3;
+const MIN_STARTS_PER_CELL = 0.05;
 const MIN_DAILY_START_COUNT = 3;
 const MAX_APPOINTMENT_MINUTES = 100;
 const CLOSED_PATTERN = /^(?:closed|geschlossen|ruhetag|cerrado|ferm[eé]|chiuso|gesloten|fechado)$/i;
@@ -65,8 +66,9 @@ export function isRoster(
   // The median is 0 where most shifts have no end.
   const medianMinutes = getMedian(shifts.map(({ times }) => getShiftMinutes(times)));
   const hasLongShifts = medianMinutes > MAX_APPOINTMENT_MINUTES;
-  if (namesPeople && (hasLongShifts || medianMinutes === 0) && hasDaysOff(cells, classifier))
-    return true;
+  // A calendar also has days off, and a few times among its text.
+  const hasOnlyStarts = medianMinutes === 0 && shifts.length >= MIN_STARTS_PER_CELL * cells.length;
+  if (namesPeople && (hasLongShifts || hasOnlyStarts) && hasDaysOff(cells, classifier)) return true;
   if (titleWords.some((words) => NON_ROSTER.occursIn(words))) return false;
   if (shifts.length === 0) return true;
   if (hasLongShifts)

@@ -1,7 +1,7 @@
 import { splitWords } from "@rotapin/core/names/normalize";
 import { PLANNING, ROSTER } from "../grammar/vocabulary";
-import type { BoundBlock } from "./bind/draft";
-import { countDistinct, getShare, maxBy } from "./collections";
+import type { BoundBlock, LocatedRange } from "./bind/draft";
+import { countDistinct, countWhere, getShare, maxBy } from "./collections";
 import type { Cell } from "./grid";
 import { hasDay } from "./layout/day-labels";
 import type { Lexicon } from "./lexicon";
@@ -68,9 +68,21 @@ export function selectRosterTables(allTables: BoundTable[], lexicon: Lexicon): B
   if (!best) return [];
   const namesPeople = tables.some((table) => listNames(table).size > 1);
   const bestNames = listNames(best);
-  const getEndShare = (table: BoundTable) =>
-    getShare(listShifts(table), ({ range }) => range.end ?? range.endWord);
-  const printsEnds = getEndShare(best) > 0.8;
+  const getShiftShare = (table: BoundTable, isMatch: (range: LocatedRange) => unknown) =>
+    getShare(listShifts(table), ({ range }) => isMatch(range));
+  const hasEnd = ({ end, endWord }: LocatedRange) => end ?? endWord;
+  const isOnePiece = ({ fragments }: LocatedRange) => fragments[0].kind === "range";
+  const [printsEnds, printsRanges] = [hasEnd, isOnePiece].map(
+    (isMatch) => getShiftShare(best, isMatch) > 0.8,
+  );
+  const hasStartHeading = ({ cells }: BoundTable) =>
+    cells.some(({ text }) => !/\d/.test(text) && lexicon.findField(text) === "start");
+  const listsAmounts = (table: BoundTable) =>
+    (printsEnds && getShiftShare(table, hasEnd) < 0.2) ||
+    (printsRanges &&
+      table.page.name !== null &&
+      getShiftShare(table, isOnePiece) < 0.2 &&
+      !hasStartHeading(table));
   const namesMember = ({ blocks }: BoundTable) =>
     blocks.some(({ people }) => people.some(({ text }) => lexicon.isMember(text)));
   const minDayCount = namesMember(best) ? Math.min(2, countWorkingDays(best)) : 1;
@@ -78,8 +90,11 @@ export function selectRosterTables(allTables: BoundTable[], lexicon: Lexicon): B
   return tables.filter((table) => {
     if (table.score === best.score) return true;
     // Single times for the people of a roster of ranges are their hours, or a step in a calculation.
-    const repeatsPeople = getShare([...listNames(table)], (name) => bestNames.has(name)) > 0.5;
-    if (repeatsPeople && printsEnds && getEndShare(table) < 0.2) return false;
+    const names = listNames(table);
+    const repeatsPeople =
+      countWhere([...names], (name) => bestNames.has(name)) >
+      Math.min(names.size, bestNames.size) / 2;
+    if (repeatsPeople && listsAmounts(table)) return false;
     const hasMembers = namesMember(table);
     const hasShifts = listShifts(table).some(
       ({ person, day }) => (day.label ?? hasMembers) && (person ?? !namesPeople),

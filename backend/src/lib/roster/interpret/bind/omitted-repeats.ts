@@ -39,8 +39,11 @@ export function pairWithPrevious(
     }
     if (rangeEntry && previousName) {
       const isSameCell = previousName.cell === entry.cell;
+      // A card that has details but no name is an open shift.
       const continuesPerson =
-        !repeatsNames && (previousName.day === entry.day || isGroupedByPerson);
+        !repeatsNames &&
+        entry.cell.lines.length <= 2 &&
+        (previousName.day === entry.day || isGroupedByPerson);
       // An empty cell in a name column is an open shift, unless the list is grouped by person.
       const isOpenShift =
         previousName.heading.field === "name" && (!isConvention || isSortedByDate);

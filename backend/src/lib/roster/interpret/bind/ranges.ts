@@ -13,6 +13,8 @@ export interface RangeEntry {
   entry: Entry;
 }
 
+const DURATION_PATTERN = /^\d\d?(?:[.,]\d+)? ?h(?:rs?)?$/i;
+
 export function toLocatedRange(fragment: FragmentOf<"range">): LocatedRange {
   return { ...fragment.range, fragments: [fragment] };
 }
@@ -40,7 +42,7 @@ function hasPlausibleHours([start, end]: [TimeEntry, Entry?]): boolean {
 
 /** Ends a range after the hours that its record prints. They can exclude a break, so the end is suspect. */
 function addDuration(start: TimeEntry, hours: TimeEntry): LocatedRange {
-  const decimalHours = Number(hours.text.replace(",", "."));
+  const decimalHours = Number(hours.text.replace(",", ".").replace(/h(?:rs?)?$/i, ""));
   const minutes = Number.isNaN(decimalHours)
     ? toMinutes(hours.clock)
     : Math.round(60 * decimalHours);
@@ -63,6 +65,9 @@ export function assembleRanges(entries: Entry[], block: Block, spansCells: boole
       .map((entry) => [getPageRow(block, entry.cell), entry]),
   );
   const toRange = (start: TimeEntry, end?: Entry) => {
+    // In "13:30 10h", the second value is the length of the shift.
+    if (end && isTime(end) && start.text.includes(":") && DURATION_PATTERN.test(end.text))
+      return addDuration(start, end);
     const hours = !end && hoursByRow.get(getPageRow(block, start.cell));
     return hours ? addDuration(start, hours) : pairTimes(start, end);
   };

@@ -71,7 +71,15 @@ function arePeople(
     // A row such as "Keyholder" can name members too, but their own rows rarely do.
     const rows = new Set(members.flatMap(listRows));
     const rowBody = body.filter(({ cell }) => rows.has(cell.row));
-    return getShare(rowBody, isMemberName) < 0.25;
+    // Rows of nothing but numbers count the shifts that other rows give.
+    const entryCount = countWhere(
+      rowBody,
+      ({ kind, text }) => kind === "range" || !/^[\d.,]{1,2}$/.test(text),
+    );
+    return (
+      getShare(rowBody, isMemberName) < 0.25 &&
+      countWhere(body, isMemberName) <= Math.max(2 * entryCount, rowBody.length / 2)
+    );
   }
   if (countDistinct(body.filter(isMemberName), ({ text }) => text) > Math.max(memberCount, 1))
     return false;

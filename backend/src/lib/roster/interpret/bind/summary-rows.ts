@@ -16,9 +16,15 @@ function isBreakdown({ range: upper }: ShiftDraft, { range: lower }: ShiftDraft)
   );
 }
 
-/** True for a lone value without am or pm, such as "14:15", which can also be a sum of hours. */
-const isAmount = ({ range: { fragments, start } }: ShiftDraft) =>
-  fragments.length === 1 && fragments[0].kind === "time" && start.notation !== "resolved";
+/** True for bare numbers, or a lone value such as "14:15", which can also be counts or a sum of hours. */
+const isAmount = ({ range: { fragments } }: ShiftDraft) =>
+  fragments.every(
+    (fragment) =>
+      fragment.kind === "time" &&
+      (fragments.length === 1
+        ? fragment.clock.notation !== "resolved"
+        : /^\d\d?$/.test(fragment.text)),
+  );
 
 /**
  * Separates the rows of a grid that hold times but no shifts. The paid hours and the break under

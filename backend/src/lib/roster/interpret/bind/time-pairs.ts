@@ -1,6 +1,6 @@
 import { isOpenEndWord } from "../../grammar/times";
 import { getStepMinutes, toMinutes } from "../clock-arithmetic";
-import { listGroups } from "../collections";
+import { listGroups, listPairs } from "../collections";
 import { isMemberName } from "../fragments";
 import { type Block, getPageColumn, getPageRow } from "../layout/block";
 import type { Entry } from "./draft";
@@ -17,6 +17,8 @@ export const isUnlabeled = ({ heading: { field } }: Entry) =>
   field === null || field === "time" || field === "date";
 const isAmount = (entry: Entry) => isTime(entry) && entry.clock.isBareNumber;
 const isSpeck = ({ text, confidence }: Entry) => text === "1" && confidence < MAX_SPECK_CONFIDENCE;
+const isYearBesideNumber = (year: Entry, other: Entry) =>
+  /^20[1-3]\d$/.test(year.text) && (other.text === year.text || /^\d\d?$/.test(other.text));
 const isBreakLength = ({ text }: Entry) => /^0:\d\d$/.test(text);
 const isOpenEnd = (entry: Entry) =>
   entry.kind !== "range" && isOpenEndWord(entry.text) && !/\d/.test(entry.line.text);
@@ -109,6 +111,17 @@ function selectShiftTimes(group: Entry[]): Entry[] {
   return candidates.find((candidate) => candidate.length > 1) ?? [];
 }
 
+/** Pairs a cell of starts with a cell of ends line by line, if that puts all the times in order. */
+function pairStackedTimes(times: Entry[]): TimePair[] {
+  const [starts = [], ends = [], other] = listGroups(times.filter(isTime), ({ cell }) => cell);
+  if (other || starts.length < 2 || starts.length !== ends.length) return [];
+  const pairs = starts.map((start, index): [TimeEntry, TimeEntry?] => [start, ends[index]]);
+  const minutes = pairs
+    .flat()
+    .flatMap((time) => (time && !isAmount(time) ? toMinutes(time.clock) : NaN));
+  return listPairs(minutes).every(([earlier, later]) => earlier <= later) ? pairs : [];
+}
+
 /** Pairs times that have no heading: within a cell, then along a row, then down a column. */
 function pairByPosition(
   times: Entry[],
@@ -116,7 +129,8 @@ function pairByPosition(
   block: Block,
   spansCells: boolean,
 ): TimePair[] {
-  if (times.length < 2) return [];
+  const stackedPairs = spansCells ? pairStackedTimes(times) : [];
+  if (times.length < 2 || stackedPairs.length > 0) return stackedPairs;
   const getRow = ({ cell }: Entry) => getPageRow(block, cell);
   const namedLines = new Set(entries.filter(({ kind }) => kind === "name").map(({ line }) => line));
   const personRows = new Set(
@@ -126,6 +140,7 @@ function pairByPosition(
     namedLines.has(line) && line.text.startsWith(`${text} `);
   const isShift = (start: TimeEntry, end: Entry) => {
     if (isAmount(start) && /\p{L}/u.test(start.line.text)) return false;
+    if (isYearBesideNumber(start, end) || isYearBesideNumber(end, start)) return false;
     // "8:00 Anna" over "10:00 Ben" are two starts.
     if (start.line !== end.line && [start, end].every(startsNamedLine)) return false;
     if (start.cell === end.cell) return true;

@@ -53,7 +53,9 @@ function listCandidates(
     return [];
 
   const name =
-    label || value !== cell.text ? readPersonName(replaceText(cell, value), classifier) : null;
+    label || value !== cell.text || /\d{5}/.test(value)
+      ? readPersonName(replaceText(cell, value), classifier)
+      : null;
   const [fragment] = name ? classifier.readCell(replaceText(cell, name.text)) : [];
   const isMember = classifier.isMember(name?.text ?? "");
   if (

@@ -40,9 +40,18 @@ export function splitPeriodRows(block: Block): Block[] {
   );
   if (firstRows.length === 0 || firstRows.length > MAX_PERIOD_ROWS) return [block];
 
+  // If each period is one row, the rows after the last are a footer.
+  const footerRow = Math.max(...firstRows) + 1;
+  if (firstRows.length > 2 && footerRow - Math.min(...firstRows) === firstRows.length)
+    firstRows.push(footerRow);
+
   const periodCellSet = new Set(periodCells);
   const toTitle = (cell: Cell) =>
     /^\d+$/.test(cell.text) ? { ...cell, text: `Week ${cell.text}` } : cell;
+  // A title such as "17 August - 15 November" gives the start of the first row only.
+  const laterTitleCells = block.titleCells.filter(
+    ({ text }) => parsePeriod(text)?.kind !== "start",
+  );
   return [-1, ...firstRows].map((firstRow, index) => {
     const isInPeriod = ({ row }: Cell) => row >= firstRow && row < (firstRows[index] ?? Infinity);
     const days = block.days.map(({ label, cells }) => ({ label, cells: cells.filter(isInPeriod) }));
@@ -55,7 +64,7 @@ export function splitPeriodRows(block: Block): Block[] {
       labelCells: block.labelCells.filter((cell) => isInPeriod(cell) && !periodCellSet.has(cell)),
       trailingCells: block.trailingCells.filter(isInPeriod),
       titleCells: [
-        ...block.titleCells,
+        ...(index > 1 ? laterTitleCells : block.titleCells),
         ...periodCells.filter(isInPeriod).slice(0, 2).map(toTitle).reverse(),
       ],
     };
