@@ -95,6 +95,12 @@ describe("a table that names no member", () => {
     expect(readTable(`Opening hours\n|Mon|Tue|Wed\n${rows.join("\n")}`).rows).toEqual([]);
   });
 
+  it("is a roster under a website's menu button", () => {
+    expect(
+      readTable("MENU\nMon 8 Mar|9am-5pm\nTue 9 Mar|Not Scheduled\nWed 10 Mar|2pm-10pm").rows,
+    ).toHaveLength(2);
+  });
+
   it("takes ids for its people", () => {
     expect(formatRows(readTable("|Mon 8|Tue 9|Wed 10\nE101|9-5\nE102||2-10"))).toEqual([
       "E101 03-08 09:00-17:00",

@@ -69,7 +69,9 @@ export function isRoster(
   // A calendar also has days off, and a few times among its text.
   const hasOnlyStarts = medianMinutes === 0 && shifts.length >= MIN_STARTS_PER_CELL * cells.length;
   if (namesPeople && (hasLongShifts || hasOnlyStarts) && hasDaysOff(cells, classifier)) return true;
-  if (titleWords.some((words) => NON_ROSTER.occursIn(words))) return false;
+  // Above one person's schedule, "Menu" alone is a button of the website.
+  const isButton = (words: string[]) => !namesPeople && words.join(" ") === "menu";
+  if (titleWords.some((words) => NON_ROSTER.occursIn(words) && !isButton(words))) return false;
   if (shifts.length === 0) return true;
   if (hasLongShifts)
     return (
