@@ -5,7 +5,7 @@ import { getFraction, getMedian } from "../table/statistics";
 import type { OrientedBox } from "./components";
 import { resizeImage, scaleImage, type GrayImage } from "./raster";
 import { rectifySheet } from "./rectify";
-import { findRules, type RuleMasks } from "./rules";
+import { findRules, type MaskedRules } from "./rules";
 import { estimateTextAreas, findSegments, isDash, type Segment } from "./segments";
 import type { TextSurvey } from "./survey";
 import type { View } from "./view";
@@ -13,7 +13,7 @@ import type { View } from "./view";
 /** The rectified sheet, and its rules and text in the pixels of `view`. */
 interface LocatedText {
   view: View;
-  rules: Rules & RuleMasks;
+  rules: MaskedRules;
   segments: Segment[];
 }
 

@@ -17,7 +17,7 @@ import { normalizeInk } from "./ink";
 import { insertDashes, insertSpaces } from "./omissions";
 import { findRuns } from "./profiles";
 import { cropImage, joinImages, type GrayImage } from "./raster";
-import type { RuleMasks } from "./rules";
+import type { RuleMask } from "./rule-mask";
 import type { Segment } from "./segments";
 import { padUpToRules } from "./strokes";
 import type { View } from "./view";
@@ -29,7 +29,7 @@ export type Pass = { x: number; frame: Frame }[];
 export interface SheetPixels {
   source: GrayImage;
   view: View;
-  masks: RuleMasks;
+  mask: RuleMask;
 }
 
 /** In a compact crop. With less, narrow letters vanish; more is slower. */
@@ -58,11 +58,11 @@ function chooseStretch(sheet: GrayImage, segment: Segment): number {
 }
 
 function cropSegment(
-  { source, view, masks }: SheetPixels,
+  { source, view, mask }: SheetPixels,
   segment: Segment,
   style: CropStyle,
 ): LineCrop {
-  const area = { bounds: segment, clip: padUpToRules(segment, CLIP_PADDING, masks, 2) };
+  const area = { bounds: segment, clip: padUpToRules(segment, CLIP_PADDING, mask, 2) };
   const squareWidth = style.squareWidth * chooseStretch(view.image, segment);
   return cropLine(source, view.toSource, area, { ...style, squareWidth });
 }

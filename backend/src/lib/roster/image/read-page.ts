@@ -42,7 +42,7 @@ async function readSheet(
   const { view, rules, segments } = await locateText(source, survey);
   const boxes = markStrikeouts(
     view.image,
-    await readSegments({ source, view, masks: rules }, segments, hints),
+    await readSegments({ source, view, mask: rules.mask }, segments, hints),
   );
   return recoverSheet({ boxes, rules }, (rectangle) =>
     getPageRegion({ picture: source, pageIndex, turnCount }, view.toSource, rectangle),

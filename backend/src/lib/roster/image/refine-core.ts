@@ -17,7 +17,7 @@ import { clamp, getMedian, sumBy } from "../table/statistics";
 import type { Component } from "./components";
 import { findRuns } from "./profiles";
 import { cropImage, getLevelQuantile, type GrayImage } from "./raster";
-import type { RuleMasks } from "./rules";
+import type { RuleMask } from "./rule-mask";
 import { isTall, type Segment } from "./segments";
 import { findInkBounds, measurePeak, padUpToRules, projectStrokes } from "./strokes";
 
@@ -53,12 +53,12 @@ function findLineRanges(
   strokes: GrayImage,
   core: Rectangle,
   threshold: number,
-  masks: RuleMasks,
+  mask: RuleMask,
 ): Interval[] {
   const window = padUpToRules(
     core,
     { x: 3, y: 0.45 * TEXT_HEIGHT + 0.25 * Math.min(getHeight(core), getWidth(core)) },
-    masks,
+    mask,
   );
   const { rows } = projectStrokes(cropImage(strokes, window), threshold);
   const runs = findRuns(rows, 0.03 * Math.max(...rows));
@@ -92,9 +92,9 @@ function findLargeGlyphs(
   strokes: GrayImage,
   core: Rectangle,
   threshold: number,
-  masks: RuleMasks,
+  mask: RuleMask,
 ): Rectangle | null {
-  const window = padUpToRules(core, { x: 2 * TEXT_HEIGHT, y: 3 * TEXT_HEIGHT }, masks);
+  const window = padUpToRules(core, { x: 2 * TEXT_HEIGHT, y: 3 * TEXT_HEIGHT }, mask);
   const glyphs = findInkBounds(strokes, window, threshold).filter(
     (bounds) =>
       getOverlap(getXRange(bounds), getXRange(core)) > 0 &&
@@ -115,7 +115,7 @@ function findLargeGlyphs(
 export function refineCore(
   strokes: GrayImage,
   { bounds: core, angle }: Component,
-  masks: RuleMasks,
+  mask: RuleMask,
 ): Segment[] {
   const peak = measurePeak(strokes, core);
   if (peak < MIN_STROKE_LEVEL) return [];
@@ -123,14 +123,14 @@ export function refineCore(
   const texture =
     3 * getLevelQuantile(cropImage(strokes, padRectangle(core, 0, TEXT_HEIGHT / 2)), 0.25);
   const threshold = clamp(texture, STROKE_THRESHOLD * peak, 2 * STROKE_THRESHOLD * peak);
-  const lineRanges = findLineRanges(strokes, core, threshold, masks);
+  const lineRanges = findLineRanges(strokes, core, threshold, mask);
   const mayBeLarge =
     sumBy(lineRanges, getLength) > 1.4 * TEXT_HEIGHT && getWidth(core) < 2.5 * getHeight(core);
-  const large = mayBeLarge && findLargeGlyphs(strokes, core, threshold, masks);
+  const large = mayBeLarge && findLargeGlyphs(strokes, core, threshold, mask);
   if (large) return [{ ...large, inkRuns: [getXRange(large)], isDetected: true, angle: 0 }];
   return lineRanges.flatMap(({ start: top, end: bottom }) => {
     const height = isTall(core) ? TEXT_HEIGHT : Math.max(bottom - top, 0.8 * TEXT_HEIGHT);
-    const window = padUpToRules({ ...core, top, bottom }, { x: height, y: 0 }, masks);
+    const window = padUpToRules({ ...core, top, bottom }, { x: height, y: 0 }, mask);
     const inkRuns = findRuns(projectStrokes(cropImage(strokes, window), threshold).columns, 0)
       .map(({ start, end }) => ({ start: window.left + start, end: window.left + end }))
       .filter(

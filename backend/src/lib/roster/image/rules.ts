@@ -13,7 +13,7 @@ import type { GrayImage } from "./raster";
 import { getFractionInside, measureSquaredPaper, selectRules, type EdgeGroup } from "./rule-filter";
 import { createRuleMask, type RuleMask } from "./rule-mask";
 
-export interface RuleMasks {
+export interface MaskedRules extends Rules {
   mask: RuleMask;
 }
 
@@ -143,7 +143,7 @@ function listLinks({ points }: EdgeGroup): Rectangle[] {
 }
 
 /** Finds the rules of a rectified sheet. `textAreas` approximate the ink of its text lines. */
-export function findRules(sheet: GrayImage, textAreas: Rectangle[]): Rules & RuleMasks {
+export function findRules(sheet: GrayImage, textAreas: Rectangle[]): MaskedRules {
   const transposedAreas = textAreas.map(transposeRectangle);
   // A line along the middle of text is a strikeout or a fold.
   const middleBands = transposedAreas.map((area) => padRectangle(area, -0.25 * getWidth(area), 0));

@@ -17,8 +17,8 @@ import { removeLeadingIcons } from "./icons";
 import { findRuns, findTextBand } from "./profiles";
 import { cropImage, fillRectangle, snapToPixels, type GrayImage } from "./raster";
 import { refineCore } from "./refine-core";
-import { eraseRules } from "./rule-mask";
-import type { RuleMasks } from "./rules";
+import { eraseRules, type RuleMask } from "./rule-mask";
+import type { MaskedRules } from "./rules";
 import { completeSidewaysHeadings } from "./sideways";
 import { isSpeckled, trimSpecks } from "./specks";
 import { computeStrokeMap, measurePeak, padUpToRules, projectStrokes } from "./strokes";
@@ -78,7 +78,7 @@ function includeDescenders(segment: Segment, strokes: GrayImage, rules: Rules): 
 }
 
 /** True for overlapping segments and for a fragment, such as a dash, next to the rest of its line. */
-function belongToOneSegment(first: Segment, second: Segment, masks: RuleMasks): boolean {
+function belongToOneSegment(first: Segment, second: Segment, mask: RuleMask): boolean {
   const gap = Math.max(first.left, second.left) - Math.min(first.right, second.right);
   if (gap > 0.7 * TEXT_HEIGHT) return false;
   const overlapY = getOverlap(getYRange(first), getYRange(second));
@@ -94,18 +94,15 @@ function belongToOneSegment(first: Segment, second: Segment, masks: RuleMasks): 
   if (offsetY > 0.3 * Math.max(getHeight(first), getHeight(second))) return false;
   if (gap > 2 && Math.min(getWidth(first), getWidth(second)) > 1.6 * TEXT_HEIGHT) return false;
   const leftSegment = first.left < second.left ? first : second;
-  return padUpToRules(leftSegment, { x: gap, y: 0 }, masks).right === leftSegment.right + gap;
+  return padUpToRules(leftSegment, { x: gap, y: 0 }, mask).right === leftSegment.right + gap;
 }
 
 /** Locates the text of a rectified sheet, cutting the detector's lines at the rules. */
-export function findSegments(
-  sheet: GrayImage,
-  textMap: GrayImage,
-  masks: Rules & RuleMasks,
-): Segment[] {
-  const strokes = computeStrokeMap(sheet, masks);
-  const candidates = findTextCores(eraseRules(textMap, masks.mask)).flatMap((core) =>
-    refineCore(strokes, core, masks),
+export function findSegments(sheet: GrayImage, textMap: GrayImage, rules: MaskedRules): Segment[] {
+  const { mask } = rules;
+  const strokes = computeStrokeMap(sheet, mask);
+  const candidates = findTextCores(eraseRules(textMap, mask)).flatMap((core) =>
+    refineCore(strokes, core, mask),
   );
   const peaks = candidates.map((segment) => measurePeak(strokes, segment));
   const typicalPeak = getMedian(peaks);
@@ -117,15 +114,15 @@ export function findSegments(
         (getHeight(segment) > 0.45 * TEXT_HEIGHT || isDash(segment)) &&
         (getWidth(segment) > TEXT_HEIGHT || peaks[index]! > 0.25 * typicalPeak),
     )
-    .map((segment) => includeDescenders(segment, strokes, masks));
+    .map((segment) => includeDescenders(segment, strokes, rules));
   const remainder = { ...strokes, pixels: strokes.pixels.slice() };
   for (const segment of detected) fillRectangle(remainder, padRectangle(segment, 1, 3), 0);
   const marks = findMarks(remainder, typicalPeak).filter((mark) => !enclosesText(mark, detected));
-  const segments = [...detected, ...selectUndetectedSegments(marks, remainder, typicalPeak, masks)];
+  const segments = [...detected, ...selectUndetectedSegments(marks, remainder, typicalPeak, rules)];
   checkTextCount(segments.length);
   const joined = groupLinked(
-    completeSidewaysHeadings(segments, strokes, masks),
-    (first, second) => belongToOneSegment(first, second, masks),
+    completeSidewaysHeadings(segments, strokes, mask),
+    (first, second) => belongToOneSegment(first, second, mask),
     getYRange,
   ).map((group) => ({
     ...getUnion(group),

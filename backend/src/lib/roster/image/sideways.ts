@@ -11,7 +11,7 @@ import {
 import { TEXT_HEIGHT } from "../table/layout";
 import { findRuns } from "./profiles";
 import { cropImage, type GrayImage } from "./raster";
-import type { RuleMasks } from "./rules";
+import type { RuleMask } from "./rule-mask";
 import { isTall, SIDEWAYS_ANGLE, type Segment } from "./segments";
 import { measurePeak, padUpToRules, projectStrokes } from "./strokes";
 
@@ -29,9 +29,9 @@ function extendVertically(
   bounds: Rectangle,
   maxGap: number,
   strokes: GrayImage,
-  masks: RuleMasks,
+  mask: RuleMask,
 ): Rectangle {
-  const window = padUpToRules(bounds, { x: 0, y: MAX_HEADING_LENGTH }, masks);
+  const window = padUpToRules(bounds, { x: 0, y: MAX_HEADING_LENGTH }, mask);
   const threshold = 0.33 * measurePeak(strokes, bounds);
   const runs = findRuns(projectStrokes(cropImage(strokes, window), threshold).rows, 0).map(
     ({ start, end }) => ({ start: window.top + start, end: window.top + end }),
@@ -46,7 +46,7 @@ function extendVertically(
 export function completeSidewaysHeadings(
   segments: Segment[],
   strokes: GrayImage,
-  masks: RuleMasks,
+  mask: RuleMask,
 ): Segment[] {
   const isNarrow = (bounds: Rectangle) => getWidth(bounds) < MAX_HEADING_WIDTH;
   const lines = segments.filter((segment) => !isNarrow(segment));
@@ -58,11 +58,11 @@ export function completeSidewaysHeadings(
         getWidth(segment) > 0.7 * TEXT_HEIGHT &&
         getHeight(segment) > 1.4 * TEXT_HEIGHT,
     )
-    .map((segment) => extendVertically(segment, MAX_LETTER_GAP, strokes, masks))
+    .map((segment) => extendVertically(segment, MAX_LETTER_GAP, strokes, mask))
     .filter((bounds) => isTall(bounds) && !overlapsLine(bounds));
   return segments.map((segment) => {
     if (headings.length < MIN_HEADING_COUNT || !isNarrow(segment)) return segment;
-    const whole = extendVertically(segment, MAX_WORD_GAP, strokes, masks);
+    const whole = extendVertically(segment, MAX_WORD_GAP, strokes, mask);
     const levelHeadings = headings.filter(
       (heading) => getCenterY(heading) > whole.top && getCenterY(heading) < whole.bottom,
     );

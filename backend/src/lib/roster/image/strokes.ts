@@ -14,15 +14,15 @@ import {
   ON_HORIZONTAL_RULE,
   ON_RULE,
   ON_VERTICAL_RULE,
+  type RuleMask,
 } from "./rule-mask";
-import type { RuleMasks } from "./rules";
 
 /**
  * The gradient magnitude of everything but the rules. Unlike a threshold on gray levels, it treats
  * dark and light ink alike and ignores shading. Beside a rule only the gradient across the rule is
  * dropped, so a glyph that touches it survives.
  */
-export function computeStrokeMap(sheet: GrayImage, { mask }: RuleMasks): GrayImage {
+export function computeStrokeMap(sheet: GrayImage, mask: RuleMask): GrayImage {
   const { width, pixels } = sheet;
   const maskPixels = mask.pixels;
   const strokes = createImage(sheet);
@@ -79,7 +79,7 @@ export function projectStrokes(
 export function padUpToRules(
   rectangle: Rectangle,
   padding: { x: number; y: number },
-  { mask }: RuleMasks,
+  mask: RuleMask,
   clearance = 0,
 ): Rectangle {
   const { width, pixels } = mask;

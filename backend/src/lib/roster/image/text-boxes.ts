@@ -59,11 +59,11 @@ function createTextBox(
 }
 
 /** The ends of `segment` from which the boundary of the picture may have cut characters. */
-function findCutEnds(segment: Segment, { source, view, masks }: SheetPixels) {
+function findCutEnds(segment: Segment, { source, view, mask }: SheetPixels) {
   const isOutside = (x: number) =>
     !containsPoint(getFrame(source), view.toSource({ x, y: getCenterY(segment) }));
   // The remnant of a last character can be too small to be part of the segment.
-  const { right } = padUpToRules(segment, { x: TEXT_HEIGHT / 2, y: 0 }, masks);
+  const { right } = padUpToRules(segment, { x: TEXT_HEIGHT / 2, y: 0 }, mask);
   return {
     isStartCut: isOutside(segment.left - 1.5),
     isEndCut: isOutside(Math.max(segment.right + 4, right + 1)),
