@@ -53,3 +53,11 @@ describe("a name that matches no member", () => {
     ]);
   });
 });
+
+describe("a numbered post among people's names", () => {
+  it("is flagged", () => {
+    expect(readThursday(readTable, "Springer 2")).toMatchObject([
+      { rawName: "Springer 2", uncertainty: { reason: "unclearName" } },
+    ]);
+  });
+});

@@ -135,7 +135,8 @@ export const IGNORED_FIELD_WORDS = `
   trading_hours open_hours legend key telefon telefono saldo soll ist uberstunden offnungszeiten
   unterschrift legende leyenda firma podpis swap offer approved approver issued assinatura
   handtekening initials client_name customer_name patient_name resident_name site_name store_name
-  branch_name project_name company_name location_name department_name`;
+  branch_name project_name company_name location_name department_name working_with coworkers
+  co_workers`;
 
 /** The first words of buttons and links in screenshots. */
 export const COMMAND_WORDS = `

@@ -86,10 +86,12 @@ function createUnmatchedNameTest(spellings: Spelling[], lexicon: Lexicon) {
       MIN_FORM_SHARE * occurrenceCount,
   );
 
+  const hasNumberedMembers = memberSpellings.some(({ text }) => /\d/.test(text));
+
   return ({ key, text, confidence, count }: Spelling): boolean => {
-    // Among full names, a single word is half a name or a note.
-    if (memberSpellings.length >= MIN_TYPICAL_NAME_COUNT && !isCommonForm(getNameForm(text)))
-      return false;
+    // Among full names, a single word is half a name or a note, and "Extra 1" is an unfilled post.
+    const isTypical = isCommonForm(getNameForm(text)) && (hasNumberedMembers || !/\d/.test(text));
+    if (memberSpellings.length >= MIN_TYPICAL_NAME_COUNT && !isTypical) return false;
     if (confidence === 1) return true;
     // Another spelling has claimed the only member that this one fits.
     const isContested = lexicon.findMembers(text).memberIds.length === 1;
