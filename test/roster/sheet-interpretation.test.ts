@@ -214,3 +214,22 @@ describe("a sheet", () => {
     fc.assert(property, { seed: 1, numRuns: 400 });
   });
 });
+
+describe("a list that is grouped by time band", () => {
+  it("gives each row the band above it", () => {
+    const table = [
+      "Opening 06:00-14:00",
+      "Mon 8 Mar|Anna",
+      "Tue 9 Mar|Ben",
+      "Closing 14:00-22:00",
+      "Mon 8 Mar|Ben",
+      "Tue 9 Mar|Anna",
+    ];
+    expect(formatRows(readTable(table.join("\n")))).toEqual([
+      "Anna 03-08 06:00-14:00",
+      "Anna 03-09 14:00-22:00",
+      "Ben 03-08 14:00-22:00",
+      "Ben 03-09 06:00-14:00",
+    ]);
+  });
+});

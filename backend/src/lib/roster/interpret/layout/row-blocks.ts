@@ -2,6 +2,7 @@ import { groupBy } from "@rotapin/core/collections";
 import { countWhere, listGroups } from "../collections";
 import type { Classifier } from "../fragments";
 import { type Cell, replaceText } from "../grid";
+import { inlineBandHeadings } from "./band-headings";
 import type { Block, DayLabel } from "./block";
 import { joinDateParts, joinStackedMonths, repeatSharedMonth } from "./date-parts";
 import { createRow, listDatedRows } from "./dated-rows";
@@ -79,10 +80,8 @@ export function findRowBlocks(
   classifier: Classifier,
 ): Block[] {
   const datedCells = joinStackedMonths(joinDateParts(tableCells)).map(repeatSharedMonth);
-  const rows = removeDatePicker(
-    listGroups(datedCells, ({ row }) => row),
-    readLabels,
-  );
+  const tableRows = listGroups(datedCells, ({ row }) => row);
+  const rows = inlineBandHeadings(removeDatePicker(tableRows, readLabels), readLabels, classifier);
   const cells = alignDateHeadings(removeHeadingPrefixes(rows, readLabels), readLabels);
   const dayColumns = findDayColumns(cells, readLabels, classifier);
   const lists = dayColumns.length > 1 ? splitParallelLists(cells, dayColumns, classifier) : [cells];
