@@ -78,6 +78,7 @@ describe("the first date of a grid", () => {
     ["Week of Mxrh 15, 2oz7", "Mon|Tue|Wed", "2027-03-15"],
     ["w/c 15th Mar", "Mon|Tue|Wed", "2027-03-15"],
     ["Week ending|21/03/2027", "Mon|Tue|Wed", "2027-03-15"],
+    ["15 Mar-21 Mar", "Mon|Tue|Wed", "2027-03-15"],
     ["March 15-21", "Mon|Tue|Wed", "2027-03-15"],
     ["Semana del 15 al 21 de marzo", "Lun|Mar|Mié", "2027-03-15"],
     ["Dienstplan KW 11", "Montag|Dienstag|Mittwoch", "2027-03-15"],

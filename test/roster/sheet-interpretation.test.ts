@@ -233,3 +233,11 @@ describe("a list that is grouped by time band", () => {
     ]);
   });
 });
+
+describe("a date that is years from the upload", () => {
+  it("is flagged", () => {
+    expect(readTable("Name|Date|Shift\nAnna|2021-03-08|09:00-17:00").rows).toMatchObject([
+      { date: "2021-03-08", uncertainty: { reason: "unclearDate" } },
+    ]);
+  });
+});

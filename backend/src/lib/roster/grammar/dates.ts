@@ -151,7 +151,10 @@ export function parseLeadingDate(text: string, acceptsTimeLikeDates = false): Pr
       day = Number(dayMatch[1]);
       return dayMatch[0].length;
     }
-    const isShortYear = hasDay && words.length > 0 && /^(?:[-/]| ')$/.test(separator);
+    // In "6 Sep-12 Sep", 12 is the day of another date.
+    const precedesMonth = findMonths(/^\d\d\.? ?(\p{L}+)/u.exec(input)?.[1] ?? "").length > 0;
+    const isShortYear =
+      hasDay && words.length > 0 && /^(?:[-/]| ')$/.test(separator) && !precedesMonth;
     const yearMatch =
       YEAR_PATTERN.exec(input) ??
       (isShortYear ? /^(\d\d)(?![\d:-]|st|nd|rd|th)/.exec(input) : null);

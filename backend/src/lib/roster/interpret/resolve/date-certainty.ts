@@ -26,6 +26,7 @@ interface DatedRun {
   isUnsupported: boolean;
 }
 
+const MAX_UPLOAD_DISTANCE_DAYS = 5 * 365;
 const MIN_OUTLIER_DAYS = 14;
 const MIN_LABEL_CONFIDENCE = 0.5;
 const MIN_AGREEING_SHARE = 0.7;
@@ -108,9 +109,11 @@ export function assessDates(
       ([first, second]) => second - first > MAX_UNPRINTED_YEAR_DISTANCE_DAYS,
     ) && days.some(({ gaps }) => gaps.some((gap) => Math.abs(gap - 365) <= 3));
 
+  const maxUploadDistance = skipsYear ? MAX_UNPRINTED_YEAR_DISTANCE_DAYS : MAX_UPLOAD_DISTANCE_DAYS;
+
   return days.map((day, index) => {
     const { label, date } = day;
-    if (skipsYear && Math.abs(date - today) > MAX_UNPRINTED_YEAR_DISTANCE_DAYS) {
+    if (Math.abs(date - today) > maxUploadDistance) {
       const otherYears = expandReading({ ...getDateParts(date), year: undefined }, today);
       return {
         date,
