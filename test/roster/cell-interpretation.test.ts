@@ -17,6 +17,10 @@ describe("a cell", () => {
     expect(readCell("22-28").rows).toEqual([]);
   });
 
+  it("can hold whole hours with a unit on two lines", () => {
+    expect(formatRows(readCell("7h⏎14h"))).toEqual(["Anna 03-08 07:00-14:00"]);
+  });
+
   it.each(["9-5 holiday cover", "9-5 leave early", "9-5 Personal Care"])(
     "with %s is a shift",
     (text) => {

@@ -14,10 +14,13 @@ const SUBSTITUTES: [letters: string, pattern: string][] = [
   ["öôõő", "[oóòō06]?"],
   ["ø", "[oea0]?"],
   ["šşșś", "s?"],
-  ["ß", "(?:[bß]|ss)"],
+  ["ß", "(?:[bß]|ss?)"],
   ["üűů", "(?:[uüúū]i?|ii?)"],
   ["žźż", "z?"],
 ];
+
+/** Names of shifts and posts that have such letters. */
+const ROSTER_WORDS = ["Früh", "Frühdienst", "Frühschicht", "Küche", "Mañana"];
 
 const MIN_REMNANT_LENGTH = 4;
 
@@ -68,7 +71,7 @@ export function createSpellingRestorer(names: string[]): (text: string) => strin
   const words = listNameWords(names);
   const wordsByKey = new Map(words.map((word) => [getComparisonKey(word), word]));
   const nameKeys = names.filter((name) => !/\d/.test(name)).map(getComparisonKey);
-  const corrections = words.flatMap((word) => {
+  const corrections = [...words, ...ROSTER_WORDS].flatMap((word) => {
     const pattern = createMisreadingPattern(word);
     return pattern ? [{ word, pattern }] : [];
   });

@@ -139,7 +139,10 @@ function pairByPosition(
   const startsNamedLine = ({ line, text }: Entry) =>
     namedLines.has(line) && line.text.startsWith(`${text} `);
   const isShift = (start: TimeEntry, end: Entry) => {
-    if (isAmount(start) && /\p{L}/u.test(start.line.text)) return false;
+    // "7h" is a start above "14h" in the same cell, and otherwise a number of hours.
+    const isStacked =
+      start.cell === end.cell && [start, end].every(({ line }) => /^\d+h\d*$/i.test(line.text));
+    if (isAmount(start) && /\p{L}/u.test(start.line.text) && !isStacked) return false;
     if (isYearBesideNumber(start, end) || isYearBesideNumber(end, start)) return false;
     // "8:00 Anna" over "10:00 Ben" are two starts.
     if (start.line !== end.line && [start, end].every(startsNamedLine)) return false;
