@@ -20,7 +20,7 @@ const SUPPORTED_TYPES_MESSAGE =
   "Choose a photo (JPEG or PNG), a PDF, an Excel file (XLSX) or a CSV file.";
 const TEXT_SAMPLE_BYTES = 4096;
 const CONTROL_CHARACTER_PATTERN = /(?![\t\n\r\f\u0080-\u009f])\p{Cc}/u;
-const MARKUP_PATTERN = /^\s*(?:<(?:[!?]|html|table)|\{)/i;
+const MARKUP_PATTERN = /^\s*(?:<[!?a-z]|\{)/i;
 
 /** Why a file without a supported signature is not CSV; null if it may be. */
 function findCsvObstacle(bytes: Uint8Array): string | null {
