@@ -3,12 +3,12 @@ import { ensureString } from "ensure-string";
 import { format } from "numfmt";
 import Papa from "papaparse";
 import { RosterFileError } from "../errors";
+import { DAY_MINUTES } from "../grammar/clocks";
 import type { ExtractedDocument } from "../sheet";
 import { createCellCounter, createSheet, type SpreadsheetCell } from "./cells";
 
 // The comma is last because it also occurs in names and decimals of files with other delimiters.
 const DELIMITERS = ["\t", ";", "|", ","];
-const DAY_MINUTES = 1440;
 
 /** Excel saves an unformatted date and time as a serial number, such as "46454.375". */
 function formatSerialDateTime(text: string): string {

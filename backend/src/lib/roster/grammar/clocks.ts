@@ -14,6 +14,8 @@ export interface Clock {
   isSuspect: boolean;
 }
 
+export const DAY_MINUTES = 1440;
+
 // Sheets that subtract the start from the end print 2 am on the next day as 26.
 const MAX_NEXT_DAY_HOUR = 30;
 

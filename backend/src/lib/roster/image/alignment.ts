@@ -1,5 +1,6 @@
+import { sumBy } from "@rotapin/core/collections";
 import { getBounds, getHeight, getWidth, transposePoint, type Point } from "../table/geometry";
-import { clamp, maxBy, sumBy } from "../table/statistics";
+import { clamp, maxBy } from "../table/statistics";
 import { TEXT_DEVIATION } from "./guides";
 import { PARALLEL_PENCIL, type Guide, type Pencil } from "./perspective";
 

@@ -1,3 +1,4 @@
+import { sumBy } from "@rotapin/core/collections";
 import {
   getBounds,
   padRectangle,
@@ -5,7 +6,6 @@ import {
   type Point,
   type Rectangle,
 } from "../table/geometry";
-import { sumBy } from "../table/statistics";
 import { linkRowNeighbors } from "./alignment";
 import { determinesPencil, getEndpoints, isDirected, isReliableEdge } from "./guides";
 import { CURLED, fitDisplacement, FOLDED, NEARLY_FLAT, type ShapePrior } from "./mesh";

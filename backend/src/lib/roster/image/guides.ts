@@ -1,3 +1,4 @@
+import { sumBy } from "@rotapin/core/collections";
 import {
   containsPoint,
   getBounds,
@@ -10,7 +11,7 @@ import {
   type PointTransform,
   type Rectangle,
 } from "../table/geometry";
-import { getFraction, getQuantile, sumBy } from "../table/statistics";
+import { getFraction, getQuantile } from "../table/statistics";
 import { STRIP_HEIGHT, traceEdges, type EdgeDirection } from "./edges";
 import { getSlope, type Guide } from "./perspective";
 import {

@@ -1,5 +1,6 @@
+import { sumBy } from "@rotapin/core/collections";
 import { getHeight, getWidth, type Point, type Rectangle } from "../table/geometry";
-import { clamp, sumBy } from "../table/statistics";
+import { clamp } from "../table/statistics";
 import type { Guide } from "./perspective";
 
 /** A linear combination of node values. */

@@ -1,5 +1,6 @@
+import { sumBy } from "@rotapin/core/collections";
 import type { Point, PointTransform } from "../table/geometry";
-import { maxBy, sumBy } from "../table/statistics";
+import { maxBy } from "../table/statistics";
 
 /**
  * Two points that have the same y on the flat sheet. Guides for the vertical direction are stored

@@ -1,3 +1,4 @@
+import { sumBy } from "@rotapin/core/collections";
 import {
   getGaps,
   getHeight,
@@ -13,7 +14,7 @@ import {
   type Rectangle,
 } from "../table/geometry";
 import { TEXT_HEIGHT } from "../table/layout";
-import { clamp, getMedian, sumBy } from "../table/statistics";
+import { clamp, getMedian } from "../table/statistics";
 import type { Component } from "./components";
 import { findRuns } from "./profiles";
 import { cropImage, getLevelQuantile, type GrayImage } from "./raster";

@@ -1,3 +1,4 @@
+import { sumBy } from "@rotapin/core/collections";
 import {
   containsPoint,
   getBounds,
@@ -14,7 +15,7 @@ import {
   type Rectangle,
 } from "../table/geometry";
 import { TEXT_HEIGHT, type Rule } from "../table/layout";
-import { getFraction, getMedian, getQuantile, sumBy } from "../table/statistics";
+import { getFraction, getMedian, getQuantile } from "../table/statistics";
 import { STRIP_HEIGHT, type EdgePoint } from "./edges";
 
 /** The edges of one candidate vertical rule: both of its sides, in pieces. */

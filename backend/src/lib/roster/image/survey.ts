@@ -1,9 +1,10 @@
+import { sumBy } from "@rotapin/core/collections";
 import { COMPACT_STYLE, cropLine } from "../ocr/crop";
 import { decodeBestPath } from "../ocr/ctc";
 import { detectText, findTextCores } from "../ocr/detect";
 import { recognizeCrops } from "../ocr/recognize";
 import { getLength, padRectangle, rotatePoint, type PointTransform } from "../table/geometry";
-import { getMedian, maxBy, sumBy } from "../table/statistics";
+import { getMedian, maxBy } from "../table/statistics";
 import type { OrientedBox } from "./components";
 import { findTextBand } from "./profiles";
 import { scaleImage, warpImage, type GrayImage } from "./raster";

@@ -1,4 +1,4 @@
-import type { Clock } from "../grammar/clocks";
+import { type Clock, DAY_MINUTES } from "../grammar/clocks";
 import type { PrintedRange } from "../grammar/times";
 
 /** The longest step of a timeline. */
@@ -19,7 +19,7 @@ export function createClock(minutes: number, model: Clock): Clock {
 
 /** The minutes from `start` to `end` on a 12-hour dial, so that a missing am or pm has no effect. */
 export const getStepMinutes = (start: Clock, end: Clock) =>
-  (toMinutes(end) - toMinutes(start) + 1440) % 720;
+  (toMinutes(end) - toMinutes(start) + DAY_MINUTES) % 720;
 
 /** The length of a range on a 12-hour dial; Infinity if it has no end. */
 export const getRangeMinutes = ({ start, end }: Pick<PrintedRange, "start" | "end">) =>

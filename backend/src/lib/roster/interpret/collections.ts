@@ -1,4 +1,4 @@
-import { groupBy } from "@rotapin/core/collections";
+import { groupBy, sumBy } from "@rotapin/core/collections";
 
 /** The groups of `groupBy`, in order of first appearance. */
 export function listGroups<Item>(items: Iterable<Item>, getKey: (item: Item) => unknown): Item[][] {
@@ -16,10 +16,6 @@ export function maxBy<Item>(
     if (!best || score > best.score) best = { item, score };
   }
   return best?.item;
-}
-
-export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
-  return items.reduce((total, item) => total + getValue(item), 0);
 }
 
 export function countWhere<Item>(items: Item[], isMatch: (item: Item) => unknown): number {

@@ -25,6 +25,8 @@ export interface Classifier extends Lexicon {
 
 const GUESSED_CONFIDENCE = 0.4;
 
+export const isName = ({ kind }: Token) => kind === "name";
+export const isRange = ({ kind }: Token) => kind === "range";
 export const isTimed = ({ kind }: Token) => kind === "range" || kind === "time";
 /** True for a time that cannot be a count or an amount. */
 export const isDefiniteTime = (token: Token) =>

@@ -1,10 +1,10 @@
+import { sumBy } from "@rotapin/core/collections";
 import { DAY_MS } from "@rotapin/core/time/intervals";
 import { RosterFileError } from "../errors";
 import { MAX_INTERPRETED_ENTRIES, MAX_PARSED_LINE_LENGTH } from "../limits";
 import type { ExtractedDocument, Sheet } from "../sheet";
 import type { RosterContext, RosterResult, UnreadCell } from "../types";
 import { readBlocks } from "./blocks";
-import { sumBy } from "./collections";
 import { createClassifier } from "./fragments";
 import { createLineCell, listCells } from "./grid";
 import { removeSpreadsheetHeaders } from "./layout/spreadsheet-headers";

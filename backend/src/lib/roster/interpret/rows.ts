@@ -1,5 +1,6 @@
 import { MAX_NOTES_LENGTH, MAX_ROLE_LABEL_LENGTH } from "@rotapin/core/limits";
 import { DAY_MS } from "@rotapin/core/time/intervals";
+import { DAY_MINUTES } from "../grammar/clocks";
 import type { RosterRow } from "../types";
 import { listGroups } from "./collections";
 import { mergeRegions } from "./layout/continuation";
@@ -33,7 +34,7 @@ function formatShift(date: number, { start, end }: ShiftTimes) {
 function listAlternatives({ day, times, otherReadings }: Shift, reason: Assessment["reason"]) {
   const otherTimes = [...times.alternatives, ...otherReadings];
   if (reason === "unusualDuration" && times.end !== null)
-    otherTimes.push({ start: times.start, end: (times.end + 720) % 1440 });
+    otherTimes.push({ start: times.start, end: (times.end + 720) % DAY_MINUTES });
   const timeAlternatives = otherTimes.map((other) => formatShift(day.date, other));
   const dateAlternatives = day.alternatives
     .filter((date) => date !== day.date)

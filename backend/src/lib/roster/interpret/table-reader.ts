@@ -1,6 +1,7 @@
+import { sumBy } from "@rotapin/core/collections";
 import { bindBlock } from "./bind";
 import type { BoundBlock, ShiftDraft } from "./bind/draft";
-import { countWhere, listGroups, sumBy } from "./collections";
+import { countWhere, listGroups } from "./collections";
 import type { Classifier } from "./fragments";
 import { type Cell, createTextCell } from "./grid";
 import { type Block, type Day, UNREAD_LABEL } from "./layout/block";

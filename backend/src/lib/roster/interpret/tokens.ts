@@ -1,6 +1,6 @@
 import { splitWords } from "@rotapin/core/names/normalize";
 import { isPrintStamp } from "../grammar/periods";
-import type { Clock } from "../grammar/clocks";
+import { type Clock, DAY_MINUTES } from "../grammar/clocks";
 import { markSuspect, type PrintedRange, scanTimes, type TimeToken } from "../grammar/times";
 import { BREAK, MEAL, NON_ROSTER } from "../grammar/vocabulary";
 import { MAX_PARSED_LINE_LENGTH } from "../limits";
@@ -32,7 +32,7 @@ function getShortestMinutes(start: Clock, end: Clock): number {
   const isUnambiguous =
     [start, end].every(({ notation }) => notation === "resolved") ||
     [start, end].some(({ notation, hour }) => notation !== "resolved" && hour > 12);
-  const cycleMinutes = isUnambiguous ? 1440 : 720;
+  const cycleMinutes = isUnambiguous ? DAY_MINUTES : 720;
   return (
     ((end.hour - start.hour + 24) * 60 + end.minute - start.minute) % cycleMinutes || cycleMinutes
   );

@@ -1,7 +1,6 @@
-import { groupBy } from "@rotapin/core/collections";
+import { groupBy, sumBy } from "@rotapin/core/collections";
 import { memoize } from "../interpret/collections";
 import type { TextLine } from "../sheet";
-import { sumBy } from "../table/statistics";
 import { cleanText, expandOnes } from "./cleanup";
 import { decodeBestPath, joinEmissions, searchBeam, type Frame, type Hypothesis } from "./ctc";
 import type { Lexicon } from "./lexicon";

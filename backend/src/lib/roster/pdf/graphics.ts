@@ -1,5 +1,5 @@
+import { sumBy } from "@rotapin/core/collections";
 import { getHeight, getWidth } from "../table/geometry";
-import { sumBy } from "../table/statistics";
 import { getObjectBounds, type PdfHandle } from "./pdfium";
 
 /** A page with a large image and fewer glyphs than this is a picture with a heading or a stamp. */

@@ -1,3 +1,4 @@
+import { sumBy } from "@rotapin/core/collections";
 import type { ColorImage } from "../image/raster";
 import {
   getBounds,
@@ -8,7 +9,7 @@ import {
   padRectangle,
   type Rectangle,
 } from "../table/geometry";
-import { getFraction, groupConsecutive, sumBy } from "../table/statistics";
+import { getFraction, groupConsecutive } from "../table/statistics";
 import type { Glyph } from "./text-layer";
 
 /** The least difference in one color channel, out of 255, at which print is legible. */

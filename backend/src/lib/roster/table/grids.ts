@@ -1,3 +1,4 @@
+import { sumBy } from "@rotapin/core/collections";
 import { splitStacked } from "./adjoining";
 import {
   containsPoint,
@@ -14,7 +15,7 @@ import {
 import { addGutters } from "./gutters";
 import { TEXT_HEIGHT, type Layout, type Rule, type Rules, type TextBox } from "./layout";
 import { comparePositions, groupByBand, groupRules, type Separator } from "./separators";
-import { groupLinked, sumBy } from "./statistics";
+import { groupLinked } from "./statistics";
 import { includeAdjacentColumns, includeAdjacentRows, includeHeadingBar } from "./surroundings";
 import { groupPhrases, groupTextRows } from "./text-rows";
 

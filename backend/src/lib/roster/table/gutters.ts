@@ -1,3 +1,4 @@
+import { sumBy } from "@rotapin/core/collections";
 import {
   getCenterX,
   getGaps,
@@ -11,7 +12,7 @@ import {
 } from "./geometry";
 import { TEXT_HEIGHT, type TextBox } from "./layout";
 import { comparePositions, getBandIndex, groupByBand, type Separator } from "./separators";
-import { maxBy, sumBy } from "./statistics";
+import { maxBy } from "./statistics";
 import { isRange, MAX_DASH_GAP, mayBeSpeck, meetAtDash } from "./text-kinds";
 import type { TextRow } from "./text-rows";
 

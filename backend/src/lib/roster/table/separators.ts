@@ -1,6 +1,7 @@
+import { sumBy } from "@rotapin/core/collections";
 import { getCoverage, getLength, mergeIntervals, type Interval } from "./geometry";
 import { TEXT_HEIGHT, type Rule } from "./layout";
-import { groupConsecutive, maxBy, sumBy } from "./statistics";
+import { groupConsecutive, maxBy } from "./statistics";
 
 /** The boundary between two rows or two columns. */
 export interface Separator {

@@ -1,9 +1,5 @@
 import type { Interval } from "./geometry";
 
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
-
 /** The first item with the highest score. */
 export function maxBy<Item>(
   items: readonly Item[],

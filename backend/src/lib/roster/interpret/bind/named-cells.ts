@@ -1,4 +1,5 @@
-import { countDistinct, countWhere, getShare, listGroups, sumBy } from "../collections";
+import { sumBy } from "@rotapin/core/collections";
+import { countDistinct, countWhere, getShare, listGroups } from "../collections";
 import { type Classifier, isDefiniteTime, isMemberName } from "../fragments";
 import { type Block, getPageRow } from "../layout/block";
 import { markPeople } from "./cell-people";

@@ -1,6 +1,7 @@
+import { sumBy } from "@rotapin/core/collections";
 import { splitWords } from "@rotapin/core/names/normalize";
 import { ROLE } from "../../grammar/vocabulary";
-import { countDistinct, countWhere, getShare, sumBy } from "../collections";
+import { countDistinct, countWhere, getShare } from "../collections";
 import { type Classifier, isDefiniteTime, isMemberName, isTimed } from "../fragments";
 import type { Block } from "../layout/block";
 import type { Entry } from "./draft";

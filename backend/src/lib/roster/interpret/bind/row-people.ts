@@ -1,6 +1,6 @@
 import { groupBy } from "@rotapin/core/collections";
 import { countDistinct, countWhere, getShare, maxBy } from "../collections";
-import { type Classifier, type Fragment, isMemberName } from "../fragments";
+import { type Classifier, type Fragment, isMemberName, isName, isRange } from "../fragments";
 import { type Cell, getConfidence, isRecognized, listRows } from "../grid";
 import type { Block } from "../layout/block";
 import type { NameLabel } from "./draft";
@@ -10,8 +10,6 @@ import { removeSubLabels } from "./sub-labels";
 
 const STAFF_ID_PATTERN = /^\p{L}{0,3}[ _#-]?\d{1,8}$/u;
 
-const isName = ({ kind }: Fragment) => kind === "name";
-const isRange = ({ kind }: Fragment) => kind === "range";
 const listNames = (labels: NameLabel[]) => labels.flatMap(({ person }) => person?.text ?? []);
 
 /** True for a list that has names under a heading such as "Employee". */

@@ -1,7 +1,7 @@
 import { splitWords } from "@rotapin/core/names/normalize";
 import { ROLE, ROSTER } from "../../grammar/vocabulary";
 import { countDistinct, listGroups } from "../collections";
-import { type Classifier, type Fragment, isMemberName } from "../fragments";
+import { type Classifier, type Fragment, isMemberName, isName } from "../fragments";
 import { type Cell, replaceText } from "../grid";
 import type { Block } from "../layout/block";
 import { FULL_NAME_PATTERN } from "../tokens";
@@ -18,8 +18,6 @@ type Candidate = Fragment & Pick<TitleName, "isLabeled">;
 const LABELED_TEXT_PATTERN =
   /^(.{0,40}?\D:|.{0,40}?\b(?:for|für|pour|voor|by) |(?:hi|hello|dear|hallo|hola) ) ?([^:]+)/iu;
 const CONTACT_LABEL_PATTERN = /\b(?:by|manager|supervisor)\W*$/i;
-
-const isName = ({ kind }: Fragment) => kind === "name";
 
 /** Splits the text of `cells[index]` from its label, which can also be the cell before it. */
 function splitLabel(cells: Cell[], index: number, classifier: Classifier) {

@@ -1,6 +1,7 @@
+import { sumBy } from "@rotapin/core/collections";
 import { parseLeadingDate } from "../../grammar/dates";
 import { type Field, findDayPart } from "../../grammar/vocabulary";
-import { countDistinct, countWhere, getShare, sumBy } from "../collections";
+import { countDistinct, countWhere, getShare } from "../collections";
 import { type Classifier, isDefiniteTime, isMemberName } from "../fragments";
 import { type Cell, isRecognized } from "../grid";
 import { type DayLabel, UNCERTAIN_LABEL_CONFIDENCE } from "./block";

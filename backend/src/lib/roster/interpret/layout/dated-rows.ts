@@ -5,6 +5,8 @@ import {
   type Fragment,
   isDefiniteTime,
   isMemberName,
+  isName,
+  isRange,
   isTimed,
 } from "../fragments";
 import { type Cell, isRecognized, listRows, sortCells } from "../grid";
@@ -34,9 +36,6 @@ interface Span {
 const MAX_LEADING_ROWS = 2;
 const MIN_LEGIBLE_CONFIDENCE = 0.6;
 const MIN_REGULAR_DAYS = 5;
-
-const isName = ({ kind }: Fragment) => kind === "name";
-const isRange = ({ kind }: Fragment) => kind === "range";
 
 export function createRow(index: number, cells: Cell[], classifier: Classifier): Row {
   const fragments = cells.flatMap(classifier.readCell);

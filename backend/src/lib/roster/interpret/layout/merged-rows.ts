@@ -1,5 +1,6 @@
+import { sumBy } from "@rotapin/core/collections";
 import type { TextLine } from "../../sheet";
-import { countDistinct, countWhere, listGroups, maxBy, sumBy } from "../collections";
+import { countDistinct, countWhere, listGroups, maxBy } from "../collections";
 import { type Classifier, isDefiniteTime } from "../fragments";
 import { type Cell, distrustPosition, replaceLines, sortCells } from "../grid";
 import { type LabelReader, listDaySteps } from "./day-labels";

@@ -1,7 +1,7 @@
-import { groupBy } from "@rotapin/core/collections";
+import { groupBy, sumBy } from "@rotapin/core/collections";
 import { splitWords } from "@rotapin/core/names/normalize";
 import { DAY_OFF } from "../../grammar/vocabulary";
-import { countDistinct, countWhere, listGroups, memoize, sumBy } from "../collections";
+import { countDistinct, countWhere, listGroups, memoize } from "../collections";
 import { type Cell, listRows } from "../grid";
 import { getLookalikeKey } from "../lexicon";
 import { LEGEND_TITLE_PATTERN } from "./definitions";

@@ -1,5 +1,6 @@
+import { sumBy } from "@rotapin/core/collections";
 import type { DateOrder } from "../../grammar/dates";
-import { listPairs, sumBy } from "../collections";
+import { listPairs } from "../collections";
 import type { DayLabel } from "../layout/block";
 import { getDayStep, hasDay, hasMonth } from "../layout/day-labels";
 import { assessDates, compareLabel, isPastMonthEnd, type ResolvedDay } from "./date-certainty";

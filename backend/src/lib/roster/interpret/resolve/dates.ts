@@ -1,16 +1,9 @@
+import { sumBy } from "@rotapin/core/collections";
 import { getNameKey } from "@rotapin/core/names/normalize";
 import { shiftWeekdayMask } from "../../grammar/calendar-names";
 import { type DateOrder, getDateParts } from "../../grammar/dates";
 import type { BoundBlock } from "../bind/draft";
-import {
-  countDistinct,
-  countWhere,
-  getShare,
-  listGroups,
-  listPairs,
-  maxBy,
-  sumBy,
-} from "../collections";
+import { countDistinct, countWhere, getShare, listGroups, listPairs, maxBy } from "../collections";
 import { type Day, type DayLabel, UNCERTAIN_LABEL_CONFIDENCE } from "../layout/block";
 import { getDayStep, hasDay, hasMonth } from "../layout/day-labels";
 import { isPastMonthEnd, type ResolvedDay } from "./date-certainty";

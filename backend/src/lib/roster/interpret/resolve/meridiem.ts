@@ -1,4 +1,4 @@
-import { type Clock, createResolvedClock } from "../../grammar/clocks";
+import { type Clock, createResolvedClock, DAY_MINUTES } from "../../grammar/clocks";
 import type { PrintedRange } from "../../grammar/times";
 import type { DayPart } from "../../grammar/vocabulary";
 import type { RosterContext } from "../../types";
@@ -24,7 +24,6 @@ interface MeridiemHints {
   isFollowed?: boolean;
 }
 
-const DAY_MINUTES = 1440;
 const NOON = 720;
 const ASSUMED_CLOSING_TIME = 23 * 60;
 const AMBIGUITY_MARGIN = 1.3;

@@ -1,10 +1,10 @@
-import { groupBy } from "@rotapin/core/collections";
+import { groupBy, sumBy } from "@rotapin/core/collections";
 import { matchNames } from "@rotapin/core/names/match";
 import { getNameKey, splitWords } from "@rotapin/core/names/normalize";
 import { distance } from "fastest-levenshtein";
 import type { PersonMatch, RosterContext } from "../../types";
 import type { PrintedName } from "../bind/draft";
-import { getShare, maxBy, memoize, sumBy } from "../collections";
+import { getShare, maxBy, memoize } from "../collections";
 import type { Lexicon } from "../lexicon";
 import { FINAL_INITIAL_PATTERN, repairName } from "./name-repair";
 

@@ -1,6 +1,7 @@
+import { sumBy } from "@rotapin/core/collections";
 import type { RosterContext } from "../../types";
 import type { PrintedName, ShiftDraft } from "../bind/draft";
-import { listGroups, sumBy } from "../collections";
+import { listGroups } from "../collections";
 import type { Day } from "../layout/block";
 import type { ResolvedDay } from "./date-certainty";
 import { createDecimalHourConverter } from "./decimal-hours";

@@ -1,5 +1,5 @@
-import { groupBy } from "@rotapin/core/collections";
-import { getShare, maxBy, sumBy } from "../collections";
+import { groupBy, sumBy } from "@rotapin/core/collections";
+import { getShare, maxBy } from "../collections";
 import { getShiftMinutes, type Shift } from "./shifts";
 
 const TOLERANCE_MINUTES = 4;
